@@ -1,0 +1,66 @@
+import * as z from "zod";
+import { ROLES } from "../vocabulary";
+import {
+  amountField,
+  currencyField,
+  idField,
+  idParams,
+  languageField,
+  listOf,
+  nameField,
+  requiredText,
+} from "./fields";
+import type { RouteTable } from "./route";
+
+const serviceTypeFields = z.object({
+  nameByLang: z
+    .partialRecord(languageField, nameField)
+    .refine(
+      (names) => Object.keys(names).length > 0,
+      "needs a name in at least one language",
+    ),
+  icon: requiredText(64).describe("A Material Community Icons name."),
+  basePriceMinor: amountField,
+  currency: currencyField,
+  active: z.boolean(),
+  durationMinutes: z.int().min(5).max(1440),
+});
+
+export const serviceTypeSchema = serviceTypeFields
+  .extend({ id: idField })
+  .meta({ id: "ServiceType" });
+export type ServiceType = z.infer<typeof serviceTypeSchema>;
+
+/** Travels with bookings and offers, since a deactivated service is in no list. */
+export const serviceLabelSchema = serviceTypeFields.pick({
+  nameByLang: true,
+  icon: true,
+});
+export type ServiceLabel = z.infer<typeof serviceLabelSchema>;
+
+export const catalogRoutes = {
+  "GET /service-types": {
+    summary: "The active service types",
+    access: ROLES,
+    reply: listOf(serviceTypeSchema),
+  },
+  "GET /operator/service-types": {
+    summary: "Every service type",
+    access: ["operator"],
+    reply: listOf(serviceTypeSchema),
+  },
+  "POST /operator/service-types": {
+    summary: "Add a service type, in the installation's one currency",
+    access: ["operator"],
+    body: serviceTypeFields.partial({ active: true, durationMinutes: true }),
+    reply: serviceTypeSchema,
+  },
+  "PATCH /operator/service-types/:id": {
+    summary:
+      "Edit a service type. Until the first booking, a new currency applies to all of them",
+    access: ["operator"],
+    params: idParams,
+    body: serviceTypeFields.partial(),
+    reply: serviceTypeSchema,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,67 @@
+import * as z from "zod";
+import { priceSchema } from "./bookings";
+import {
+  amountField,
+  codeField,
+  idField,
+  instantField,
+  listOf,
+  pageQuery,
+} from "./fields";
+import type { RouteTable } from "./route";
+
+const useLimit = z.int().min(1).max(1_000_000_000);
+
+const couponTerms = z.object({
+  percentOff: z.int().min(1).max(100).nullish(),
+  amountOffMinor: amountField.min(1).nullish(),
+  maxUses: useLimit,
+  perUserLimit: useLimit,
+  validFrom: instantField,
+  validTo: instantField,
+  minOrderMinor: amountField,
+});
+
+export const newCouponSchema = couponTerms
+  .extend({ code: codeField.min(1) })
+  .refine(({ percentOff, amountOffMinor }) => !percentOff !== !amountOffMinor, {
+    path: ["percentOff"],
+    error: "give either percentOff or amountOffMinor",
+  })
+  .refine(
+    ({ validFrom, validTo }) => !(Date.parse(validTo) < Date.parse(validFrom)),
+    { path: ["validTo"], error: "must not be before validFrom" },
+  );
+
+export const couponSchema = couponTerms
+  .extend({ code: z.string(), usedCount: z.int() })
+  .meta({ id: "Coupon" });
+export type Coupon = z.infer<typeof couponSchema>;
+
+export const couponRoutes = {
+  "POST /coupons/check": {
+    summary: "The caller's price with a coupon",
+    access: ["customer"],
+    body: z.object({ code: codeField.min(1), serviceTypeId: idField }),
+    reply: priceSchema,
+  },
+  "GET /operator/coupons": {
+    summary: "Coupons, by code",
+    access: ["operator"],
+    query: pageQuery,
+    reply: listOf(couponSchema),
+  },
+  "POST /operator/coupons": {
+    summary: "Add a coupon",
+    access: ["operator"],
+    body: newCouponSchema,
+    reply: couponSchema,
+  },
+  "PATCH /operator/coupons/:code": {
+    summary: "Edit a coupon's terms; null clears percentOff or amountOffMinor",
+    access: ["operator"],
+    params: z.object({ code: codeField }),
+    body: couponTerms.partial(),
+    reply: couponSchema,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,96 @@
+import * as z from "zod";
+import { codePointCount, LIMITS } from "../limits";
+import { toE164 } from "../phone";
+import { LANGUAGES } from "../vocabulary";
+
+/** NUL and lone surrogates, which PostgreSQL cannot store. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+function withLength(text: z.ZodString, min: number, max: number): z.ZodString {
+  return text
+    .refine(
+      (value) => !UNSTORABLE.test(value),
+      "has a character that cannot be stored",
+    )
+    .refine(
+      (value) => codePointCount(value) >= min,
+      min === 1 ? "must not be empty" : `must have at least ${min} characters`,
+    )
+    .refine(
+      (value) => codePointCount(value) <= max,
+      `must have at most ${max} characters`,
+    );
+}
+
+export const optionalText = (max: number): z.ZodString =>
+  withLength(z.string().trim(), 0, max);
+export const requiredText = (max: number): z.ZodString =>
+  withLength(z.string().trim(), 1, max);
+
+export const idField = z.guid().toLowerCase();
+export const instantField = z.iso
+  .datetime({
+    offset: true,
+    error:
+      "must be an ISO 8601 instant with an offset, such as 2027-01-12T09:00:00Z",
+  })
+  .or(z.iso.datetime({ offset: true, precision: -1 }));
+export const amountField = z.int().min(0).max(LIMITS.maxAmountMinor);
+export const languageField = z.enum(LANGUAGES);
+export const nameField = requiredText(LIMITS.nameLength);
+export const passwordField = withLength(
+  z.string().normalize(),
+  LIMITS.passwordMinLength,
+  LIMITS.passwordMaxLength,
+);
+/** A password being checked, not chosen: a short one is wrong rather than malformed. */
+export const passwordAttemptField = withLength(
+  z.string().normalize(),
+  1,
+  LIMITS.passwordMaxLength,
+);
+export const countryField = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, "must be a two-letter country code");
+export const currencyField = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, "must be a three-letter currency code");
+/** Coupon and referral codes ignore case and outer spaces. */
+export const codeField = withLength(z.string().trim().toUpperCase(), 0, 64);
+
+export const phoneField = z
+  .string()
+  .max(64)
+  .overwrite((typed) => toE164(typed) ?? typed)
+  .refine(
+    (phone) => toE164(phone) === phone,
+    "must be a phone number with its country code, such as +442079460958",
+  );
+
+export const latField = z.number().min(-90).max(90);
+export const lngField = z.number().min(-180).max(180);
+
+/** A number in a query string. `z.coerce` would read an empty one as 0. */
+export const queryNumber = (target: z.ZodNumber) =>
+  z.preprocess(
+    (text: number | string) =>
+      typeof text === "string" && text.trim() ? Number(text) : text,
+    target,
+  );
+
+export const idParams = z.object({ id: idField });
+export const pointQuery = z.object({
+  lat: queryNumber(latField),
+  lng: queryNumber(lngField),
+});
+export const pageQuery = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: queryNumber(z.int().min(1).max(200)).optional(),
+});
+
+export const listOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().optional() });

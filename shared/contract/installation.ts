@@ -1,0 +1,43 @@
+import * as z from "zod";
+import { amountField, phoneField } from "./fields";
+import type { RouteTable } from "./route";
+
+const firmSettings = z.object({ referralRewardMinor: amountField });
+
+export const installationRoutes = {
+  "GET /health": {
+    summary: "200 while the database answers",
+    access: "anyone",
+    reply: z.object({ ok: z.literal(true) }),
+  },
+  "GET /installation": {
+    summary: "What this server offers",
+    access: "anyone",
+    reply: z.object({
+      currency: z
+        .string()
+        .nullable()
+        .describe("Null until there is a service type."),
+      cardPayments: z.enum(["off", "test", "live"]),
+      demo: z.boolean().describe("Whether the /demo routes exist."),
+    }),
+  },
+  "GET /operator/settings": {
+    summary: "The firm's settings",
+    access: ["operator"],
+    reply: firmSettings.extend({ currencyFixed: z.boolean() }),
+  },
+  "PATCH /operator/settings": {
+    summary: "Edit the firm's settings",
+    access: ["operator"],
+    body: firmSettings.partial(),
+    reply: firmSettings,
+  },
+  "POST /operator/temporary-password": {
+    summary:
+      "Give a customer or provider a new random password, and sign them out everywhere",
+    access: ["operator"],
+    body: z.object({ phone: phoneField }),
+    reply: z.object({ name: z.string(), password: z.string() }),
+  },
+} as const satisfies RouteTable;

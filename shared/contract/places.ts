@@ -1,0 +1,65 @@
+import * as z from "zod";
+import { LIMITS } from "../limits";
+import {
+  countryField,
+  instantField,
+  latField,
+  listOf,
+  lngField,
+  optionalText,
+  pointQuery,
+  requiredText,
+} from "./fields";
+import type { RouteTable } from "./route";
+
+export const addressSchema = z
+  .object({
+    lat: latField,
+    lng: lngField,
+    label: requiredText(LIMITS.addressLength),
+    countryCode: countryField.describe("ZZ where the pin is in no country."),
+  })
+  .meta({ id: "Address" });
+export type Address = z.infer<typeof addressSchema>;
+
+export const offsetsSchema = z
+  .array(z.object({ from: instantField, minutes: z.int() }))
+  .meta({ id: "Offsets" });
+
+export const placeRoutes = {
+  "GET /geo/reverse": {
+    summary: "Name the nearest town to a point",
+    access: "anyone",
+    query: pointQuery,
+    reply: z.object({
+      label: z.string(),
+      countryCode: z.string(),
+      timeZone: z.string(),
+    }),
+  },
+  "GET /geo/towns": {
+    summary:
+      "Find towns by the start of their name; those in `country` come first",
+    access: ["customer", "provider", "operator"],
+    query: z.object({ q: optionalText(100), country: countryField.optional() }),
+    reply: listOf(addressSchema),
+  },
+  "GET /geo/nearby": {
+    summary: "The towns around a point, by name alone, for the plain map",
+    access: ["customer", "provider", "operator"],
+    query: pointQuery,
+    reply: listOf(addressSchema),
+  },
+  "GET /schedule": {
+    summary:
+      "The bookable span at a point. The offsets run two days past it, so an open form stays right",
+    access: ["customer", "provider", "operator"],
+    query: pointQuery,
+    reply: z.object({
+      timeZone: z.string(),
+      earliest: instantField,
+      latest: instantField,
+      offsets: offsetsSchema,
+    }),
+  },
+} as const satisfies RouteTable;

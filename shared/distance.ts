@@ -1,0 +1,24 @@
+import { MINUTE, SECOND } from "./durations";
+
+export type Point = { lat: number; lng: number };
+
+export const EARTH_RADIUS_KM = 6371.0088;
+export const PING_INTERVAL = 10 * SECOND;
+export const PING_STALE_AFTER = 30 * SECOND;
+export const PRESENCE_INTERVAL = MINUTE;
+export const PRESENCE_STALE_AFTER = 5 * MINUTE;
+const TRAVEL_SPEED_KMH = 30;
+
+export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+export function greatCircleKm(from: Point, to: Point): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export const travelMinutes = (km: number): number =>
+  Math.ceil((km / TRAVEL_SPEED_KMH) * 60);
