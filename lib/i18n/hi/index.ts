@@ -1,0 +1,17 @@
+export { account } from "./account";
+export { auth } from "./auth";
+export { booking } from "./booking";
+export { bookings } from "./bookings";
+export { chat } from "./chat";
+export { common } from "./common";
+export { demo } from "./demo";
+export { emergency } from "./emergency";
+export { errors } from "./errors";
+export { home } from "./home";
+export { map } from "./map";
+export { notifications } from "./notifications";
+export { operator } from "./operator";
+export { payments } from "./payments";
+export { provider } from "./provider";
+export { rewards } from "./rewards";
+export { status } from "./status";
