@@ -1,0 +1,60 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { OfferOutcome } from "../../shared/vocabulary";
+import { bookings } from "./bookings";
+import { instant, sequence } from "./columns";
+
+export const offers = pgTable(
+  "offers",
+  {
+    id: sequence("id").primaryKey(),
+    bookingId: uuid("booking_id")
+      .notNull()
+      .references(() => bookings.id),
+    providerId: uuid("provider_id").notNull(),
+    isNow: boolean("is_now").notNull(),
+    distanceKm: doublePrecision("distance_km").notNull(),
+    madeAt: instant("made_at").notNull(),
+    expiresAt: instant("expires_at").notNull(),
+    // Set when the offer is made, as though it will lapse; a withdrawal resets it.
+    askAgainAt: instant("ask_again_at").notNull(),
+    // Both null while the offer is open.
+    outcome: text("outcome").$type<OfferOutcome>(),
+    endedAt: instant("ended_at"),
+  },
+  (table) => {
+    const open = sql`${table.outcome} is null`;
+    return [
+      uniqueIndex("offers_one_per_booking").on(table.bookingId).where(open),
+      uniqueIndex("offers_one_of_each_kind")
+        .on(table.providerId, table.isNow)
+        .where(open),
+      index("offers_to_lapse").on(table.expiresAt).where(open),
+      index("offers_of_booking").on(table.bookingId, table.providerId),
+    ];
+  },
+);
+export type OfferRow = typeof offers.$inferSelect;
+
+/**
+ * Notes to the worker: a provider may have become offerable, or a booking has lost its offer.
+ * Leaving a note takes no lock on any booking, which keeps the lock order: booking, then provider.
+ */
+export const nudges = pgTable(
+  "nudges",
+  {
+    id: sequence("id").primaryKey(),
+    providerId: uuid("provider_id"),
+    bookingId: uuid("booking_id"),
+    dueAt: instant("due_at").notNull(),
+  },
+  (table) => [index("nudges_due").on(table.dueAt)],
+);

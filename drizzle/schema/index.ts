@@ -1,0 +1,6 @@
+export * from "./accounts";
+export * from "./bookings";
+export * from "./dispatch";
+export * from "./firm";
+export * from "./payments";
+export * from "./providers";

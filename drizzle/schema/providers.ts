@@ -1,0 +1,64 @@
+import {
+  boolean,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { instant, sequence } from "./columns";
+
+const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+export const providerProfiles = pgTable(
+  "provider_profiles",
+  {
+    userId: uuid("user_id")
+      .primaryKey()
+      .references(() => users.id),
+    position: sequence("position"),
+    photoId: uuid("photo_id"),
+    serviceTypeIds: uuid("service_type_ids").array().notNull(),
+    radiusKm: integer("radius_km").notNull(),
+    approved: boolean("approved").notNull().default(false),
+    online: boolean("online").notNull().default(false),
+    starsTotal: integer("stars_total").notNull().default(0),
+    ratingCount: integer("rating_count").notNull().default(0),
+    // Rises whenever the row is locked, so that a search can tell that what it read is out of date.
+    version: integer("version").notNull().default(0),
+  },
+  (table) => [
+    index("provider_profiles_listing").on(
+      table.approved,
+      table.position.desc().nullsFirst(),
+    ),
+  ],
+);
+export type ProviderRow = typeof providerProfiles.$inferSelect;
+
+/** Apart from the profile, so that a position report takes no lock that an offer waits for. */
+export const providerPositions = pgTable(
+  "provider_positions",
+  {
+    providerId: uuid("provider_id")
+      .primaryKey()
+      .references(() => users.id),
+    // A strip of latitude. Within one, the index is ordered by longitude, so a box costs only what is in it.
+    band: integer("band").notNull(),
+    lat: doublePrecision("lat").notNull(),
+    lng: doublePrecision("lng").notNull(),
+    reportedAt: instant("reported_at").notNull(),
+  },
+  (table) => [index("provider_positions_box").on(table.band, table.lng)],
+);
+
+export const providerPhotos = pgTable("provider_photos", {
+  id: uuid("id").primaryKey(),
+  providerId: uuid("provider_id")
+    .notNull()
+    .unique()
+    .references(() => users.id),
+  jpeg: bytes("jpeg").notNull(),
+});
