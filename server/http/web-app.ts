@@ -1,0 +1,63 @@
+import { extname } from "node:path";
+import { Router, type RequestHandler, type Response } from "express";
+import expressStaticGzip from "express-static-gzip";
+import { contentSecurityPolicy } from "helmet";
+
+/** Expo puts a hash of the content in the name of every script and asset. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+const policy = contentSecurityPolicy({
+  // The defaults upgrade requests to https, which would break a phone on the local network.
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // react-native-web writes its styles into the page.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", "data:", "blob:"],
+    fontSrc: ["'self'", "data:"],
+    // Older Safari does not count the page's own socket as 'self'.
+    connectSrc: [
+      "'self'",
+      "data:",
+      "blob:",
+      ({ headers }) => ownSockets(headers.host),
+    ],
+    objectSrc: ["'none'"],
+    baseUri: ["'self'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+});
+
+/** The exported web app under /app. Other paths pass through. */
+export function serveWebApp(webRoot: string): Router {
+  const files = expressStaticGzip(webRoot, {
+    enableBrotli: true,
+    orderPreference: ["br"],
+    serveStatic: { redirect: false, cacheControl: false, setHeaders },
+  });
+  const router = Router({ strict: true });
+  router.get(["/", "/app"], (request, response) => {
+    const queryAt = request.url.indexOf("?");
+    response.redirect(`/app/${queryAt < 0 ? "" : request.url.slice(queryAt)}`);
+  });
+  router.use("/app", policy, screensToIndex, files);
+  return router;
+}
+
+/** A screen's address has no file of its own: the app reads it once loaded. */
+const screensToIndex: RequestHandler = (request, _response, next) => {
+  if (!extname(request.path)) request.url = "/index.html";
+  next();
+};
+
+function setHeaders(response: Response, path: string): void {
+  response.setHeader(
+    "Cache-Control",
+    HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+  );
+}
+
+function ownSockets(host = ""): string {
+  return /^[\w.-]+(:\d+)?$/.test(host) ? `ws://${host} wss://${host}` : "";
+}
