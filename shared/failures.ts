@@ -14,7 +14,6 @@ export const FAILURES = {
   price_changed: [409, "The price has changed. Check the new total."],
   phone_taken: [409, "That phone number already has an account."],
   active_bookings: [409, "Finish or cancel open bookings first."],
-  card_in_use: [409, "This card pays for an open booking."],
   coupon_taken: [409, "A coupon with that code exists."],
   last_operator: [409, "The only operator cannot be deleted."],
   too_large: [413, "The request is too large."],

@@ -1,0 +1,32 @@
+import { eq, inArray, or } from "drizzle-orm";
+import { bookings, messages, ratings } from "@/drizzle/schema";
+import type { Tx } from "../db/tx";
+
+/** Threads, comments and reasons go whoever wrote them, since the other side may have used the person's name or address. */
+export async function eraseFromBookings(tx: Tx, userId: string): Promise<void> {
+  const theirs = or(
+    eq(bookings.customerId, userId),
+    eq(bookings.providerId, userId),
+  );
+  const theirIds = tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(theirs);
+  await tx.db.update(bookings).set({ cancelReason: null }).where(theirs);
+  await tx.db
+    .update(bookings)
+    .set({
+      lat: 0,
+      lng: 0,
+      addressLabel: "",
+      countryCode: "",
+      note: "",
+      idempotencyKey: null,
+    })
+    .where(eq(bookings.customerId, userId));
+  await tx.db.delete(messages).where(inArray(messages.bookingId, theirIds));
+  await tx.db
+    .update(ratings)
+    .set({ comment: null })
+    .where(inArray(ratings.bookingId, theirIds));
+}

@@ -1,0 +1,83 @@
+import { promisify } from "node:util";
+import express, { type Express, type Request, type Response } from "express";
+import type { RouteSpec, RouteTable } from "@/shared/contract/route";
+import { toIso } from "@/shared/durations";
+import { LIMITS } from "@/shared/limits";
+import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
+import { Failure, parseOrRefuse } from "../failure";
+import type { Runtime } from "../workflows/runtime";
+import type { Handlers } from "./handler-types";
+
+type Method = "get" | "post" | "put" | "patch" | "delete";
+
+// Whatever the content type: a body sent under the wrong one must not be read as empty.
+const readJson = promisify(
+  express.json({ limit: LIMITS.requestBytes, type: () => true }),
+);
+const readImage = promisify(
+  express.raw({ limit: LIMITS.photoBytes, type: () => true }),
+);
+
+async function admit(
+  { db, limits }: Runtime,
+  { access }: RouteSpec,
+  request: Request,
+): Promise<Caller | undefined> {
+  if (access === "anyone") return undefined;
+  const caller = await authenticate(
+    db,
+    bearerToken(request.headers.authorization),
+  );
+  await limits.countRequest(caller.id);
+  if (!access.includes(caller.role)) throw new Failure("forbidden");
+  return caller;
+}
+
+async function parse(spec: RouteSpec, request: Request, response: Response) {
+  const params = spec.params?.safeParse(request.params);
+  if (params?.error) throw new Failure("not_found");
+  await (spec.image === "body" ? readImage : readJson)(request, response);
+  return {
+    params: params?.data,
+    query: spec.query && parseOrRefuse(spec.query, request.query),
+    headers: spec.headers && parseOrRefuse(spec.headers, request.headers),
+    body: spec.body && parseOrRefuse(spec.body, request.body ?? {}),
+  };
+}
+
+export function stampTime(response: Response, { clock }: Runtime): Response {
+  return response.setHeader("X-Server-Time", toIso(clock.now()));
+}
+
+/** Every route admits, parses and replies in the same way, as the contract describes it. */
+export function mountRoutes<Table extends RouteTable>(
+  app: Express,
+  runtime: Runtime,
+  table: Table,
+  handlers: Handlers<Table>,
+): void {
+  for (const [name, spec] of Object.entries(table)) {
+    const [method = "", path = ""] = name.split(" ");
+    const handle = handlers[name as keyof Handlers<Table>] as (
+      runtime: Runtime,
+      call: unknown,
+    ) => unknown;
+
+    app[method.toLowerCase() as Method](path, async (request, response) => {
+      const caller = await admit(runtime, spec, request);
+      const reply = await handle(runtime, {
+        ...(await parse(spec, request, response)),
+        caller,
+        request,
+      });
+      stampTime(response, runtime);
+      if (spec.image === "reply")
+        response
+          .type("jpeg")
+          .setHeader("Cache-Control", "private, max-age=86400")
+          .send(reply);
+      else if (spec.reply) response.json(reply);
+      else response.status(204).end();
+    });
+  }
+}

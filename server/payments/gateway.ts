@@ -1,0 +1,37 @@
+import type { CardEntry } from "@/shared/contract";
+import { Failure } from "../failure";
+
+export type HoldRequest = {
+  key: string;
+  cardToken: string;
+  amountMinor: number;
+  currency: string;
+};
+
+/**
+ * A card processor. Every call about a hold names it by our key and is safe to repeat. A refusal is
+ * a result; a throw means that the outcome is unknown and the call will be made again.
+ */
+export type CardGateway = {
+  mode: "off" | "test" | "live";
+  saveCard(
+    entry: CardEntry,
+  ): Promise<{ token: string; brand: string; last4: string }>;
+  authorize(request: HoldRequest): Promise<{ lapsesAt: number } | "declined">;
+  capture(key: string): Promise<"captured" | "refused">;
+  /** Also for a key that was never authorised, which it must then refuse to authorise. */
+  release(key: string): Promise<void>;
+};
+
+/** Stands in when none is configured, for holds that were taken while one was. */
+export const absentGateway: CardGateway = {
+  mode: "off",
+  saveCard: () => Promise.reject(new Failure("cards_unavailable")),
+  authorize: async () => "declined",
+  capture: async () => "refused",
+  release: async () => {},
+};
+
+export function requireCardPayments(gateway: CardGateway): void {
+  if (gateway.mode === "off") throw new Failure("cards_unavailable");
+}

@@ -1,0 +1,83 @@
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { referrals, settings, users, type UserRow } from "@/drizzle/schema";
+import type { RouteReply } from "@/shared/contract";
+import { toIso } from "@/shared/durations";
+import type { Db } from "../db/database";
+import type { Tx } from "../db/tx";
+
+const LISTED_CREDITS = 200;
+
+/** A negative amount spends credit. */
+export async function addCredit(
+  tx: Tx,
+  userId: string,
+  amountMinor: number,
+): Promise<void> {
+  if (amountMinor === 0) return;
+  await tx.db
+    .update(users)
+    .set({
+      rewardBalanceMinor: sql`${users.rewardBalanceMinor} + ${amountMinor}`,
+    })
+    .where(eq(users.id, userId));
+}
+
+export async function recordReferral(
+  tx: Tx,
+  referrerId: string,
+  refereeId: string,
+): Promise<void> {
+  await tx.db
+    .insert(referrals)
+    .values({ referrerId, refereeId, status: "pending" });
+}
+
+/** Pays whoever referred these users, unless that referral has paid already. */
+export async function rewardReferrers(
+  tx: Tx,
+  refereeIds: string[],
+): Promise<void> {
+  const rewarded = await tx.db
+    .update(referrals)
+    .set({
+      status: "rewarded",
+      rewardedAt: tx.now(),
+      rewardMinor: sql`(select ${settings.referralRewardMinor} from ${settings})`,
+    })
+    .where(
+      and(
+        inArray(referrals.refereeId, refereeIds),
+        eq(referrals.status, "pending"),
+      ),
+    )
+    .returning();
+  for (const { referrerId, rewardMinor } of rewarded) {
+    await addCredit(tx, referrerId, rewardMinor);
+    tx.announce(referrerId, { type: "refetch" });
+  }
+}
+
+export async function readRewards(
+  db: Db,
+  user: UserRow,
+): Promise<RouteReply<"GET /me/rewards">> {
+  const earned = and(
+    eq(referrals.referrerId, user.id),
+    eq(referrals.status, "rewarded"),
+  );
+  const latest = await db
+    .select()
+    .from(referrals)
+    .where(earned)
+    .orderBy(desc(referrals.rewardedAt))
+    .limit(LISTED_CREDITS);
+  return {
+    referralCode: user.referralCode ?? "",
+    successfulReferrals: await db.$count(referrals, earned),
+    rewardBalanceMinor: user.rewardBalanceMinor,
+    credits: latest.map(({ rewardMinor, rewardedAt }) => ({
+      rewardMinor,
+      earnedAt: toIso(rewardedAt ?? 0),
+    })),
+  };
+}

@@ -1,0 +1,109 @@
+import { STATUS_CODES, type IncomingMessage, type Server } from "node:http";
+import type { Duplex } from "node:stream";
+import { WebSocket, WebSocketServer } from "ws";
+import { SECOND, toIso } from "@/shared/durations";
+import { LIMITS } from "@/shared/limits";
+import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
+import { Failure } from "../failure";
+import { asFailure } from "../workflows/as-failure";
+import type { Runtime } from "../workflows/runtime";
+import { answerMessage } from "./client-messages";
+import { Clients, send, type Client } from "./clients";
+
+const CHECK_UP_EVERY = 30 * SECOND;
+/** A message somewhat over the limit is answered `too_large`; one past this closes the socket unread. */
+const HARD_LIMIT_BYTES = 4 * LIMITS.requestBytes;
+
+/** Browsers cannot set a header, and offer the subprotocols "bearer, TOKEN" instead. */
+function tokenOf({ headers }: IncomingMessage): string | undefined {
+  return (
+    bearerToken(headers.authorization) ??
+    headers["sec-websocket-protocol"]?.match(/^bearer, *(\S+)$/)?.[1]
+  );
+}
+
+async function admit(
+  { db, limits }: Runtime,
+  request: IncomingMessage,
+): Promise<Caller> {
+  if (request.url?.split("?")[0] !== "/ws") throw new Failure("not_found");
+  const caller = await authenticate(db, tokenOf(request));
+  await limits.countRequest(caller.id);
+  return caller;
+}
+
+function refuse(
+  connection: Duplex,
+  { status, body }: Failure,
+  now: number,
+): void {
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    "Connection: close",
+    "Content-Type: application/json",
+    `X-Server-Time: ${toIso(now)}`,
+  ];
+  connection.end(`${head.join("\r\n")}\r\n\r\n${JSON.stringify(body)}`, () =>
+    connection.destroy(),
+  );
+}
+
+/** One message at a time, so that they act in the order sent, and a flood waits in the sender's buffer. */
+function hear(runtime: Runtime, client: Client): void {
+  const { socket, caller } = client;
+  let queue = Promise.resolve();
+  let queued = 0;
+  socket.on("message", (data: Buffer) => {
+    if (socket.readyState !== WebSocket.OPEN) return;
+    if (queued++ > 0) socket.pause();
+    queue = queue.then(async () => {
+      const answer = await answerMessage(runtime, caller, data);
+      if (answer) send(client, answer);
+      if (--queued === 0) socket.resume();
+    });
+  });
+  socket.on("pong", () => (client.answeredPing = true));
+  // ws closes the socket itself after a protocol error.
+  socket.on("error", () => {});
+}
+
+/** Serves /ws, and gives the function that stops it. */
+export function attachSockets(server: Server, runtime: Runtime): () => void {
+  const clients = new Clients(runtime);
+  const sockets = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: HARD_LIMIT_BYTES,
+    handleProtocols: (offered) => offered.has("bearer") && "bearer",
+  });
+  sockets.on("headers", (headers) =>
+    headers.push(`X-Server-Time: ${toIso(runtime.clock.now())}`),
+  );
+
+  server.on("upgrade", (request, connection, head) => {
+    connection.on("error", () => connection.destroy());
+    admit(runtime, request).then(
+      (caller) =>
+        sockets.handleUpgrade(request, connection, head, (socket) => {
+          const client = { socket, caller, answeredPing: true };
+          clients.add(client);
+          hear(runtime, client);
+        }),
+      (error: unknown) =>
+        refuse(
+          connection,
+          asFailure(error, runtime.logger),
+          runtime.clock.now(),
+        ),
+    );
+  });
+
+  runtime.events.subscribe((signal) => clients.deliver(signal));
+  const checkUps = setInterval(() => clients.checkUp(), CHECK_UP_EVERY);
+
+  return () => {
+    clearInterval(checkUps);
+    sockets.close();
+    for (const { socket } of clients.all()) socket.terminate();
+  };
+}

@@ -1,0 +1,84 @@
+import type { WebSocket } from "ws";
+import type { ServerEvent } from "@/shared/contract";
+import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
+import { liveTokenHashes, type Caller } from "../accounts/sessions";
+import type { Signal } from "../events/signal";
+import type { Runtime } from "../workflows/runtime";
+
+export type Client = {
+  socket: WebSocket;
+  caller: Caller;
+  answeredPing: boolean;
+};
+
+/** A client this far behind is dropped; it reconnects and refetches. */
+const MAX_UNSENT_BYTES = 1024 * 1024;
+
+export function send({ socket }: Client, event: ServerEvent): void {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(event));
+}
+
+/** The sockets that this server holds, by user. */
+export class Clients {
+  private readonly byUser = new Map<string, Set<Client>>();
+
+  constructor(private readonly runtime: Runtime) {}
+
+  add(client: Client): void {
+    const userId = client.caller.id;
+    const own = this.byUser.get(userId) ?? new Set();
+    this.byUser.set(userId, own.add(client));
+    client.socket.on("close", () => {
+      own.delete(client);
+      if (own.size === 0) this.byUser.delete(userId);
+    });
+  }
+
+  all(): Client[] {
+    return [...this.byUser.values()].flatMap((own) => [...own]);
+  }
+
+  deliver(signal: Signal): void {
+    const concerned =
+      signal.kind === "resync"
+        ? this.all()
+        : [...(this.byUser.get(signal.userId) ?? [])];
+    if (signal.kind !== "event") this.closeRevoked(concerned);
+    if (signal.kind === "tokens_revoked") return;
+    for (const client of concerned)
+      send(
+        client,
+        signal.kind === "event" ? signal.event : { type: "refetch" },
+      );
+  }
+
+  /** Drops the dead, and the revoked whose signal never came, as when a password is reset from the command line. */
+  checkUp(): void {
+    const clients = this.all();
+    for (const client of clients) {
+      if (client.answeredPing) client.socket.ping();
+      else client.socket.terminate();
+      client.answeredPing = false;
+    }
+    this.closeRevoked(clients);
+  }
+
+  private closeRevoked(clients: Client[]): void {
+    if (clients.length === 0) return;
+    liveTokenHashes(
+      this.runtime.db,
+      clients.map(({ caller }) => caller.tokenHash),
+    ).then(
+      (live) => {
+        for (const { socket, caller } of clients)
+          if (!live.has(caller.tokenHash)) socket.close(CLOSE_TOKEN_REVOKED);
+      },
+      (error: unknown) =>
+        this.runtime.logger.warn(
+          { err: error },
+          "Could not check the sockets' tokens",
+        ),
+    );
+  }
+}

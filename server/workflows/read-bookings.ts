@@ -1,0 +1,129 @@
+import type {
+  Booking,
+  ChatMessage,
+  HistoryEntry,
+  ParsedInput,
+  RouteReply,
+} from "@/shared/contract";
+import type { Person } from "../accounts/sessions";
+import { readManyDetails } from "../bookings/details";
+import { readHistory } from "../bookings/history";
+import {
+  listOpenByUrgency,
+  listOwnBookings,
+  listUnpaid,
+  type Listed,
+} from "../bookings/lists";
+import { customerStanding, findBooking } from "../bookings/rows";
+import { listMessages } from "../chat/messages";
+import type { Page, PageRequest } from "../db/pages";
+import { found } from "../failure";
+import { presentBooking, viewBooking, visibleTo } from "./booking-view";
+import type { Runtime } from "./runtime";
+
+async function presentPage(
+  { db, clock }: Runtime,
+  viewer: Person,
+  page: Page<Listed>,
+): Promise<Page<Booking>> {
+  const details = await readManyDetails(
+    db,
+    page.items.map(({ id }) => id),
+  );
+  const now = clock.now();
+  return {
+    ...page,
+    items: details.map((one) => presentBooking(one, viewer, now)),
+  };
+}
+
+export async function readOwnBookings(
+  runtime: Runtime,
+  viewer: Person,
+  query: ParsedInput<"GET /bookings">["query"],
+): Promise<RouteReply<"GET /bookings">> {
+  return presentPage(
+    runtime,
+    viewer,
+    await listOwnBookings(
+      runtime.db,
+      viewer,
+      query.scope,
+      query,
+      runtime.clock.now(),
+    ),
+  );
+}
+
+export async function readOpenBookings(
+  runtime: Runtime,
+  operator: Person,
+  request: PageRequest,
+): Promise<RouteReply<"GET /operator/bookings">> {
+  const ranked = await listOpenByUrgency(
+    runtime.db,
+    request,
+    runtime.clock.now(),
+  );
+  const page = await presentPage(runtime, operator, ranked);
+  return {
+    ...page,
+    items: page.items.map((booking, index) => ({
+      ...booking,
+      atRisk: ranked.items[index]?.atRisk ?? false,
+    })),
+  };
+}
+
+export async function readUnpaidBookings(
+  runtime: Runtime,
+  operator: Person,
+  request: PageRequest,
+): Promise<Page<Booking>> {
+  return presentPage(runtime, operator, await listUnpaid(runtime.db, request));
+}
+
+export async function readConfirmation(
+  { db, clock }: Runtime,
+  customer: Person,
+  key: string,
+): Promise<Booking> {
+  const { confirmedId } = await customerStanding(
+    db,
+    customer.id,
+    key,
+    clock.now(),
+  );
+  return viewBooking(
+    db,
+    customer,
+    found(confirmedId ?? undefined),
+    clock.now(),
+  );
+}
+
+export async function readBookingHistory(
+  { db, clock }: Runtime,
+  viewer: Person,
+  id: string,
+): Promise<HistoryEntry[]> {
+  return readHistory(
+    db,
+    visibleTo(viewer, await findBooking(db, id)),
+    viewer.role,
+    clock.now(),
+  );
+}
+
+export async function readThread(
+  { db }: Runtime,
+  viewer: Person,
+  id: string,
+  request: PageRequest,
+): Promise<Page<ChatMessage>> {
+  return listMessages(
+    db,
+    visibleTo(viewer, await findBooking(db, id)).id,
+    request,
+  );
+}

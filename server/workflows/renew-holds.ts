@@ -1,0 +1,93 @@
+import type { BookingRow } from "@/drizzle/schema";
+import { MINUTE } from "@/shared/durations";
+import {
+  bookingsNeedingFreshHold,
+  lockBooking,
+  updateBookings,
+} from "../bookings/rows";
+import { statusAt, SYSTEM } from "../bookings/status";
+import type { Tx } from "../db/tx";
+import { resumeSearch } from "../dispatch/seek-provider";
+import { chooseCard } from "../payments/cards";
+import {
+  authorizeHold,
+  intendHold,
+  keepHold,
+  releaseHolds,
+} from "../payments/holds";
+import { cancelOutright } from "./end-booking";
+import type { Runtime } from "./runtime";
+
+const RENEWALS_AT_ONCE = 10;
+/** How long past the opening of offers a gateway that does not answer is waited for. */
+const GATEWAY_PATIENCE = 5 * MINUTE;
+
+async function lockIfStillInNeed(
+  tx: Tx,
+  id: string,
+): Promise<BookingRow | undefined> {
+  const booking = await lockBooking(tx, id);
+  return booking?.needsFreshHold && statusAt(booking, tx.now()) === "requested"
+    ? booking
+    : undefined;
+}
+
+async function renewHold(
+  { db, transact, gateway, clock }: Runtime,
+  { id, offersOpenAt }: BookingRow,
+): Promise<void> {
+  const intent = await transact(async (tx) => {
+    const booking = await lockIfStillInNeed(tx, id);
+    if (!booking) return undefined;
+    const card = await chooseCard(tx.db, booking.customerId, booking.cardId);
+    return intendHold(tx, `renew ${id}`, card, {
+      amountMinor: booking.totalMinor,
+      currency: booking.currency,
+    });
+  });
+  if (!intent) return;
+
+  const fresh = await authorizeHold(db, gateway, intent).catch(
+    (error: unknown) => {
+      if (clock.now() < offersOpenAt + GATEWAY_PATIENCE) throw error;
+      return "declined" as const;
+    },
+  );
+
+  await transact(async (tx) => {
+    const booking = await lockIfStillInNeed(tx, id);
+    if (booking && fresh === "declined")
+      await cancelOutright(tx, booking, {
+        by: SYSTEM,
+        cancelCause: "payment_failed",
+      });
+    else if (
+      booking?.holdId &&
+      fresh !== "declined" &&
+      (await keepHold(tx, fresh))
+    ) {
+      await releaseHolds(tx, [booking.holdId]);
+      await updateBookings(tx.db, [id], {
+        holdId: fresh.id,
+        needsFreshHold: false,
+      });
+      await resumeSearch(tx, id);
+    }
+    await releaseHolds(tx, [intent.key], "intended");
+  });
+}
+
+/** Renews the holds that stand in the way of a first offer, and says whether there were any. */
+export async function renewDueHolds(runtime: Runtime): Promise<boolean> {
+  const due = await bookingsNeedingFreshHold(
+    runtime.db,
+    runtime.clock.now(),
+    RENEWALS_AT_ONCE,
+  );
+  const results = await Promise.allSettled(
+    due.map((booking) => renewHold(runtime, booking)),
+  );
+  const failed = results.find((result) => result.status === "rejected");
+  if (failed) throw failed.reason;
+  return due.length > 0;
+}

@@ -1,0 +1,87 @@
+import type { BookingRow, HoldRow } from "@/drizzle/schema";
+import type { PaymentState } from "@/shared/vocabulary";
+import { lockBooking, updateBookings } from "../bookings/rows";
+import { announceStatus } from "../bookings/status";
+import type { Tx } from "../db/tx";
+import { Failure, found } from "../failure";
+import { leaseDueHolds, moveHolds, releaseHolds } from "../payments/holds";
+import type { Runtime } from "./runtime";
+
+const HOLDS_AT_ONCE = 10;
+
+async function setPaymentStatus(
+  tx: Tx,
+  booking: BookingRow,
+  paymentStatus: PaymentState,
+): Promise<void> {
+  if (
+    booking.paymentStatus === paymentStatus ||
+    booking.paymentStatus === "paid"
+  )
+    return;
+  await updateBookings(tx.db, [booking.id], { paymentStatus });
+  announceStatus(tx, booking);
+}
+
+/** A gateway that does not answer leaves the job unpaid for now, and the hold due to be tried again. */
+export async function captureHold(
+  { gateway, transact, logger }: Runtime,
+  holdId: string,
+  bookingId: string,
+): Promise<void> {
+  const outcome = await gateway
+    .capture(holdId)
+    .catch((error: unknown) =>
+      logger.warn({ err: error, holdId }, "A capture will be tried again"),
+    );
+  await transact(async (tx) => {
+    const booking = found(await lockBooking(tx, bookingId));
+    if (outcome === "captured")
+      await moveHolds(tx.db, [holdId], "capturing", { state: "captured" });
+    if (outcome === "refused") await releaseHolds(tx, [holdId], "capturing");
+    await setPaymentStatus(
+      tx,
+      booking,
+      outcome === "captured" ? "paid" : "unpaid",
+    );
+  });
+}
+
+async function settleHold(runtime: Runtime, hold: HoldRow): Promise<void> {
+  if (hold.state === "capturing" && hold.capturedForId)
+    return captureHold(runtime, hold.id, hold.capturedForId);
+  try {
+    await runtime.gateway.release(hold.id);
+    await moveHolds(runtime.db, [hold.id], "releasing", { state: "released" });
+  } catch (error) {
+    runtime.logger.warn(
+      { err: error, holdId: hold.id },
+      "A release will be tried again",
+    );
+  }
+}
+
+/** Says whether there were any. */
+export async function settleDueHolds(runtime: Runtime): Promise<boolean> {
+  const due = await leaseDueHolds(
+    runtime.db,
+    runtime.clock.now(),
+    HOLDS_AT_ONCE,
+  );
+  await Promise.all(due.map((hold) => settleHold(runtime, hold)));
+  return due.length > 0;
+}
+
+export function settleUnpaidJob(
+  { transact }: Runtime,
+  bookingId: string,
+): Promise<void> {
+  return transact(async (tx) => {
+    const booking = found(await lockBooking(tx, bookingId));
+    if (booking.paymentStatus !== "unpaid")
+      throw new Failure("invalid_transition", "This job is not unpaid.");
+    // Paid another way, so a capture that is still being retried must stop.
+    if (booking.holdId) await releaseHolds(tx, [booking.holdId], "capturing");
+    await setPaymentStatus(tx, booking, "paid");
+  });
+}

@@ -1,0 +1,173 @@
+import type { UserRow } from "@/drizzle/schema";
+import type { ParsedInput, SignedIn } from "@/shared/contract";
+import {
+  hashPassword,
+  passwordMatches,
+  temporaryPassword,
+} from "../accounts/passwords";
+import {
+  digest,
+  openSession,
+  revokeSessions,
+  type Caller,
+} from "../accounts/sessions";
+import {
+  countOperators,
+  findUser,
+  insertUser,
+  lockUser,
+  presentAccount,
+  updateUser,
+} from "../accounts/users";
+import type { Tx } from "../db/tx";
+import { Failure, found } from "../failure";
+import { insertProfile } from "../providers/profiles";
+import { recordReferral } from "../rewards/rewards";
+import { lockInstallation } from "../settings/settings";
+import { goOffline } from "./provider-state";
+import type { Runtime } from "./runtime";
+
+type Registration = ParsedInput<"POST /auth/register">["body"];
+
+const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
+  token: await openSession(tx, user.id),
+  user: presentAccount(user),
+});
+
+async function requireSetupCode(
+  tx: Tx,
+  expected: string | undefined,
+  given: string | null | undefined,
+): Promise<void> {
+  await lockInstallation(tx);
+  // Digests are compared, so the time taken says nothing about the code.
+  if (
+    !expected ||
+    digest(given ?? "") !== digest(expected) ||
+    (await countOperators(tx.db)) > 0
+  ) {
+    throw new Failure(
+      "forbidden",
+      "The set-up code is wrong, or has been used.",
+    );
+  }
+}
+
+export async function register(
+  runtime: Runtime,
+  form: Registration,
+  ipAddress: string,
+): Promise<SignedIn> {
+  await runtime.limits.countRegistration(ipAddress);
+  const passwordHash = await hashPassword(form.password);
+  return runtime.transact(async (tx) => {
+    const { role, name, phone, language = "en", referralCode } = form;
+    if (role === "operator")
+      await requireSetupCode(tx, runtime.setupCode, form.setupCode);
+    const referrer = referralCode
+      ? await findUser(tx.db, "referralCode", referralCode)
+      : undefined;
+    if (referralCode && !referrer) throw new Failure("referral_unknown");
+
+    const user = await insertUser(tx, {
+      role,
+      name,
+      phone,
+      language,
+      passwordHash,
+      referredBy: referrer?.id ?? null,
+    });
+    if (referrer) await recordReferral(tx, referrer.id, user.id);
+    if (role === "provider") await insertProfile(tx, user.id);
+    return signedIn(tx, user);
+  });
+}
+
+export async function signIn(
+  { db, limits, transact }: Runtime,
+  phone: string,
+  password: string,
+): Promise<SignedIn> {
+  const refusal = new Failure(
+    "unauthenticated",
+    "The phone number or the password is wrong.",
+  );
+  const user = await findUser(db, "phone", phone);
+  if (
+    !(await limits.guardPassword(phone, () =>
+      passwordMatches(user?.passwordHash, password),
+    )) ||
+    !user
+  )
+    throw refusal;
+  return transact(async (tx) => {
+    // A password changed since the check must not let the old one in.
+    if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash)
+      throw refusal;
+    return signedIn(tx, user);
+  });
+}
+
+export function signOut({ transact }: Runtime, caller: Caller): Promise<void> {
+  return transact(async (tx) => {
+    await revokeSessions(tx, caller.id, caller.tokenHash);
+    if (caller.role === "provider") await goOffline(tx, caller.id);
+  });
+}
+
+async function setPassword(
+  tx: Tx,
+  userId: string,
+  passwordHash: string,
+): Promise<UserRow> {
+  const user = await updateUser(tx.db, userId, { passwordHash });
+  await revokeSessions(tx, userId);
+  return user;
+}
+
+export async function changePassword(
+  { db, limits, transact }: Runtime,
+  { id }: Caller,
+  currentPassword: string,
+  newPassword: string,
+): Promise<SignedIn> {
+  const { phone, passwordHash } = found(await findUser(db, "id", id));
+  if (
+    !(await limits.guardPassword(phone ?? id, () =>
+      passwordMatches(passwordHash, currentPassword),
+    ))
+  )
+    throw new Failure("wrong_password");
+  const newHash = await hashPassword(newPassword);
+  return transact(async (tx) =>
+    signedIn(tx, await setPassword(tx, id, newHash)),
+  );
+}
+
+/** Signs the user out everywhere, lifts any sign-in block, and gives the new password. */
+export async function resetPassword(
+  { limits, transact }: Runtime,
+  user: UserRow,
+): Promise<string> {
+  const password = temporaryPassword();
+  const passwordHash = await hashPassword(password);
+  await transact(async (tx) => {
+    await setPassword(tx, user.id, passwordHash);
+    if (user.role === "provider") await goOffline(tx, user.id);
+  });
+  if (user.phone) await limits.forgetFailedPasswords(user.phone);
+  return password;
+}
+
+export async function issueTemporaryPassword(
+  runtime: Runtime,
+  phone: string,
+): Promise<{ name: string; password: string }> {
+  const user = found(await findUser(runtime.db, "phone", phone));
+  if (user.role === "operator")
+    throw new Failure(
+      "forbidden",
+      "An operator's password is reset on the server.",
+    );
+  return { name: user.name, password: await resetPassword(runtime, user) };
+}
