@@ -29,7 +29,7 @@ export function offsetsBetween(
 ): { from: string; minutes: number }[] {
   const zone = moment.tz.zone(timeZone);
   if (!zone) throw new Error(`No offsets are known for the zone ${timeZone}`);
-  const offsets = [];
+  const offsets: { from: string; minutes: number }[] = [];
   let period = zone.untils.findIndex((until) => until > fromMs);
   let from = fromMs;
   do {

@@ -1,5 +1,6 @@
+import type { ServerResponse } from "node:http";
 import { extname } from "node:path";
-import { Router, type RequestHandler, type Response } from "express";
+import { Router, type RequestHandler } from "express";
 import expressStaticGzip from "express-static-gzip";
 import { contentSecurityPolicy } from "helmet";
 
@@ -51,7 +52,7 @@ const screensToIndex: RequestHandler = (request, _response, next) => {
   next();
 };
 
-function setHeaders(response: Response, path: string): void {
+function setHeaders(response: ServerResponse, path: string): void {
   response.setHeader(
     "Cache-Control",
     HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
