@@ -81,8 +81,10 @@ function blend(top: string, bottom: string, share: number): string {
 function buildTheme(scheme: Scheme, colors: Palette): AppTheme {
   const tones = Object.entries(INKS).map(([tone, [light, dark]]) => {
     const ink = scheme === "light" ? light : dark;
-    const tint = blend(ink, colors.card, scheme === "light" ? 0.09 : 0.12);
-    return [tone, { ink, tint, edge: blend(ink, colors.card, 0.28) }];
+    // Both schemes tint with the brighter of the two, since the darker one thins to grey.
+    const tint = blend(dark, colors.card, scheme === "light" ? 0.16 : 0.12);
+    const edge = blend(dark, colors.card, scheme === "light" ? 0.5 : 0.28);
+    return [tone, { ink, tint, edge }];
   });
   return { scheme, colors, tones: Object.fromEntries(tones) };
 }

@@ -10,7 +10,7 @@ const STORAGE_KEY = "language";
 type LanguageState = {
   language: Language;
   t: Translate;
-  /** Whether someone picked it since the app started. */
+  /** Picked while signed out, so it goes to the account that signs in next. */
   picked: boolean;
 };
 

@@ -1,3 +1,48 @@
 import type { Area } from "../types";
 
-export const errors: Area<"errors"> = {};
+export const errors: Area<"errors"> = {
+  unreachable: "Serveur injoignable. Vérifiez votre connexion et réessayez.",
+  timeout: "Le serveur a mis trop de temps à répondre. Réessayez.",
+  unexpected: "Une erreur est survenue. Réessayez.",
+  required: "Remplissez ce champ.",
+  invalidField: "Vérifiez cette saisie.",
+  tooLong: "%{limit} caractères au maximum.",
+  amount: {
+    malformed: "Saisissez un montant, par exemple 19,99.",
+    ambiguous: "Ce montant est ambigu. Retirez le séparateur de milliers.",
+    too_precise: "Trop de décimales pour cette devise.",
+    too_big: "Ce montant est trop élevé.",
+  },
+  invalid_request: "Une information n'est pas valide. Vérifiez et réessayez.",
+  unauthenticated: "Ce numéro et ce mot de passe ne correspondent pas.",
+  card_declined:
+    "La carte a été refusée. Utilisez-en une autre ou payez en espèces.",
+  forbidden: "Ce compte n'est pas autorisé à faire cela.",
+  not_found: "Introuvable. Cet élément a peut-être été supprimé.",
+  offer_gone: "Cette offre est terminée.",
+  invalid_transition: "La réservation a évolué, ce n'est plus possible.",
+  too_early: "Le trajet peut commencer 2 heures avant l'heure prévue.",
+  price_changed: "Le prix a changé. Vérifiez le nouveau total.",
+  phone_taken: "Ce numéro a déjà un compte.",
+  active_bookings: "Terminez ou annulez d'abord vos réservations en cours.",
+  coupon_taken: "Un coupon avec ce code existe déjà.",
+  last_operator: "Le seul opérateur ne peut pas être supprimé.",
+  too_large: "C'est trop volumineux pour être envoyé.",
+  schedule_too_soon: "L'heure prévue doit être dans au moins 1 heure.",
+  schedule_too_far: "L'heure prévue doit être dans 30 jours au plus.",
+  coupon_unknown: "Code inconnu. Vérifiez la saisie.",
+  coupon_expired: "Ce coupon a expiré.",
+  coupon_used_up: "Ce coupon est épuisé.",
+  coupon_minimum_not_met: "Le minimum de ce coupon n'est pas atteint.",
+  referral_unknown: "Code de parrainage inconnu. Vérifiez-le ou laissez vide.",
+  service_unavailable: "Ce service n'est pas réservable pour le moment.",
+  cards_unavailable:
+    "Le paiement par carte est indisponible. Payez en espèces.",
+  cash_not_confirmed: "Confirmez la réception des espèces.",
+  too_many_bookings:
+    "Vous pouvez avoir 20 réservations en cours. Terminez-en ou annulez-en une.",
+  wrong_password: "Ce n'est pas votre mot de passe actuel.",
+  rate_limited: "Trop de tentatives. Réessayez dans quelques minutes.",
+  internal: "Une erreur est survenue sur le serveur. Réessayez.",
+  unavailable: "Le service est momentanément indisponible. Réessayez.",
+};

@@ -1,0 +1,58 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+import { ConfirmHost } from "@/components/ui/confirm-host";
+import { CrashGuard } from "@/components/ui/crash-guard";
+import { DirectionView } from "@/components/ui/direction-view";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useLanguage } from "@/hooks/use-language";
+import { setPageLanguage } from "@/lib/device/page-language";
+import { loadFormRules } from "@/lib/forms/load-rules";
+import { queryClient } from "@/lib/query/client";
+import { restoreFromDevice, startServices } from "@/lib/start-up";
+import { SECOND } from "@/shared/durations";
+import { toPaperTheme } from "./navigation/library-themes";
+import { RootNavigator } from "./navigation/root-navigator";
+
+export function AppRoot(): ReactElement {
+  const theme = useAppTheme();
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  const language = useLanguage();
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreFromDevice().then(() => setRestored(true));
+    // Once the first screen is up, so that forms still work if the connection drops.
+    const timer = setTimeout(
+      () => loadFormRules().catch(() => undefined),
+      2 * SECOND,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  useEffect(() => (restored ? startServices() : undefined), [restored]);
+  useEffect(() => setPageLanguage(language), [language]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={paperTheme}>
+          <DirectionView
+            style={[styles.root, { backgroundColor: theme.colors.page }]}
+          >
+            <StatusBar style="auto" />
+            <CrashGuard>{restored && <RootNavigator />}</CrashGuard>
+            <ConfirmHost />
+          </DirectionView>
+        </PaperProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

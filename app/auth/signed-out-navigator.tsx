@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { Stack, StackNavigator } from "@/app/navigation/stack";
+import { EmergencyScreen } from "@/app/account/emergency-screen";
+import { RegisterScreen } from "./register-screen";
+import { SignInScreen } from "./sign-in-screen";
+
+export function SignedOutNavigator(): ReactElement {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="Emergency" component={EmergencyScreen} />
+    </StackNavigator>
+  );
+}

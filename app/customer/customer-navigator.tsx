@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
+import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
+import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
+import { useT } from "@/hooks/use-language";
+import type { CustomerTabParams } from "@/lib/navigation/screens";
+import { ChatScreen } from "@/app/account/chat-screen";
+import { SettingsScreen } from "@/app/account/settings-screen";
+import { BookingScreen } from "./booking-screen";
+import { BookingStatusScreen } from "./booking-status-screen";
+import { HomeScreen } from "./home-screen";
+import { MyBookingsScreen } from "./my-bookings-screen";
+import { PaymentMethodsScreen } from "./payment-methods-screen";
+import { RateScreen } from "./rate-screen";
+import { RescheduleScreen } from "./reschedule-screen";
+import { RewardsScreen } from "./rewards-screen";
+
+const Tabs = createBottomTabNavigator<CustomerTabParams>();
+
+function CustomerTabs(): ReactElement {
+  const t = useT();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={tabOptions(t("common.tabs.home"), "home-variant")}
+      />
+      <Tabs.Screen
+        name="MyBookings"
+        component={MyBookingsScreen}
+        options={tabOptions(t("common.tabs.myBookings"), "calendar-clock")}
+      />
+      <Tabs.Screen
+        name="Rewards"
+        component={RewardsScreen}
+        options={tabOptions(t("common.tabs.rewards"), "gift")}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t("common.tabs.settings"), "cog")}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function CustomerNavigator(): ReactElement {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen
+        name="BookingStatus"
+        component={BookingStatusScreen}
+        getId={byBookingId}
+      />
+      <Stack.Screen
+        name="Reschedule"
+        component={RescheduleScreen}
+        getId={byBookingId}
+      />
+      <Stack.Screen name="Chat" component={ChatScreen} getId={byBookingId} />
+      <Stack.Screen name="Rate" component={RateScreen} getId={byBookingId} />
+      <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+      {ACCOUNT_SCREENS}
+    </StackNavigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import type { AppTheme } from "@/constants/theme";
+
+export function toPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
+  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+  // Paper asks browsers for Roboto; the look uses the system's font.
+  const fonts = Object.entries(base.fonts).map(([name, font]) => [
+    name,
+    { ...font, fontFamily: DefaultTheme.fonts.regular.fontFamily },
+  ]);
+  return {
+    ...base,
+    fonts: Object.fromEntries(fonts),
+    colors: {
+      ...base.colors,
+      primary: colors.brand,
+      onPrimary: colors.onBrand,
+      primaryContainer: tones.brand.tint,
+      onPrimaryContainer: tones.brand.ink,
+      secondaryContainer: tones.brand.tint,
+      onSecondaryContainer: tones.brand.ink,
+      background: colors.page,
+      onBackground: colors.text,
+      surface: colors.card,
+      onSurface: colors.text,
+      surfaceVariant: colors.line,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.line,
+      error: tones.bad.ink,
+      backdrop: colors.backdrop,
+    },
+  };
+}
+
+export function toNavigationTheme({ scheme, colors, tones }: AppTheme): Theme {
+  return {
+    ...(scheme === "dark" ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: tones.brand.ink,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.line,
+      notification: tones.bad.ink,
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { lazy, Suspense, useMemo, type ReactElement } from "react";
+import { SignedOutNavigator } from "@/app/auth/signed-out-navigator";
+import { CustomerNavigator } from "@/app/customer/customer-navigator";
+import { useSessionUser } from "@/hooks/use-account";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useDirection, useT } from "@/hooks/use-language";
+import { linkingFor } from "@/lib/navigation/linking";
+import { navigationRef } from "@/lib/navigation/navigation-ref";
+import { toNavigationTheme } from "./library-themes";
+import { SignedInEffects } from "./signed-in-effects";
+
+const staffNavigator = (name: "ProviderNavigator" | "OperatorNavigator") =>
+  lazy(async () => ({ default: (await import("./staff-navigators"))[name] }));
+
+const NAVIGATORS = {
+  signedOut: SignedOutNavigator,
+  customer: CustomerNavigator,
+  provider: staffNavigator("ProviderNavigator"),
+  operator: staffNavigator("OperatorNavigator"),
+};
+
+export function RootNavigator(): ReactElement {
+  const t = useT();
+  const theme = useAppTheme();
+  const direction = useDirection();
+  const user = useSessionUser();
+  const role = user?.role;
+  const linking = useMemo(() => linkingFor(role), [role]);
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const Navigator = NAVIGATORS[role ?? "signedOut"];
+
+  return (
+    <Suspense>
+      <NavigationContainer
+        // Nothing of one account's screens carries over to the next.
+        key={`${user?.id} ${role}`}
+        ref={navigationRef}
+        linking={linking}
+        direction={direction}
+        theme={navigationTheme}
+        documentTitle={{ formatter: () => t("common.appName") }}
+      >
+        <Navigator />
+        {user && <SignedInEffects />}
+      </NavigationContainer>
+    </Suspense>
+  );
+}

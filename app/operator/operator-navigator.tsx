@@ -1,0 +1,50 @@
+import { createDrawerNavigator } from "@react-navigation/drawer";
+import type { ReactElement } from "react";
+import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
+import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
+import type { OperatorDrawerParams } from "@/lib/navigation/screens";
+import { SettingsScreen } from "@/app/account/settings-screen";
+import { BookingHistoryScreen } from "./booking-history-screen";
+import { CouponsScreen } from "./coupons-screen";
+import { EmergencyContactsScreen } from "./emergency-contacts-screen";
+import { FirmSettingsScreen } from "./firm-settings-screen";
+import { OpenBookingsScreen } from "./open-bookings-screen";
+import { ProvidersScreen } from "./providers-screen";
+import { ServiceTypesScreen } from "./service-types-screen";
+import { SetupScreen } from "./setup-screen";
+import { UnpaidScreen } from "./unpaid-screen";
+
+const Drawer = createDrawerNavigator<OperatorDrawerParams>();
+
+function OperatorDrawer(): ReactElement {
+  return (
+    <Drawer.Navigator screenOptions={{ headerShown: false }}>
+      <Drawer.Screen name="OpenBookings" component={OpenBookingsScreen} />
+      <Drawer.Screen name="ServiceTypes" component={ServiceTypesScreen} />
+      <Drawer.Screen name="Providers" component={ProvidersScreen} />
+      <Drawer.Screen name="Coupons" component={CouponsScreen} />
+      <Drawer.Screen
+        name="EmergencyContacts"
+        component={EmergencyContactsScreen}
+      />
+      <Drawer.Screen name="Unpaid" component={UnpaidScreen} />
+      <Drawer.Screen name="FirmSettings" component={FirmSettingsScreen} />
+      <Drawer.Screen name="Setup" component={SetupScreen} />
+      <Drawer.Screen name="Settings" component={SettingsScreen} />
+    </Drawer.Navigator>
+  );
+}
+
+export function OperatorNavigator(): ReactElement {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="OperatorDrawer" component={OperatorDrawer} />
+      <Stack.Screen
+        name="BookingHistory"
+        component={BookingHistoryScreen}
+        getId={byBookingId}
+      />
+      {ACCOUNT_SCREENS}
+    </StackNavigator>
+  );
+}

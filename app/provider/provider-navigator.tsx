@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
+import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
+import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
+import { useT } from "@/hooks/use-language";
+import type { ProviderTabParams } from "@/lib/navigation/screens";
+import { ChatScreen } from "@/app/account/chat-screen";
+import { SettingsScreen } from "@/app/account/settings-screen";
+import { AgendaScreen } from "./agenda-screen";
+import { JobScreen } from "./job-screen";
+import { ProviderHomeScreen } from "./provider-home-screen";
+import { ProviderProfileScreen } from "./provider-profile-screen";
+
+const Tabs = createBottomTabNavigator<ProviderTabParams>();
+
+function ProviderTabs(): ReactElement {
+  const t = useT();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="ProviderHome"
+        component={ProviderHomeScreen}
+        options={tabOptions(t("common.tabs.home"), "home-variant")}
+      />
+      <Tabs.Screen
+        name="Agenda"
+        component={AgendaScreen}
+        options={tabOptions(t("common.tabs.agenda"), "calendar-clock")}
+      />
+      <Tabs.Screen
+        name="ProviderProfile"
+        component={ProviderProfileScreen}
+        options={tabOptions(t("common.tabs.profile"), "account")}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t("common.tabs.settings"), "cog")}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function ProviderNavigator(): ReactElement {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="ProviderTabs" component={ProviderTabs} />
+      <Stack.Screen name="Job" component={JobScreen} getId={byBookingId} />
+      <Stack.Screen name="Chat" component={ChatScreen} getId={byBookingId} />
+      {ACCOUNT_SCREENS}
+    </StackNavigator>
+  );
+}

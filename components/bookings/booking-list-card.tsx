@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from "react";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { ServiceTile } from "@/components/ui/icon-tile";
+import { Column, Row } from "@/components/ui/layout";
+import { serviceTone, SPACE } from "@/constants/theme";
+import { useSessionUser } from "@/hooks/use-account";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { bookingTime } from "@/lib/format/booking-time";
+import type { Booking } from "@/shared/contract";
+import { isOpen } from "@/shared/statuses";
+import { StatusBadge } from "./status-badge";
+
+type Props = {
+  booking: Booking;
+  onPress?: (booking: Booking) => void;
+  /** The server's time. Given outside a list that is grouped by day, it makes the card name the day. */
+  now?: number;
+  /** More lines at the foot. Buttons only if there is no `onPress`. */
+  children?: ReactNode;
+};
+
+/** Time, then service, then the other person. */
+export function BookingListCard({
+  booking,
+  onPress,
+  now,
+  children,
+}: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const person =
+    useSessionUser()?.role === "customer" ? booking.provider : booking.customer;
+  const instant = bookingTime(booking);
+  const time =
+    now === undefined
+      ? formats.time(instant, booking)
+      : formats.dayAndTime(instant, booking, now);
+  const zoneNote = formats.zoneNote(instant, booking);
+  const open = isOpen(booking.status);
+  const detail = [
+    person && formats.personName(person),
+    booking.address && formats.userText(booking.address.label),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <Card
+      stripe={serviceTone(booking.service)}
+      onPress={onPress && (() => onPress(booking))}
+      testID="booking-card"
+    >
+      <Row gap={SPACE.md}>
+        <Column grow gap={2}>
+          <AppText variant="strong">
+            {open && !booking.scheduledFor
+              ? t("common.nowSince", { time: formats.time(instant, booking) })
+              : time}
+          </AppText>
+          {zoneNote && (
+            <AppText variant="caption" tone="info">
+              {zoneNote}
+            </AppText>
+          )}
+          <AppText>{formats.serviceName(booking.service)}</AppText>
+          {detail ? (
+            <AppText variant="caption" muted numberOfLines={1}>
+              {detail}
+            </AppText>
+          ) : null}
+        </Column>
+        <ServiceTile service={booking.service} />
+      </Row>
+      <Row wrap spread>
+        <Row wrap gap={6}>
+          <StatusBadge booking={booking} />
+        </Row>
+        {(open || booking.status === "completed") && (
+          <AppText variant="row">
+            {formats.money(booking.totalMinor, booking.currency)}
+          </AppText>
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+import {
+  connectionOf,
+  useConnectionStore,
+  type Connection,
+} from "@/lib/stores/connection";
+
+export const useConnection = (): Connection => useConnectionStore(connectionOf);

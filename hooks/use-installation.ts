@@ -1,0 +1,17 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { api } from "@/lib/api";
+import { KEPT_OFFLINE } from "@/lib/query/client";
+import { queryKeys } from "@/lib/query/keys";
+import type { RouteReply } from "@/shared/contract";
+import { MINUTE } from "@/shared/durations";
+
+export function useInstallation(): UseQueryResult<
+  RouteReply<"GET /installation">
+> {
+  return useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: queryKeys.installation,
+    queryFn: () => api("GET /installation"),
+    staleTime: MINUTE,
+  });
+}

@@ -1,0 +1,14 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { api } from "@/lib/api";
+import { KEPT_OFFLINE } from "@/lib/query/client";
+import { queryKeys } from "@/lib/query/keys";
+import type { ServiceType } from "@/shared/contract";
+
+/** The active ones. */
+export function useServiceTypes(): UseQueryResult<ServiceType[]> {
+  return useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: queryKeys.serviceTypes,
+    queryFn: async () => (await api("GET /service-types")).items,
+  });
+}

@@ -1,0 +1,108 @@
+import { create, isAxiosError, isCancel, type AxiosResponse } from "axios";
+import type {
+  RouteInput,
+  RouteName,
+  RouteReply,
+  Routes,
+} from "@/shared/contract";
+import { SECOND } from "@/shared/durations";
+import { resolveRoute } from "@/shared/route-request";
+import { ApiFailure, failureOfReply } from "./failure";
+
+export const REQUEST_TIMEOUT = 15 * SECOND;
+
+/** A part whose fields are all optional may be left out. */
+type Relaxed<Input> = {
+  [
+    Part in keyof Input as object extends Input[Part] ? never : Part
+  ]: Input[Part];
+} & Partial<Input>;
+
+export type ApiRequest<Name extends RouteName> = Relaxed<RouteInput<Name>> &
+  (Routes[Name] extends { image: "body" }
+    ? { body: Blob | ArrayBuffer }
+    : unknown) & { signal?: AbortSignal };
+
+export type ApiClient = <Name extends RouteName>(
+  route: Name,
+  ...request: object extends ApiRequest<Name>
+    ? [request?: ApiRequest<Name>]
+    : [request: ApiRequest<Name>]
+) => Promise<RouteReply<Name>>;
+
+type AnyRequest = {
+  params?: Record<string, string>;
+  query?: object;
+  headers?: Record<string, string>;
+  body?: unknown;
+  signal?: AbortSignal;
+};
+
+export type ApiClientOptions = {
+  baseUrl: string;
+  getToken: () => Promise<string | null>;
+  onUnauthenticated: (token: string | null) => void;
+  /** `sentAt` is on the monotonic clock. */
+  onServerTime: (serverTime: number, sentAt: number) => void;
+  onReachable: (reachable: boolean) => void;
+};
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const http = create({
+    baseURL: options.baseUrl,
+    timeout: REQUEST_TIMEOUT,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+
+  async function exchange(
+    route: RouteName,
+    { params, query, headers, body, signal }: AnyRequest,
+    token: string | null,
+  ): Promise<AxiosResponse> {
+    const { method, path } = resolveRoute(route, params);
+    try {
+      return await http.request({
+        method,
+        url: path,
+        params: query,
+        data:
+          body ?? (method === "GET" || method === "DELETE" ? undefined : {}),
+        headers: {
+          ...(route === "PUT /provider/photo" && {
+            "content-type": "application/octet-stream",
+          }),
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...headers,
+        },
+        signal,
+      });
+    } catch (error) {
+      if (isCancel(error) || !isAxiosError(error)) throw error;
+      options.onReachable(false);
+      throw new ApiFailure(
+        error.code === "ETIMEDOUT" ? "timeout" : "unreachable",
+      );
+    }
+  }
+
+  async function call(route: RouteName, request: AnyRequest = {}) {
+    const token = await options.getToken();
+    const sentAt = performance.now();
+    const { status, headers, data } = await exchange(route, request, token);
+
+    // Only our server sends this header; a proxy's error page or a Wi-Fi portal does not.
+    const serverTime = Date.parse(String(headers["x-server-time"]));
+    const ours = !Number.isNaN(serverTime);
+    if (ours) options.onServerTime(serverTime, sentAt);
+    options.onReachable(ours || status === 413);
+    if (ours && status < 300) return status === 204 ? undefined : data;
+
+    const failure = failureOfReply(status, ours ? data : undefined);
+    if (failure.code === "unauthenticated" && route !== "POST /auth/sign-in")
+      options.onUnauthenticated(token);
+    throw failure;
+  }
+
+  return call as ApiClient;
+}

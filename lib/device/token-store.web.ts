@@ -1,0 +1,8 @@
+const KEY = "session-token";
+
+export const tokenStore = {
+  read: async (): Promise<string | null> => localStorage.getItem(KEY),
+  write: async (token: string): Promise<void> =>
+    localStorage.setItem(KEY, token),
+  erase: async (): Promise<void> => localStorage.removeItem(KEY),
+};

@@ -1,0 +1,176 @@
+import type { Translate } from "@/lib/i18n";
+import { DAY, HOUR, MINUTE } from "@/shared/durations";
+import {
+  instantsOfWallTime,
+  offsetAt,
+  toWallTime,
+  type Offsets,
+} from "@/shared/wall-clock";
+
+/** Milliseconds, or ISO text as the API sends it. */
+export type Instant = number | string;
+/** A booking, an offer or the reply of `GET /schedule`. */
+export type Zone = { offsets: Offsets };
+
+const STYLES = {
+  time: { hour: "numeric", minute: "2-digit" },
+  /** Tue, Jan 12 */
+  day: { weekday: "short", month: "short", day: "numeric" },
+  /** Tuesday, January 12 */
+  fullDay: { weekday: "long", month: "long", day: "numeric" },
+  /** Jan 12, 2027 */
+  date: { year: "numeric", month: "short", day: "numeric" },
+  /** January 2027 */
+  month: { year: "numeric", month: "long" },
+  weekday: { weekday: "short" },
+  weekdayInitial: { weekday: "narrow" },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type WallStyle = keyof typeof STYLES;
+
+const toMs = (instant: Instant): number =>
+  typeof instant === "string" ? Date.parse(instant) : instant;
+
+const phoneOffsetAt = (instant: number): number =>
+  -new Date(instant).getTimezoneOffset();
+
+/** The phone's own zone, for times that belong to no address. */
+export const phoneZoneAt = (instant: Instant): Zone => ({
+  offsets: [
+    { from: "1970-01-01T00:00:00Z", minutes: phoneOffsetAt(toMs(instant)) },
+  ],
+});
+
+/** Whole days since 1970 on the zone's calendar. */
+export const dayNumber = (instant: Instant, { offsets }: Zone): number =>
+  Math.floor(toWallTime(offsets, toMs(instant)) / DAY);
+
+export function utcOffsetText(minutes: number): string {
+  const size = Math.abs(minutes);
+  const rest = size % 60 ? `:${String(size % 60).padStart(2, "0")}` : "";
+  return size
+    ? `UTC${minutes < 0 ? "−" : "+"}${Math.floor(size / 60)}${rest}`
+    : "UTC";
+}
+
+export type TimeFormats = ReturnType<typeof createTimeFormats>;
+
+export function createTimeFormats(
+  locale: string,
+  clock24: boolean,
+  t: Translate,
+) {
+  const formatters: Partial<Record<WallStyle, Intl.DateTimeFormat>> = {};
+
+  /** A wall time (see shared/wall-clock), in the given style. */
+  function wall(wallTime: number, style: WallStyle): string {
+    formatters[style] ??= new Intl.DateTimeFormat(locale, {
+      ...STYLES[style],
+      ...(style === "time" &&
+        (clock24
+          ? { hour: "2-digit", hourCycle: "h23" }
+          : { hourCycle: "h12" })),
+      timeZone: "UTC",
+    });
+    return formatters[style].format(wallTime);
+  }
+
+  const at = (instant: Instant, zone: Zone, style: WallStyle): string =>
+    wall(toWallTime(zone.offsets, toMs(instant)), style);
+
+  /** Which of the two it is, where the clocks go back and a time occurs twice. */
+  function repeat(instant: Instant, { offsets }: Zone): string | undefined {
+    const ms = toMs(instant);
+    const [first, second] = instantsOfWallTime(
+      offsets,
+      toWallTime(offsets, ms),
+    );
+    if (second === undefined) return undefined;
+    return t(
+      ms === first ? "common.time.beforeChange" : "common.time.afterChange",
+    );
+  }
+
+  function time(instant: Instant, zone = phoneZoneAt(instant)): string {
+    const text = at(instant, zone, "time");
+    const which = repeat(instant, zone);
+    return which ? t("common.time.noted", { time: text, note: which }) : text;
+  }
+
+  /** "Today" or "Tomorrow" at the address, when `now` is given; otherwise the date. */
+  function day(
+    instant: Instant,
+    zone = phoneZoneAt(instant),
+    now?: number,
+  ): string {
+    const days =
+      now === undefined ? NaN : dayNumber(instant, zone) - dayNumber(now, zone);
+    // While the phone is on another date, "today" would mean two things.
+    const sameDate =
+      now !== undefined &&
+      dayNumber(now, zone) === dayNumber(now, phoneZoneAt(now));
+    if (sameDate && days === 0) return t("common.time.today");
+    if (sameDate && days === 1) return t("common.time.tomorrow");
+    if (sameDate && days === -1) return t("common.time.yesterday");
+    return at(instant, zone, Math.abs(days) > 180 ? "date" : "day");
+  }
+
+  /** Whose time it is, or undefined when the phone's clock reads the same. */
+  function zoneNote(instant: Instant, { offsets }: Zone): string | undefined {
+    const minutes = offsetAt(offsets, toMs(instant));
+    return minutes === phoneOffsetAt(toMs(instant))
+      ? undefined
+      : t("common.time.atAddress", { offset: utcOffsetText(minutes) });
+  }
+
+  const dayAndTime = (
+    instant: Instant,
+    zone = phoneZoneAt(instant),
+    now?: number,
+  ): string =>
+    t("common.time.dayAndTime", {
+      day: day(instant, zone, now),
+      time: time(instant, zone),
+    });
+
+  /** Complete in itself, for sentences and notifications: day, time and whose time. */
+  function moment(instant: Instant, zone: Zone, now?: number): string {
+    const text = dayAndTime(instant, zone, now);
+    const note = zoneNote(instant, zone);
+    return note ? t("common.time.zoned", { time: text, note }) : text;
+  }
+
+  /** "45 min", "1 h 30 min" or "2 d 3 h", rounded up to the minute. */
+  function duration(ms: number): string {
+    const total = Math.ceil(Math.max(0, ms) / MINUTE) * MINUTE;
+    const days = Math.floor(total / DAY);
+    const hours = Math.floor((total % DAY) / HOUR);
+    const minutes = (total % HOUR) / MINUTE;
+    return [
+      days > 0 && t("common.units.days", { count: days }),
+      hours > 0 && t("common.units.hours", { count: hours }),
+      days === 0 &&
+        (minutes > 0 || hours === 0) &&
+        t("common.units.minutes", { count: minutes }),
+    ]
+      .filter(Boolean)
+      .join(" ");
+  }
+
+  return {
+    wall,
+    at,
+    time,
+    day,
+    repeat,
+    zoneNote,
+    dayAndTime,
+    moment,
+    duration,
+  };
+}
+
+/** "9:05", rounded up to the second. */
+export function countdownText(ms: number): string {
+  const seconds = Math.ceil(Math.max(0, ms) / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}

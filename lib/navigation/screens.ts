@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+// Parameters appear in web addresses: ids and short flags only, never anything personal.
+
+export type CustomerTabParams = {
+  Home: undefined;
+  MyBookings: undefined;
+  Rewards: undefined;
+  Settings: undefined;
+};
+
+export type ProviderTabParams = {
+  ProviderHome: undefined;
+  Agenda: undefined;
+  ProviderProfile: undefined;
+  Settings: undefined;
+};
+
+export type OperatorDrawerParams = {
+  OpenBookings: undefined;
+  ServiceTypes: undefined;
+  Providers: undefined;
+  Coupons: undefined;
+  EmergencyContacts: undefined;
+  Unpaid: undefined;
+  FirmSettings: undefined;
+  Setup: undefined;
+  Settings: undefined;
+};
+
+/** Every stack screen. Each role's navigator registers its own share of them. */
+export type StackParams = {
+  SignIn: undefined;
+  Register: { setup?: string } | undefined;
+
+  Emergency: undefined;
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  Chat: { bookingId: string };
+
+  CustomerTabs: NavigatorScreenParams<CustomerTabParams> | undefined;
+  /** `againId` names an earlier booking to fill the form from. */
+  Booking: { serviceTypeId: string; againId?: string };
+  BookingStatus: { bookingId: string };
+  Reschedule: { bookingId: string };
+  Rate: { bookingId: string };
+  PaymentMethods: undefined;
+
+  ProviderTabs: NavigatorScreenParams<ProviderTabParams> | undefined;
+  Job: { bookingId: string };
+
+  OperatorDrawer: NavigatorScreenParams<OperatorDrawerParams> | undefined;
+  BookingHistory: { bookingId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

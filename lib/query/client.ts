@@ -1,0 +1,30 @@
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { failureCode } from "@/lib/api/failure";
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Requests are never parked: without a connection they fail at once, and the screen says so.
+    queries: {
+      networkMode: "always",
+      refetchOnWindowFocus: "always",
+      retry: (failures, error) =>
+        failures < 2 && failureCode(error) === "unavailable",
+    },
+    mutations: { networkMode: "always" },
+  },
+});
+
+/** Spread into a query's options to keep its data for use offline. */
+export const KEPT_OFFLINE = {
+  meta: { keptOffline: true },
+  gcTime: Infinity,
+} as const;
+
+/**
+ * Refetches the queries under a key, or all of them. Invalidating alone would join a first fetch
+ * that is still under way, whose reply may be from before the change.
+ */
+export async function refresh(queryKey?: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}

@@ -1,0 +1,58 @@
+import { create } from "zustand";
+import { api } from "@/lib/api";
+import { serverUrl } from "@/lib/api/server-url";
+import { refreshBooking } from "@/lib/query/bookings";
+import { refresh } from "@/lib/query/client";
+import { queryKeys } from "@/lib/query/keys";
+import { noteTokenRefused, sessionToken } from "@/lib/stores/session";
+import type { ServerEvent } from "@/shared/contract";
+import { createLiveSocket } from "./live-socket";
+import { openSocket } from "./open-socket";
+
+export type EventOf<Type extends ServerEvent["type"]> = Extract<
+  ServerEvent,
+  { type: Type }
+>;
+
+const listeners = new Set<(event: ServerEvent) => void>();
+
+export const useSocketStore = create(() => ({ open: false }));
+
+/** Events are hints: the screens show what a refetch brings. */
+function refreshAfter(event: ServerEvent): void {
+  if (event.type === "booking.status") refreshBooking(event.bookingId);
+  if (event.type === "offer.made" || event.type === "offer.ended")
+    void refresh(queryKeys.offers);
+  if (event.type === "refetch") void refresh();
+}
+
+export const liveSocket = createLiveSocket({
+  getToken: sessionToken,
+  open: (token) => openSocket(serverUrl("/ws").replace(/^http/, "ws"), token),
+  onEvent: (event) => {
+    listeners.forEach((listener) => listener(event));
+    refreshAfter(event);
+  },
+  onOpen: () => {
+    useSocketStore.setState({ open: true });
+    void refresh();
+  },
+  onDrop: () => {
+    useSocketStore.setState({ open: false });
+    // A refused handshake does not say why. This finds a revoked token or an unreachable server.
+    api("GET /me").catch(() => undefined);
+  },
+  onRevoked: noteTokenRefused,
+});
+
+export function stopSocket(): void {
+  liveSocket.stop();
+  useSocketStore.setState({ open: false });
+}
+
+export function onServerEvent(
+  listener: (event: ServerEvent) => void,
+): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

@@ -1,0 +1,15 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// The database and test output change all the time, and hold nothing to bundle.
+const unwatched = ["data", "dist", "test-results"].map(
+  (folder) =>
+    new RegExp(
+      `^${path.join(__dirname, folder, path.sep).replace(/[^\w/]/g, "\\$&")}`,
+    ),
+);
+config.resolver.blockList = [config.resolver.blockList ?? [], unwatched].flat();
+
+module.exports = config;
