@@ -1,0 +1,37 @@
+import { openSettings, openURL } from "expo-linking";
+import { Platform } from "react-native";
+import type { Point } from "@/shared/distance";
+
+/** Android 11 and later answer `canOpenURL("tel:")` with false even when it works, so this just tries. */
+function tryToOpen(url: string): Promise<boolean> {
+  return openURL(url).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Keeps what a dialler can use; a bare # would end the URL. */
+const dialable = (number: string): string =>
+  number.replace(/[^\d+*#]/g, "").replaceAll("#", "%23");
+
+/** The person still has to press Call. Each of these gives false where no app can take it. */
+export const openDialler = (number: string): Promise<boolean> =>
+  tryToOpen(`tel:${dialable(number)}`);
+
+export const openSms = (number: string): Promise<boolean> =>
+  tryToOpen(`sms:${dialable(number)}`);
+
+/** Goes by the pin, since the label may name no more than a town. */
+export async function openInMaps({ lat, lng }: Point): Promise<boolean> {
+  const pin = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+  if (Platform.OS === "ios") return tryToOpen(`maps://?daddr=${pin}`);
+  if (Platform.OS === "android") return tryToOpen(`geo:${pin}?q=${pin}`);
+  // Browsers have no maps app. A new tab leaves this one reporting the trip.
+  const url = `https://www.openstreetmap.org/directions?to=${pin}`;
+  window.open(url, "_blank", "noopener,noreferrer");
+  return true;
+}
+
+/** Undefined in a browser, where a page cannot open its own permissions. */
+export const openSystemSettings: (() => Promise<void>) | undefined =
+  Platform.OS === "web" ? undefined : openSettings;

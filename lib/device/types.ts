@@ -1,0 +1,37 @@
+import type { AppTheme } from "@/constants/theme";
+import type { Point } from "@/shared/distance";
+
+/** `undetermined`: the person has not been asked yet. */
+export type PermissionState = "granted" | "denied" | "undetermined";
+
+/** `takenAt` is the device's own stamp, not the server's time. */
+export type Fix = Point & { takenAt: number };
+
+export type BackgroundUpdates = {
+  intervalMs: number;
+  precise: boolean;
+  /** What Android shows for as long as the updates run. */
+  notice: { title: string; body: string };
+};
+
+/** What a tap on an alert opens. */
+export type AlertTarget = {
+  screen: "booking" | "chat" | "offers";
+  bookingId: string;
+};
+
+/** An alert replaces an earlier one with the same id. */
+export type LocalAlert = {
+  id: string;
+  title: string;
+  body: string;
+  target: AlertTarget;
+};
+
+export type WallTimePickerProps = {
+  /** A local date and time, held as milliseconds as though it were UTC. */
+  value: number;
+  onChange: (wallTime: number) => void;
+  labels: { date: string; time: string };
+  theme: AppTheme;
+};
