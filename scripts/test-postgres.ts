@@ -6,7 +6,7 @@ const args = process.argv.slice(2);
 const namesTests = args.some((arg) => arg.includes("tests/"));
 const suites = namesTests
   ? []
-  : ["tests/api", "tests/database", "tests/postgres"];
+  : ["tests/api", "tests/cli", "tests/database", "tests/postgres"];
 
 const url =
   process.env.TEST_DATABASE_URL ??

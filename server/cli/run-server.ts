@@ -1,0 +1,89 @@
+import { randomBytes } from "node:crypto";
+import { lookup } from "node:dns/promises";
+import { SECOND } from "@/shared/durations";
+import { systemClock } from "../clock";
+import { openDatabase } from "../db/open";
+import { SetupError } from "../db/setup-error";
+import { startDemo } from "../demo/start-demo";
+import { gazetteer } from "../geo/gazetteer";
+import { WEB_ROOT } from "../package-root";
+import { startServer } from "../start-server";
+import { createLogger } from "./logger";
+import { databaseTarget, type Settings } from "./settings";
+
+const SHUTDOWN_LIMIT = 20 * SECOND;
+
+type Running = { url: string; needsOperator: boolean; close(): Promise<void> };
+
+export async function serve(settings: Settings): Promise<void> {
+  const options = await commonOptions(settings);
+  const connection = await openDatabase(
+    databaseTarget(settings),
+    options.logger,
+  );
+  try {
+    const server = await startServer({
+      ...options,
+      connection,
+      clock: systemClock,
+      cardGateway: settings.CARD_GATEWAY,
+      trustProxy: settings.TRUST_PROXY,
+    });
+    await runUntilStopped(server, settings, options.setupCode);
+  } finally {
+    await connection.close();
+  }
+}
+
+export async function demo(settings: Settings, empty: boolean): Promise<void> {
+  const options = await commonOptions(settings);
+  console.log("Starting the demo. It keeps nothing once it stops.");
+  const server = await startDemo({ ...options, empty });
+  await runUntilStopped(server, settings, options.setupCode);
+}
+
+async function commonOptions({ HOST, PORT, LOG_LEVEL, SETUP_CODE }: Settings) {
+  // Checked here, because later it would look like the database's name failing to resolve.
+  await lookup(HOST).catch(() => {
+    throw new SetupError(
+      `HOST must be an address of this machine, which ${HOST} is not.`,
+    );
+  });
+  // Read now, so that the first customer does not wait for it.
+  gazetteer();
+  return {
+    host: HOST,
+    port: PORT,
+    webRoot: WEB_ROOT,
+    logger: createLogger(LOG_LEVEL),
+    setupCode: SETUP_CODE ?? randomBytes(12).toString("hex"),
+  };
+}
+
+async function runUntilStopped(
+  server: Running,
+  settings: Settings,
+  setupCode: string,
+): Promise<void> {
+  // The handlers stay: under npm, one Ctrl-C arrives twice.
+  const stopped = new Promise((resolve) =>
+    process.on("SIGINT", resolve).on("SIGTERM", resolve),
+  );
+
+  const app = new URL("/app/", settings.PUBLIC_URL ?? server.url);
+  const lines = [`Home Services is running at ${app}`];
+  if (server.needsOperator) {
+    app.searchParams.set("setup", setupCode);
+    lines.push(`Register the first operator, once, at ${app}`);
+  }
+  console.log(lines.join("\n"));
+
+  await stopped;
+  setTimeout(() => {
+    console.error(
+      "home-services: stopped without waiting for the last requests.",
+    );
+    process.exit(1);
+  }, SHUTDOWN_LIMIT).unref();
+  await server.close();
+}

@@ -1,0 +1,142 @@
+import { expect, onTestFinished, test } from "vitest";
+import { apiCaller } from "@/server/demo/api-client";
+import { MINUTE } from "@/shared/durations";
+import { runCommand, startCommand } from "../support/command";
+import {
+  PASSWORD,
+  refusalOf,
+  registerPerson,
+  setUpFirm,
+} from "../support/people";
+import { createTestDatabase } from "../support/test-database";
+import { SETUP_CODE } from "../support/test-server";
+import { openTestSocket } from "../support/test-socket";
+
+/** A server that can be restarted under the people who use it. */
+async function installation(settings = {}) {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  const env = { ...database.env, SETUP_CODE, ...settings };
+  const server = {
+    env,
+    start: async (more = {}) =>
+      Object.assign(server, await startCommand(["serve"], { ...env, ...more })),
+  };
+  return server.start();
+}
+
+test("the printed link registers the first operator, and is not printed again", async () => {
+  const server = await installation({ SETUP_CODE: "" });
+  const [, setupCode] = server.output.stdout.match(
+    /\/app\/\?setup=(\w{20,})\n/,
+  );
+  expect(await registerPerson(server, "operator", { setupCode })).toMatchObject(
+    { role: "operator" },
+  );
+  await server.stop();
+
+  await server.start();
+  expect(server.output.stdout).not.toContain("setup");
+});
+
+test.each(["SIGTERM", "SIGINT"])(
+  "%s closes the sockets and exits cleanly, with nothing personal in the log",
+  async (signal) => {
+    const server = await installation({ LOG_LEVEL: "debug" });
+    const customer = await (await setUpFirm(server)).addCustomer();
+    const { address } = await customer.book();
+    const { closed } = await openTestSocket(server, customer);
+
+    const { code, stdout, stderr } = await server.stop(signal);
+    expect(code).toBe(0);
+    expect(await closed).toBe(1001);
+    for (const secret of [
+      customer.token,
+      customer.phone,
+      customer.name,
+      PASSWORD,
+      address.label,
+    ]) {
+      expect(stdout + stderr).not.toContain(secret);
+    }
+  },
+);
+
+test("a booking survives kill -9, and expires on time with nobody asking", async () => {
+  const server = await installation({ CARD_GATEWAY: "local" });
+  const customer = await (await setUpFirm(server)).addCustomer();
+  await customer.addCard();
+  const booking = await customer.book({ paymentMethod: "card" });
+  await server.stop("SIGKILL");
+
+  await server.start({ TEST_CLOCK_AHEAD: String(5 * MINUTE) });
+  expect(await customer.read(booking.id)).toMatchObject({
+    status: "requested",
+    expiresAt: booking.expiresAt,
+  });
+  const socket = await openTestSocket(server, customer);
+  await server.advance(5 * MINUTE);
+  expect(await socket.next("booking.status")).toMatchObject({
+    bookingId: booking.id,
+    status: "expired",
+  });
+  await expect
+    .poll(() => customer.read(booking.id))
+    .toMatchObject({ paymentStatus: "released" });
+});
+
+test.each([
+  ["1", 200],
+  ["", 429],
+])(
+  "with TRUST_PROXY=%j, the 61st registration from a forwarded address of its own gets %i",
+  async (TRUST_PROXY, status) => {
+    const server = await installation({ TRUST_PROXY });
+    await Promise.all(
+      Array.from({ length: 60 }, () => registerPerson(server, "customer")),
+    );
+    expect(
+      await registerPerson(server, "customer").then(
+        () => 200,
+        (refusal) => refusal.status,
+      ),
+    ).toBe(status);
+  },
+);
+
+test("account rescues a locked-out operator, and makes another", async () => {
+  const server = await installation();
+  const operator = await registerPerson(server, "operator");
+  const customer = await registerPerson(server, "customer", {
+    phone: "+442079460958",
+  });
+  const signIn = (phone, password) =>
+    apiCaller(() => server.url)("POST /auth/sign-in", {
+      body: { phone, password },
+    });
+  for (let i = 0; i < 10; i++)
+    await refusalOf(signIn(operator.phone, "forgotten"));
+  await server.stop();
+
+  const { stdout } = await runCommand(["account", operator.phone], server.env);
+  const password = stdout.trim().split(" ").at(-1);
+  expect(
+    await runCommand(
+      ["account", "+44", "20", "7946", "0958", "--operator"],
+      server.env,
+    ),
+  ).toMatchObject({ code: 0 });
+  expect(
+    await runCommand(["account", "+442079460000"], server.env),
+  ).toMatchObject({
+    code: 1,
+    stderr: "home-services: No account has the number +442079460000.\n",
+  });
+
+  await server.start();
+  expect((await signIn(operator.phone, password)).user.id).toBe(operator.id);
+  expect(await refusalOf(operator.call("GET /me"))).toMatchObject({
+    status: 401,
+  });
+  expect((await signIn(customer.phone, PASSWORD)).user.role).toBe("operator");
+});
