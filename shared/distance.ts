@@ -11,6 +11,8 @@ const TRAVEL_SPEED_KMH = 30;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
+export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
+
 export function greatCircleKm(from: Point, to: Point): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +

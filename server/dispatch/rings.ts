@@ -1,5 +1,10 @@
 import { sql, type SQL } from "drizzle-orm";
-import { EARTH_RADIUS_KM, toRadians, type Point } from "@/shared/distance";
+import {
+  EARTH_RADIUS_KM,
+  toDegrees,
+  toRadians,
+  type Point,
+} from "@/shared/distance";
 import { LIMITS } from "@/shared/limits";
 import { arg } from "../db/prepared";
 import { bandOf } from "../providers/positions";
@@ -8,8 +13,6 @@ import { kmBetween } from "./offerable";
 const RING_EDGES_KM = [0.25, 1, 4, 16, LIMITS.maxRadiusKm];
 /** Keeps rounding from shaving anything off a box. */
 const MARGIN = 1.0001;
-
-const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 /** Degrees of latitude that a kilometre spans at most. */
 export const DEGREES_PER_KM = toDegrees(MARGIN / EARTH_RADIUS_KM);
