@@ -5,7 +5,7 @@ import { argsFor, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 
 /** About 550 m. Stored rows depend on it, so a change needs a migration. */
-const BANDS_PER_DEGREE = 200;
+export const BANDS_PER_DEGREE = 200;
 
 export const bandOf = (lat: number): number =>
   Math.floor(lat * BANDS_PER_DEGREE);
