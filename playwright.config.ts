@@ -3,7 +3,7 @@ import { delimiter, join } from "node:path";
 import { defineConfig } from "@playwright/test";
 
 /** The system's Chromium if it has one; otherwise Playwright uses its own download. */
-const chromium = (process.env.PATH ?? "")
+const chromium = String(process.env.PATH)
   .split(delimiter)
   .flatMap((folder) =>
     ["chromium", "chromium-browser", "google-chrome"].map((name) =>

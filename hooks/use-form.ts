@@ -35,6 +35,11 @@ type FormOptions<Name extends FormRoute, Values> = {
   ) => Promise<unknown>;
 };
 
+type Focusable = { focus: () => void };
+
+/** Kept as its cause rather than its words, which follow the language. */
+type Fault = "checked" | "refused" | ApiFailure;
+
 export type FormState<Values> = {
   values: Values;
   errors: FieldErrors<Values>;
@@ -49,47 +54,70 @@ export type FormState<Values> = {
     value: string;
     error: string | undefined;
     onChangeText: (text: string) => void;
+    ref: (input: Focusable | null) => void;
   };
+  focus: (name: keyof Values) => void;
   submit: () => Promise<void>;
 };
 
 export function useForm<Name extends FormRoute, Values extends object>(
   options: FormOptions<Name, Values>,
 ): FormState<Values> {
+  type Field = keyof Values;
+  type Faults = Partial<Record<Field, Fault>>;
+
   const t = useT();
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(initial);
-  const [errors, setErrors] = useState<FieldErrors<Values>>({});
+  const [faults, setFaults] = useState<Faults>({});
   const [failure, setFailure] = useState<unknown>();
   const [submitting, setSubmitting] = useState(false);
+  const [inputs] = useState(() => new Map<Field, Focusable | null>());
   // State lags a render behind, which is long enough for a double tap.
   const underWay = useRef(false);
 
-  function set<Field extends keyof Values>(field: Field, value: Values[Field]) {
-    setValues((before) => ({ ...before, [field]: value }));
-    setErrors((before) => ({ ...before, [field]: undefined }));
+  const fields = Object.keys(values) as Field[];
+  const fieldAt = (path: unknown) =>
+    fields.find((name) => name === String(path).split(".")[0]);
+  const focus = (field: Field) => inputs.get(field)?.focus();
+
+  function errorOf(field: Field): string | undefined {
+    const fault = faults[field];
+    if (!fault) return undefined;
+    if (fault === "checked") return options.check?.(values)[field];
+    if (fault !== "refused") return failureText(fault, t);
+    return (
+      options.messages?.[field] ??
+      t(values[field] === "" ? "errors.required" : "errors.invalidField")
+    );
   }
 
-  const fieldAt = (path: unknown) =>
-    Object.keys(values).find((name) => name === String(path).split(".")[0]) as
-      keyof Values | undefined;
+  function set<Changed extends Field>(field: Changed, value: Values[Changed]) {
+    setValues((before) => ({ ...before, [field]: value }));
+    setFaults((before) => ({ ...before, [field]: undefined }));
+  }
 
-  const refusal = (field: keyof Values): string =>
-    options.messages?.[field] ??
-    t(values[field] === "" ? "errors.required" : "errors.invalidField");
+  /** Focusing the first faulty field scrolls it into view. Gives whether there was one. */
+  function mark(found: Faults): boolean {
+    setFaults(found);
+    const first = fields.find((field) => found[field]);
+    if (first) focus(first);
+    return first !== undefined;
+  }
 
   async function validateAndSend(): Promise<void> {
     const rules = await loadFormRules();
     const { body: schema } = rules.routes[options.route as FormRoute];
     const parsed = schema.safeParse(options.toBody?.(values, rules) ?? values);
+    const checked = options.check?.(values);
 
-    const found: FieldErrors<Values> = { ...options.check?.(values) };
-    for (const issue of parsed.error?.issues ?? []) {
-      const field = fieldAt(issue.path[0]);
-      if (field) found[field] ??= refusal(field);
+    const found: Faults = {};
+    for (const field of fields) {
+      if (checked?.[field]) found[field] = "checked";
+      else if (parsed.error?.issues.some(({ path }) => path[0] === field))
+        found[field] = "refused";
     }
-    setErrors(found);
-    if (Object.values(found).some(Boolean)) return;
+    if (mark(found)) return;
     if (!parsed.success) throw new ApiFailure("invalid_request");
     await options.onSubmit(parsed.data as BodyOf<ParsedInput<Name>>, values);
   }
@@ -99,8 +127,7 @@ export function useForm<Name extends FormRoute, Values extends object>(
     const named = options.failureFields?.[error.code];
     const field = named ?? fieldAt(error.field);
     if (!field) return setFailure(error);
-    const message = named ? failureText(error, t) : refusal(field);
-    setErrors({ [field]: message } as FieldErrors<Values>);
+    mark({ [field]: named ? error : "refused" } as Faults);
   }
 
   async function submit(): Promise<void> {
@@ -115,16 +142,20 @@ export function useForm<Name extends FormRoute, Values extends object>(
 
   return {
     values,
-    errors,
+    errors: Object.fromEntries(
+      fields.map((field) => [field, errorOf(field)]),
+    ) as FieldErrors<Values>,
     failure: failure === undefined ? undefined : failureText(failure, t),
     submitting,
     edited: JSON.stringify(values) !== JSON.stringify(initial),
     set,
     field: (name) => ({
       value: String(values[name]),
-      error: errors[name],
-      onChangeText: (text) => set(name, text as Values[keyof Values]),
+      error: errorOf(name),
+      onChangeText: (text) => set(name, text as Values[Field]),
+      ref: (input) => void inputs.set(name, input),
     }),
+    focus,
     submit,
   };
 }

@@ -1,6 +1,51 @@
 import type { ReactElement } from "react";
+import { PasswordField } from "@/components/auth/password-field";
+import { AppText } from "@/components/ui/app-text";
+import { FormFooter } from "@/components/ui/form-footer";
 import { Screen } from "@/components/ui/screen";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useForm } from "@/hooks/use-form";
+import { useT } from "@/hooks/use-language";
+import { showToast } from "@/lib/device/toast";
+import { changePassword } from "@/lib/session/actions";
 
 export function ChangePasswordScreen(): ReactElement {
-  return <Screen title="ChangePassword" />;
+  const t = useT();
+  const form = useForm({
+    route: "POST /me/password",
+    initial: { currentPassword: "", newPassword: "" },
+    messages: {
+      currentPassword: t("auth.passwordMissing"),
+      newPassword: t("auth.passwordRule"),
+    },
+    failureFields: { wrong_password: "currentPassword" },
+    onSubmit: async (body): Promise<void> => {
+      await changePassword(body);
+      showToast(t("account.passwordChanged"));
+      leave();
+    },
+  });
+  const leave = useDiscardGuard(form.edited);
+
+  return (
+    <Screen
+      title={t("account.changePassword")}
+      footer={<FormFooter form={form} label={t("common.save")} />}
+    >
+      <AppText muted>{t("account.passwordExplained")}</AppText>
+      <PasswordField
+        label={t("account.currentPassword")}
+        {...form.field("currentPassword")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus("newPassword")}
+      />
+      <PasswordField
+        isNew
+        label={t("account.newPassword")}
+        {...form.field("newPassword")}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,95 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { PasswordField } from "@/components/auth/password-field";
+import { PhoneField } from "@/components/auth/phone-field";
+import { ROLE_LOOKS } from "@/components/auth/role-looks";
+import { Button } from "@/components/ui/button";
+import { ChoiceGroup, ChoiceRow } from "@/components/ui/choice-row";
+import { FormFooter } from "@/components/ui/form-footer";
+import { GroupLabel } from "@/components/ui/group-label";
 import { Screen } from "@/components/ui/screen";
+import { TextField } from "@/components/ui/text-field";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
+import { useT } from "@/hooks/use-language";
+import { useRegistration } from "@/hooks/use-registration";
+import type { ScreenProps } from "@/lib/navigation/screens";
+import { ROLES } from "@/shared/vocabulary";
 
-export function RegisterScreen(): ReactElement {
-  return <Screen title="Register" />;
+export function RegisterScreen({
+  route,
+}: ScreenProps<"Register">): ReactElement {
+  const t = useT();
+  const setupCode = route.params?.setup;
+  const form = useRegistration(setupCode);
+  const [operatorOffered, setOperatorOffered] = useState(Boolean(setupCode));
+  const { role, name, phone, password } = form.values;
+  useDiscardGuard(Boolean(name || phone || password));
+
+  function offerOperator(): void {
+    setOperatorOffered(true);
+    form.set("role", "operator");
+  }
+
+  const codeField = role === "operator" ? "setupCode" : "referralCode";
+
+  return (
+    <Screen
+      title={t("auth.createAccount")}
+      footer={<FormFooter form={form} label={t("auth.register")} />}
+    >
+      <GroupLabel label={t("auth.roleQuestion")} />
+      <ChoiceGroup label={t("auth.roleQuestion")}>
+        {ROLES.filter((choice) => choice !== "operator" || operatorOffered).map(
+          (choice) => (
+            <ChoiceRow
+              key={choice}
+              {...ROLE_LOOKS[choice]}
+              title={t(`common.roles.${choice}`)}
+              caption={t(`auth.roles.${choice}`)}
+              selected={choice === role}
+              onPress={() => form.set("role", choice)}
+            />
+          ),
+        )}
+      </ChoiceGroup>
+      <GroupLabel label={t("auth.details")} />
+      <TextField
+        label={t("auth.name")}
+        {...form.field("name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus("phone")}
+      />
+      <PhoneField
+        form={form}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus("password")}
+      />
+      <PasswordField
+        isNew
+        label={t("auth.password")}
+        {...form.field("password")}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <TextField
+        label={t(`auth.${codeField}`)}
+        hint={role === "operator" ? t("auth.setupCodeHint") : undefined}
+        {...form.field(codeField)}
+        ltr
+        autoCapitalize={role === "operator" ? "none" : "characters"}
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      {!operatorOffered && (
+        <Button
+          label={t("auth.haveSetupCode")}
+          variant="plain"
+          compact
+          onPress={offerOperator}
+        />
+      )}
+    </Screen>
+  );
 }

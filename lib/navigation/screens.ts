@@ -58,7 +58,6 @@ export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}

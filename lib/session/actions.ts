@@ -30,10 +30,14 @@ export async function pickLanguage(language: Language): Promise<void> {
   if (signedIn) saveLanguageToAccount(language);
 }
 
-/** A language just picked on Sign-in wins; otherwise the account brings its own. */
-export async function enterAccount(signedIn: SignedIn): Promise<void> {
+/** The account brings its own language, unless one was just picked on Sign-in or the account is a shared sample. */
+export async function enterAccount(
+  signedIn: SignedIn,
+  { keepLanguage = false } = {},
+): Promise<void> {
   const { language, picked } = useLanguageStore.getState();
-  if (!picked) await setLanguage(signedIn.user.language).catch(console.warn);
+  if (!picked && !keepLanguage)
+    await setLanguage(signedIn.user.language).catch(console.warn);
   await beginSession(signedIn);
   useLanguageStore.setState({ picked: false });
   if (picked && language !== signedIn.user.language)

@@ -1,3 +1,33 @@
 import type { Area } from "../types";
 
-export const auth: Area<"auth"> = {};
+export const auth: Area<"auth"> = {
+  tagline: "فنيّ يصلك الآن أو في الوقت الذي يناسبك",
+  welcome: "ادخل إلى حسابك",
+  signIn: "تسجيل الدخول",
+  createAccount: "إنشاء حساب",
+  register: "إنشاء الحساب",
+  revoked: "انتهت جلستك. سجّل الدخول مجددًا للمتابعة.",
+  forgot: "نسيت كلمة المرور؟ يمكن للشركة منحك كلمة مؤقتة.",
+  phone: "رقم الهاتف",
+  phoneRule: "أدخل الرقم كاملًا وتحقّق من الدولة.",
+  countryCode: "الدولة: %{country} %{code}",
+  password: "كلمة المرور",
+  passwordRule: "استخدم من 8 إلى 128 حرفًا.",
+  passwordMissing: "أدخل كلمة المرور.",
+  showTyping: "إظهار الأحرف",
+  hideTyping: "إخفاء الأحرف",
+  name: "الاسم",
+  nameRule: "أدخل اسمًا لا يتجاوز 100 حرف.",
+  roleQuestion: "أنا",
+  roles: {
+    customer: "أريد حجز خدمة",
+    provider: "أريد استلام أعمال بعد موافقة الشركة",
+    operator: "أقوم بإعداد هذه الشركة",
+  },
+  details: "بياناتك",
+  referralCode: "رمز الإحالة (اختياري)",
+  haveSetupCode: "لديّ رمز إعداد",
+  setupCode: "رمز الإعداد",
+  setupCodeHint: "يعرضه الخادم عند تشغيله، ويُستخدم مرة واحدة.",
+  setupCodeWrong: "رمز الإعداد غير صحيح أو سبق استخدامه.",
+};

@@ -82,4 +82,8 @@ export const common: Area<"common"> = {
       other: "%{count} يومًا",
     },
   },
+  country: {
+    title: "الدولة",
+    noMatch: "لا توجد دولة مطابقة. تحقّق من الكتابة.",
+  },
 };

@@ -1,1 +1,34 @@
-export const account = {} as const;
+export const account = {
+  general: "General",
+  account: "Account",
+  language: "Language",
+  paymentMethods: "Payment Methods",
+  paymentMethodsCaption: "Your saved cards",
+  emergencyCaption: "Numbers to call where you are",
+  editProfile: "Edit profile",
+  phoneHint: "You sign in with this number.",
+  changePassword: "Change password",
+  currentPassword: "Current password",
+  newPassword: "New password",
+  passwordExplained:
+    "Changing your password signs you out on every other device.",
+  passwordChanged: "Password changed",
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutExplained: {
+    customer:
+      "Your bookings stay, but this device will no longer remind you of them.",
+    provider: "You will go offline. Jobs that you accepted stay yours.",
+    operator: "Bookings carry on while you are away.",
+  },
+  deletion: {
+    row: "Delete my account",
+    title: "Delete your account?",
+    explained:
+      "Your name, phone number, photo, addresses, notes, messages and cards are erased at once, and any credit is lost. The amounts of past bookings stay, without your name. This can't be undone.",
+    confirm: "Delete for good",
+    keep: "Keep my account",
+    done: "Your account was deleted.",
+  },
+  about: "Version %{version} · Town names from GeoNames (CC BY 4.0)",
+} as const;

@@ -78,4 +78,8 @@ export const common = {
       other: "%{count} days",
     },
   },
+  country: {
+    title: "Country",
+    noMatch: "No country matches. Check the spelling.",
+  },
 } as const;

@@ -1,3 +1,37 @@
 import type { Area } from "../types";
 
-export const account: Area<"account"> = {};
+export const account: Area<"account"> = {
+  general: "General",
+  account: "Cuenta",
+  language: "Idioma",
+  paymentMethods: "Métodos de pago",
+  paymentMethodsCaption: "Tus tarjetas guardadas",
+  emergencyCaption: "Números a los que llamar donde estés",
+  editProfile: "Editar perfil",
+  phoneHint: "Inicias sesión con este número.",
+  changePassword: "Cambiar contraseña",
+  currentPassword: "Contraseña actual",
+  newPassword: "Contraseña nueva",
+  passwordExplained:
+    "Al cambiar la contraseña se cierra la sesión en tus otros dispositivos.",
+  passwordChanged: "Contraseña cambiada",
+  signOut: "Cerrar sesión",
+  signOutTitle: "¿Cerrar sesión?",
+  signOutExplained: {
+    customer:
+      "Tus reservas se mantienen, pero este dispositivo ya no te las recordará.",
+    provider:
+      "Dejarás de estar disponible. Los trabajos aceptados siguen siendo tuyos.",
+    operator: "Las reservas siguen su curso mientras no estás.",
+  },
+  deletion: {
+    row: "Eliminar mi cuenta",
+    title: "¿Eliminar tu cuenta?",
+    explained:
+      "Tu nombre, teléfono, foto, direcciones, notas, mensajes y tarjetas se borran al instante y pierdes tu saldo. Los importes de reservas pasadas se conservan sin tu nombre. No se puede deshacer.",
+    confirm: "Eliminar para siempre",
+    keep: "Conservar mi cuenta",
+    done: "Tu cuenta se ha eliminado.",
+  },
+  about: "Versión %{version} · Localidades de GeoNames (CC BY 4.0)",
+};

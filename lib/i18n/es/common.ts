@@ -80,4 +80,8 @@ export const common: Area<"common"> = {
       other: "%{count} días",
     },
   },
+  country: {
+    title: "País",
+    noMatch: "Ningún país coincide. Revisa lo escrito.",
+  },
 };

@@ -1,3 +1,37 @@
 import type { Area } from "../types";
 
-export const account: Area<"account"> = {};
+export const account: Area<"account"> = {
+  general: "Général",
+  account: "Compte",
+  language: "Langue",
+  paymentMethods: "Moyens de paiement",
+  paymentMethodsCaption: "Vos cartes enregistrées",
+  emergencyCaption: "Les numéros à appeler là où vous êtes",
+  editProfile: "Modifier le profil",
+  phoneHint: "Ce numéro sert à vous connecter.",
+  changePassword: "Changer le mot de passe",
+  currentPassword: "Mot de passe actuel",
+  newPassword: "Nouveau mot de passe",
+  passwordExplained:
+    "Changer de mot de passe vous déconnecte de tous vos autres appareils.",
+  passwordChanged: "Mot de passe modifié",
+  signOut: "Se déconnecter",
+  signOutTitle: "Se déconnecter ?",
+  signOutExplained: {
+    customer:
+      "Vos réservations restent, mais cet appareil ne vous les rappellera plus.",
+    provider:
+      "Vous passerez hors ligne. Les missions acceptées restent les vôtres.",
+    operator: "Les réservations continuent en votre absence.",
+  },
+  deletion: {
+    row: "Supprimer mon compte",
+    title: "Supprimer votre compte ?",
+    explained:
+      "Vos nom, numéro, photo, adresses, notes, messages et cartes sont effacés aussitôt, et votre crédit est perdu. Les montants des réservations passées restent, sans votre nom. C'est définitif.",
+    confirm: "Supprimer définitivement",
+    keep: "Garder mon compte",
+    done: "Votre compte a été supprimé.",
+  },
+  about: "Version %{version} · Noms de villes : GeoNames (CC BY 4.0)",
+};

@@ -1,3 +1,34 @@
 import type { Area } from "../types";
 
-export const auth: Area<"auth"> = {};
+export const auth: Area<"auth"> = {
+  tagline: "Un pro, maintenant ou quand vous voulez",
+  welcome: "Connectez-vous à votre compte",
+  signIn: "Se connecter",
+  createAccount: "Créer un compte",
+  register: "Créer le compte",
+  revoked: "Votre session a pris fin. Reconnectez-vous pour continuer.",
+  forgot:
+    "Mot de passe oublié ? L'entreprise peut vous en donner un temporaire.",
+  phone: "Numéro de téléphone",
+  phoneRule: "Saisissez le numéro complet et vérifiez le pays.",
+  countryCode: "Pays : %{country} %{code}",
+  password: "Mot de passe",
+  passwordRule: "De 8 à 128 caractères.",
+  passwordMissing: "Saisissez votre mot de passe.",
+  showTyping: "Afficher les caractères",
+  hideTyping: "Masquer les caractères",
+  name: "Nom",
+  nameRule: "Saisissez un nom de 100 caractères au plus.",
+  roleQuestion: "Je suis",
+  roles: {
+    customer: "Je veux réserver un service",
+    provider: "Je veux des missions, après validation par l'entreprise",
+    operator: "Je configure cette entreprise",
+  },
+  details: "Vos coordonnées",
+  referralCode: "Code de parrainage (facultatif)",
+  haveSetupCode: "J'ai un code d'installation",
+  setupCode: "Code d'installation",
+  setupCodeHint: "Le serveur l'affiche au démarrage. Il ne sert qu'une fois.",
+  setupCodeWrong: "Ce code d'installation est faux ou déjà utilisé.",
+};

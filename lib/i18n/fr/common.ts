@@ -80,4 +80,8 @@ export const common: Area<"common"> = {
       other: "%{count} jours",
     },
   },
+  country: {
+    title: "Pays",
+    noMatch: "Aucun pays ne correspond. Vérifiez la saisie.",
+  },
 };

@@ -1,3 +1,33 @@
 import type { Area } from "../types";
 
-export const auth: Area<"auth"> = {};
+export const auth: Area<"auth"> = {
+  tagline: "कारीगर बुलाएँ, अभी या अपने समय पर",
+  welcome: "अपने खाते में आएँ",
+  signIn: "साइन इन करें",
+  createAccount: "खाता बनाएँ",
+  register: "खाता बनाएँ",
+  revoked: "आप साइन आउट हो गए हैं। जारी रखने के लिए फिर साइन इन करें।",
+  forgot: "पासवर्ड भूल गए? कंपनी आपको अस्थायी पासवर्ड दे सकती है।",
+  phone: "फ़ोन नंबर",
+  phoneRule: "पूरा नंबर लिखें और देश जाँचें।",
+  countryCode: "देश: %{country} %{code}",
+  password: "पासवर्ड",
+  passwordRule: "8 से 128 अक्षर रखें।",
+  passwordMissing: "अपना पासवर्ड लिखें।",
+  showTyping: "अक्षर दिखाएँ",
+  hideTyping: "अक्षर छिपाएँ",
+  name: "नाम",
+  nameRule: "अधिकतम 100 अक्षरों का नाम लिखें।",
+  roleQuestion: "मैं हूँ",
+  roles: {
+    customer: "मुझे सेवा बुक करनी है",
+    provider: "मुझे कंपनी की मंज़ूरी के बाद काम लेना है",
+    operator: "मुझे यह कंपनी सेट अप करनी है",
+  },
+  details: "आपकी जानकारी",
+  referralCode: "रेफ़रल कोड (वैकल्पिक)",
+  haveSetupCode: "मेरे पास सेट-अप कोड है",
+  setupCode: "सेट-अप कोड",
+  setupCodeHint: "सर्वर शुरू होते समय इसे दिखाता है। यह एक बार चलता है।",
+  setupCodeWrong: "सेट-अप कोड गलत है या इस्तेमाल हो चुका है।",
+};

@@ -80,4 +80,8 @@ export const common: Area<"common"> = {
       other: "%{count} दिन",
     },
   },
+  country: {
+    title: "देश",
+    noMatch: "कोई देश नहीं मिला। वर्तनी जाँचें।",
+  },
 };
