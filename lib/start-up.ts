@@ -16,9 +16,8 @@ import { restoreSession, useSessionStore } from "@/lib/stores/session";
 export async function restoreFromDevice(): Promise<void> {
   await Promise.allSettled([
     restoreLanguage(),
-    restoreSession(),
+    restoreSession().finally(restoreOfflineCache),
     restoreServerClock(),
-    restoreOfflineCache(),
   ]);
 }
 

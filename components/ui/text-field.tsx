@@ -12,6 +12,7 @@ import {
   View,
   type TextInputProps,
 } from "react-native";
+import { useTheme } from "react-native-paper";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useDirection } from "@/hooks/use-language";
@@ -48,6 +49,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const { colors, tones } = useAppTheme();
+  const { fontFamily } = useTheme().fonts.default;
   const direction = useDirection();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
@@ -94,6 +96,7 @@ export function TextField({
             input.multiline && !labelHidden && styles.multiline,
             {
               color: colors.text,
+              fontFamily,
               textAlign: direction === "rtl" ? "right" : "left",
               writingDirection: ltr ? "ltr" : "auto",
             },

@@ -67,20 +67,19 @@ function cacheIn(storage: typeof personalStorage, holdsPublic: boolean) {
   };
 }
 
-const CACHES = [
-  cacheIn(AsyncStorage, true),
-  cacheIn(
-    {
-      ...personalStorage,
-      // A throttled write can come due just after a sign-out.
-      setItem: async (key, value) => {
-        if (useSessionStore.getState().user)
-          await personalStorage.setItem(key, value);
-      },
-    },
-    false,
-  ),
-];
+const userId = () => useSessionStore.getState().user?.id;
+
+/** By account, since two browser tabs share one storage. */
+const accountStorage: typeof personalStorage = {
+  getItem: (key) => personalStorage.getItem(`${key}.${userId()}`),
+  removeItem: (key) => personalStorage.removeItem(`${key}.${userId()}`),
+  setItem: async (key, value) => {
+    // A throttled write can come due just after a sign-out.
+    if (userId()) await personalStorage.setItem(`${key}.${userId()}`, value);
+  },
+};
+
+const CACHES = [cacheIn(AsyncStorage, true), cacheIn(accountStorage, false)];
 
 onSessionEnd(() => {
   queryClient.removeQueries({

@@ -87,8 +87,8 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
       options.onEvent(JSON.parse(data));
     };
     socket.onclose = ({ code }) => {
-      if (code === CLOSE_TOKEN_REVOKED) options.onRevoked(token);
       drop();
+      if (code === CLOSE_TOKEN_REVOKED) options.onRevoked(token);
     };
   }
 
