@@ -74,6 +74,13 @@ export async function refusalOf(call: Promise<unknown>) {
     : new Error(`Expected a refusal, but got ${JSON.stringify(outcome)}`);
 }
 
+/** "ok", or the code of the refusal. */
+export const outcomeOf = (call: Promise<unknown>) =>
+  call.then(
+    () => "ok",
+    async () => (await refusalOf(call)).code,
+  );
+
 export const PLUMBER = {
   nameByLang: {
     en: "Plumber",
@@ -92,10 +99,17 @@ export type TestCustomer = Awaited<ReturnType<TestFirm["addCustomer"]>>;
 export type TestProvider = Awaited<ReturnType<TestFirm["addProvider"]>>;
 
 /** An operator and one service, with ways to add people, all through the API. */
-export async function setUpFirm(server: Server) {
-  const operator = await registerPerson(server, "operator");
+export const setUpFirm = async (server: Server) =>
+  setUpTrade(server, await registerPerson(server, "operator"));
+
+/** The same around a further service, whose providers get no job of any other. */
+export async function setUpTrade(
+  server: Server,
+  operator: TestPerson,
+  terms: Partial<RouteInput<"POST /operator/service-types">["body"]> = {},
+) {
   const service = await operator.call("POST /operator/service-types", {
-    body: PLUMBER,
+    body: { ...PLUMBER, ...terms },
   });
 
   async function addCustomer(form?: Registration) {
@@ -189,4 +203,20 @@ export async function setUpFirm(server: Server) {
   }
 
   return { operator, service, addCustomer, addProvider };
+}
+
+/** The point at a distance and compass bearing, right across the poles and the 180th meridian. */
+export function kmAway(km: number, bearing: number, from: Point = LONDON) {
+  const { sin, cos, atan2, hypot, PI } = Math;
+  const [lat, turn] = [from.lat, bearing].map(
+    (degrees) => (degrees * PI) / 180,
+  );
+  const arc = km / EARTH_RADIUS_KM;
+  const out = cos(lat) * cos(arc) - sin(lat) * sin(arc) * cos(turn);
+  const east = sin(arc) * sin(turn);
+  const up = sin(lat) * cos(arc) + cos(lat) * sin(arc) * cos(turn);
+  return {
+    lat: (atan2(up, hypot(out, east)) * 180) / PI,
+    lng: ((from.lng + (atan2(east, out) * 180) / PI + 540) % 360) - 180,
+  };
 }

@@ -69,6 +69,12 @@ export async function startTestServer(
     /** `start` after `stop` is a restart, on the same data and port. */
     stop,
     start,
+    /** A restart that waits for no request under way. */
+    async restartAbruptly() {
+      void running.close();
+      await connection.close();
+      await start();
+    },
     query: async (text: string, values?: unknown[]) =>
       (await connection.pool.query(text, values)).rows,
     async close() {

@@ -1,0 +1,139 @@
+/** What fast-check generates. A `pick` chooses among whatever exists when its step is played. */
+import fc from "fast-check";
+import { DAY, HOUR, MINUTE, SECOND } from "@/shared/durations";
+import { FAULTS } from "./bank";
+
+const weighted = (...choices: [number, fc.Arbitrary<unknown>][]) =>
+  fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+const between = (min: number, max: number) => fc.integer({ min, max });
+const oneIn = (odds: number) =>
+  weighted([odds - 1, fc.constant(false)], [1, fc.constant(true)]);
+const seldom = (odds: number, arbitrary: fc.Arbitrary<unknown>) =>
+  weighted([odds - 1, fc.constant(undefined)], [1, arbitrary]);
+
+const pick = fc.nat(999);
+/** Aims the action at something for which it is probably not allowed. */
+const astray = oneIn(7);
+
+const within = (metres: number) =>
+  fc.record({
+    north: between(-metres, metres),
+    east: between(-metres, metres),
+  });
+const spot = weighted([2, within(300)], [6, within(3000)], [1, within(30_000)]);
+const radiusKm = fc.constantFrom(10, 50, 50, 20, 4, 2);
+const services = fc.constantFrom([0, 1], [0, 1], [0, 1], [0], [1]);
+
+/** Null is Now. Quarters count from the next quarter hour, so that spans often touch or clash. */
+const when = weighted(
+  [9, fc.constant(null)],
+  [7, fc.record({ quarters: between(4, 14) })],
+  [1, fc.record({ lead: between(23 * HOUR, 26 * HOUR) })],
+  [2, fc.record({ lead: between(4 * DAY, 9 * DAY) })],
+  [
+    2,
+    fc.record({
+      lead: fc.constantFrom(HOUR - 1, HOUR, 720 * HOUR, 720 * HOUR + 1),
+    }),
+  ],
+);
+
+const doing = (name: string, fields = {}) =>
+  fc.record({ name: fc.constant(name), pick, ...fields });
+
+const action = weighted(
+  [
+    24,
+    doing("book", {
+      when,
+      spot,
+      service: between(0, 1),
+      card: fc.boolean(),
+      coupon: seldom(3, pick),
+    }),
+  ],
+  [2, doing("confirmAgain")],
+  [18, doing("accept", { astray })],
+  [6, doing("decline", { astray })],
+  [
+    14,
+    doing("progress", {
+      astray,
+      steps: fc.constantFrom(1, 1, 2, 4, 4),
+      target: pick,
+    }),
+  ],
+  [
+    4,
+    doing("cancel", {
+      astray: oneIn(3),
+      by: fc.constantFrom("customer", "customer", "operator"),
+    }),
+  ],
+  [4, doing("dropOut", { astray })],
+  [5, doing("reschedule", { astray: oneIn(4), when })],
+  [6, doing("move", { spot })],
+  [3, doing("goOffline")],
+  [2, doing("toggleApproval")],
+  [1, doing("editProfile", { radiusKm, services })],
+  [1, doing("changePrice", { priceMinor: between(0, 9999) })],
+  [1, doing("restart")],
+  [3, doing("wait")],
+);
+
+const jump = fc.record({
+  to: weighted(
+    [
+      8,
+      fc.record({
+        deadline: fc.constantFrom(0, 0, 0, 1, 2),
+        off: fc.constantFrom(-1, 0, 0, 1),
+      }),
+    ],
+    [4, fc.record({ after: between(SECOND, 3 * MINUTE) })],
+    [2, fc.record({ after: between(3 * MINUTE, 2 * HOUR) })],
+    [2, fc.record({ opening: pick })],
+  ),
+  /** Whether the providers' phones fail to report afterwards. */
+  silent: oneIn(5),
+  /** Whether the step's request arrives before the worker has seen the new time. */
+  unswept: fc.boolean(),
+});
+
+/** How the bank treats the step's first call of each kind. */
+const fault = fc.constantFrom(...FAULTS);
+const faults = fc.record({
+  authorize: seldom(4, fault),
+  capture: seldom(2, fault),
+  release: seldom(10, fault),
+});
+
+const step = fc.record({ jump: seldom(3, jump), action, faults });
+
+const CENTRES = [
+  { lat: 51.5, lng: -0.01 },
+  { lat: -16.8, lng: 179.995 },
+  { lat: 0.001, lng: 32.5 },
+  { lat: 89.99, lng: 10 },
+];
+
+export const dayPlan = fc.noBias(
+  fc.record({
+    centre: fc.constantFrom(...CENTRES),
+    providers: fc.array(fc.record({ spot, radiusKm, services }), {
+      minLength: 2,
+      maxLength: 6,
+    }),
+    credits: fc.array(fc.constantFrom(0, 1500, 7000), {
+      minLength: 3,
+      maxLength: 3,
+    }),
+    // In parts, so that days come out near 180 steps and can still shrink to one.
+    steps: fc
+      .array(fc.array(step, { maxLength: 20, size: "max" }), {
+        minLength: 18,
+        maxLength: 18,
+      })
+      .map((parts) => parts.flat()),
+  }),
+);

@@ -1,0 +1,60 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { dayPlan } from "./plans";
+import { playDay } from "./play-day";
+
+const { MODEL_DAYS = 4, MODEL_SEED = 1, MODEL_SHRINK } = process.env;
+
+/** A run that reaches none of these has proved little, however green it is. */
+const STATES_TO_REACH = [
+  "offer: second round",
+  "booking waits",
+  "waiting bookings wanted the same provider",
+  "nearer provider passed over: busy",
+  "nearer provider passed over: holds a card",
+  "provider holds several jobs",
+  "accept: offer_gone",
+  "booking expired",
+  "booking late",
+  "drop out: ok",
+  "reschedule: ok",
+  "restart",
+  "credit spent",
+  "confirm: coupon_used_up",
+  "confirm: crashed",
+  "orphaned hold",
+  "hold renewed",
+  "job done: paid, captured",
+];
+
+test(
+  "random days keep every rule of time, matching, the job and money",
+  { timeout: 0 },
+  async () => {
+    const reached: Record<string, number> = {};
+    const reach = (state: string) =>
+      void (reached[state] = (reached[state] ?? 0) + 1);
+
+    const { failed, errorInstance, numRuns, counterexample } = await fc.check(
+      fc.asyncProperty(dayPlan, (plan) => playDay(plan, reach)),
+      {
+        seed: Number(MODEL_SEED),
+        numRuns: Number(MODEL_DAYS),
+        endOnFailure: !MODEL_SHRINK,
+      },
+    );
+    if (failed) {
+      console.error(`Day ${numRuns} of MODEL_SEED=${MODEL_SEED} failed.`);
+      console.error(
+        MODEL_SHRINK
+          ? JSON.stringify(counterexample)
+          : "Add MODEL_SHRINK=1 to find its shortest form.",
+      );
+      throw errorInstance;
+    }
+
+    if (process.env.MODEL_DAYS)
+      console.table(Object.fromEntries(Object.entries(reached).sort()));
+    expect(STATES_TO_REACH.filter((state) => !reached[state])).toEqual([]);
+  },
+);
