@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
+import { useJobCardFeed, useJobCards } from "@/hooks/use-job-cards";
+import { usePositionReports } from "@/hooks/use-position-reports";
 import { useT } from "@/hooks/use-language";
 import type { ProviderTabParams } from "@/lib/navigation/screens";
 import { ChatScreen } from "@/app/account/chat-screen";
@@ -16,12 +18,13 @@ const Tabs = createBottomTabNavigator<ProviderTabParams>();
 
 function ProviderTabs(): ReactElement {
   const t = useT();
+  const { open } = useJobCards();
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
         name="ProviderHome"
         component={ProviderHomeScreen}
-        options={tabOptions(t("common.tabs.home"), "home-variant")}
+        options={tabOptions(t("common.tabs.home"), "home-variant", open.length)}
       />
       <Tabs.Screen
         name="Agenda"
@@ -43,6 +46,8 @@ function ProviderTabs(): ReactElement {
 }
 
 export function ProviderNavigator(): ReactElement {
+  useJobCardFeed();
+  usePositionReports();
   return (
     <StackNavigator>
       <Stack.Screen name="ProviderTabs" component={ProviderTabs} />

@@ -35,8 +35,10 @@ function cameraOn(pin: Point, provider: Point | undefined) {
     padding: {
       paddingTop: MARGIN,
       paddingBottom: MARGIN,
+      /* eslint-disable no-restricted-syntax -- Mapbox's own names */
       paddingLeft: MARGIN,
       paddingRight: MARGIN,
+      /* eslint-enable no-restricted-syntax */
     },
   };
 }

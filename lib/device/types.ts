@@ -15,10 +15,8 @@ export type BackgroundUpdates = {
 };
 
 /** What a tap on an alert opens. */
-export type AlertTarget = {
-  screen: "booking" | "chat" | "offers";
-  bookingId: string;
-};
+export type AlertTarget =
+  { screen: "offers" } | { screen: "booking" | "chat"; bookingId: string };
 
 /** An alert replaces an earlier one with the same id. */
 export type LocalAlert = {

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Column, Row } from "@/components/ui/layout";
+import { SPACE } from "@/constants/theme";
+import { useAccount, useSessionUser } from "@/hooks/use-account";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { usePhotoChange } from "@/hooks/use-provider-profile";
+import { failureCode, failureText } from "@/lib/api/failure";
+import type { Translate } from "@/lib/i18n";
+import type { ProviderProfile } from "@/shared/contract";
+
+function photoFailure(error: unknown, t: Translate): string {
+  if (failureCode(error) === "too_large")
+    return t("provider.profile.photoTooLarge");
+  if (failureCode(error) === "invalid_request")
+    return t("provider.profile.photoUnreadable");
+  return failureText(error, t);
+}
+
+/** The provider as customers see them. */
+export function IdentityCard({
+  photoUrl,
+  approved,
+  ratingAvg,
+  ratingCount,
+}: ProviderProfile): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const name = useSessionUser()?.name ?? "";
+  const phone = useAccount().data?.phone;
+  const photo = usePhotoChange();
+  const action = {
+    variant: "tinted",
+    compact: true,
+    style: styles.action,
+  } as const;
+
+  return (
+    <Card>
+      <Row gap={SPACE.gutter}>
+        <Avatar name={name} photoUrl={photoUrl} size={72} />
+        <Column grow gap={2}>
+          <AppText variant="section">{formats.userText(name)}</AppText>
+          {phone && <AppText muted>{formats.ltr(phone)}</AppText>}
+          <Row wrap gap={6} style={styles.badges}>
+            {approved ? (
+              <Badge
+                label={t("provider.profile.approved")}
+                tone="good"
+                icon="check-decagram"
+              />
+            ) : (
+              <Badge label={t("provider.setup.pending")} tone="caution" />
+            )}
+            {ratingCount > 0 ? (
+              <Badge
+                label={t("provider.profile.ratings", {
+                  average: formats.number(ratingAvg),
+                  count: ratingCount,
+                })}
+                tone="caution"
+                icon="star"
+              />
+            ) : (
+              <Badge label={t("provider.profile.noRatings")} tone="neutral" />
+            )}
+          </Row>
+        </Column>
+      </Row>
+      {photo.error ? (
+        <Banner tone="bad" message={photoFailure(photo.error, t)} />
+      ) : null}
+      <Row wrap>
+        <Button
+          {...action}
+          icon="camera-outline"
+          label={t(
+            photoUrl
+              ? "provider.profile.changePhoto"
+              : "provider.profile.addPhoto",
+          )}
+          loading={photo.saving}
+          onPress={photo.choose}
+        />
+        <Button
+          {...action}
+          icon="pencil-outline"
+          label={t("provider.profile.editDetails")}
+          onPress={() => navigation.navigate("EditProfile")}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { marginTop: SPACE.xs },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/ui/banner";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { useT } from "@/hooks/use-language";
+import { useServiceTypes } from "@/hooks/use-service-types";
+import type { ProviderProfile } from "@/shared/contract";
+
+/** What stands between a provider and their first job. */
+export function SetupSteps({
+  approved,
+  serviceTypeIds,
+  photoUrl,
+}: ProviderProfile): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const { data: active } = useServiceTypes();
+  const offersNothing =
+    active && !active.some(({ id }) => serviceTypeIds.includes(id));
+  const openProfile = () =>
+    navigation.navigate("ProviderTabs", { screen: "ProviderProfile" });
+
+  return (
+    <>
+      {!approved && (
+        <Banner
+          tone="caution"
+          icon="account-clock-outline"
+          title={t("provider.setup.pending")}
+          message={t("provider.setup.pendingHint")}
+        />
+      )}
+      {offersNothing && (
+        <SettingsRow
+          icon="tools"
+          tone="orange"
+          title={t("provider.setup.services")}
+          caption={t("provider.setup.servicesHint")}
+          onPress={openProfile}
+        />
+      )}
+      {!approved && !photoUrl && (
+        <SettingsRow
+          icon="camera-outline"
+          tone="info"
+          title={t("provider.setup.photo")}
+          caption={t("provider.setup.photoHint")}
+          onPress={openProfile}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query";
+import { failureText } from "@/lib/api/failure";
+import { askToConfirm } from "@/lib/device/ask";
+import { findPosition } from "@/lib/device/location";
+import { askPermission } from "@/lib/device/permissions";
+import { goOffline, goOnlineAt } from "@/lib/duty/presence";
+import { useBookings } from "./use-bookings";
+import { useT } from "./use-language";
+
+/** Gives what stood in the way, if anything did. */
+async function goOnline(): Promise<"denied" | "noPosition" | undefined> {
+  if ((await askPermission("location")) !== "granted") return "denied";
+  const fix = await findPosition();
+  if (!fix) return "noPosition";
+  await goOnlineAt(fix);
+  askPermission("notifications").catch(console.warn);
+  return undefined;
+}
+
+export function useOnlineSwitch(): {
+  set: (online: boolean) => Promise<void>;
+  switching: boolean;
+  failure: string | undefined;
+} {
+  const t = useT();
+  const count = useBookings("upcoming").total ?? 0;
+  const change = useMutation({
+    mutationFn: (online: boolean) =>
+      online ? goOnline() : goOffline().then(() => undefined),
+  });
+
+  const mayGoOffline = async () =>
+    count === 0 ||
+    askToConfirm({
+      title: t("provider.online.confirmTitle"),
+      message: t("provider.online.jobsStay", { count }),
+      confirmLabel: t("provider.online.confirm"),
+    });
+
+  // A refused permission has a notice of its own.
+  const obstacle =
+    change.data === "noPosition" ? t("provider.online.noPosition") : undefined;
+  return {
+    set: async (online) => {
+      if (online || (await mayGoOffline())) change.mutate(online);
+    },
+    switching: change.isPending,
+    failure: change.error ? failureText(change.error, t) : obstacle,
+  };
+}

@@ -1,0 +1,81 @@
+import { findPosition } from "@/lib/device/location";
+import type { Fix } from "@/lib/device/types";
+import { onSessionEnd } from "@/lib/session/personal-data";
+import { PING_INTERVAL, PRESENCE_INTERVAL } from "@/shared/distance";
+import { SECOND } from "@/shared/durations";
+import {
+  currentDuty,
+  needsPresence,
+  useDutyStore,
+  type ReportTrouble,
+} from "./duty-store";
+import { renewPresence } from "./presence";
+import { sendPing } from "./trip-pings";
+
+const RETRY_INTERVAL = 10 * SECOND;
+/** Timers and fixes come a little early or late, and one that is early must not be skipped. */
+const EARLY_SHARE = 0.95;
+const FAILURES_TO_TELL = 2;
+
+/** On the phone's own clock, because the monotonic one stands still while it sleeps between fixes. */
+const triedAt = { presence: 0, ping: 0 };
+let failures = 0;
+let presenceUnderWay = false;
+
+/** True once per interval, whoever asks. */
+function claim(kind: keyof typeof triedAt, interval: number): boolean {
+  if (Math.abs(Date.now() - triedAt[kind]) < interval * EARLY_SHARE)
+    return false;
+  triedAt[kind] = Date.now();
+  return true;
+}
+
+export function makeReportsDue(): void {
+  triedAt.presence = triedAt.ping = 0;
+}
+
+function noteOutcome(trouble?: ReportTrouble): void {
+  failures = trouble ? failures + 1 : 0;
+  useDutyStore.setState({
+    trouble: failures >= FAILURES_TO_TELL ? trouble : undefined,
+  });
+}
+
+async function locate(known: Fix | undefined, maxAgeMs: number) {
+  const fix = known ?? (await findPosition(maxAgeMs));
+  if (fix) useDutyStore.setState({ here: { lat: fix.lat, lng: fix.lng } });
+  return fix;
+}
+
+async function reportPresence(known?: Fix): Promise<void> {
+  if (presenceUnderWay || !needsPresence(currentDuty())) return;
+  if (!claim("presence", failures ? RETRY_INTERVAL : PRESENCE_INTERVAL)) return;
+  presenceUnderWay = true;
+  try {
+    const fix = await locate(known, PRESENCE_INTERVAL / 2);
+    if (fix) await renewPresence(fix);
+    noteOutcome(fix ? undefined : "noPosition");
+  } catch {
+    noteOutcome("unreachable");
+  }
+  presenceUnderWay = false;
+}
+
+async function reportTrip(known?: Fix): Promise<void> {
+  if (!currentDuty().tripId || !claim("ping", PING_INTERVAL)) return;
+  const fix = await locate(known, PING_INTERVAL / 2);
+  // The provider may have arrived while the phone was looking.
+  const { tripId } = currentDuty();
+  // A lost ping is not sent again: the next one is newer.
+  if (fix && tripId) await sendPing(tripId, fix).catch(() => undefined);
+}
+
+/** Sends whatever is due, so timers and the background task may call it as often as they like. */
+export async function reportPosition(fix?: Fix): Promise<void> {
+  await Promise.all([reportPresence(fix), reportTrip(fix)]);
+}
+
+onSessionEnd(() => {
+  failures = 0;
+  makeReportsDue();
+});

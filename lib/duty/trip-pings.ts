@@ -1,0 +1,45 @@
+import { AppState } from "react-native";
+import { api } from "@/lib/api";
+import { failureCode } from "@/lib/api/failure";
+import { serverNow } from "@/lib/clock/server-clock";
+import { deliverLocally } from "@/lib/device/push-gateway";
+import type { Fix } from "@/lib/device/types";
+import { refreshBooking } from "@/lib/query/bookings";
+import { liveSocket } from "@/lib/socket";
+import { changeDuty, currentDuty, dutyOfJobs } from "./duty-store";
+
+/** A fix is stamped by the phone's clock or by a satellite's, and the two differ when the phone's is wrong. */
+const ageOf = ({ takenAt }: Fix): number =>
+  Math.round(
+    Math.min(Math.abs(Date.now() - takenAt), Math.abs(serverNow() - takenAt)),
+  );
+
+/** With the socket suspended, a refused ping is the first sign that the customer has cancelled. */
+async function catchUpOn(id: string): Promise<void> {
+  const job = await api("GET /bookings/:id", { params: { id } });
+  if (currentDuty().tripId === id) changeDuty(dutyOfJobs([job]));
+  refreshBooking(id);
+  deliverLocally({
+    type: "booking.status",
+    bookingId: id,
+    status: job.status,
+    cancelCause: job.cancelCause,
+  });
+}
+
+export async function sendPing(bookingId: string, fix: Fix): Promise<void> {
+  const body = { lat: fix.lat, lng: fix.lng, ageMs: ageOf(fix) };
+  // A socket that the system has suspended still looks open.
+  const inFront = AppState.currentState === "active";
+  if (inFront && liveSocket.send({ type: "location.ping", bookingId, ...body }))
+    return;
+  try {
+    await api("POST /bookings/:id/location", {
+      params: { id: bookingId },
+      body,
+    });
+  } catch (error) {
+    if (failureCode(error) !== "invalid_transition") throw error;
+    await catchUpOn(bookingId);
+  }
+}
