@@ -1,0 +1,187 @@
+import { describe, expect, test } from "vitest";
+import { MINUTE, SECOND } from "@/shared/durations";
+import { kmNorth, outcomeOf } from "../support/people";
+import {
+  customer,
+  firm,
+  historyOf,
+  server,
+  shareServer,
+  today,
+} from "../support/shared-server";
+
+shareServer();
+
+async function allPages(person, route, query = {}) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await person.call(route, {
+      query: { ...query, cursor, limit: 2 },
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+const idsOf = (items) => items.map(({ id }) => id);
+
+describe("history", () => {
+  test("gives the operator every offer and status with who and when, and the others less", async () => {
+    const providers = [];
+    for (const km of [1, 2, 3, 4])
+      providers.push(await firm.addProvider({ at: kmNorth(km) }));
+    const [a, b, c, d] = providers;
+    const { id } = await customer.book();
+    await a.decline(id);
+    await server.advance(70 * SECOND);
+    await c.goOffline();
+    await server.advance(10 * SECOND);
+    await d.takeTo(id, "en_route");
+    await firm.operator.call("POST /bookings/:id/cancel", {
+      params: { id },
+      body: { reason: "Duplicate" },
+    });
+
+    const summary = ({ at, kind, status, outcome, by }) =>
+      `${at.slice(14, 19)} ${status ?? outcome ?? kind} ${by}`;
+    const expected = [
+      ["00:00 requested customer"],
+      ["00:00 offer_made system", a],
+      ["00:00 declined provider", a],
+      ["00:00 offer_made system", b],
+      ["01:00 lapsed system", b],
+      ["01:10 offer_made system", c],
+      ["01:10 withdrawn system", c],
+      ["01:20 offer_made system", d],
+      ["01:20 accepted provider", d],
+      ["01:20 accepted provider", d],
+      ["01:20 en_route provider", d],
+      ["01:20 cancelled operator", firm.operator],
+    ];
+    const full = await historyOf(id);
+    expect(full.map(summary)).toEqual(expected.map(([line]) => line));
+    expect(full.slice(1).map(({ person }) => person)).toEqual(
+      expected.slice(1).map(([, { id, name }]) => ({ id, name })),
+    );
+    expect(full.flatMap(({ distanceKm }) => distanceKm ?? [])).toEqual([
+      1, 2, 3, 4,
+    ]);
+
+    const anonymous = full.map((entry) => ({
+      ...entry,
+      person: undefined,
+      distanceKm: undefined,
+    }));
+    expect(await historyOf(id, customer)).toEqual(anonymous);
+    expect(await historyOf(id, d)).toEqual(
+      anonymous.filter(({ kind }) => kind === "status"),
+    );
+    expect(await outcomeOf(historyOf(id, a))).toBe("not_found");
+  });
+
+  test("closes the open offer of a booking that is cancelled", async () => {
+    await firm.addProvider();
+    const { id } = await customer.book();
+    await customer.cancel(id);
+    expect((await historyOf(id)).slice(2)).toMatchObject([
+      { outcome: "closed" },
+      { status: "cancelled", by: "customer" },
+    ]);
+  });
+});
+
+test("upcoming bookings come soonest first and past ones latest first, once each across pages", async () => {
+  const bookings = [];
+  for (const time of [
+    "18:00",
+    "14:00",
+    "16:00",
+    "16:00",
+    "16:00",
+    null,
+    "15:00",
+    "19:00",
+    "17:00",
+  ])
+    bookings.push(await customer.book({ scheduledFor: time && today(time) }));
+  for (const { id } of bookings.slice(6)) await customer.cancel(id);
+
+  const upcoming = await allPages(customer, "GET /bookings", {
+    scope: "upcoming",
+  });
+  expect(idsOf(upcoming).sort()).toEqual(idsOf(bookings.slice(0, 6)).sort());
+  expect(upcoming.map(({ scheduledFor }) => scheduledFor)).toEqual([
+    null,
+    ...["14:00", "16:00", "16:00", "16:00", "18:00"].map(today),
+  ]);
+  expect(
+    idsOf(await allPages(customer, "GET /bookings", { scope: "past" })),
+  ).toEqual(idsOf([7, 8, 6].map((index) => bookings[index])));
+  expect(
+    (await customer.call("GET /bookings", { query: { limit: 2 } })).total,
+  ).toBe(9);
+});
+
+test("a booking made between two pages neither repeats nor hides another", async () => {
+  const bookings = [];
+  for (const time of ["14:00", "15:00", "16:00", "17:00"])
+    bookings.push(await customer.book({ scheduledFor: today(time) }));
+  const query = { scope: "upcoming", limit: 2 };
+  const first = await customer.call("GET /bookings", { query });
+  await customer.book();
+  const second = await customer.call("GET /bookings", {
+    query: { ...query, cursor: first.nextCursor },
+  });
+  expect(idsOf([...first.items, ...second.items])).toEqual(idsOf(bookings));
+  expect(second.nextCursor).toBeUndefined();
+});
+
+test("a provider's list has accepted jobs, and no cards", async () => {
+  const provider = await firm.addProvider();
+  const [done, ahead] = [
+    await customer.book(),
+    await customer.book({ scheduledFor: today("18:00") }),
+  ];
+  await provider.takeTo(done.id, "completed");
+  await provider.accept(ahead.id);
+  await customer.book();
+  const listed = async (scope) =>
+    idsOf(await allPages(provider, "GET /bookings", { scope }));
+  expect([await listed("upcoming"), await listed("past")]).toEqual([
+    [ahead.id],
+    [done.id],
+  ]);
+});
+
+test("the operator's list puts first the late jobs, and those within 2 hours that nobody has taken", async () => {
+  const [a, b] = [
+    await firm.addProvider(),
+    await firm.addProvider({ at: kmNorth(2) }),
+  ];
+  const book = async (time) =>
+    (await customer.book({ scheduledFor: time && today(time) })).id;
+  const late = await book(null);
+  await a.accept(late);
+  const taken = await book("13:00");
+  await b.accept(taken);
+  const [farOff, near, cancelled] = [
+    await book("14:15:00.001"),
+    await book("14:15"),
+    await book("13:30"),
+  ];
+  await book(null);
+  await customer.cancel(cancelled);
+  server.clock.advance(15 * MINUTE);
+
+  const listed = (
+    await allPages(firm.operator, "GET /operator/bookings")
+  ).filter(({ customerId }) => customerId === customer.id);
+  expect(listed.map(({ id, atRisk }) => [id, atRisk])).toEqual([
+    [late, true],
+    [near, true],
+    [taken, false],
+    [farOff, false],
+  ]);
+});

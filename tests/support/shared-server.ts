@@ -1,0 +1,84 @@
+import { afterAll, beforeAll, beforeEach } from "vitest";
+import { toIso } from "@/shared/durations";
+import {
+  registerPerson,
+  setUpTrade,
+  type TestCustomer,
+  type TestFirm,
+  type TestPerson,
+  type TestProvider,
+} from "./people";
+import { startTestServer, TEST_START, type TestServer } from "./test-server";
+
+/* Set anew by `shareServer`, for whichever test is running. */
+export let server: TestServer;
+export let firm: TestFirm;
+export let customer: TestCustomer;
+
+/** One server for a file. Each test gets a service and a customer of its own, with the clock back at TEST_START. */
+export function shareServer() {
+  let operator: TestPerson;
+  beforeAll(async () => {
+    server = await startTestServer();
+    operator = await registerPerson(server, "operator");
+  });
+  beforeEach(async () => {
+    await server.travelTo(TEST_START);
+    firm = await setUpTrade(server, operator);
+    customer = await firm.addCustomer();
+  });
+  afterAll(() => server.close());
+}
+
+/** A time of day, in UTC, on the day when the tests begin at noon. */
+export const today = (time: string) => toIso(Date.parse(`2027-01-10T${time}Z`));
+
+/** Jumps, has these providers report their positions, and only then lets the worker look. */
+export async function travelWith(
+  instant: number | string,
+  ...providers: TestProvider[]
+) {
+  server.clock.set(new Date(instant).getTime());
+  for (const provider of providers) await provider.report();
+  await server.settle();
+}
+
+/** The ids of the bookings whose cards the provider holds, once the worker has caught up. */
+export async function cardsOf(provider: TestProvider) {
+  await server.settle();
+  return (await provider.offers()).map(({ bookingId }) => bookingId);
+}
+
+export async function historyOf(
+  id: string,
+  viewer: Pick<TestPerson, "call"> = firm.operator,
+) {
+  return (await viewer.call("GET /bookings/:id/history", { params: { id } }))
+    .items;
+}
+
+/** The ids of the providers who have been offered the booking, in order. */
+export async function askedFor(id: string) {
+  await server.settle();
+  return (await historyOf(id))
+    .filter(({ kind }) => kind === "offer_made")
+    .map(({ person }) => person.id);
+}
+
+/** As stored. The API calls a booking expired from its deadline on, so it cannot show that the worker came. */
+export const storedStatus = async (id: string) =>
+  (await server.query("select status from bookings where id = $1", [id]))[0]
+    .status;
+
+export const holdState = async (booking: { cardPaymentId?: string }) =>
+  (
+    await server.query("select state from local_gateway_holds where key = $1", [
+      booking.cardPaymentId,
+    ])
+  )[0].state;
+
+export const holdCount = async () =>
+  (await server.query("select key from local_gateway_holds")).length;
+
+export const ownBookings = async () =>
+  (await customer.call("GET /bookings")).items;
