@@ -1,0 +1,193 @@
+/** Everybody acts at once on two servers while time races on. No order is expected, only sound books at the end. */
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { Refusal } from "@/server/demo/api-client";
+import { DAY, MINUTE, SECOND, toIso } from "@/shared/durations";
+import { nextStep } from "@/shared/statuses";
+import { Oracle } from "../api/model/oracle";
+import { kmNorth } from "../support/people";
+import { addCoupon } from "../support/trade";
+import { startTwoServers, times } from "./two-servers";
+
+const TURNS = Number(process.env.STORM_TURNS ?? 60);
+const CREDIT_MINOR = 12_000;
+const COUPON_USES = 10;
+
+/** The open bookings that somebody could be offered, going by the oracle's reading of the tables. */
+async function neglectedBookings({ query, now }) {
+  const table = (name, filter = "true") =>
+    `(select coalesce(jsonb_agg(${name}), '[]') from ${name} where ${filter}) as ${name}`;
+  const [stored] = await query(
+    `select ${[table("bookings", "ended_at is null"), ...["offers", "provider_profiles", "provider_positions"].map((name) => table(name))]}`,
+  );
+  const oracle = new Oracle(now(), 0);
+  const providerOf = (id) =>
+    oracle.providers.find((provider) => provider.id === id);
+  oracle.providers = stored.provider_profiles.map((row) => {
+    const at = stored.provider_positions.find(
+      ({ provider_id }) => provider_id === row.user_id,
+    );
+    return {
+      ...row,
+      id: row.user_id,
+      services: row.service_type_ids,
+      radiusKm: row.radius_km,
+      at,
+      reportedAt: at.reported_at,
+    };
+  });
+  oracle.bookings = stored.bookings.map((row) => ({
+    ...row,
+    at: row,
+    service: row.service_type_id,
+    scheduledFor: row.scheduled_for,
+    durationMinutes: row.duration_minutes,
+    offersOpenAt: row.offers_open_at,
+    provider: providerOf(row.provider_id),
+    excluded: row.excluded_provider_ids.map(providerOf),
+    span: { from: row.busy_from, until: row.busy_until },
+  }));
+  oracle.offers = stored.offers.map((row) => ({
+    booking: oracle.bookings.find(({ id }) => id === row.booking_id),
+    provider: providerOf(row.provider_id),
+    outcome: row.outcome,
+    madeAt: row.made_at,
+    endedAt: row.ended_at,
+  }));
+  const untenable = oracle.providers.flatMap((provider) =>
+    oracle.withdrawCards(provider),
+  );
+  const waiting = oracle.bookings.filter(
+    (booking) =>
+      oracle.wantsOffer(booking) && oracle.nextInLine(booking).length > 0,
+  );
+  return [
+    ...untenable.map(
+      ({ booking }) => `${booking.id} is with someone who is not free`,
+    ),
+    ...waiting.map(({ id }) => `${id} waits`),
+  ];
+}
+
+test(
+  "a storm of requests gives no 500, neglects no booking, and leaves the money balanced",
+  { timeout: TURNS * 5 * SECOND },
+  async () => {
+    const servers = await startTwoServers();
+    const { firm, query, now, advance } = servers;
+    const customers = await times(4, () => firm.addCustomer());
+    const providers = await times(5, (index) =>
+      firm.addProvider({ at: kmNorth(index + 1) }),
+    );
+    await Promise.all(customers.map((customer) => customer.addCard()));
+    await query(
+      "update users set reward_balance_minor = $1 where role = 'customer'",
+      [CREDIT_MINOR],
+    );
+    const couponCode = await addCoupon({ clock: { now } }, firm, {
+      maxUses: COUPON_USES,
+      validTo: toIso(now() + 365 * DAY),
+    });
+
+    const timeFor = (pick) =>
+      pick % 2 ? null : toIso(now() + (65 + (pick % 120)) * MINUTE);
+    const withOne = (list, act) => async (person, pick) => {
+      const items = await list(person);
+      if (items.length > 0) await act(person, items[pick % items.length], pick);
+    };
+    const upcoming = async ({ call }) =>
+      (await call("GET /bookings", { query: { scope: "upcoming" } })).items;
+    const cards = (provider) => provider.offers();
+
+    const book = (customer, pick) =>
+      customer.book({
+        scheduledFor: timeFor(pick),
+        paymentMethod: pick % 3 ? "card" : "cash",
+        couponCode: pick % 5 ? null : couponCode,
+      });
+    const accept = withOne(cards, (provider, { bookingId }) =>
+      provider.accept(bookingId),
+    );
+    const progress = withOne(upcoming, (provider, { id, status }) =>
+      provider.progress(id, nextStep(status)),
+    );
+    const cancel = withOne(upcoming, (person, { id }) => person.cancel(id));
+    const reschedule = withOne(upcoming, (customer, { id }, pick) =>
+      customer.reschedule(id, timeFor(pick)),
+    );
+    const decline = withOne(cards, (provider, { bookingId }) =>
+      provider.decline(bookingId),
+    );
+    const move = (provider, pick) => provider.report(kmNorth(pick % 12));
+    const pause = (provider) =>
+      provider.goOffline().then(() => provider.report());
+    const suspend = (provider) =>
+      provider.setApproval(false).then(() => provider.setApproval(true));
+    const passTime = (_provider, pick) => advance((pick % 100) * SECOND);
+
+    const parts = [
+      ...customers.map((person) => ({
+        person,
+        acts: [book, book, cancel, reschedule],
+      })),
+      // Two hands for each provider, so that their own requests race too.
+      ...providers.map((person) => ({
+        person,
+        acts: [accept, accept, progress, progress, progress, move],
+      })),
+      ...providers.map((person) => ({
+        person,
+        acts: [
+          accept,
+          progress,
+          progress,
+          decline,
+          cancel,
+          move,
+          pause,
+          suspend,
+        ],
+      })),
+      { person: providers[0], acts: [passTime, move] },
+    ];
+    const refusals = new Set();
+    await Promise.all(
+      parts.map(async ({ person, acts }, seed) => {
+        for (const [act, pick] of fc.sample(
+          fc.noBias(fc.tuple(fc.constantFrom(...acts), fc.nat(999))),
+          { seed, numRuns: TURNS },
+        ))
+          await act(person, pick).catch((error) =>
+            refusals.add(error instanceof Refusal ? error.status : error),
+          );
+      }),
+    );
+    expect(
+      [...refusals].filter((status) => status !== 409 && status !== 422),
+    ).toEqual([]);
+    await expect.poll(() => neglectedBookings(servers)).toEqual([]);
+
+    const counts = "status not in ('cancelled', 'expired')";
+    await expect
+      .poll(() =>
+        query(`
+        select 'credit' as fault, id from users where role = 'customer' and ${CREDIT_MINOR} <> reward_balance_minor +
+          (select coalesce(sum(credit_used_minor), 0) from bookings where customer_id = users.id and ${counts})
+        union all
+        select 'coupon', null from coupons
+        where used_count <> (select count(*) from bookings where coupon_code = code and status = 'completed')
+          or ${COUPON_USES} < (select count(*) from bookings where coupon_code = code and ${counts})
+        union all
+        select 'hold', key from local_gateway_holds left join bookings on hold_id = key and ${counts}
+        where state <> case when status is null then 'released' when status = 'completed' then 'captured' else 'held' end`),
+      )
+      .toEqual([]);
+    const statuses = (
+      await query("select distinct status from status_changes")
+    ).map(({ status }) => status);
+    expect(statuses).toEqual(
+      expect.arrayContaining(["accepted", "en_route", "cancelled"]),
+    );
+    servers.expectNoErrorsLogged();
+  },
+);
