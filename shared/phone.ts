@@ -2,14 +2,12 @@ import {
   parsePhoneNumberFromString,
   type CountryCode,
 } from "libphonenumber-js";
-import { toLatinDigits } from "./digits";
-
-/** Contact lists wrap a copied number in these. */
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+import { toPlainText } from "./digits";
 
 /** Without a country, the number must start with its calling code. */
 export function toE164(typed: string, country?: string): string | undefined {
-  const cleaned = toLatinDigits(typed).replace(DIRECTION_MARKS, "").trim();
+  // The library misses the plus in "(+44) 20 …".
+  const cleaned = toPlainText(typed).replace(/^\( ?\+/, "+(");
   const parsed = parsePhoneNumberFromString(cleaned, {
     defaultCountry: country as CountryCode | undefined,
     extract: false,

@@ -12,13 +12,19 @@ import type { RouteTable } from "./route";
 
 const useLimit = z.int().min(1).max(1_000_000_000);
 
+/** An offset can carry a date out of the years that a reply, in UTC, can write with four digits. */
+const couponDate = instantField.refine(
+  (text) => /^\d{4}-/.test(new Date(text).toJSON() ?? ""),
+  "must be within the years 0000 to 9999 in UTC",
+);
+
 const couponTerms = z.object({
   percentOff: z.int().min(1).max(100).nullish(),
   amountOffMinor: amountField.min(1).nullish(),
   maxUses: useLimit,
   perUserLimit: useLimit,
-  validFrom: instantField,
-  validTo: instantField,
+  validFrom: couponDate,
+  validTo: couponDate,
   minOrderMinor: amountField,
 });
 

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { toLatinDigits } from "../digits";
+import { toPlainText } from "../digits";
 import { countryField, listOf, nameField } from "./fields";
 import type { RouteTable } from "./route";
 
@@ -9,8 +9,7 @@ export const emergencyContactSchema = z
     label: nameField,
     number: z
       .string()
-      .trim()
-      .overwrite(toLatinDigits)
+      .overwrite(toPlainText)
       .regex(
         /^\+?\d[\d ()-]{0,22}\d$/,
         "must be a number that a phone can dial",

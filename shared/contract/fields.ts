@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { toPlainText } from "../digits";
 import { codePointCount, LIMITS } from "../limits";
 import { toE164 } from "../phone";
 import { LANGUAGES } from "../vocabulary";
@@ -28,13 +29,15 @@ export const requiredText = (max: number): z.ZodString =>
   withLength(z.string().trim(), 1, max);
 
 export const idField = z.guid().toLowerCase();
-export const instantField = z.iso
-  .datetime({
-    offset: true,
-    error:
-      "must be an ISO 8601 instant with an offset, such as 2027-01-12T09:00:00Z",
-  })
-  .or(z.iso.datetime({ offset: true, precision: -1 }));
+const INSTANT_RULE =
+  "must be an ISO 8601 instant with an offset, such as 2027-01-12T09:00:00Z";
+export const instantField = z.union(
+  [
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: -1 }),
+  ],
+  INSTANT_RULE,
+);
 export const amountField = z.int().min(0).max(LIMITS.maxAmountMinor);
 export const languageField = z.enum(LANGUAGES);
 export const nameField = requiredText(LIMITS.nameLength);
@@ -59,8 +62,12 @@ export const currencyField = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, "must be a three-letter currency code");
-/** Coupon and referral codes ignore case and outer spaces. */
-export const codeField = withLength(z.string().trim().toUpperCase(), 0, 64);
+/** Coupon and referral codes ignore case, outer spaces and the script of their digits. */
+export const codeField = withLength(
+  z.string().overwrite(toPlainText).toUpperCase().normalize(),
+  0,
+  64,
+);
 
 export const phoneField = z
   .string()
@@ -71,8 +78,15 @@ export const phoneField = z
     "must be a phone number with its country code, such as +442079460958",
   );
 
-export const latField = z.number().min(-90).max(90);
-export const lngField = z.number().min(-180).max(180);
+/** Under a millimetre from zero is zero: PostgreSQL fails a distance whose square underflows. */
+const degreesField = (limit: number) =>
+  z
+    .number()
+    .min(-limit)
+    .max(limit)
+    .overwrite((degrees) => (Math.abs(degrees) < 1e-9 ? 0 : degrees));
+export const latField = degreesField(90);
+export const lngField = degreesField(180);
 
 /** A number in a query string. `z.coerce` would read an empty one as 0. */
 export const queryNumber = (target: z.ZodNumber) =>
@@ -88,7 +102,7 @@ export const pointQuery = z.object({
   lng: queryNumber(lngField),
 });
 export const pageQuery = z.object({
-  cursor: z.string().max(200).optional(),
+  cursor: z.string().max(1000).optional(),
   limit: queryNumber(z.int().min(1).max(200)).optional(),
 });
 

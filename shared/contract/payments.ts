@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { toLatinDigits } from "../digits";
+import { toPlainText } from "../digits";
 import { bookingSchema } from "./bookings";
 import { idField, idParams, listOf, pageQuery } from "./fields";
 import type { RouteTable } from "./route";
@@ -12,7 +12,7 @@ export type SavedCard = z.infer<typeof savedCardSchema>;
 const digitsField = (min: number, max: number) =>
   z
     .string()
-    .overwrite((typed) => toLatinDigits(typed).replace(/[\s-]/g, ""))
+    .overwrite((typed) => toPlainText(typed).replace(/[ -]/g, ""))
     .regex(
       new RegExp(`^\\d{${min},${max}}$`),
       `must have ${min} to ${max} digits`,
