@@ -31,6 +31,23 @@ export async function openCardSetup(tx: Tx, userId: string): Promise<string> {
   return id;
 }
 
+const isOpenSetup = (id: string, userId: string, now: number) =>
+  and(
+    eq(cardSetups.id, id),
+    eq(cardSetups.userId, userId),
+    gt(cardSetups.expiresAt, now),
+  );
+
+export async function requireCardSetup(
+  db: Db,
+  setupId: string,
+  userId: string,
+  now: number,
+): Promise<void> {
+  if ((await db.$count(cardSetups, isOpenSetup(setupId, userId, now))) === 0)
+    throw new Failure("not_found");
+}
+
 /** Uses up the sheet session. */
 export async function insertCard(
   tx: Tx,
@@ -39,13 +56,7 @@ export async function insertCard(
 ): Promise<SavedCard> {
   const [setup] = await tx.db
     .delete(cardSetups)
-    .where(
-      and(
-        eq(cardSetups.id, setupId),
-        eq(cardSetups.userId, card.userId),
-        gt(cardSetups.expiresAt, tx.now()),
-      ),
-    )
+    .where(isOpenSetup(setupId, card.userId, tx.now()))
     .returning();
   found(setup);
   const row = { ...card, id: randomUUID() };

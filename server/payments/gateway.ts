@@ -1,4 +1,5 @@
 import type { CardEntry } from "@/shared/contract";
+import { SECOND } from "@/shared/durations";
 import { Failure } from "../failure";
 
 export type HoldRequest = {
@@ -34,4 +35,25 @@ export const absentGateway: CardGateway = {
 
 export function requireCardPayments(gateway: CardGateway): void {
   if (gateway.mode === "off") throw new Failure("cards_unavailable");
+}
+
+/** Less than the app waits for its own reply. */
+const ANSWER_WITHIN = 10 * SECOND;
+
+/** Every gateway call goes through here: one that hung would hang a request, or the worker, with it. */
+export async function askGateway<Answer>(
+  call: () => Promise<Answer>,
+): Promise<Answer> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const silence = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new Error("The card gateway did not answer in time")),
+      ANSWER_WITHIN,
+    );
+  });
+  try {
+    return await Promise.race([call(), silence]);
+  } finally {
+    clearTimeout(timer);
+  }
 }

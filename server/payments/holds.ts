@@ -5,7 +5,7 @@ import { HOUR, MINUTE, SECOND } from "@/shared/durations";
 import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
 import type { CardRow } from "./cards";
-import type { CardGateway, HoldRequest } from "./gateway";
+import { askGateway, type CardGateway, type HoldRequest } from "./gateway";
 
 /** An intent that no booking has taken by then belongs to a request that died. */
 const INTENT_LIFETIME = 2 * MINUTE;
@@ -35,17 +35,15 @@ export async function intendHold(
     return { ...request, key: earlier.id };
   if (earlier) await releaseHolds(tx, [earlier.id], "intended");
   const id = randomUUID();
-  await tx.db
-    .insert(holds)
-    .values({
-      id,
-      purpose,
-      cardId: card.id,
-      amountMinor,
-      currency,
-      state: "intended",
-      dueAt: tx.now() + INTENT_LIFETIME,
-    });
+  await tx.db.insert(holds).values({
+    id,
+    purpose,
+    cardId: card.id,
+    amountMinor,
+    currency,
+    state: "intended",
+    dueAt: tx.now() + INTENT_LIFETIME,
+  });
   return { ...request, key: id };
 }
 
@@ -55,7 +53,7 @@ export async function authorizeHold(
   gateway: CardGateway,
   request: HoldRequest,
 ): Promise<AuthorizedHold | "declined"> {
-  const result = await gateway.authorize(request);
+  const result = await askGateway(() => gateway.authorize(request));
   if (result !== "declined")
     return { id: request.key, lapsesAt: result.lapsesAt };
   await db

@@ -28,12 +28,12 @@ async function leaveRole(tx: Tx, userId: string): Promise<UserRow> {
   return user;
 }
 
-export function deleteAccount(
-  { transact }: Runtime,
+export async function deleteAccount(
+  { limits, transact }: Runtime,
   userId: string,
 ): Promise<void> {
-  return transact(async (tx) => {
-    const { role } = await leaveRole(tx, userId);
+  const phone = await transact(async (tx) => {
+    const { role, phone } = await leaveRole(tx, userId);
     if (role === "operator") {
       await lockInstallation(tx);
       // With none left, the set-up code would work again.
@@ -44,7 +44,10 @@ export function deleteAccount(
     await eraseFromBookings(tx, userId);
     await eraseCards(tx, userId);
     await eraseUser(tx, userId);
+    return phone;
   });
+  // The count is kept under the phone's hash, which is little work to reverse.
+  if (phone) await limits.forgetFailedPasswords(phone);
 }
 
 export function grantOperatorRole(

@@ -1,6 +1,7 @@
 import type { ClientEvent, ParsedInput } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
 import type { Person } from "../accounts/sessions";
+import { lockUser } from "../accounts/users";
 import { readDetails } from "../bookings/details";
 import { insertRating } from "../bookings/ratings";
 import { storePing } from "../bookings/trip-positions";
@@ -82,6 +83,8 @@ export function rateJob(
   { stars, comment }: ParsedInput<"POST /bookings/:id/rating">["body"],
 ): Promise<void> {
   return transact(async (tx) => {
+    // So that a comment cannot outlive the deletion that it raced.
+    await lockUser(tx, customer.id);
     const { status, providerId } = await lockOwnBooking(
       tx,
       customer,

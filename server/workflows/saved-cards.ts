@@ -1,7 +1,13 @@
 import type { CardEntry, SavedCard } from "@/shared/contract";
 import { lockUser } from "../accounts/users";
-import { deleteCard, insertCard, openCardSetup } from "../payments/cards";
-import { requireCardPayments } from "../payments/gateway";
+import { Failure } from "../failure";
+import {
+  deleteCard,
+  insertCard,
+  openCardSetup,
+  requireCardSetup,
+} from "../payments/cards";
+import { askGateway, requireCardPayments } from "../payments/gateway";
 import type { Runtime } from "./runtime";
 
 export async function beginAddingCard(
@@ -13,15 +19,31 @@ export async function beginAddingCard(
 }
 
 export async function addCard(
-  { gateway, transact }: Runtime,
+  { db, clock, gateway, logger, transact }: Runtime,
   userId: string,
   setupId: string,
   entry: CardEntry,
 ): Promise<SavedCard> {
-  const { token, brand, last4 } = await gateway.saveCard(entry);
-  return transact((tx) =>
-    insertCard(tx, setupId, { userId, gatewayToken: token, brand, last4 }),
-  );
+  requireCardPayments(gateway);
+  await requireCardSetup(db, setupId, userId, clock.now());
+  const { token, brand, last4 } = await askGateway(() =>
+    gateway.saveCard(entry),
+  ).catch((error: unknown) => {
+    if (error instanceof Failure) throw error;
+    // Without the error, which may quote the card's number.
+    logger.warn("The card gateway did not save a card");
+    throw new Failure("unavailable");
+  });
+  return transact(async (tx) => {
+    // So that a card cannot outlive the deletion that it raced.
+    await lockUser(tx, userId);
+    return insertCard(tx, setupId, {
+      userId,
+      gatewayToken: token,
+      brand,
+      last4,
+    });
+  });
 }
 
 export function removeCard(

@@ -4,6 +4,7 @@ import { lockBooking, updateBookings } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
 import type { Tx } from "../db/tx";
 import { Failure, found } from "../failure";
+import { askGateway } from "../payments/gateway";
 import { leaseDueHolds, moveHolds, releaseHolds } from "../payments/holds";
 import type { Runtime } from "./runtime";
 
@@ -29,11 +30,10 @@ export async function captureHold(
   holdId: string,
   bookingId: string,
 ): Promise<void> {
-  const outcome = await gateway
-    .capture(holdId)
-    .catch((error: unknown) =>
+  const outcome = await askGateway(() => gateway.capture(holdId)).catch(
+    (error: unknown) =>
       logger.warn({ err: error, holdId }, "A capture will be tried again"),
-    );
+  );
   await transact(async (tx) => {
     const booking = found(await lockBooking(tx, bookingId));
     if (outcome === "captured")
@@ -51,7 +51,7 @@ async function settleHold(runtime: Runtime, hold: HoldRow): Promise<void> {
   if (hold.state === "capturing" && hold.capturedForId)
     return captureHold(runtime, hold.id, hold.capturedForId);
   try {
-    await runtime.gateway.release(hold.id);
+    await askGateway(() => runtime.gateway.release(hold.id));
     await moveHolds(runtime.db, [hold.id], "releasing", { state: "released" });
   } catch (error) {
     runtime.logger.warn(

@@ -139,9 +139,12 @@ export async function changePassword(
   )
     throw new Failure("wrong_password");
   const newHash = await hashPassword(newPassword);
-  return transact(async (tx) =>
-    signedIn(tx, await setPassword(tx, id, newHash)),
-  );
+  return transact(async (tx) => {
+    // A change or reset since the check has revoked the caller's token, and must stand.
+    if ((await lockUser(tx, id)).passwordHash !== passwordHash)
+      throw new Failure("unauthenticated");
+    return signedIn(tx, await setPassword(tx, id, newHash));
+  });
 }
 
 /** Signs the user out everywhere, lifts any sign-in block, and gives the new password. */
