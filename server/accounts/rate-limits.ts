@@ -1,3 +1,4 @@
+import ipaddr from "ipaddr.js";
 import type { Pool } from "pg";
 import {
   RateLimiterMemory,
@@ -48,20 +49,41 @@ export function createRateLimits(pool: Pool): RateLimits {
   // Counted by each server alone: a shared count would add a write to every request.
   const requests = new RateLimiterMemory(RATE_LIMITS.requests);
 
+  const lastChecks = new Map<string, Promise<unknown>>();
+
+  // Counted first and cleared on success, so that guesses sent to several servers cannot all get in.
+  async function countedCheck(key: string, check: () => Promise<boolean>) {
+    await consume(passwords, key);
+    const passed = await check();
+    if (passed) await passwords.delete(key);
+    return passed;
+  }
+
   return {
     countRequest: (userId) => consume(requests, userId),
-    countRegistration: (ipAddress) => consume(registrations, digest(ipAddress)),
-    async guardPassword(phone, check) {
-      // Counted first and cleared on success, so that guesses sent together cannot all get in.
+    countRegistration: (ipAddress) =>
+      consume(registrations, digest(subscriberOf(ipAddress))),
+    guardPassword(phone, check) {
+      // One at a time, or right passwords sent together would count as failures while they waited.
       const key = digest(phone);
-      await consume(passwords, key);
-      const passed = await check();
-      if (passed) await passwords.delete(key);
-      return passed;
+      const run = () => countedCheck(key, check);
+      const turn = lastChecks.get(key)?.then(run, run) ?? run();
+      lastChecks.set(key, turn);
+      return turn.finally(() => {
+        if (lastChecks.get(key) === turn) lastChecks.delete(key);
+      });
     },
     forgetFailedPasswords: async (phone) =>
       void (await passwords.delete(digest(phone))),
   };
+}
+
+/** One IPv6 subscriber has a whole /64, and some proxies add the client's port to its address. */
+function subscriberOf(ipAddress: string): string {
+  const host = ipAddress.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, "$1$2");
+  if (!ipaddr.isValid(host)) return host;
+  const address = ipaddr.process(host);
+  return address.toByteArray().slice(0, 8).join(".");
 }
 
 async function consume(
