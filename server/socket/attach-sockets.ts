@@ -1,14 +1,18 @@
-import { STATUS_CODES, type IncomingMessage, type Server } from "node:http";
-import type { Duplex } from "node:stream";
-import { WebSocket, WebSocketServer } from "ws";
+import type { IncomingMessage, Server } from "node:http";
+import { WebSocketServer } from "ws";
 import { SECOND, toIso } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
 import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
-import { Failure } from "../failure";
+import { Failure, invalidField } from "../failure";
 import { asFailure } from "../workflows/as-failure";
 import type { Runtime } from "../workflows/runtime";
 import { answerMessage } from "./client-messages";
 import { Clients, send, type Client } from "./clients";
+import {
+  refuse,
+  refuseUnreadable,
+  serveWithoutUpgrade,
+} from "./raw-connections";
 
 const CHECK_UP_EVERY = 30 * SECOND;
 /** A message somewhat over the limit is answered `too_large`; one past this closes the socket unread. */
@@ -32,33 +36,20 @@ async function admit(
   return caller;
 }
 
-function refuse(
-  connection: Duplex,
-  { status, body }: Failure,
-  now: number,
-): void {
-  const head = [
-    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
-    "Connection: close",
-    "Content-Type: application/json",
-    `X-Server-Time: ${toIso(now)}`,
-  ];
-  connection.end(`${head.join("\r\n")}\r\n\r\n${JSON.stringify(body)}`, () =>
-    connection.destroy(),
-  );
-}
-
 /** One message at a time, so that they act in the order sent, and a flood waits in the sender's buffer. */
 function hear(runtime: Runtime, client: Client): void {
   const { socket, caller } = client;
   let queue = Promise.resolve();
   let queued = 0;
   socket.on("message", (data: Buffer) => {
-    if (socket.readyState !== WebSocket.OPEN) return;
+    if (client.revoked) return;
     if (queued++ > 0) socket.pause();
     queue = queue.then(async () => {
-      const answer = await answerMessage(runtime, caller, data);
-      if (answer) send(client, answer);
+      await client.tokenCheck;
+      if (!client.revoked) {
+        const answer = await answerMessage(runtime, caller, data);
+        if (answer) send(client, answer);
+      }
       if (--queued === 0) socket.resume();
     });
   });
@@ -80,14 +71,21 @@ export function attachSockets(server: Server, runtime: Runtime): () => void {
     headers.push(`X-Server-Time: ${toIso(runtime.clock.now())}`),
   );
 
+  sockets.on("wsClientError", ({ message }, connection) =>
+    refuse(connection, invalidField("handshake", message), runtime.clock.now()),
+  );
+  server.on("clientError", (error, connection) =>
+    refuseUnreadable(connection, error, runtime.clock.now()),
+  );
+
   server.on("upgrade", (request, connection, head) => {
+    if (request.headers.upgrade?.toLowerCase() !== "websocket")
+      return serveWithoutUpgrade(server, request, connection, head);
     connection.on("error", () => connection.destroy());
     admit(runtime, request).then(
       (caller) =>
         sockets.handleUpgrade(request, connection, head, (socket) => {
-          const client = { socket, caller, answeredPing: true };
-          clients.add(client);
-          hear(runtime, client);
+          hear(runtime, clients.add(socket, caller));
         }),
       (error: unknown) =>
         refuse(

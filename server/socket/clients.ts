@@ -9,6 +9,9 @@ export type Client = {
   socket: WebSocket;
   caller: Caller;
   answeredPing: boolean;
+  revoked: boolean;
+  /** Messages wait for it, so that none acts between a revocation and the closing of its socket. */
+  tokenCheck?: Promise<void>;
 };
 
 /** A client this far behind is dropped; it reconnects and refetches. */
@@ -25,14 +28,18 @@ export class Clients {
 
   constructor(private readonly runtime: Runtime) {}
 
-  add(client: Client): void {
-    const userId = client.caller.id;
+  add(socket: WebSocket, caller: Caller): Client {
+    const client = { socket, caller, answeredPing: true, revoked: false };
+    const userId = caller.id;
     const own = this.byUser.get(userId) ?? new Set();
     this.byUser.set(userId, own.add(client));
-    client.socket.on("close", () => {
+    socket.on("close", () => {
       own.delete(client);
       if (own.size === 0) this.byUser.delete(userId);
     });
+    // A revocation during the handshake found no socket to close.
+    this.closeRevoked([client]);
+    return client;
   }
 
   all(): Client[] {
@@ -66,13 +73,16 @@ export class Clients {
 
   private closeRevoked(clients: Client[]): void {
     if (clients.length === 0) return;
-    liveTokenHashes(
+    const check = liveTokenHashes(
       this.runtime.db,
       clients.map(({ caller }) => caller.tokenHash),
     ).then(
       (live) => {
-        for (const { socket, caller } of clients)
-          if (!live.has(caller.tokenHash)) socket.close(CLOSE_TOKEN_REVOKED);
+        for (const client of clients) {
+          if (live.has(client.caller.tokenHash)) continue;
+          client.revoked = true;
+          client.socket.close(CLOSE_TOKEN_REVOKED);
+        }
       },
       (error: unknown) =>
         this.runtime.logger.warn(
@@ -80,5 +90,6 @@ export class Clients {
           "Could not check the sockets' tokens",
         ),
     );
+    for (const client of clients) client.tokenCheck = check;
   }
 }
