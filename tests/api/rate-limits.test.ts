@@ -1,0 +1,122 @@
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { MINUTE, SECOND } from "@/shared/durations";
+import { PASSWORD, refusalOf, setUpFirm } from "../support/people";
+import { sendRaw } from "../support/raw-http";
+import { startTestServer } from "../support/test-server";
+import { openTestSocket } from "../support/test-socket";
+
+let server, firm;
+beforeAll(async () => {
+  // These limits go by the machine's clock, which the demo's skips do not move.
+  vi.useFakeTimers({ toFake: ["Date"] });
+  server = await startTestServer();
+  firm = await setUpFirm(server);
+});
+afterAll(async () => {
+  await server.close();
+  vi.useRealTimers();
+});
+
+const limitedFor = (seconds) => ({
+  status: 429,
+  body: { code: "rate_limited" },
+  headers: { "retry-after": String(seconds) },
+});
+const signIn = (phone, password) =>
+  sendRaw(server, "POST /auth/sign-in", { body: { phone, password } });
+
+test("10 failed sign-ins block a phone, in any spelling and across a restart, for the rest of 15 minutes", async () => {
+  const [{ phone }, other] = [
+    await firm.addCustomer(),
+    await firm.addCustomer(),
+  ];
+  for (let guess = 1; guess <= 10; guess++)
+    expect(
+      (await signIn(`${phone.slice(0, guess)} ${phone.slice(guess)}`, "wrong"))
+        .status,
+    ).toBe(401);
+  expect((await signIn(other.phone, PASSWORD)).status).toBe(200);
+  await server.stop();
+  await server.start();
+
+  vi.advanceTimersByTime(15 * MINUTE - SECOND);
+  expect(await signIn(phone, PASSWORD)).toMatchObject(limitedFor(1));
+  vi.advanceTimersByTime(SECOND);
+  expect((await signIn(phone, PASSWORD)).status).toBe(200);
+});
+
+test("a phone with no account is blocked alike", async () => {
+  for (let guess = 0; guess < 10; guess++)
+    await signIn("+442079460005", "wrong");
+  expect(await signIn("+442079460005", "wrong")).toMatchObject(limitedFor(900));
+});
+
+test("a token does not allow more guesses at the password", async () => {
+  const { call } = await firm.addCustomer();
+  const guess = () =>
+    refusalOf(
+      call("POST /me/password", {
+        body: { currentPassword: "wrong", newPassword: PASSWORD },
+      }),
+    );
+  for (let guesses = 0; guesses < 10; guesses++)
+    expect(await guess()).toMatchObject({ code: "wrong_password" });
+  expect(await guess()).toMatchObject({ code: "rate_limited" });
+});
+
+describe("60 registrations a minute", () => {
+  let serial = 0;
+  const registerFrom = (forwardedFor) =>
+    sendRaw(server, "POST /auth/register", {
+      headers: { "x-forwarded-for": forwardedFor },
+      body: {
+        role: "customer",
+        name: "Newcomer",
+        phone: `+4479${String(++serial).padStart(8, "0")}`,
+        password: PASSWORD,
+      },
+    });
+
+  test.each([
+    [
+      "an IPv4 address",
+      (at) =>
+        [
+          `198.51.100.${at}, 203.0.113.7`,
+          "::ffff:203.0.113.7",
+          `203.0.113.7:${4000 + at}`,
+        ][at % 3],
+      "203.0.113.8",
+    ],
+    [
+      "an IPv6 /64",
+      (at) => [`2001:db8:f:1::${at}`, `[2001:0DB8:F:1:${at}::]:443`][at % 2],
+      "2001:db8:f:2::1",
+    ],
+  ])(
+    "are counted for %s as the proxy saw it",
+    async (_kind, addressOf, neighbour) => {
+      const replies = await Promise.all(
+        Array.from({ length: 60 }, (_, at) => registerFrom(addressOf(at))),
+      );
+      expect(replies.map(({ status }) => status)).toEqual(Array(60).fill(200));
+      expect(await registerFrom(addressOf(60))).toMatchObject(limitedFor(60));
+      expect((await registerFrom(neighbour)).status).toBe(200);
+      vi.advanceTimersByTime(MINUTE);
+      expect((await registerFrom(addressOf(61))).status).toBe(200);
+    },
+  );
+});
+
+test("1,200 requests a minute are shared by an account's calls, handshakes and socket messages", async () => {
+  const customer = await firm.addCustomer();
+  const me = () => sendRaw(server, "GET /me", { token: customer.token });
+  const { send, next } = await openTestSocket(server, customer);
+  for (let sent = 0; sent < 1198; sent++) send({ type: "heartbeat" });
+  for (let heard = 0; heard < 1198; heard++) await next("heartbeat");
+  expect((await me()).status).toBe(200);
+  expect(await me()).toMatchObject(limitedFor(60));
+  await expect(openTestSocket(server, customer)).rejects.toThrow("429");
+  vi.advanceTimersByTime(MINUTE);
+  expect((await me()).status).toBe(200);
+});
