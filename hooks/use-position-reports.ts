@@ -48,7 +48,7 @@ export function usePositionReports(): void {
     if (!ready || !needsPosition(duty)) return;
     makeReportsDue();
     void reportPosition();
-    const timer = setInterval(reportPosition, SECOND);
+    const timer = setInterval(() => reportPosition(), SECOND);
     const travelling = duty.tripId !== null && location === "granted";
     const stopWatching = travelling ? watchPosition(reportPosition) : undefined;
     return () => {

@@ -3,6 +3,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useState } from "react";
 import { api } from "@/lib/api";
 import { ApiFailure } from "@/lib/api/failure";
 import { pickPhoto } from "@/lib/device/photo-picker";
@@ -41,17 +42,23 @@ export function useWorkChoices(stored: WorkChoices): {
   saved: boolean;
   error: unknown;
 } {
+  const [draft, setDraft] = useState<WorkChoices>();
   const save = useMutation({
     scope: { id: "work-choices" },
     mutationFn: (body: WorkChoices) => api("PATCH /provider/profile", { body }),
     onSuccess: ({ serviceTypeIds, radiusKm }) =>
       keepEdit({ serviceTypeIds, radiusKm }),
   });
-  const { serviceTypeIds, radiusKm } = save.isPending ? save.variables : stored;
+  const { serviceTypeIds, radiusKm } = draft ?? stored;
   const choices = { serviceTypeIds, radiusKm };
   return {
     choices,
-    change: (changes) => save.mutate({ ...choices, ...changes }),
+    change: (changes) => {
+      const next = { ...choices, ...changes };
+      setDraft(next);
+      // Called for the latest save alone.
+      save.mutate(next, { onSettled: () => setDraft(undefined) });
+    },
     saved: save.isSuccess,
     error: save.error,
   };

@@ -66,6 +66,7 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
           <PlaceMap
             pin={job.address}
             provider={travelling ? here : undefined}
+            height={210}
           />
         )}
       </Card>
@@ -80,6 +81,7 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
           label={t("provider.cancel.open")}
           variant="plain"
           tone="bad"
+          testID="cancel-job"
           onPress={() => setCancelling(true)}
         />
       )}

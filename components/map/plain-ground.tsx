@@ -22,7 +22,7 @@ export function PlainGround({
   provider,
 }: MapProps & { view: MapView }): ReactElement {
   const t = useT();
-  const { colors, tones } = useAppTheme();
+  const { colors, tones, scheme } = useAppTheme();
   const towns = useNearbyTowns(pin);
   const { width, height } = view;
   const pinSpot = spotOf(view, pin);
@@ -50,7 +50,7 @@ export function PlainGround({
 
   return (
     <Svg width={width} height={height} style={styles.ground}>
-      <G fill={colors.highlight} opacity={0.16}>
+      <G fill={colors.highlight} opacity={scheme === "dark" ? 0.06 : 0.14}>
         {towns.map((town, index) => {
           const { x, y } = spotOf(view, town);
           const r = Math.max(12, TOWN_RADIUS_KM / view.kmPerPoint);

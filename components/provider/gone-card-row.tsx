@@ -12,9 +12,7 @@ import { noteCardEnded, type GoneCard } from "@/lib/duty/job-cards";
 export function GoneCardRow({ offer, why }: GoneCard): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const when = offer.scheduledFor
-    ? formats.moment(offer.scheduledFor, offer, Date.parse(offer.offeredAt))
-    : t("common.now");
+
   return (
     <View role="status" aria-live="polite">
       <Card style={styles.card}>
@@ -30,8 +28,10 @@ export function GoneCardRow({ offer, why }: GoneCard): ReactElement {
               size={36}
             />
           }
-          title={t(`provider.gone.${why}`)}
-          caption={`${formats.serviceName(offer.service)} · ${when}`}
+          title={t("provider.gone.title", {
+            service: formats.serviceName(offer.service),
+          })}
+          caption={t(`provider.gone.${why}`)}
           trailing={
             <IconButton
               icon="close"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { StatusBadge } from "@/components/bookings/status-badge";
+
 import { AppText } from "@/components/ui/app-text";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
@@ -45,9 +45,10 @@ function useLead(job: Booking): [headline: string, next?: string] {
   ];
 }
 
-function Progress({ status }: Pick<Booking, "status">): ReactElement | null {
+function Progress({ status, late }: Booking): ReactElement | null {
   const t = useT();
-  const { ink, edge } = useAppTheme().tones[STATUS_TONES[status]];
+  const { ink, edge } =
+    useAppTheme().tones[late ? "bad" : STATUS_TONES[status]];
   const step = ASSIGNED_STATUSES.indexOf(status) + 1;
   if (step === 0) return null;
   return (
@@ -79,22 +80,18 @@ export function JobLead({ job }: { job: Booking }): ReactElement {
   return (
     <Column>
       <Column gap={2}>
-        <Row wrap spread>
-          <AppText
-            variant="section"
-            heading
-            aria-live="polite"
-            tone={job.late ? "bad" : undefined}
-          >
-            {headline}
-          </AppText>
-          <Row gap={6}>
-            <StatusBadge booking={{ status: job.status, late: false }} />
-          </Row>
-        </Row>
+        <AppText
+          variant="section"
+          heading
+          aria-live="polite"
+          tone={job.late ? "bad" : undefined}
+        >
+          {headline}
+        </AppText>
+
         {next ? <AppText muted>{next}</AppText> : null}
       </Column>
-      <Progress status={job.status} />
+      <Progress {...job} />
     </Column>
   );
 }

@@ -23,10 +23,13 @@ const LEAVING_NOTICE = 10 * MINUTE;
 const TOO_CLOSE = MINUTE;
 
 const inTurn = oneAtATime();
+/** A cached list may still hold these. */
+const ended = new Set<string>();
 
 function reminderOf({ role }: SessionUser, booking: Booking) {
   const { id, scheduledFor, status } = booking;
-  if (!scheduledFor || Date.parse(scheduledFor) <= serverNow()) return [];
+  if (ended.has(id) || !scheduledFor || Date.parse(scheduledFor) <= serverNow())
+    return [];
   const reminder = (at: number, title: string) => [
     { at, alert: bookingAlert(PREFIX + id, title, booking) },
   ];
@@ -65,7 +68,12 @@ export function reconcileReminders(
 }
 
 /** For news that arrives in the background, where no list is refetched. */
-export const dropReminder = (bookingId: string): Promise<void> =>
-  inTurn(() => removeAlert(PREFIX + bookingId));
+export function dropReminder(bookingId: string): Promise<void> {
+  ended.add(bookingId);
+  return inTurn(() => removeAlert(PREFIX + bookingId));
+}
 
-onSessionEnd(() => inTurn(removeAllAlerts));
+onSessionEnd(() => {
+  ended.clear();
+  return inTurn(removeAllAlerts);
+});

@@ -14,6 +14,9 @@ const toFix = ({ coords }: GeolocationPosition): Fix => ({
 /** Safari keeps reporting "prompt" after the person has answered. */
 let answer: PermissionState = "undetermined";
 
+/** The latest fix of a running watch, during which Chrome lets other requests time out. */
+let watched: Fix | undefined;
+
 function locate(maximumAge: number): Promise<Fix | undefined> {
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
@@ -43,16 +46,20 @@ export async function askLocationPermission(): Promise<PermissionState> {
 export async function findPosition(
   maxAgeMs = MINUTE,
 ): Promise<Fix | undefined> {
-  return (await locationPermission()) === "granted"
-    ? locate(maxAgeMs)
-    : undefined;
+  if ((await locationPermission()) !== "granted") return undefined;
+  if (!watched) return locate(maxAgeMs);
+  // A watch is silent while nothing moves, but also while the page is hidden.
+  return document.hidden ? watched : { ...watched, takenAt: Date.now() };
 }
 
 export function watchPosition(onFix: (fix: Fix) => void): () => void {
   const watch = navigator.geolocation.watchPosition(
-    (position) => onFix(toFix(position)),
-    undefined,
+    (position) => onFix((watched = toFix(position))),
+    () => (watched = undefined),
     { enableHighAccuracy: true },
   );
-  return () => navigator.geolocation.clearWatch(watch);
+  return () => {
+    navigator.geolocation.clearWatch(watch);
+    watched = undefined;
+  };
 }

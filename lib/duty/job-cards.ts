@@ -55,7 +55,7 @@ export function noteCardEnded(bookingId: string, ending: Ending): void {
   }));
 }
 
-/** A card ends at its deadline, whether or not the server has been heard from. Now comes before scheduled. */
+/** A card ends at its deadline, whether or not the server has been heard from. */
 export function sortJobCards(
   seen: readonly SeenCard[],
   now: number,
@@ -66,12 +66,14 @@ export function sortJobCards(
     const overdue = now >= Date.parse(offer.expiresAt);
     const why =
       overdue && (ending ?? "missing") === "missing" ? "lapsed" : ending;
-    if (!why) open[offer.scheduledFor ? "push" : "unshift"](offer);
+    if (!why) open.push(offer);
     else if (why === "accepted" || why === "declined" || why === "dismissed")
       continue;
     else if (now < Date.parse(offer.offeredAt) + EXPLAINED_FOR)
       gone.push({ offer, why });
   }
+  // A new card goes below, so that it cannot slide under a thumb aimed at another.
+  open.sort((a, b) => Date.parse(a.offeredAt) - Date.parse(b.offeredAt));
   return { open, gone };
 }
 

@@ -19,6 +19,7 @@ const FAILURES_TO_TELL = 2;
 
 /** On the phone's own clock, because the monotonic one stands still while it sleeps between fixes. */
 const triedAt = { presence: 0, ping: 0 };
+let latest: { fix: Fix; arrivedAt: number } | undefined;
 let failures = 0;
 let presenceUnderWay = false;
 
@@ -41,18 +42,21 @@ function noteOutcome(trouble?: ReportTrouble): void {
   });
 }
 
-async function locate(known: Fix | undefined, maxAgeMs: number) {
-  const fix = known ?? (await findPosition(maxAgeMs));
+async function locate(maxAgeMs: number): Promise<Fix | undefined> {
+  const fix =
+    latest && Math.abs(Date.now() - latest.arrivedAt) <= maxAgeMs
+      ? latest.fix
+      : await findPosition(maxAgeMs);
   if (fix) useDutyStore.setState({ here: { lat: fix.lat, lng: fix.lng } });
   return fix;
 }
 
-async function reportPresence(known?: Fix): Promise<void> {
+async function reportPresence(): Promise<void> {
   if (presenceUnderWay || !needsPresence(currentDuty())) return;
   if (!claim("presence", failures ? RETRY_INTERVAL : PRESENCE_INTERVAL)) return;
   presenceUnderWay = true;
   try {
-    const fix = await locate(known, PRESENCE_INTERVAL / 2);
+    const fix = await locate(PRESENCE_INTERVAL / 2);
     if (fix) await renewPresence(fix);
     noteOutcome(fix ? undefined : "noPosition");
   } catch {
@@ -61,9 +65,9 @@ async function reportPresence(known?: Fix): Promise<void> {
   presenceUnderWay = false;
 }
 
-async function reportTrip(known?: Fix): Promise<void> {
+async function reportTrip(): Promise<void> {
   if (!currentDuty().tripId || !claim("ping", PING_INTERVAL)) return;
-  const fix = await locate(known, PING_INTERVAL / 2);
+  const fix = await locate(PING_INTERVAL / 2);
   // The provider may have arrived while the phone was looking.
   const { tripId } = currentDuty();
   // A lost ping is not sent again: the next one is newer.
@@ -72,10 +76,12 @@ async function reportTrip(known?: Fix): Promise<void> {
 
 /** Sends whatever is due, so timers and the background task may call it as often as they like. */
 export async function reportPosition(fix?: Fix): Promise<void> {
-  await Promise.all([reportPresence(fix), reportTrip(fix)]);
+  if (fix) latest = { fix, arrivedAt: Date.now() };
+  await Promise.all([reportPresence(), reportTrip()]);
 }
 
 onSessionEnd(() => {
+  latest = undefined;
   failures = 0;
   makeReportsDue();
 });

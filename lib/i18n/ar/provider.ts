@@ -8,7 +8,7 @@ export const provider: Area<"provider"> = {
     waiting: "بانتظار مهمة",
     waitingHint: "تظهر المهام الجديدة هنا، ولديك 60 ثانية للرد على كل منها.",
     resting: "لا مهام وأنت غير متصل",
-    restingHint: "اتصل عندما تكون جاهزًا للعمل.",
+    restingHint: "فعّل استقبال المهام عندما تكون جاهزًا للعمل.",
   },
   setup: {
     pending: "بانتظار الموافقة",
@@ -54,7 +54,7 @@ export const provider: Area<"provider"> = {
   card: {
     label: "عرض مهمة: %{service}",
     scheduled: "مجدولة",
-    leaveNow: "انطلق فورًا",
+    leaveNow: "مطلوب فورًا",
     away: "على بعد %{distance}",
     secondsLeft: "الثواني المتبقية للرد: %{seconds}",
     accept: "قبول",
@@ -63,9 +63,10 @@ export const provider: Area<"provider"> = {
   },
   gone: {
     lapsed: "انتهت مهلة الرد",
-    withdrawn: "سُحب العرض: قطعت الاتصال أو لم تعد متفرغًا",
+    withdrawn: "قطعت الاتصال أو لم تعد متفرغًا",
     closed: "أُلغي الحجز أو تغيّر موعده",
-    missing: "لم يعد هذا العرض متاحًا",
+    missing: "لم يعد متاحًا",
+    title: "انتهى العرض: %{service}",
     dismiss: "إخفاء",
   },
   sample: {

@@ -56,7 +56,7 @@ export const provider = {
   card: {
     label: "Job offer: %{service}",
     scheduled: "Scheduled",
-    leaveNow: "Leave right away",
+    leaveNow: "Needed right away",
     away: "%{distance} away",
     secondsLeft: "Seconds left to answer: %{seconds}",
     accept: "Accept",
@@ -65,9 +65,10 @@ export const provider = {
   },
   gone: {
     lapsed: "The time to answer ran out",
-    withdrawn: "Withdrawn: you went offline or are no longer free",
+    withdrawn: "You went offline or are no longer free",
     closed: "The booking was cancelled or moved",
-    missing: "This offer is no longer open",
+    missing: "It is no longer open",
+    title: "Offer ended: %{service}",
     dismiss: "Dismiss",
   },
   sample: {

@@ -60,7 +60,7 @@ export const provider: Area<"provider"> = {
   card: {
     label: "Oferta de trabajo: %{service}",
     scheduled: "Programado",
-    leaveNow: "Sal de inmediato",
+    leaveNow: "Para ahora mismo",
     away: "A %{distance}",
     secondsLeft: "Segundos para responder: %{seconds}",
     accept: "Aceptar",
@@ -69,9 +69,10 @@ export const provider: Area<"provider"> = {
   },
   gone: {
     lapsed: "Se acabó el tiempo para responder",
-    withdrawn: "Retirada: te desconectaste o ya no estás libre",
+    withdrawn: "Te desconectaste o ya no estás libre",
     closed: "La reserva se canceló o cambió de hora",
-    missing: "Esta oferta ya no está disponible",
+    missing: "Ya no está disponible",
+    title: "Oferta finalizada: %{service}",
     dismiss: "Descartar",
   },
   sample: {

@@ -61,7 +61,7 @@ export const provider: Area<"provider"> = {
   card: {
     label: "Offre de mission : %{service}",
     scheduled: "Planifiée",
-    leaveNow: "Départ immédiat",
+    leaveNow: "Besoin immédiat",
     away: "À %{distance}",
     secondsLeft: "Secondes restantes pour répondre : %{seconds}",
     accept: "Accepter",
@@ -70,9 +70,10 @@ export const provider: Area<"provider"> = {
   },
   gone: {
     lapsed: "Le délai de réponse est écoulé",
-    withdrawn: "Retirée : vous êtes hors ligne ou n’êtes plus disponible",
+    withdrawn: "Vous êtes hors ligne ou n’êtes plus disponible",
     closed: "La réservation a été annulée ou déplacée",
-    missing: "Cette offre n’est plus disponible",
+    missing: "Elle n’est plus disponible",
+    title: "Offre terminée : %{service}",
     dismiss: "Ignorer",
   },
   sample: {

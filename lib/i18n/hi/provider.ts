@@ -54,7 +54,7 @@ export const provider: Area<"provider"> = {
   card: {
     label: "काम का ऑफ़र: %{service}",
     scheduled: "तय समय पर",
-    leaveNow: "तुरंत निकलें",
+    leaveNow: "तुरंत ज़रूरत है",
     away: "%{distance} दूर",
     secondsLeft: "जवाब देने के लिए बचे सेकंड: %{seconds}",
     accept: "स्वीकार करें",
@@ -63,9 +63,10 @@ export const provider: Area<"provider"> = {
   },
   gone: {
     lapsed: "जवाब देने का समय खत्म हो गया",
-    withdrawn: "वापस लिया गया: आप ऑफ़लाइन हुए या अब खाली नहीं हैं",
+    withdrawn: "आप ऑफ़लाइन हुए या अब खाली नहीं हैं",
     closed: "बुकिंग रद्द हुई या उसका समय बदला",
-    missing: "यह ऑफ़र अब उपलब्ध नहीं है",
+    missing: "यह अब उपलब्ध नहीं है",
+    title: "ऑफ़र खत्म: %{service}",
     dismiss: "हटाएँ",
   },
   sample: {

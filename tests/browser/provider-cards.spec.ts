@@ -1,0 +1,227 @@
+import { MINUTE, SECOND } from "@/shared/durations";
+import { DELHI, kmNorth, LONDON } from "../support/people";
+import { expect, test } from "./support/fixtures";
+
+const NEARBY = kmNorth(2.4);
+const TOMORROW = "2027-01-11T09:00:00Z";
+
+const card = (page) => page.getByTestId("job-card");
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** The countdown is within a few seconds of what the server has left, however slow the machine. */
+async function expectCountdown(page, server, provider) {
+  const [{ expiresAt }] = await provider.offers();
+  await expect
+    .poll(async () => {
+      const shown = Number(await page.getByRole("timer").innerText());
+      return Math.abs(
+        shown - (Date.parse(expiresAt) - server.clock.now()) / SECOND,
+      );
+    })
+    .toBeLessThan(3);
+}
+
+async function swipe(page, distance) {
+  const { x, y, width } = await card(page).boundingBox();
+  await page.mouse.move(x + width / 2, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + 30, { steps: 12 });
+  await page.mouse.up();
+}
+
+test("Now and scheduled cards say when, and nothing of who or where", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ at: NEARBY });
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: provider, at: NEARBY });
+  await expect(page.getByText("Waiting for a job")).toBeVisible();
+
+  const later = await customer.book({ scheduledFor: TOMORROW });
+  await expect(card(page)).toContainText(/Scheduled.*Tomorrow at 09:00/);
+  const now = await customer.book({ note: "<b>Tap</b> drips %{time}" });
+  await expect(card(page).nth(1)).toContainText(
+    /Now.*Needed right away.*Plumber.*2\.4.km away.*US\$50\.00.*Cash.*<b>Tap<\/b> drips %\{time\}/,
+  );
+  await expect(page.getByRole("tab", { name: "Home, 2" })).toBeVisible();
+  await expect(page.getByRole("main")).not.toContainText(LONDON.label);
+  await expect(page.getByRole("main")).not.toContainText(customer.name);
+
+  await button(card(page).nth(1), "Decline").click();
+  await expect(card(page)).toHaveCount(1);
+  await button(page, "Accept").click();
+  await expect(
+    page.getByText("Added to your agenda: Tomorrow at 09:00"),
+  ).toBeVisible();
+  await expect(page.getByTestId("booking-card")).toContainText(
+    "Leave by 08:30",
+  );
+  await expect(page.getByText("Offer ended")).toHaveCount(0);
+  expect((await customer.read(later.id)).status).toBe("accepted");
+  expect((await customer.read(now.id)).status).toBe("requested");
+});
+
+test("a card for another zone says whose time it shows", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ at: DELHI });
+  const customer = await firm.addCustomer();
+  await customer.book({ address: DELHI, scheduledFor: "2027-01-11T04:30:00Z" });
+  const page = await openApp({ as: provider, at: DELHI });
+  await expect(card(page)).toContainText(
+    /10:00.*Time at the address \(UTC\+5:30\)/,
+  );
+});
+
+for (const minutes of [10, -10]) {
+  test(`a phone clock ${minutes} minutes off does not change the countdown`, async ({
+    server,
+    firm,
+    openApp,
+  }) => {
+    const provider = await firm.addProvider();
+    const customer = await firm.addCustomer();
+    const page = await openApp({
+      as: provider,
+      at: NEARBY,
+      prepare: (phone) =>
+        phone.clock.setSystemTime(server.clock.now() + minutes * MINUTE),
+    });
+    await expect(page.getByText("Waiting for a job")).toBeVisible();
+    await customer.book();
+    await expectCountdown(page, server, provider);
+  });
+}
+
+test("a card comes back with its remaining time after a reload, and after a server restart", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: provider, at: NEARBY });
+  await expect(page.getByText("Waiting for a job")).toBeVisible();
+  const first = await customer.book();
+  await server.advance(15 * SECOND);
+  await page.reload();
+  await expectCountdown(page, server, provider);
+  await customer.cancel(first.id);
+
+  // This one is offered while the app has no socket to hear it on.
+  await page.context().setOffline(true);
+  await server.stop();
+  await server.start();
+  await customer.book();
+  await server.advance(10 * SECOND);
+  await expect(card(page)).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expectCountdown(page, server, provider);
+});
+
+test("a card says why it went", async ({ server, firm, openApp }) => {
+  const provider = await firm.addProvider();
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: provider, at: NEARBY });
+  await expect(page.getByText("Waiting for a job")).toBeVisible();
+
+  async function expectToGo(end, why) {
+    const { id } = await customer.book();
+    await expect(card(page)).toBeVisible();
+    await end(id);
+    await expect(page.getByText(why)).toBeVisible();
+    await expect(card(page)).toHaveCount(0);
+    await button(page, "Dismiss").click();
+    await expect(page.getByText(why)).toHaveCount(0);
+  }
+
+  await expectToGo(customer.cancel, "The booking was cancelled or moved");
+  await expectToGo(() => server.advance(MINUTE), "The time to answer ran out");
+  await expectToGo(
+    () => page.getByRole("switch").click(),
+    "You went offline or are no longer free",
+  );
+});
+
+test("an Accept whose reply is lost still ends on the job", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  await (await firm.addCustomer()).book();
+  const page = await openApp({ as: provider, at: NEARBY });
+  await page.route("**/accept", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, "Accept").click();
+  await expect(button(page, "Start trip")).toBeVisible();
+  await expect(card(page)).toHaveCount(0);
+  await expect(page.getByText("Offer ended")).toHaveCount(0);
+});
+
+for (const [language, forward] of [
+  ["en", 1],
+  ["ar", -1],
+] as const) {
+  test(`swiping along the text accepts and against it declines (${language})`, async ({
+    firm,
+    openApp,
+  }) => {
+    const provider = await firm.addProvider();
+    const customer = await firm.addCustomer();
+    const page = await openApp({ as: provider, at: NEARBY, language });
+    await page.getByRole("switch").waitFor();
+
+    const declined = await customer.book();
+    await swipe(page, 60 * forward);
+    await swipe(page, -160 * forward);
+    await expect(card(page)).toHaveCount(0);
+    expect((await customer.read(declined.id)).status).toBe("requested");
+
+    const accepted = await customer.book();
+    await swipe(page, 160 * forward);
+    await expect(page.getByTestId("active-job")).toBeVisible();
+    expect((await customer.read(accepted.id)).status).toBe("accepted");
+  });
+}
+
+test("a new card raises one browser notification, which leads back to it", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  const customer = await firm.addCustomer();
+  const page = await openApp({
+    as: provider,
+    at: NEARBY,
+    path: "/agenda",
+    // Headless Chromium shows none of its own.
+    prepare: (phone) =>
+      phone.addInitScript(() => {
+        window.raised = [];
+        window.Notification = class {
+          static permission = "granted";
+          constructor(title, { body }) {
+            window.raised.push(Object.assign(this, { title, body }));
+          }
+          close() {}
+        };
+      }),
+  });
+  await expect(page.getByText("No jobs ahead")).toBeVisible();
+  await customer.book({ scheduledFor: TOMORROW });
+  await expect(page.getByRole("tab", { name: "Home, 1" })).toBeVisible();
+  const reported = page.waitForResponse("**/provider/presence");
+  await server.advance(SECOND);
+  await reported;
+
+  await page.evaluate(() => window.raised[0].onclick());
+  await expect(button(page, "Accept")).toBeVisible();
+  expect(
+    await page.evaluate(() => window.raised.map(({ title }) => title)),
+  ).toEqual([expect.stringMatching(/^New job: Mon,? 11 Jan at 09:00$/)]);
+});

@@ -1,0 +1,175 @@
+import { pino } from "pino";
+import sharp from "sharp";
+import { startDemo } from "@/server/demo/start-demo";
+import { HOUR } from "@/shared/durations";
+import { kmNorth } from "../support/people";
+import { SETUP_CODE } from "../support/test-server";
+import { expect, test, WEB_ROOT } from "./support/fixtures";
+import { openPhone } from "./support/phone";
+
+const NEARBY = kmNorth(2.4);
+
+const button = (page, name) => page.getByRole("button", { name });
+const profileOf = (provider) => provider.call("GET /provider/profile");
+
+test("a new provider is led from pending approval to a first job card", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({
+    approved: false,
+    online: false,
+    serviceTypeIds: [],
+  });
+  const page = await openApp({ as: provider, at: NEARBY });
+  await expect(page.getByText("Pending approval")).toBeVisible();
+  await expect(page.getByRole("switch")).toHaveCount(0);
+
+  await button(page, "Choose your services").click();
+  await page.getByRole("checkbox", { name: "Plumber" }).click();
+  await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(button(page, "Choose your services")).toHaveCount(0);
+
+  await provider.setApproval(true);
+  await (await firm.addCustomer()).book();
+  await page.getByRole("switch").click();
+  await expect(page.getByTestId("job-card")).toContainText(/2\.4.km away/);
+  await expect(
+    page.getByText("Offers and tracking work only while the app is open."),
+  ).toBeVisible();
+  await expect(button(page, "Sample job")).toHaveCount(0);
+});
+
+test("without location a provider cannot go online, and is told why", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ online: false });
+  const page = await openApp({ as: provider });
+  await page.getByRole("switch").click();
+  await expect(page.getByRole("alert")).toContainText(
+    "Location is off for this app",
+  );
+  await expect(page.getByRole("switch")).not.toBeChecked();
+  expect((await profileOf(provider)).online).toBe(false);
+});
+
+test("an open app keeps the provider matchable, and says when its reports stop getting through", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: provider, at: NEARBY });
+  await expect(page.getByText("Waiting for a job")).toBeVisible();
+
+  await page.route("**/provider/presence", (route) => route.abort());
+  await server.advance(HOUR);
+  await expect(page.getByText("No jobs can arrive")).toBeVisible({
+    timeout: 40_000,
+  });
+  await customer.book();
+  expect(await provider.offers()).toEqual([]);
+
+  await page.unrouteAll();
+  await expect(page.getByTestId("job-card")).toBeVisible({ timeout: 40_000 });
+  await expect(page.getByText("No jobs can arrive")).toHaveCount(0);
+});
+
+test("a report in flight does not undo going offline", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  let holdReport;
+  const held = new Promise((resolve) => (holdReport = resolve));
+  const page = await openApp({
+    as: provider,
+    at: NEARBY,
+    prepare: (phone) =>
+      phone.route("**/provider/presence", holdReport, { times: 1 }),
+  });
+  const report = await held;
+  await page.getByRole("switch").click();
+  await expect(page.getByText("One moment…")).toBeVisible();
+  await report.continue();
+  await expect(page.getByRole("switch")).not.toBeChecked();
+  expect((await profileOf(provider)).online).toBe(false);
+});
+
+test("the radius is saved at each tap, and a failed save goes back", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ online: false });
+  const page = await openApp({ as: provider, path: "/profile" });
+  await expect(page.getByText(provider.phone)).toBeVisible();
+  await page.getByRole("radio", { name: "50" }).click();
+  await expect(button(page, "Larger radius")).toBeDisabled();
+  await button(page, "Smaller radius").click({ clickCount: 3 });
+  await expect.poll(async () => (await profileOf(provider)).radiusKm).toBe(47);
+
+  await page.route("**/provider/profile", (route) => route.abort());
+  await page.getByRole("radio", { name: "25" }).click();
+  await expect(page.getByRole("alert")).toContainText("Not saved");
+  await expect(page.getByTestId("radius")).toHaveText(/^47.km$/);
+});
+
+test("a photo is uploaded and shown, and a file that is none is refused", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ online: false });
+  const page = await openApp({ as: provider, path: "/profile" });
+  async function choose(buffer) {
+    const chooser = page.waitForEvent("filechooser");
+    await button(page, "Add photo").click();
+    await (
+      await chooser
+    ).setFiles({ name: "me.png", mimeType: "image/png", buffer });
+  }
+
+  await choose(Buffer.from("not a picture"));
+  await expect(page.getByRole("alert")).toContainText(
+    "couldn't be read as a photo",
+  );
+  await choose(
+    await sharp({
+      create: { width: 64, height: 48, channels: 3, background: "teal" },
+    })
+      .png()
+      .toBuffer(),
+  );
+  await expect(button(page, "Change photo")).toBeVisible();
+  const { photoUrl } = await profileOf(provider);
+  await expect(page.locator(`img[src$="${photoUrl}"]`)).toBeAttached();
+});
+
+test("the demo's provider can ask for a sample job", async ({ browser }) => {
+  const demo = await startDemo({
+    host: "127.0.0.1",
+    port: 0,
+    webRoot: WEB_ROOT,
+    setupCode: SETUP_CODE,
+    empty: false,
+    logger: pino({ level: "error" }),
+  });
+  const page = await openPhone(browser, demo.url, { at: NEARBY }, () => {});
+  try {
+    await button(page, "Sample provider").click();
+    await page.getByRole("switch").click();
+    await button(page, "Sample job now").click();
+    await expect(page.getByTestId("job-card")).toContainText(
+      "Needed right away",
+    );
+    await button(page, "Decline").click();
+    await button(page, "Sample job for later").click();
+    await button(page, "Accept").click();
+    await expect(page.getByTestId("active-job")).toContainText("Leave by");
+  } finally {
+    await page.context().close();
+    await demo.close();
+  }
+});

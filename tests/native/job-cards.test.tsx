@@ -1,0 +1,120 @@
+import { act, screen } from "@testing-library/react-native";
+import { Alert } from "react-native";
+import { setLanguage } from "@/lib/stores/language";
+import { MINUTE, SECOND } from "@/shared/durations";
+import { refuse, server, socket } from "./support/fake-server";
+import { openApp, pass, tap } from "./support/open-app";
+import { phone, tapNotification } from "./support/phone";
+import { sampleBooking, sampleOffer, START } from "./support/samples";
+
+async function makeOffer(changes = {}) {
+  const offer = sampleOffer(changes, server.now());
+  server.offers = [offer];
+  socket.emit({ type: "offer.made", ...offer });
+  await pass();
+  return offer;
+}
+
+beforeEach(() => {
+  server.profile.online = true;
+});
+
+it("shows a card with one haptic and one alert, counting down on the server's clock", async () => {
+  jest.setSystemTime(START + 10 * MINUTE);
+  await openApp("provider");
+  await makeOffer();
+  expect(screen.getByLabelText("Seconds left to answer: 60")).toBeOnTheScreen();
+
+  socket.drop();
+  await pass(20.5 * SECOND);
+  expect(screen.getByLabelText("Seconds left to answer: 40")).toBeOnTheScreen();
+  expect(phone.haptics).toHaveLength(1);
+  expect(phone.shown.map(({ content }) => content)).toMatchObject([
+    {
+      title: "New job, now",
+      body: expect.stringMatching(/^Plumber · 2\.4\skm · \$50\.00$/),
+    },
+  ]);
+});
+
+it("ends a card at its deadline even when the server cannot be heard", async () => {
+  await openApp("provider");
+  await makeOffer();
+  server.down = true;
+  await pass(61 * SECOND);
+  expect(screen.queryByTestId("job-card")).toBeNull();
+  expect(screen.getByText("The time to answer ran out")).toBeOnTheScreen();
+});
+
+it("takes the alert away with the card, and treats a second round as new", async () => {
+  await openApp("provider");
+  const { bookingId } = await makeOffer();
+  server.offers = [];
+  act(() =>
+    socket.emit({ type: "offer.ended", bookingId, outcome: "withdrawn" }),
+  );
+  await pass(SECOND);
+  expect(phone.shown).toEqual([]);
+  expect(screen.getByText(/no longer free/)).toBeOnTheScreen();
+
+  await makeOffer();
+  expect(screen.getByTestId("job-card")).toBeOnTheScreen();
+  expect(screen.queryByText(/no longer free/)).toBeNull();
+  expect(phone.shown).toHaveLength(1);
+});
+
+it("explains an Accept that came too late", async () => {
+  server.on("POST /bookings/:id/accept", () => {
+    server.offers = [];
+    throw refuse("offer_gone");
+  });
+  await openApp("provider");
+  await makeOffer();
+  await tap("Accept");
+  expect(screen.getByText("It is no longer open")).toBeOnTheScreen();
+});
+
+it("alerts in the provider's language, and a tap leads to the card", async () => {
+  await openApp("provider");
+  await tap("Agenda", "tab");
+  await act(() => setLanguage("es"));
+  await makeOffer();
+  expect(phone.shown[0].content.title).toBe("Nuevo trabajo, ahora");
+  act(() => tapNotification(phone.shown[0]));
+  await pass();
+  expect(screen.getByRole("button", { name: "Aceptar" })).toBeOnTheScreen();
+});
+
+it("runs a cash job from Accept to Cash received", async () => {
+  const moveTo = (status) => (server.bookings = [sampleBooking({ status })])[0];
+  server.on("POST /bookings/:id/accept", () => {
+    server.offers = [];
+    return moveTo("accepted");
+  });
+  server.on("POST /bookings/:id/progress", ({ body }) => moveTo(body.status));
+  const alert = jest.spyOn(Alert, "alert");
+  await openApp("provider");
+  await makeOffer();
+
+  await tap("Accept");
+  expect(phone.haptics).toHaveLength(2);
+  await tap("Call");
+  await tap("SMS");
+  expect(phone.opened).toEqual(["tel:+442079460958", "sms:+442079460958"]);
+  for (const step of ["Start trip", "Arrived", "Start work", "Complete"]) {
+    await tap(step);
+    await pass(SECOND);
+  }
+  alert.mock.lastCall[2].find(({ text }) => text === "Cash received").onPress();
+  await pass(SECOND);
+
+  expect(
+    server.calls("POST /bookings/:id/progress").map(({ body }) => body),
+  ).toEqual([
+    { status: "en_route", cashReceived: false },
+    { status: "arrived", cashReceived: false },
+    { status: "in_progress", cashReceived: false },
+    { status: "completed", cashReceived: true },
+  ]);
+  expect(screen.getByText("Waiting for a job")).toBeOnTheScreen();
+});
