@@ -16,7 +16,9 @@ function refusingEarly(parser: typeof express.raw, limit: number): BodyReader {
       };
       parse(request, response).then(resolve, reject);
       // A decompressor never learns that its client has gone, and would wait for ever.
-      response.once("close", () => reject(invalidField("body", "was cut off")));
+      response.once("close", () => {
+        if (!request.complete) reject(invalidField("body", "was cut off"));
+      });
       judge(Number(request.headers["content-length"]));
       let received = 0;
       if (request.headers["transfer-encoding"])
