@@ -18,6 +18,7 @@ const WEB_SOURCES = [
   "public",
   "shared",
   "app.config.ts",
+  "babel.config.cjs",
   "index.ts",
   "metro.config.cjs",
   "package-lock.json",
@@ -68,8 +69,6 @@ async function buildWebApp(): Promise<void> {
   // Standard output is left to the server, and to `npm pack`, which prints the file's name there.
   await runTool("expo", ["export", "--platform=web", "--output-dir", folder], {
     stdio: ["ignore", process.stderr, "inherit"],
-    // This copy talks to whichever server serves it.
-    env: { ...process.env, EXPO_NO_DOTENV: "1", EXPO_PUBLIC_SERVER_URL: "" },
   });
   for (const file of filesIn(folder).filter((f) => COMPRESSIBLE.test(f))) {
     const bytes = fs.readFileSync(file);
