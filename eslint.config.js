@@ -113,6 +113,11 @@ export default defineConfig([
     },
   },
   {
+    // It imports the build's output, which may not exist yet.
+    files: ["bin/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
+  {
     // Playwright's fixtures call a function named `use`.
     files: ["tests/browser/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },

@@ -6,8 +6,8 @@ import { rmSync } from "node:fs";
 import type { Pool } from "pg";
 import packageJson from "@/package.json" with { type: "json" };
 import { writeBackup } from "@/server/db/backup/write-backup";
-import { fillEveryTable } from "@/tests/support/sample-firm";
-import { startTestServer } from "@/tests/support/test-server";
+import { fillEveryTable } from "./sample-firm";
+import { startTestServer } from "./test-server";
 
 const file = `tests/fixtures/backups/${packageJson.version}.backup`;
 const server = await startTestServer();
