@@ -23,9 +23,7 @@ const damagedError = (file: string): SetupError =>
   );
 
 /** Throws, at the latest after the last batch, unless the file is whole. */
-export async function openBackup(
-  file: string,
-): Promise<{
+export async function openBackup(file: string): Promise<{
   migration: number;
   batches: AsyncIterable<Batch>;
   close(): Promise<unknown>;
