@@ -1,3 +1,25 @@
 import type { Area } from "../types";
 
-export const payments: Area<"payments"> = {};
+export const payments: Area<"payments"> = {
+  title: "طرق الدفع",
+  card: "%{brand} •••• %{last4}",
+  add: "إضافة بطاقة",
+  save: "حفظ البطاقة",
+  testOnly: "مدفوعات تجريبية",
+  testHint: "لا يُخصم أي مبلغ. لا تُدخل بطاقة حقيقية، واستخدم %{number}.",
+  number: "رقم البطاقة",
+  expiry: "تاريخ الانتهاء",
+  expiryFormat: "MM/YY",
+  cvc: "رمز الأمان",
+  badNumber: "تحقق من رقم البطاقة.",
+  badExpiry: "أدخل الشهر والسنة، مثل 04/30.",
+  expired: "انتهت صلاحية البطاقة.",
+  badCvc: "أدخل 3 أو 4 أرقام.",
+  delete: "حذف %{card}",
+  askDelete: "حذف %{card}؟",
+  inUse: "هذه البطاقة مرتبطة بحجز مفتوح. احذفها بعد انتهائه.",
+  none: "لا توجد بطاقات محفوظة",
+  noneHint: "أضف بطاقة للدفع في التطبيق. يمكنك دائمًا الدفع نقدًا.",
+  cashOnly: "الدفع نقدًا فقط",
+  cashHint: "البطاقات غير مقبولة هنا. ادفع لمقدّم الخدمة عند انتهاء العمل.",
+};

@@ -1,1 +1,23 @@
-export const chat = {} as const;
+export const chat = {
+  title: "Chat",
+  message: "Message",
+  send: "Send",
+  sending: "Sending…",
+  waiting: "Waiting for a connection",
+  failed: "Not sent",
+  none: "No messages yet",
+  noneHint: "Write about the job, such as parking or which door.",
+  closed: "This chat is closed. You can still read it.",
+  notYet: "Chat opens once a provider accepts.",
+  rate: {
+    title: "Rate the job",
+    question: "How did %{name} do?",
+    stars: "%{stars} of 5 stars",
+    choose: "Choose 1 to 5 stars",
+    comment: "Comment (optional)",
+    submit: "Submit",
+    skip: "Skip",
+    thanks: "Thanks for your rating",
+    notYet: "Only a completed job can be rated",
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const payments = {} as const;
+export const payments = {
+  title: "Payment Methods",
+  card: "%{brand} •••• %{last4}",
+  add: "Add a card",
+  save: "Save card",
+  testOnly: "Test payments",
+  testHint: "No money is taken. Don't enter a real card: use %{number}.",
+  number: "Card number",
+  expiry: "Expiry",
+  expiryFormat: "MM/YY",
+  cvc: "Security code",
+  badNumber: "Check the card number.",
+  badExpiry: "Enter a month and year, such as 04/30.",
+  expired: "This card has expired.",
+  badCvc: "Enter 3 or 4 digits.",
+  delete: "Delete %{card}",
+  askDelete: "Delete %{card}?",
+  inUse:
+    "This card pays for an open booking. Delete it once that booking has ended.",
+  none: "No saved cards",
+  noneHint: "Add one to pay in the app. You can always pay in cash.",
+  cashOnly: "Cash only",
+  cashHint: "Cards aren't taken here. Pay the provider when the job is done.",
+} as const;

@@ -1,1 +1,14 @@
-export const rewards = {} as const;
+export const rewards = {
+  yourCode: "Your referral code",
+  how: "A friend enters it when signing up. When their first booking is completed, you earn credit.",
+  share: "Share",
+  copy: "Copy",
+  copied: "Copied",
+  invitation: "Sign up to %{app} with my code: %{code}",
+  referrals: "Successful referrals",
+  balance: "Credit to spend",
+  earned: "Credit earned",
+  credit: "Referral reward",
+  automatic: "Credit comes off your next booking automatically.",
+  none: "No credit yet",
+} as const;

@@ -1,3 +1,25 @@
 import type { Area } from "../types";
 
-export const payments: Area<"payments"> = {};
+export const payments: Area<"payments"> = {
+  title: "Métodos de pago",
+  card: "%{brand} •••• %{last4}",
+  add: "Añadir tarjeta",
+  save: "Guardar tarjeta",
+  testOnly: "Pagos de prueba",
+  testHint: "No se cobra nada. No uses una tarjeta real: usa %{number}.",
+  number: "Número de tarjeta",
+  expiry: "Caducidad",
+  expiryFormat: "MM/AA",
+  cvc: "Código CVC",
+  badNumber: "Revisa el número de tarjeta.",
+  badExpiry: "Escribe mes y año, como 04/30.",
+  expired: "Esta tarjeta ha caducado.",
+  badCvc: "Escribe 3 o 4 cifras.",
+  delete: "Eliminar %{card}",
+  askDelete: "¿Eliminar %{card}?",
+  inUse: "Esta tarjeta paga una reserva abierta. Elimínala cuando termine.",
+  none: "No hay tarjetas guardadas",
+  noneHint: "Añade una para pagar en la app. Siempre puedes pagar en efectivo.",
+  cashOnly: "Solo efectivo",
+  cashHint: "Aquí no se aceptan tarjetas. Paga al profesional al terminar.",
+};

@@ -1,3 +1,16 @@
 import type { Area } from "../types";
 
-export const rewards: Area<"rewards"> = {};
+export const rewards: Area<"rewards"> = {
+  yourCode: "Tu código de invitación",
+  how: "Un amigo lo escribe al registrarse. Cuando se completa su primera reserva, ganas saldo.",
+  share: "Compartir",
+  copy: "Copiar",
+  copied: "Copiado",
+  invitation: "Regístrate en %{app} con mi código: %{code}",
+  referrals: "Invitaciones completadas",
+  balance: "Saldo disponible",
+  earned: "Saldo ganado",
+  credit: "Premio por invitación",
+  automatic: "El saldo se descuenta solo de tu próxima reserva.",
+  none: "Aún no tienes saldo",
+};

@@ -1,3 +1,25 @@
 import type { Area } from "../types";
 
-export const payments: Area<"payments"> = {};
+export const payments: Area<"payments"> = {
+  title: "भुगतान के तरीके",
+  card: "%{brand} •••• %{last4}",
+  add: "कार्ड जोड़ें",
+  save: "कार्ड सहेजें",
+  testOnly: "टेस्ट भुगतान",
+  testHint: "कोई पैसा नहीं कटता। असली कार्ड न डालें: %{number} इस्तेमाल करें।",
+  number: "कार्ड नंबर",
+  expiry: "समाप्ति",
+  expiryFormat: "MM/YY",
+  cvc: "सुरक्षा कोड",
+  badNumber: "कार्ड नंबर जाँचें।",
+  badExpiry: "महीना और साल डालें, जैसे 04/30।",
+  expired: "यह कार्ड समाप्त हो चुका है।",
+  badCvc: "3 या 4 अंक डालें।",
+  delete: "%{card} हटाएँ",
+  askDelete: "%{card} हटाएँ?",
+  inUse: "यह कार्ड एक चालू बुकिंग में लगा है। बुकिंग खत्म होने पर इसे हटाएँ।",
+  none: "कोई कार्ड सहेजा नहीं है",
+  noneHint: "ऐप में भुगतान के लिए कार्ड जोड़ें। नकद हमेशा दे सकते हैं।",
+  cashOnly: "केवल नकद",
+  cashHint: "यहाँ कार्ड नहीं चलते। काम पूरा होने पर सेवा प्रदाता को भुगतान करें।",
+};
