@@ -2,8 +2,11 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { mayDiscard } from "@/lib/device/ask";
 
-/** Asks before Back throws typed text away. Returns the way to leave after saving. */
-export function useDiscardGuard(edited: boolean): () => void {
+/** Asks before Back throws typed text away. Returns the way to leave after saving: back, or by `goOn`. */
+export function useDiscardGuard(
+  edited: boolean,
+  goOn?: () => void,
+): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(edited, async ({ data }) => {
@@ -12,6 +15,6 @@ export function useDiscardGuard(edited: boolean): () => void {
   });
   return () => {
     saved.current = true;
-    navigation.goBack();
+    (goOn ?? navigation.goBack)();
   };
 }

@@ -1,6 +1,159 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { GroupLabel } from "@/components/ui/group-label";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { EmptyCard, Loaded } from "@/components/ui/states";
+import { SPACE } from "@/constants/theme";
+import { useFormats } from "@/hooks/use-formats";
+import { useInstallation } from "@/hooks/use-installation";
+import { useT } from "@/hooks/use-language";
+import { api } from "@/lib/api";
+import { copyAndTell } from "@/lib/device/copy-and-tell";
+import { shareText } from "@/lib/device/share";
+import { KEPT_OFFLINE } from "@/lib/query/client";
+import { queryKeys } from "@/lib/query/keys";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+
+function CodeCard({ code }: { code: string }): ReactElement {
+  const t = useT();
+  const invitation = t("rewards.invitation", {
+    app: t("common.appName"),
+    code,
+  });
+  const share = async () =>
+    (await shareText(invitation)) || copyAndTell(invitation);
+  return (
+    <Card style={styles.codeCard}>
+      <IconTile icon="gift-outline" size={56} />
+      <AppText variant="group" muted align="center">
+        {t("rewards.yourCode")}
+      </AppText>
+      <AppText
+        variant="display"
+        tone="brand"
+        align="center"
+        selectable
+        style={styles.code}
+      >
+        {code}
+      </AppText>
+      <AppText muted align="center">
+        {t("rewards.how")}
+      </AppText>
+      <Row wrap style={styles.actions}>
+        <Button
+          label={t("rewards.share")}
+          icon="share-variant"
+          compact
+          onPress={share}
+        />
+        <Button
+          label={t("rewards.copy")}
+          icon="content-copy"
+          variant="tinted"
+          compact
+          onPress={() => copyAndTell(code)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Figure({
+  value,
+  label,
+}: {
+  value: string;
+  label: string;
+}): ReactElement {
+  return (
+    <Card style={styles.figure} testID="reward-figure">
+      <AppText variant="total">{value}</AppText>
+      <AppText variant="caption" muted>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
 
 export function RewardsScreen(): ReactElement {
-  return <Screen title="Rewards" />;
+  const t = useT();
+  const formats = useFormats();
+  const currency = useInstallation().data?.currency;
+  const rewards = useQuery({
+    ...KEPT_OFFLINE,
+    queryKey: queryKeys.rewards,
+    queryFn: () => api("GET /me/rewards"),
+  });
+  useRefetchOnFocus(queryKeys.rewards);
+  const money = (minor: number) =>
+    currency ? formats.money(minor, currency) : "–";
+
+  return (
+    <Screen title={t("common.tabs.rewards")} onRefresh={rewards.refetch}>
+      <Loaded query={rewards}>
+        {({
+          referralCode,
+          successfulReferrals,
+          rewardBalanceMinor,
+          credits,
+        }) => (
+          <>
+            <CodeCard code={referralCode} />
+            <Row wrap gap={SPACE.row} style={styles.figures}>
+              <Figure
+                value={formats.number(successfulReferrals)}
+                label={t("rewards.referrals")}
+              />
+              <Figure
+                value={money(rewardBalanceMinor)}
+                label={t("rewards.balance")}
+              />
+            </Row>
+            <GroupLabel label={t("rewards.earned")} />
+            {credits.map(({ rewardMinor, earnedAt }, index) => (
+              <SettingsRow
+                key={index}
+                icon="account-heart-outline"
+                tone="good"
+                title={t("rewards.credit")}
+                caption={formats.at(Date.parse(earnedAt), undefined, "date")}
+                trailing={
+                  <AppText variant="strong" tone="good">
+                    {money(rewardMinor)}
+                  </AppText>
+                }
+              />
+            ))}
+            {credits.length ? (
+              <AppText variant="caption" muted>
+                {t("rewards.automatic")}
+              </AppText>
+            ) : (
+              <EmptyCard
+                icon="wallet-giftcard"
+                title={t("rewards.none")}
+                message={t("rewards.automatic")}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  codeCard: { alignItems: "center", paddingVertical: SPACE.lg },
+  code: { letterSpacing: 3 },
+  actions: { justifyContent: "center", marginTop: SPACE.xs },
+  figures: { alignItems: "stretch" },
+  figure: { flexGrow: 1, minWidth: "45%", gap: 0 },
+});

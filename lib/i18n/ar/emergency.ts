@@ -2,7 +2,6 @@ import type { Area } from "../types";
 
 export const emergency: Area<"emergency"> = {
   change: "تغيير",
-  changeCountry: "تغيير البلد",
   chooseCountry: "اختر بلدًا",
   source: {
     here: "موقعك الحالي",

@@ -1,6 +1,5 @@
 export const emergency = {
   change: "Change",
-  changeCountry: "Change country",
   chooseCountry: "Choose a country",
   source: {
     here: "Where you are now",

@@ -2,7 +2,6 @@ import type { Area } from "../types";
 
 export const emergency: Area<"emergency"> = {
   change: "Cambiar",
-  changeCountry: "Cambiar de país",
   chooseCountry: "Elige un país",
   source: {
     here: "Donde estás ahora",

@@ -2,7 +2,6 @@ import type { Area } from "../types";
 
 export const emergency: Area<"emergency"> = {
   change: "Changer",
-  changeCountry: "Changer de pays",
   chooseCountry: "Choisissez un pays",
   source: {
     here: "Là où vous êtes",

@@ -2,7 +2,6 @@ import type { Area } from "../types";
 
 export const emergency: Area<"emergency"> = {
   change: "बदलें",
-  changeCountry: "देश बदलें",
   chooseCountry: "देश चुनें",
   source: {
     here: "आप अभी यहाँ हैं",

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/layout";
+import { TextField } from "@/components/ui/text-field";
+import { useT } from "@/hooks/use-language";
+import { keepChatDraft, queueChatMessage, useOutbox } from "@/lib/chat/outbox";
+import { codePointCount, LIMITS } from "@/shared/limits";
+
+export function ChatComposer({
+  bookingId,
+  senderId,
+}: {
+  bookingId: string;
+  senderId: string;
+}): ReactElement {
+  const t = useT();
+  const draft = useOutbox(({ drafts }) => drafts[bookingId] ?? "");
+  const limit = LIMITS.messageLength;
+  const length = codePointCount(draft.trim());
+
+  function send(): void {
+    // Read afresh, since a double tap comes before the next render.
+    const text = useOutbox.getState().drafts[bookingId]?.trim();
+    if (text && length <= limit)
+      queueChatMessage({ bookingId, senderId, text });
+  }
+
+  return (
+    <>
+      <Row style={styles.row}>
+        <ScrollView style={styles.field} keyboardShouldPersistTaps="handled">
+          <TextField
+            label={t("chat.message")}
+            labelHidden
+            placeholder={t("chat.message")}
+            multiline
+            value={draft}
+            onChangeText={(text) => keepChatDraft(bookingId, text)}
+          />
+        </ScrollView>
+        <IconButton
+          icon="send"
+          tone={length && length <= limit ? "brand" : "neutral"}
+          label={t("chat.send")}
+          onPress={send}
+        />
+      </Row>
+      {length > limit && (
+        <AppText role="alert" variant="caption" tone="bad">
+          {`${t("errors.tooLong", { limit })} ${length}/${limit}`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center" },
+  // A long draft must leave room for the thread above an open keyboard.
+  field: { flex: 1, maxHeight: 130 },
+});

@@ -1,0 +1,23 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { QueryKey } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+import { queryClient } from "@/lib/query/client";
+
+/** For tabs and drawer screens, which stay mounted while others change their data. `every` also polls while in view. */
+export function useRefetchOnFocus(queryKey: QueryKey, every?: number): void {
+  const focused = useIsFocused();
+  const refetch = useEffectEvent(
+    () =>
+      void queryClient.invalidateQueries(
+        { queryKey },
+        { cancelRefetch: false },
+      ),
+  );
+  useEffect(() => {
+    if (!focused) return;
+    refetch();
+    if (!every) return;
+    const timer = setInterval(() => refetch(), every);
+    return () => clearInterval(timer);
+  }, [focused, every]);
+}
