@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from "@/shared/durations";
-import { DELHI, kmNorth, LONDON } from "../support/people";
+import { DELHI, LONDON } from "../support/people";
 import { expect, test } from "./support/fixtures";
+import { NEARBY, openWaitingProvider } from "./support/provider";
 
-const NEARBY = kmNorth(2.4);
 const TOMORROW = "2027-01-11T09:00:00Z";
 
 const card = (page) => page.getByTestId("job-card");
@@ -33,10 +33,7 @@ test("Now and scheduled cards say when, and nothing of who or where", async ({
   firm,
   openApp,
 }) => {
-  const provider = await firm.addProvider({ at: NEARBY });
-  const customer = await firm.addCustomer();
-  const page = await openApp({ as: provider, at: NEARBY });
-  await expect(page.getByText("Waiting for a job")).toBeVisible();
+  const { customer, page } = await openWaitingProvider(firm, openApp);
 
   const later = await customer.book({ scheduledFor: TOMORROW });
   await expect(card(page)).toContainText(/Scheduled.*Tomorrow at 09:00/);
@@ -100,10 +97,7 @@ test("a card comes back with its remaining time after a reload, and after a serv
   firm,
   openApp,
 }) => {
-  const provider = await firm.addProvider();
-  const customer = await firm.addCustomer();
-  const page = await openApp({ as: provider, at: NEARBY });
-  await expect(page.getByText("Waiting for a job")).toBeVisible();
+  const { provider, customer, page } = await openWaitingProvider(firm, openApp);
   const first = await customer.book();
   await server.advance(15 * SECOND);
   await page.reload();
@@ -122,10 +116,7 @@ test("a card comes back with its remaining time after a reload, and after a serv
 });
 
 test("a card says why it went", async ({ server, firm, openApp }) => {
-  const provider = await firm.addProvider();
-  const customer = await firm.addCustomer();
-  const page = await openApp({ as: provider, at: NEARBY });
-  await expect(page.getByText("Waiting for a job")).toBeVisible();
+  const { customer, page } = await openWaitingProvider(firm, openApp);
 
   async function expectToGo(end, why) {
     const { id } = await customer.book();

@@ -2,12 +2,10 @@ import { pino } from "pino";
 import sharp from "sharp";
 import { startDemo } from "@/server/demo/start-demo";
 import { HOUR } from "@/shared/durations";
-import { kmNorth } from "../support/people";
 import { SETUP_CODE } from "../support/test-server";
 import { expect, test, WEB_ROOT } from "./support/fixtures";
 import { openPhone } from "./support/phone";
-
-const NEARBY = kmNorth(2.4);
+import { NEARBY, openWaitingProvider } from "./support/provider";
 
 const button = (page, name) => page.getByRole("button", { name });
 const profileOf = (provider) => provider.call("GET /provider/profile");
@@ -60,10 +58,7 @@ test("an open app keeps the provider matchable, and says when its reports stop g
   firm,
   openApp,
 }) => {
-  const provider = await firm.addProvider();
-  const customer = await firm.addCustomer();
-  const page = await openApp({ as: provider, at: NEARBY });
-  await expect(page.getByText("Waiting for a job")).toBeVisible();
+  const { provider, customer, page } = await openWaitingProvider(firm, openApp);
 
   await page.route("**/provider/presence", (route) => route.abort());
   await server.advance(HOUR);

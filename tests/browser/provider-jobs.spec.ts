@@ -1,8 +1,8 @@
 import { MINUTE } from "@/shared/durations";
 import { kmNorth, LONDON } from "../support/people";
 import { expect, test } from "./support/fixtures";
+import { NEARBY } from "./support/provider";
 
-const NEARBY = kmNorth(2.4);
 const TOMORROW = "2027-01-11T09:00:00Z";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
