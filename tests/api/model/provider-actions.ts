@@ -81,6 +81,11 @@ async function markStep(day: Day, job, status: string) {
   if (refusal || status === job.status) return;
   day.oracle.setStatus(job, status);
   withdrawCards(day, job.provider);
+  // Jobs are on site too briefly for a random cancel to find them there.
+  if (!BEFORE_ARRIVAL.includes(status))
+    await attempt(day, "cancel after arrival", "invalid_transition", () =>
+      job.customer.api.cancel(job.id),
+    );
 }
 
 function withdrawCards(day: Day, provider) {
