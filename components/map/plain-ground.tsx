@@ -33,6 +33,8 @@ export function PlainGround({
   const labels = placeTownLabels(view, towns, [
     { ...marker, x: pinSpot.x, y: pinSpot.y - MARKER_SIZE / 2 },
     ...(providerSpot ? [{ ...marker, ...providerSpot }] : []),
+    // The corners hold the scale, the credit and the buttons.
+    { x: 24, y: 24, width: 48, height: 48 },
     { x: 55, y: height - 20, width: 110, height: 40 },
     { x: width - 40, y: height - 10, width: 80, height: 20 },
     { x: width - 26, y: 48, width: 52, height: 96 },
