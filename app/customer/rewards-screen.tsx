@@ -14,12 +14,13 @@ import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useInstallation } from "@/hooks/use-installation";
 import { useT } from "@/hooks/use-language";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { api } from "@/lib/api";
 import { copyAndTell } from "@/lib/device/copy-and-tell";
 import { shareText } from "@/lib/device/share";
+import { phoneZoneAt } from "@/lib/format/time";
 import { KEPT_OFFLINE } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 
 function CodeCard({ code }: { code: string }): ReactElement {
   const t = useT();
@@ -124,7 +125,7 @@ export function RewardsScreen(): ReactElement {
                 icon="account-heart-outline"
                 tone="good"
                 title={t("rewards.credit")}
-                caption={formats.at(Date.parse(earnedAt), undefined, "date")}
+                caption={formats.at(earnedAt, phoneZoneAt(earnedAt), "date")}
                 trailing={
                   <AppText variant="strong" tone="good">
                     {money(rewardMinor)}

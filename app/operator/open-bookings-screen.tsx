@@ -1,6 +1,130 @@
-import type { ReactElement } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, type ReactElement } from "react";
+import { BookingListCard } from "@/components/bookings/booking-list-card";
+import { OPERATOR_ICONS } from "@/components/operator/sections";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { GroupLabel } from "@/components/ui/group-label";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
+import { EmptyCard } from "@/components/ui/states";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import {
+  OPERATOR_POLL,
+  operatorKeys,
+  useAllServices,
+  useSetupStep,
+} from "@/hooks/use-operator-data";
+import { useOpenSection } from "@/hooks/use-operator-sections";
+import { usePages } from "@/hooks/use-pages";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useServerNow } from "@/hooks/use-server-now";
+import { api } from "@/lib/api";
+import { MINUTE } from "@/shared/durations";
 
 export function OpenBookingsScreen(): ReactElement {
-  return <Screen title="OpenBookings" />;
+  const t = useT();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const openSection = useOpenSection();
+  const now = useServerNow(MINUTE);
+  const step = useSetupStep();
+  const pages = usePages(operatorKeys.open, (cursor) =>
+    api("GET /operator/bookings", { query: { cursor } }),
+  );
+  useRefetchOnFocus(operatorKeys.open, OPERATOR_POLL);
+
+  // A new firm starts at the set-up, and can leave it.
+  const isNew = useAllServices().data?.length === 0;
+  const focused = useIsFocused();
+  const led = useRef(false);
+  useEffect(() => {
+    if (!isNew || !focused || led.current) return;
+    led.current = true;
+    openSection("Setup");
+  });
+
+  return (
+    <Screen title={t("operator.sections.OpenBookings")} scroll={false}>
+      <PagedList
+        pages={pages}
+        keyOf={({ id }) => id}
+        header={
+          step &&
+          step !== "done" && (
+            <Banner
+              tone="caution"
+              message={t(
+                step === "services"
+                  ? "operator.setup.noServices"
+                  : "operator.setup.noProvider",
+              )}
+            >
+              <Button
+                label={t("operator.setup.resume")}
+                variant="tinted"
+                tone="caution"
+                compact
+                onPress={() => openSection("Setup")}
+              />
+            </Banner>
+          )
+        }
+        empty={
+          <EmptyCard
+            icon={OPERATOR_ICONS.OpenBookings}
+            title={t("operator.bookings.none")}
+            message={t("operator.bookings.noneHint")}
+          />
+        }
+        renderItem={(booking, index) => (
+          <Column>
+            {booking.atRisk !== pages.items?.[index - 1]?.atRisk && (
+              <GroupLabel
+                label={t(
+                  booking.atRisk
+                    ? "operator.bookings.atRisk"
+                    : "operator.bookings.onTrack",
+                )}
+                hairline
+              />
+            )}
+            <BookingListCard
+              booking={booking}
+              now={now}
+              onPress={({ id }) =>
+                navigation.navigate("BookingHistory", { bookingId: id })
+              }
+            >
+              {booking.provider && (
+                <AppText variant="caption" muted>
+                  {t("operator.bookings.takenBy", {
+                    name: formats.personName(booking.provider),
+                  })}
+                </AppText>
+              )}
+              {booking.atRisk && (
+                <Row>
+                  <Icon name="alert-outline" size={18} tone="bad" />
+                  <Column grow>
+                    <AppText variant="label" tone="bad">
+                      {t(
+                        booking.late
+                          ? "operator.bookings.late"
+                          : "operator.bookings.unmatched",
+                      )}
+                    </AppText>
+                  </Column>
+                </Row>
+              )}
+            </BookingListCard>
+          </Column>
+        )}
+      />
+    </Screen>
+  );
 }

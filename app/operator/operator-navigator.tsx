@@ -2,6 +2,8 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
+import { DrawerMenu } from "@/components/operator/drawer-menu";
+import { useT } from "@/hooks/use-language";
 import type { OperatorDrawerParams } from "@/lib/navigation/screens";
 import { SettingsScreen } from "@/app/account/settings-screen";
 import { BookingHistoryScreen } from "./booking-history-screen";
@@ -17,8 +19,17 @@ import { UnpaidScreen } from "./unpaid-screen";
 const Drawer = createDrawerNavigator<OperatorDrawerParams>();
 
 function OperatorDrawer(): ReactElement {
+  const t = useT();
   return (
-    <Drawer.Navigator screenOptions={{ headerShown: false }}>
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: "front",
+        drawerStyle: { width: 280 },
+        overlayAccessibilityLabel: t("common.close"),
+      }}
+    >
       <Drawer.Screen name="OpenBookings" component={OpenBookingsScreen} />
       <Drawer.Screen name="ServiceTypes" component={ServiceTypesScreen} />
       <Drawer.Screen name="Providers" component={ProvidersScreen} />

@@ -1,6 +1,83 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { OPERATOR_ICONS } from "@/components/operator/sections";
+import { ServiceSheet } from "@/components/operator/service-sheet";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { ServiceTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/layout";
+import { RowContent } from "@/components/ui/row-content";
 import { Screen } from "@/components/ui/screen";
+import { EmptyCard, Loaded } from "@/components/ui/states";
+import { serviceTone } from "@/constants/theme";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { operatorKeys, useAllServices } from "@/hooks/use-operator-data";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import type { ServiceType } from "@/shared/contract";
+import { MINUTE } from "@/shared/durations";
 
 export function ServiceTypesScreen(): ReactElement {
-  return <Screen title="ServiceTypes" />;
+  const t = useT();
+  const formats = useFormats();
+  const services = useAllServices();
+  const [editing, setEditing] = useState<{ service?: ServiceType }>();
+  useRefetchOnFocus(operatorKeys.services);
+
+  return (
+    <Screen
+      title={t("operator.sections.ServiceTypes")}
+      onRefresh={services.refetch}
+      footer={
+        services.data && (
+          <Button
+            label={t("operator.services.add")}
+            icon="plus"
+            onPress={() => setEditing({})}
+          />
+        )
+      }
+    >
+      <Loaded query={services}>
+        {(all) =>
+          all.length ? (
+            all.map((service) => (
+              <Card
+                key={service.id}
+                stripe={service.active ? serviceTone(service) : "neutral"}
+                onPress={() => setEditing({ service })}
+              >
+                <RowContent
+                  leading={<ServiceTile service={service} />}
+                  title={formats.serviceName(service)}
+                  caption={`${formats.money(service.basePriceMinor, service.currency)} · ${formats.duration(service.durationMinutes * MINUTE)}`}
+                  trailing={
+                    <Row>
+                      {!service.active && (
+                        <Badge
+                          label={t("operator.services.off")}
+                          tone="neutral"
+                        />
+                      )}
+                      <Icon name="chevron-right" />
+                    </Row>
+                  }
+                />
+              </Card>
+            ))
+          ) : (
+            <EmptyCard
+              icon={OPERATOR_ICONS.ServiceTypes}
+              title={t("operator.services.none")}
+              message={t("operator.setup.noServices")}
+            />
+          )
+        }
+      </Loaded>
+      {editing && (
+        <ServiceSheet {...editing} onClose={() => setEditing(undefined)} />
+      )}
+    </Screen>
+  );
 }

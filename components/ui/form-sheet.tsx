@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import type { Tone } from "@/constants/theme";
 import type { FormState } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
 import { mayDiscard } from "@/lib/device/ask";
@@ -9,6 +10,7 @@ type Props = {
   title: string;
   form: Pick<FormState<object>, "failure" | "submitting" | "submit" | "edited">;
   submitLabel?: string;
+  submitTone?: Tone;
   onClose: () => void;
   children: ReactNode;
 };
@@ -18,6 +20,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  submitTone,
   onClose,
   children,
 }: Props): ReactElement {
@@ -30,7 +33,11 @@ export function FormSheet({
         if (!form.submitting && (await mayDiscard(form.edited))) onClose();
       }}
       footer={
-        <FormFooter form={form} label={submitLabel ?? t("common.save")} />
+        <FormFooter
+          form={form}
+          tone={submitTone}
+          label={submitLabel ?? t("common.save")}
+        />
       }
     >
       {children}

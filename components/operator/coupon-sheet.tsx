@@ -1,0 +1,203 @@
+import type { ReactElement } from "react";
+import { Chip } from "@/components/ui/chip";
+import { ChoiceGroup } from "@/components/ui/choice-row";
+import { FieldPair } from "@/components/ui/field-pair";
+import { FormSheet } from "@/components/ui/form-sheet";
+import { GroupLabel } from "@/components/ui/group-label";
+import { Column } from "@/components/ui/layout";
+import { TextField } from "@/components/ui/text-field";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useForm } from "@/hooks/use-form";
+import { useT } from "@/hooks/use-language";
+import { operatorKeys } from "@/hooks/use-operator-data";
+import { api } from "@/lib/api";
+import { serverNow } from "@/lib/clock/server-clock";
+import { WallTimePicker } from "@/lib/device/date-time-picker";
+import { phoneZoneAt } from "@/lib/format/time";
+import { amountError, minorOf, wholeNumberOf } from "@/lib/forms/typed-number";
+import { refresh } from "@/lib/query/client";
+import type { Coupon } from "@/shared/contract";
+import { DAY, MINUTE, toIso } from "@/shared/durations";
+import { toDecimalText } from "@/shared/money";
+import { toWallTime } from "@/shared/wall-clock";
+import { AmountField } from "./amount-field";
+
+type Props = { coupon?: Coupon; currency: string; onClose: () => void };
+
+/** An instant, edited in the phone's time zone. */
+function InstantField({
+  value,
+  labels,
+  onChange,
+}: {
+  value: string;
+  labels: { date: string; time: string };
+  onChange: (instant: string) => void;
+}): ReactElement {
+  return (
+    <WallTimePicker
+      value={toWallTime(phoneZoneAt(value).offsets, Date.parse(value))}
+      // Without its Z, an ISO date and time is read as local.
+      onChange={(wallTime) =>
+        onChange(toIso(Date.parse(toIso(wallTime).slice(0, -1))))
+      }
+      labels={labels}
+      theme={useAppTheme()}
+    />
+  );
+}
+
+function typedTerms(coupon: Coupon | undefined, currency: string) {
+  const now = Math.floor(serverNow() / MINUTE) * MINUTE;
+  const amount = (minor?: number | null) =>
+    minor ? toDecimalText(minor, currency) : "";
+  return {
+    code: coupon?.code ?? "",
+    byPercent: !coupon?.amountOffMinor,
+    percentOff: String(coupon?.percentOff ?? ""),
+    amountOffMinor: amount(coupon?.amountOffMinor),
+    minOrderMinor: amount(coupon?.minOrderMinor),
+    maxUses: String(coupon?.maxUses ?? 100),
+    perUserLimit: String(coupon?.perUserLimit ?? 1),
+    validFrom: coupon?.validFrom ?? toIso(now),
+    validTo: coupon?.validTo ?? toIso(now + 30 * DAY),
+  };
+}
+
+export function CouponSheet({
+  coupon,
+  currency,
+  onClose,
+}: Props): ReactElement {
+  const t = useT();
+  const form = useForm({
+    route: "POST /operator/coupons",
+    initial: typedTerms(coupon, currency),
+    toBody: ({ byPercent, ...typed }) => ({
+      ...typed,
+      percentOff: byPercent
+        ? wholeNumberOf(typed.percentOff.replace(/[%٪]/, ""))
+        : null,
+      amountOffMinor: byPercent
+        ? null
+        : minorOf(typed.amountOffMinor, currency),
+      minOrderMinor: minorOf(typed.minOrderMinor.trim() || "0", currency),
+      maxUses: wholeNumberOf(typed.maxUses),
+      perUserLimit: wholeNumberOf(typed.perUserLimit),
+    }),
+    check: (typed) => ({
+      amountOffMinor: typed.byPercent
+        ? undefined
+        : amountError(typed.amountOffMinor, currency, t),
+      minOrderMinor: amountError(
+        typed.minOrderMinor.trim() || "0",
+        currency,
+        t,
+      ),
+    }),
+    messages: {
+      percentOff: t("operator.coupons.badPercent"),
+      amountOffMinor: t("operator.coupons.badAmount"),
+      maxUses: t("operator.coupons.badCount"),
+      perUserLimit: t("operator.coupons.badCount"),
+      validTo: t("operator.coupons.badDates"),
+    },
+    failureFields: { coupon_taken: "code" },
+    onSubmit: async ({ code, ...terms }) => {
+      await (coupon
+        ? api("PATCH /operator/coupons/:code", {
+            params: { code },
+            body: terms,
+          })
+        : api("POST /operator/coupons", { body: { code, ...terms } }));
+      await refresh(operatorKeys.coupons);
+      onClose();
+    },
+  });
+  const { byPercent } = form.values;
+  const dateError = form.errors.validFrom ?? form.errors.validTo;
+
+  return (
+    <FormSheet
+      title={
+        coupon
+          ? t("operator.coupons.edit", { code: coupon.code })
+          : t("operator.coupons.add")
+      }
+      // The pickers take no focus, so their error goes by the button, which is always in view.
+      form={{ ...form, failure: dateError ?? form.failure }}
+      onClose={onClose}
+    >
+      {!coupon && (
+        <TextField
+          label={t("operator.coupons.code")}
+          ltr
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.field("code")}
+        />
+      )}
+      <ChoiceGroup inline label={t("operator.coupons.kind")}>
+        <Chip
+          label={t("operator.coupons.percent")}
+          selected={byPercent}
+          onPress={() => form.set("byPercent", true)}
+        />
+        <Chip
+          label={t("operator.coupons.amount")}
+          selected={!byPercent}
+          onPress={() => form.set("byPercent", false)}
+        />
+      </ChoiceGroup>
+      <FieldPair>
+        {byPercent ? (
+          <AmountField
+            label={t("operator.coupons.percent")}
+            currency="%"
+            inputMode="numeric"
+            {...form.field("percentOff")}
+          />
+        ) : (
+          <AmountField
+            label={t("operator.coupons.amount")}
+            currency={currency}
+            {...form.field("amountOffMinor")}
+          />
+        )}
+        <AmountField
+          label={t("operator.coupons.minOrder")}
+          placeholder="0"
+          currency={currency}
+          {...form.field("minOrderMinor")}
+        />
+      </FieldPair>
+      <FieldPair>
+        <TextField
+          label={t("operator.coupons.maxUses")}
+          ltr
+          inputMode="numeric"
+          {...form.field("maxUses")}
+        />
+        <TextField
+          label={t("operator.coupons.perUser")}
+          ltr
+          inputMode="numeric"
+          {...form.field("perUserLimit")}
+        />
+      </FieldPair>
+      {(["validFrom", "validTo"] as const).map((end) => (
+        <Column key={end}>
+          <GroupLabel label={t(`operator.coupons.${end}.title`)} hairline />
+          <InstantField
+            value={form.values[end]}
+            labels={{
+              date: t(`operator.coupons.${end}.date`),
+              time: t(`operator.coupons.${end}.time`),
+            }}
+            onChange={(instant) => form.set(end, instant)}
+          />
+        </Column>
+      ))}
+    </FormSheet>
+  );
+}
