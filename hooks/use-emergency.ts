@@ -8,7 +8,7 @@ import { queryKeys } from "@/lib/query/keys";
 import { lastCountry, rememberCountry } from "@/lib/stores/last-country";
 import type { EmergencyContact } from "@/shared/contract";
 
-/** Every country's contacts. The navigator's root holds this too, so they are on the device before they are needed. */
+/** Every country's contacts. */
 export function useEmergencyContacts(): UseQueryResult<EmergencyContact[]> {
   return useQuery({
     ...KEPT_OFFLINE,
@@ -16,6 +16,12 @@ export function useEmergencyContacts(): UseQueryResult<EmergencyContact[]> {
     queryFn: async () => (await api("GET /emergency")).items,
     refetchOnWindowFocus: false,
   });
+}
+
+/** Mounted at the root, so that the numbers are on the device before anyone needs them. */
+export function KeepEmergencyContacts(): null {
+  useEmergencyContacts();
+  return null;
 }
 
 export type FoundCountry = {

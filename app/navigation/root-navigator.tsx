@@ -4,7 +4,7 @@ import { SignedOutNavigator } from "@/app/auth/signed-out-navigator";
 import { CustomerNavigator } from "@/app/customer/customer-navigator";
 import { useSessionUser } from "@/hooks/use-account";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useEmergencyContacts } from "@/hooks/use-emergency";
+import { KeepEmergencyContacts } from "@/hooks/use-emergency";
 import { useDirection, useT } from "@/hooks/use-language";
 import { linkingFor } from "@/lib/navigation/linking";
 import { navigationRef } from "@/lib/navigation/navigation-ref";
@@ -27,7 +27,6 @@ export function RootNavigator(): ReactElement {
   const direction = useDirection();
   const user = useSessionUser();
   const role = user?.role;
-  useEmergencyContacts();
   const linking = useMemo(() => linkingFor(role), [role]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const Navigator = NAVIGATORS[role ?? "signedOut"];
@@ -44,6 +43,7 @@ export function RootNavigator(): ReactElement {
         documentTitle={{ formatter: () => t("common.appName") }}
       >
         <Navigator />
+        <KeepEmergencyContacts />
         {user && <SignedInEffects />}
       </NavigationContainer>
     </Suspense>

@@ -129,7 +129,6 @@ export function EmergencyContactsScreen(): ReactElement {
                       />
                       <IconButton
                         icon="trash-can-outline"
-                        tone="bad"
                         label={t("operator.contacts.delete", { label })}
                         onPress={() => remove(contact, index)}
                       />

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
-import { Row } from "@/components/ui/layout";
+import { Column, Row } from "@/components/ui/layout";
 import { TextField } from "@/components/ui/text-field";
 import { useT } from "@/hooks/use-language";
 import { keepChatDraft, queueChatMessage, useOutbox } from "@/lib/chat/outbox";
@@ -29,8 +28,8 @@ export function ChatComposer({
 
   return (
     <>
-      <Row style={styles.row}>
-        <ScrollView style={styles.field} keyboardShouldPersistTaps="handled">
+      <Row>
+        <Column grow>
           <TextField
             label={t("chat.message")}
             labelHidden
@@ -39,7 +38,7 @@ export function ChatComposer({
             value={draft}
             onChangeText={(text) => keepChatDraft(bookingId, text)}
           />
-        </ScrollView>
+        </Column>
         <IconButton
           icon="send"
           tone={length && length <= limit ? "brand" : "neutral"}
@@ -55,9 +54,3 @@ export function ChatComposer({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "center" },
-  // A long draft must leave room for the thread above an open keyboard.
-  field: { flex: 1, maxHeight: 130 },
-});

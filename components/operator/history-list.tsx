@@ -5,7 +5,9 @@ import { RowContent } from "@/components/ui/row-content";
 import { STATUS_TONES, type Tone } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { useServerNow } from "@/hooks/use-server-now";
 import type { Booking, HistoryEntry } from "@/shared/contract";
+import { MINUTE } from "@/shared/durations";
 import type { OfferOutcome } from "@/shared/vocabulary";
 
 const OFFER_TONES: Record<OfferOutcome, Tone> = {
@@ -25,6 +27,7 @@ export function HistoryList({
 }): ReactElement {
   const t = useT();
   const formats = useFormats();
+  const now = useServerNow(MINUTE);
 
   function look({
     kind,
@@ -70,7 +73,7 @@ export function HistoryList({
             key={index}
             leading={<IconTile icon={icon} tone={tone} size={32} />}
             title={title}
-            caption={[formats.dayAndTime(entry.at, booking), detail]
+            caption={[formats.dayAndTime(entry.at, booking, now), detail]
               .filter(Boolean)
               .join(" · ")}
           />

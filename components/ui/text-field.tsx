@@ -93,7 +93,8 @@ export function TextField({
           }}
           style={[
             styles.input,
-            input.multiline && !labelHidden && styles.multiline,
+            input.multiline &&
+              (labelHidden ? styles.composer : styles.multiline),
             {
               color: colors.text,
               fontFamily,
@@ -154,5 +155,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 88, textAlignVertical: "top" },
+  // A long draft must leave room for the thread above an open keyboard.
+  composer: { maxHeight: 130 },
   notes: { alignItems: "flex-start" },
 });

@@ -20,7 +20,7 @@ const HOURLY = [
   { currency: "JPY", price: 8000, regions: "JP" },
 ];
 
-export const COMMON_CURRENCIES = HOURLY.slice(0, 6).map(
+export const COMMON_CURRENCIES = HOURLY.slice(0, 5).map(
   ({ currency }) => currency,
 );
 

@@ -70,7 +70,7 @@ export const operator: Area<"operator"> = {
     otherNames: "لغات أخرى (اختياري)",
     needsName: "اكتب الاسم بلغة واحدة على الأقل.",
     price: "السعر",
-    duration: "الدقائق",
+    duration: "المدة (دقيقة)",
     badDuration: "أدخل من 5 إلى 1440 دقيقة.",
     currency: "رمز العملة",
     currencyHint: "يسري التغيير على كل الخدمات دون تحويل الأسعار.",

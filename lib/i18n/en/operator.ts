@@ -70,7 +70,7 @@ export const operator = {
     otherNames: "Other languages (optional)",
     needsName: "Give a name in at least one language.",
     price: "Price",
-    duration: "Minutes",
+    duration: "Duration (min)",
     badDuration: "Enter 5 to 1440 minutes.",
     currency: "Currency code",
     currencyHint: "A change applies to every service and converts no prices.",

@@ -74,7 +74,7 @@ export const operator: Area<"operator"> = {
     otherNames: "Otros idiomas (opcional)",
     needsName: "Escribe el nombre en al menos un idioma.",
     price: "Precio",
-    duration: "Minutos",
+    duration: "Duración (min)",
     badDuration: "Escribe de 5 a 1440 minutos.",
     currency: "Código de moneda",
     currencyHint:

@@ -72,7 +72,7 @@ export const operator: Area<"operator"> = {
     otherNames: "Autres langues (facultatif)",
     needsName: "Donnez un nom dans au moins une langue.",
     price: "Prix",
-    duration: "Minutes",
+    duration: "Durée (min)",
     badDuration: "Entrez de 5 à 1440 minutes.",
     currency: "Code de la devise",
     currencyHint:

@@ -70,7 +70,7 @@ export const operator: Area<"operator"> = {
     otherNames: "अन्य भाषाएँ (वैकल्पिक)",
     needsName: "कम से कम एक भाषा में नाम दें।",
     price: "दाम",
-    duration: "मिनट",
+    duration: "अवधि (मिनट)",
     badDuration: "5 से 1440 मिनट डालें।",
     currency: "मुद्रा कोड",
     currencyHint: "बदलाव सभी सेवाओं पर लागू होगा, दाम बदले नहीं जाएँगे।",
