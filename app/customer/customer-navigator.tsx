@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
+import { useBookings } from "@/hooks/use-bookings";
 import { useT } from "@/hooks/use-language";
 import type { CustomerTabParams } from "@/lib/navigation/screens";
 import { ChatScreen } from "@/app/account/chat-screen";
@@ -20,6 +21,7 @@ const Tabs = createBottomTabNavigator<CustomerTabParams>();
 
 function CustomerTabs(): ReactElement {
   const t = useT();
+  const openCount = useBookings("upcoming").total;
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -30,7 +32,11 @@ function CustomerTabs(): ReactElement {
       <Tabs.Screen
         name="MyBookings"
         component={MyBookingsScreen}
-        options={tabOptions(t("common.tabs.myBookings"), "calendar-clock")}
+        options={tabOptions(
+          t("common.tabs.myBookings"),
+          "calendar-clock",
+          openCount,
+        )}
       />
       <Tabs.Screen
         name="Rewards"

@@ -1,6 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { BookingListCard } from "@/components/bookings/booking-list-card";
+import { HomeAddress } from "@/components/home/home-address";
+import { ServiceGrid } from "@/components/home/service-grid";
+import { Button } from "@/components/ui/button";
+import { GroupLabel } from "@/components/ui/group-label";
 import { Screen } from "@/components/ui/screen";
+import { EmptyCard, Loaded } from "@/components/ui/states";
+import { useSessionUser } from "@/hooks/use-account";
+import { useBookings } from "@/hooks/use-bookings";
+import { useT } from "@/hooks/use-language";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useServerNow } from "@/hooks/use-server-now";
+import { useServiceTypes } from "@/hooks/use-service-types";
+import { refresh } from "@/lib/query/client";
+import { queryKeys } from "@/lib/query/keys";
+import { MINUTE } from "@/shared/durations";
 
 export function HomeScreen(): ReactElement {
-  return <Screen title="Home" />;
+  const t = useT();
+  const navigation = useNavigation();
+  const name = useSessionUser()?.name ?? "";
+  const services = useServiceTypes();
+  const next = useBookings("upcoming").items?.[0];
+  const now = useServerNow(MINUTE);
+  useRefetchOnFocus(queryKeys.serviceTypes);
+
+  return (
+    <Screen
+      title={t("common.tabs.home")}
+      subtitle={t("home.greeting", { name })}
+      onRefresh={() => refresh()}
+      action={
+        <Button
+          label={t("common.emergency")}
+          icon="phone-alert-outline"
+          variant="tinted"
+          tone="bad"
+          compact
+          onPress={() => navigation.navigate("Emergency")}
+        />
+      }
+    >
+      <HomeAddress />
+      {next && (
+        <>
+          <GroupLabel label={t("home.next")} />
+          <BookingListCard
+            booking={next}
+            now={now}
+            onPress={({ id }) =>
+              navigation.navigate("BookingStatus", { bookingId: id })
+            }
+          />
+        </>
+      )}
+      <GroupLabel label={t("home.services")} />
+      <Loaded query={services}>
+        {(items) =>
+          items.length > 0 ? (
+            <ServiceGrid
+              services={items}
+              onPick={({ id }) =>
+                navigation.navigate("Booking", { serviceTypeId: id })
+              }
+            />
+          ) : (
+            <EmptyCard
+              icon="toolbox-outline"
+              title={t("home.noServices")}
+              message={t("home.noServicesWhy")}
+              action={{ label: t("common.retry"), onPress: services.refetch }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -22,6 +22,7 @@ const STYLES = {
   date: { year: "numeric", month: "short", day: "numeric" },
   /** January 2027 */
   month: { year: "numeric", month: "long" },
+  shortMonth: { month: "short" },
   weekday: { weekday: "short" },
   weekdayInitial: { weekday: "narrow" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;

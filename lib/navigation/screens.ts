@@ -40,8 +40,7 @@ export type StackParams = {
   Chat: { bookingId: string };
 
   CustomerTabs: NavigatorScreenParams<CustomerTabParams> | undefined;
-  /** `againId` names an earlier booking to fill the form from. */
-  Booking: { serviceTypeId: string; againId?: string };
+  Booking: { serviceTypeId: string };
   BookingStatus: { bookingId: string };
   Reschedule: { bookingId: string };
   Rate: { bookingId: string };

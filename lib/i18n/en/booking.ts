@@ -1,1 +1,80 @@
-export const booking = {} as const;
+export const booking = {
+  lasts: "About %{duration}",
+  confirm: "Confirm",
+  noReply: "The server didn't answer. Try again: you won't be booked twice.",
+  wentThrough: "Your earlier try went through",
+  wentThroughHint: "Confirm here only if you want a second booking.",
+  searchAtOnce: "We start looking as soon as you confirm",
+  searchLater: "Search starts: %{time}",
+  freeToCancel: "Cancelling is free until the provider arrives.",
+  needs: {
+    offline: "Go online to confirm",
+    address: "Add an address",
+    time: "Choose a time",
+    note: "Shorten the note",
+    coupon: "Apply the coupon",
+    badCoupon: "Continue without the coupon",
+    price: "Try again",
+  },
+  when: {
+    title: "When",
+    now: "Now",
+    nowHint: "Nearest free provider",
+    schedule: "Schedule",
+    scheduleHint: "1 hour to 30 days ahead",
+    addressFirst:
+      "Add the address first, since times are those at the address.",
+    day: "Day",
+    time: "Time",
+    earliest: "Earliest: %{time}",
+    other: "Another time",
+    useTime: "Use this time",
+    useNearest: "Use %{time}",
+    useNow: "Switch to Now",
+    showNight: "Show night times",
+    night: "Night",
+    morning: "Morning",
+    afternoon: "Afternoon",
+    evening: "Evening",
+    skipped:
+      "%{time} doesn't exist that day, because the clocks go forward. Choose another time.",
+    repeated:
+      "%{time} happens twice that day, because the clocks go back. Which do you mean?",
+    zoneChanged:
+      "This address is in another time zone. We kept %{time}, as the time there.",
+  },
+  coverage: {
+    free: "Providers are free near this address.",
+    covered: "Providers cover this address.",
+    busy: "Nobody nearby is free right now. We can look for 10 minutes, or you can schedule.",
+    none: "No provider covers this address yet. You can book, but we may find nobody.",
+  },
+  note: {
+    label: "What's the problem? (optional)",
+    hint: "Providers read this before they accept.",
+  },
+  pay: {
+    title: "Payment",
+    cash: "Pay when the job is done",
+    card: "Held now, charged when the job is done",
+    test: "Test payment: no money is taken",
+  },
+  coupon: {
+    label: "Coupon code",
+    apply: "Apply",
+    remove: "Remove",
+    applied: "Coupon applied.",
+  },
+  price: {
+    coupon: "Coupon %{code}",
+    credit: "Reward credit",
+    total: "Total",
+  },
+  move: {
+    newTime: "New time",
+    confirm: "Confirm new time",
+    keeps: "Your address, note and price stay the same.",
+    losesProvider:
+      "The price stays the same. We search again, so you may get another provider.",
+  },
+} as const;

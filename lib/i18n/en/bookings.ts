@@ -1,1 +1,12 @@
-export const bookings = {} as const;
+export const bookings = {
+  upcoming: {
+    label: "Upcoming",
+    none: "Nothing booked",
+    hint: "Book for now, or up to 30 days ahead.",
+  },
+  past: {
+    label: "Past",
+    none: "No past bookings",
+    hint: "Finished jobs and their receipts are kept here.",
+  },
+} as const;

@@ -1,1 +1,31 @@
-export const home = {} as const;
+export const home = {
+  greeting: "Hello, %{name}",
+  next: "Next booking",
+  services: "Book a service",
+  noServices: "No services available yet",
+  noServicesWhy: "They will appear here as soon as they are added.",
+  locationDenied: "Location is off, so tell us where the job is.",
+  locationUnknown:
+    "We couldn't find your location, so tell us where the job is.",
+  openSettings: "Open Settings",
+  address: {
+    title: "Where is the job?",
+    enter: "Enter address",
+    streetHint: "Street, number, door",
+    town: "Town or city",
+    townHint: "Type, then pick from the list",
+    noTown: "No town matches. Try a larger one nearby.",
+    pickTown: "Pick a town",
+    use: "Use this address",
+    useDetected: "Use my location",
+    movePin: "Tap the map to put the pin on your door.",
+    earlier: "Earlier addresses",
+    locating: "Finding your location…",
+    change: "Change",
+    source: {
+      chosen: "Your chosen address",
+      detected: "Your current location",
+      earlier: "From your last booking",
+    },
+  },
+} as const;

@@ -1,3 +1,14 @@
 import type { Area } from "../types";
 
-export const bookings: Area<"bookings"> = {};
+export const bookings: Area<"bookings"> = {
+  upcoming: {
+    label: "À venir",
+    none: "Aucune réservation",
+    hint: "Réservez pour maintenant ou jusqu’à 30 jours à l’avance.",
+  },
+  past: {
+    label: "Passées",
+    none: "Aucune réservation passée",
+    hint: "Les interventions terminées et leurs reçus sont ici.",
+  },
+};

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from "react";
+import { AppText } from "@/components/ui/app-text";
+import { FailureBanner } from "@/components/ui/failure-banner";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { TextField } from "@/components/ui/text-field";
+import { useFormats } from "@/hooks/use-formats";
+import { useLanguage, useT } from "@/hooks/use-language";
+import { useTownSearch } from "@/hooks/use-places";
+import { countryName } from "@/lib/format/country-name";
+import type { Address } from "@/shared/contract";
+import { codePointCount, LIMITS } from "@/shared/limits";
+
+const TOWNS_SHOWN = 5;
+/** Leaves room in the label for the town. */
+const STREET_LENGTH = LIMITS.addressLength - 120;
+
+export const isStreetTooLong = (street: string): boolean =>
+  codePointCount(street.trim()) > STREET_LENGTH;
+
+type Props = {
+  street: string;
+  onStreet: (street: string) => void;
+  /** The town that the pin is in, once there is one. */
+  town?: string;
+  onTown: (town: Address) => void;
+};
+
+export function AddressEditor({
+  street,
+  onStreet,
+  town,
+  onTown,
+}: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const language = useLanguage();
+  const [search, setSearch] = useState<string>();
+  const towns = useTownSearch(search ?? "");
+  const searching = Boolean(search?.trim());
+
+  return (
+    <>
+      <TextField
+        label={t("home.address.enter")}
+        placeholder={t("home.address.streetHint")}
+        autoComplete="street-address"
+        value={street}
+        onChangeText={onStreet}
+        error={
+          isStreetTooLong(street)
+            ? t("errors.tooLong", { limit: STREET_LENGTH })
+            : undefined
+        }
+      />
+      <TextField
+        label={t("home.address.town")}
+        placeholder={t("home.address.townHint")}
+        autoCorrect={false}
+        selectTextOnFocus
+        value={search ?? town ?? ""}
+        onChangeText={setSearch}
+      />
+      <FailureBanner error={searching && towns.error} />
+      {searching &&
+        towns.data?.slice(0, TOWNS_SHOWN).map((found) => (
+          <SettingsRow
+            key={`${found.lat},${found.lng},${found.label}`}
+            testID="town"
+            title={formats.userText(found.label)}
+            caption={countryName(found.countryCode, language)}
+            onPress={() => {
+              if (isStreetTooLong(street)) return;
+              setSearch(undefined);
+              onTown(found);
+            }}
+          />
+        ))}
+      {searching && !towns.isFetching && towns.data?.length === 0 && (
+        <AppText muted>{t("home.address.noTown")}</AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { RefusalBanner } from "@/components/schedule/refusal-banner";
+import { WhenSummary } from "@/components/schedule/when-summary";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
+import type { BookingForm } from "@/hooks/use-booking-form";
+import { PRICES_KEY } from "@/hooks/use-booking-price";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { refresh } from "@/lib/query/client";
+
+type Props = { form: BookingForm; onAddress: () => void };
+
+/** The main button confirms, or else names what is missing and, where it can, supplies it. */
+export function ConfirmBar({ form, onAddress }: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const { obstacle, confirmation, pricing, zone, edit } = form;
+  const remedies: Partial<Record<NonNullable<typeof obstacle>, () => unknown>> =
+    {
+      address: onAddress,
+      coupon: () => edit({ couponApplied: true }),
+      badCoupon: () => edit({ couponText: "", couponApplied: false }),
+      price: () => refresh(PRICES_KEY),
+    };
+  const action = obstacle ? remedies[obstacle] : form.submit;
+  const waiting = obstacle === "loading";
+  const reason =
+    obstacle === "badCoupon"
+      ? pricing.couponError
+      : obstacle === "price" && pricing.error;
+
+  return (
+    <>
+      <RefusalBanner
+        error={confirmation.error ?? reason}
+        zone={zone.data}
+        onChange={(when) => edit({ when })}
+      />
+      <Row>
+        <WhenSummary jobTime={form.jobTime} zone={zone.data} />
+        {pricing.price && (
+          <AppText variant="section" tone="brand">
+            {formats.money(pricing.price.totalMinor, pricing.price.currency)}
+          </AppText>
+        )}
+      </Row>
+      <Button
+        label={
+          obstacle && obstacle !== "loading"
+            ? t(`booking.needs.${obstacle}`)
+            : t("booking.confirm")
+        }
+        variant={obstacle && action ? "outlined" : "solid"}
+        disabled={!action && !waiting}
+        loading={waiting || confirmation.sending}
+        onPress={() => action?.()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { TextField } from "@/components/ui/text-field";
+import type { BookingForm } from "@/hooks/use-booking-form";
+import { useT } from "@/hooks/use-language";
+import { failureText } from "@/lib/api/failure";
+
+export function CouponField({
+  form: { draft, edit, pricing },
+}: {
+  form: BookingForm;
+}): ReactElement {
+  const t = useT();
+  const typed = draft.couponText.trim() !== "";
+  const apply = () => edit({ couponApplied: typed });
+  return (
+    <TextField
+      label={t("booking.coupon.label")}
+      ltr
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="done"
+      value={draft.couponText}
+      onChangeText={(couponText) => edit({ couponText, couponApplied: false })}
+      onSubmitEditing={apply}
+      error={
+        pricing.couponError ? failureText(pricing.couponError, t) : undefined
+      }
+      hint={pricing.couponCode && t("booking.coupon.applied")}
+      trailing={
+        <Button
+          compact
+          variant="plain"
+          label={t(
+            draft.couponApplied
+              ? "booking.coupon.remove"
+              : "booking.coupon.apply",
+          )}
+          disabled={!typed}
+          loading={pricing.checkingCoupon}
+          onPress={
+            draft.couponApplied
+              ? () => edit({ couponText: "", couponApplied: false })
+              : apply
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from "react";
+import { AppText } from "@/components/ui/app-text";
+import { Chip } from "@/components/ui/chip";
+import { Column, Row } from "@/components/ui/layout";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { useServerNow } from "@/hooks/use-server-now";
+import { dayNumber, type Zone } from "@/lib/format/time";
+import { DAY, HOUR, MINUTE } from "@/shared/durations";
+import { slotRange, slotsOfDay } from "@/shared/slots";
+import { DayCalendar } from "./day-calendar";
+import { OtherTimeSheet } from "./other-time-sheet";
+import { SlotGrid } from "./slot-grid";
+
+type Props = {
+  zone: Zone;
+  chosen?: number;
+  onChoose: (instant: number) => void;
+  /** Another day was tapped, so the time chosen before no longer stands. */
+  onClear: () => void;
+};
+
+export function TimePicker({
+  zone,
+  chosen,
+  onChoose,
+  onClear,
+}: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const now = useServerNow(MINUTE);
+  const [tappedDay, setTappedDay] = useState(0);
+  const [pickingOther, setPickingOther] = useState(false);
+  const range = slotRange(zone.offsets, now);
+  const first = dayNumber(range.first, zone);
+  const last = dayNumber(range.last, zone);
+  const wanted = chosen === undefined ? tappedDay : dayNumber(chosen, zone);
+  const day = Math.min(last, Math.max(first, wanted));
+  const slots = slotsOfDay(zone.offsets, day, now);
+  const sample = slots[Math.floor(slots.length / 2)] ?? now + HOUR;
+  const zoneNote = formats.zoneNote(sample, zone);
+
+  return (
+    <>
+      <Row wrap>
+        <Chip
+          icon="clock-fast"
+          label={t("booking.when.earliest", {
+            time: formats.dayAndTime(range.suggested, zone, now),
+          })}
+          onPress={() => onChoose(range.suggested)}
+        />
+        <Chip
+          icon="clock-edit-outline"
+          label={t("booking.when.other")}
+          onPress={() => setPickingOther(true)}
+        />
+      </Row>
+      <DayCalendar
+        first={first}
+        last={last}
+        today={dayNumber(now, zone)}
+        chosen={day}
+        onChoose={(tapped) => {
+          setTappedDay(tapped);
+          if (tapped !== wanted) onClear();
+        }}
+      />
+      <Column gap={2}>
+        <AppText variant="strong" heading>
+          {formats.wall(day * DAY, "fullDay")}
+        </AppText>
+        {zoneNote && (
+          <AppText variant="caption" tone="info">
+            {zoneNote}
+          </AppText>
+        )}
+      </Column>
+      <SlotGrid slots={slots} zone={zone} chosen={chosen} onChoose={onChoose} />
+      {pickingOther && (
+        <OtherTimeSheet
+          zone={zone}
+          initial={chosen ?? sample}
+          onClose={() => setPickingOther(false)}
+          onChoose={(instant) => {
+            setPickingOther(false);
+            onChoose(instant);
+          }}
+        />
+      )}
+    </>
+  );
+}

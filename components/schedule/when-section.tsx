@@ -1,0 +1,123 @@
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { Loaded } from "@/components/ui/states";
+import { Touchable } from "@/components/ui/touchable";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import {
+  jobTimeOf,
+  whenAt,
+  type AddressZone,
+  type When,
+} from "@/lib/booking/when";
+import { TimePicker } from "./time-picker";
+
+type Props = {
+  when: When;
+  onChange: (when: When) => void;
+  /** Left out until there is an address. */
+  zone?: ComponentProps<typeof Loaded<AddressZone>>["query"];
+};
+
+const MODES = [
+  { name: "now", icon: "lightning-bolt", scheduled: false },
+  { name: "schedule", icon: "calendar-month-outline", scheduled: true },
+] as const;
+
+export function WhenSection({ when, onChange, zone }: Props): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const { colors, tones } = useAppTheme();
+
+  function picker(known: AddressZone): ReactElement {
+    const chosen = jobTimeOf(when, known) ?? undefined;
+    const time = when.time && formats.wall(when.time.wallTime, "time");
+    return (
+      <>
+        {time && chosen === undefined && (
+          <Banner tone="bad" message={t("booking.when.skipped", { time })} />
+        )}
+        {time &&
+          chosen !== undefined &&
+          when.time?.pickedIn !== known.timeZone && (
+            <Banner
+              icon="earth"
+              message={t("booking.when.zoneChanged", { time })}
+            />
+          )}
+        <TimePicker
+          zone={known}
+          chosen={chosen}
+          onChoose={(instant) => onChange(whenAt(known, instant))}
+          onClear={() => onChange({ scheduled: true })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Row
+        role="radiogroup"
+        aria-label={t("booking.when.title")}
+        style={styles.modes}
+      >
+        {MODES.map(({ name, icon, scheduled }) => {
+          const selected = scheduled === when.scheduled;
+          return (
+            <Touchable
+              key={name}
+              role="radio"
+              aria-checked={selected}
+              onPress={() => onChange({ ...when, scheduled })}
+              style={[
+                styles.mode,
+                selected
+                  ? {
+                      backgroundColor: tones.brand.tint,
+                      borderColor: colors.brand,
+                    }
+                  : { backgroundColor: colors.card, borderColor: colors.line },
+              ]}
+            >
+              <Row gap={6} wrap>
+                <Icon
+                  name={icon}
+                  size={20}
+                  tone={selected ? "brand" : undefined}
+                />
+                <AppText variant="strong">{t(`booking.when.${name}`)}</AppText>
+              </Row>
+              <AppText variant="caption" muted>
+                {t(`booking.when.${name}Hint`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+      {when.scheduled &&
+        (zone ? (
+          <Loaded query={zone}>{picker}</Loaded>
+        ) : (
+          <Banner message={t("booking.when.addressFirst")} />
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: { alignItems: "stretch" },
+  mode: {
+    flex: 1,
+    gap: 2,
+    padding: SPACE.md,
+    borderRadius: RADIUS.button,
+    borderWidth: 2,
+  },
+});

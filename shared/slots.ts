@@ -1,0 +1,86 @@
+import { DAY, HOUR, MINUTE } from "./durations";
+import { bookableSpan } from "./scheduling";
+import { instantsOfWallTime, toWallTime, type Offsets } from "./wall-clock";
+
+const SLOT_STEP = 30 * MINUTE;
+/** A suggested time must still be allowed once the customer has read the form and confirmed. */
+const TIME_TO_CONFIRM = 2 * MINUTE;
+
+export const DAY_PARTS = ["night", "morning", "afternoon", "evening"] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+
+/** A time as the customer means it: what the clock at the address will read, and which time round if it repeats. */
+export type ClockTime = { wallTime: number; secondPass: boolean };
+
+/** Days are counted from 1970 on the address's calendar. */
+export const dayOfWallTime = (wallTime: number): number =>
+  Math.floor(wallTime / DAY);
+
+export const dayPartOf = (wallTime: number): DayPart =>
+  DAY_PARTS[Math.floor((wallTime % DAY) / (6 * HOUR))] ?? "night";
+
+export function clockTimeOf(offsets: Offsets, instant: number): ClockTime {
+  const wallTime = toWallTime(offsets, instant);
+  return {
+    wallTime,
+    secondPass: instantsOfWallTime(offsets, wallTime)[1] === instant,
+  };
+}
+
+/** Undefined where the clocks skip that time. */
+export function instantOfClockTime(
+  offsets: Offsets,
+  { wallTime, secondPass }: ClockTime,
+): number | undefined {
+  return instantsOfWallTime(offsets, wallTime).at(secondPass ? -1 : 0);
+}
+
+/** The day's bookable half hours, in order. One exactly an hour away is left out, as it would lapse before any tap. */
+export function slotsOfDay(
+  offsets: Offsets,
+  day: number,
+  now: number,
+): number[] {
+  const { earliest, latest } = bookableSpan(now);
+  return Array.from({ length: DAY / SLOT_STEP }, (_, index) =>
+    instantsOfWallTime(offsets, day * DAY + index * SLOT_STEP),
+  )
+    .flat()
+    .filter((slot) => slot > earliest && slot <= latest)
+    .sort((a, b) => a - b);
+}
+
+/** The first and last slot, and the first that leaves time to confirm. */
+export function slotRange(
+  offsets: Offsets,
+  now: number,
+): { first: number; suggested: number; last: number } {
+  const { earliest, latest } = bookableSpan(now);
+  const around = (instant: number) => {
+    const day = dayOfWallTime(toWallTime(offsets, instant));
+    return [day - 1, day, day + 1].flatMap((each) =>
+      slotsOfDay(offsets, each, now),
+    );
+  };
+  const opening = around(earliest);
+  return {
+    first: Math.min(...opening),
+    suggested: Math.min(
+      ...opening.filter((slot) => slot >= earliest + TIME_TO_CONFIRM),
+    ),
+    last: Math.max(...around(latest)),
+  };
+}
+
+/** Whole weeks that cover the days from `first` to `last`. `weekStart` 0 is Sunday. */
+export function weeksCovering(
+  first: number,
+  last: number,
+  weekStart: number,
+): number[][] {
+  const start =
+    first - ((new Date(first * DAY).getUTCDay() - weekStart + 7) % 7);
+  return Array.from({ length: Math.floor((last - start) / 7) + 1 }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) => start + week * 7 + weekday),
+  );
+}
