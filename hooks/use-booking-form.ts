@@ -43,7 +43,9 @@ export function useBookingForm(serviceTypeId: string) {
     if (pricing.couponError) return "badCoupon";
     if (draft.couponText.trim() && !draft.couponApplied) return "coupon";
     if (!pricing.price) return pricing.error ? "price" : "loading";
-    if (payWith !== "cash" && cards.isPending) return "loading";
+    // A card that could not be listed must not turn into cash.
+    if (payWith !== "cash" && !cards.data)
+      return cards.error ? "price" : "loading";
     return undefined;
   }
 
@@ -77,6 +79,7 @@ export function useBookingForm(serviceTypeId: string) {
     card,
     noteTooLong,
     obstacle: findObstacle(),
+    loadError: pricing.error ?? cards.error,
     confirmation,
     submit,
   } as const;

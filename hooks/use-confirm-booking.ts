@@ -51,6 +51,7 @@ export function useConfirmBooking(serviceTypeId: string): Confirmation {
       lightHaptic();
       if (visit.current.unanswered) showToast(t("booking.wentThrough"));
       if (visit.current.open) openStatus(booking.id);
+      visit.current.open = false;
       return;
     }
     if (draft.editedSinceSent) editDraft(serviceTypeId, { key: undefined });
@@ -74,6 +75,7 @@ export function useConfirmBooking(serviceTypeId: string): Confirmation {
 
   const mutation = useMutation({
     mutationFn: async (body: Form) => {
+      if (!visit.current.open) return;
       const kept = draftOf(serviceTypeId).key;
       if (kept && kept !== visit.current.sentKey && (await lookUp(kept)))
         return;

@@ -28,10 +28,13 @@ const detection = (allowed: boolean) =>
   queryOptions({
     queryKey: ["detected-address", allowed],
     staleTime: MINUTE,
-    queryFn: async (): Promise<Address | null> => {
+    queryFn: async ({ client, queryKey }): Promise<Address | null> => {
       if (!allowed) await askPermission("location");
       const fix = await findPosition();
       if (!fix) return null;
+      // A fix wobbles, and each new pin would reload the open form.
+      const known = client.getQueryData<Address | null>(queryKey);
+      if (known && greatCircleKm(known, fix) < SAME_PLACE_KM) return known;
       const pin = { lat: fix.lat, lng: fix.lng };
       const { label, countryCode } = await api("GET /geo/reverse", {
         query: pin,

@@ -21,6 +21,7 @@ import { useBookingForm } from "@/hooks/use-booking-form";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useOpenStatus } from "@/hooks/use-open-status";
+import { useReveal } from "@/hooks/use-reveal";
 import { useServiceTypes } from "@/hooks/use-service-types";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import type { ServiceType } from "@/shared/contract";
@@ -30,6 +31,7 @@ import { LIMITS } from "@/shared/limits";
 function ServiceBooking({ service }: { service: ServiceType }): ReactElement {
   const t = useT();
   const formats = useFormats();
+  const { scrollRef, reveal } = useReveal();
   const openStatus = useOpenStatus();
   const form = useBookingForm(service.id);
   const [editingAddress, setEditingAddress] = useState(false);
@@ -43,6 +45,7 @@ function ServiceBooking({ service }: { service: ServiceType }): ReactElement {
         duration: formats.duration(service.durationMinutes * MINUTE),
       })}
       action={<ServiceTile service={service} />}
+      scrollRef={scrollRef}
       footer={
         <ConfirmBar form={form} onAddress={() => setEditingAddress(true)} />
       }
@@ -65,6 +68,7 @@ function ServiceBooking({ service }: { service: ServiceType }): ReactElement {
       {place.address && <PlaceMap pin={place.address} height={112} />}
       <GroupLabel label={t("booking.when.title")} />
       <WhenSection
+        onReveal={reveal}
         when={draft.when}
         zone={place.address && form.zone}
         onChange={(when) => edit({ when })}

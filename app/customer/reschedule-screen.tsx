@@ -15,6 +15,7 @@ import { useConnection } from "@/hooks/use-connection";
 import { useT } from "@/hooks/use-language";
 import { useOpenStatus } from "@/hooks/use-open-status";
 import { useZoneAt } from "@/hooks/use-places";
+import { useReveal } from "@/hooks/use-reveal";
 import { useServerNow } from "@/hooks/use-server-now";
 import { jobTimeOf, type When } from "@/lib/booking/when";
 import { bookingTime } from "@/lib/format/booking-time";
@@ -26,6 +27,7 @@ export function RescheduleScreen({
   route,
 }: ScreenProps<"Reschedule">): ReactElement {
   const t = useT();
+  const { scrollRef, reveal } = useReveal();
   const openStatus = useOpenStatus();
   const query = useBooking(route.params.bookingId);
   const move = useMoveBooking(route.params.bookingId);
@@ -51,6 +53,7 @@ export function RescheduleScreen({
   return (
     <Screen
       title={t("status.action.reschedule")}
+      scrollRef={scrollRef}
       footer={
         movable && (
           <>
@@ -90,7 +93,12 @@ export function RescheduleScreen({
                 )}
               </AppText>
               <GroupLabel label={t("booking.move.newTime")} />
-              <WhenSection when={when} zone={zone} onChange={change} />
+              <WhenSection
+                onReveal={reveal}
+                when={when}
+                zone={zone}
+                onChange={change}
+              />
             </>
           ) : (
             <EmptyCard

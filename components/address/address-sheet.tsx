@@ -38,6 +38,7 @@ export function AddressSheet({ place, onClose }: Props): ReactElement {
       : startedStreet);
   const ready = pin &&
     town.data &&
+    (!initial || initialTown) &&
     !isStreetTooLong(street) && {
       lat: pin.lat,
       lng: pin.lng,

@@ -3,11 +3,12 @@ import { RefusalBanner } from "@/components/schedule/refusal-banner";
 import { WhenSummary } from "@/components/schedule/when-summary";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
+import { Column, Row } from "@/components/ui/layout";
 import type { BookingForm } from "@/hooks/use-booking-form";
-import { PRICES_KEY } from "@/hooks/use-booking-price";
+
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { cardLabel } from "@/lib/payments/card-label";
 import { refresh } from "@/lib/query/client";
 
 type Props = { form: BookingForm; onAddress: () => void };
@@ -22,14 +23,14 @@ export function ConfirmBar({ form, onAddress }: Props): ReactElement {
       address: onAddress,
       coupon: () => edit({ couponApplied: true }),
       badCoupon: () => edit({ couponText: "", couponApplied: false }),
-      price: () => refresh(PRICES_KEY),
+      price: () => refresh(),
     };
   const action = obstacle ? remedies[obstacle] : form.submit;
   const waiting = obstacle === "loading";
   const reason =
     obstacle === "badCoupon"
       ? pricing.couponError
-      : obstacle === "price" && pricing.error;
+      : obstacle === "price" && form.loadError;
 
   return (
     <>
@@ -41,9 +42,14 @@ export function ConfirmBar({ form, onAddress }: Props): ReactElement {
       <Row>
         <WhenSummary jobTime={form.jobTime} zone={zone.data} />
         {pricing.price && (
-          <AppText variant="section" tone="brand">
-            {formats.money(pricing.price.totalMinor, pricing.price.currency)}
-          </AppText>
+          <Column gap={0}>
+            <AppText variant="section" tone="brand" align="end">
+              {formats.money(pricing.price.totalMinor, pricing.price.currency)}
+            </AppText>
+            <AppText variant="caption" muted align="end">
+              {form.card ? cardLabel(form.card, t) : t("common.payBy.cash")}
+            </AppText>
+          </Column>
         )}
       </Row>
       <Button

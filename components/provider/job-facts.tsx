@@ -1,21 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import {
+  ContactButtons,
+  handOver,
+} from "@/components/bookings/contact-buttons";
 import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile, ServiceTile } from "@/components/ui/icon-tile";
-import { Row } from "@/components/ui/layout";
 import { RowContent } from "@/components/ui/row-content";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { openDialler, openInMaps, openSms } from "@/lib/device/links";
-import { showToast } from "@/lib/device/toast";
+import { openInMaps } from "@/lib/device/links";
 import { cashDueMinor } from "@/lib/duty/job-steps";
 import { bookingTime } from "@/lib/format/booking-time";
-import { t as translate } from "@/lib/i18n";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { isOpen } from "@/shared/statuses";
@@ -23,10 +21,6 @@ import { isOpen } from "@/shared/statuses";
 type Props = { job: Booking };
 
 const TILE = 40;
-
-async function handOver(opening: Promise<boolean>): Promise<void> {
-  if (!(await opening)) showToast(translate("provider.job.noApp"));
-}
 
 export function ServiceFact({ job }: Props): ReactElement {
   const t = useT();
@@ -68,16 +62,9 @@ export function AddressFact({ job: { address } }: Props): ReactElement | null {
 }
 
 export function CustomerFact({ job }: Props): ReactElement | null {
-  const t = useT();
   const formats = useFormats();
-  const navigation = useNavigation();
   if (!job.customer) return null;
   const { name, phone } = job.customer;
-  const contact = {
-    variant: "tinted",
-    compact: true,
-    style: styles.contact,
-  } as const;
   return (
     <>
       <RowContent
@@ -86,30 +73,7 @@ export function CustomerFact({ job }: Props): ReactElement | null {
         caption={phone && formats.ltr(phone)}
       />
       {job.status !== "cancelled" && (
-        <Row wrap>
-          {phone && (
-            <>
-              <Button
-                {...contact}
-                icon="phone-outline"
-                label={t("provider.job.call")}
-                onPress={() => handOver(openDialler(phone))}
-              />
-              <Button
-                {...contact}
-                icon="message-text-outline"
-                label={t("provider.job.sms")}
-                onPress={() => handOver(openSms(phone))}
-              />
-            </>
-          )}
-          <Button
-            {...contact}
-            icon="chat-outline"
-            label={t("provider.job.chat")}
-            onPress={() => navigation.navigate("Chat", { bookingId: job.id })}
-          />
-        </Row>
+        <ContactButtons bookingId={job.id} phone={phone} />
       )}
     </>
   );
@@ -139,7 +103,3 @@ export function PaymentFact({ job }: Props): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  contact: { flexGrow: 1, paddingHorizontal: 8 },
-});

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Chip } from "@/components/ui/chip";
 import { Column, Row } from "@/components/ui/layout";
@@ -18,6 +19,8 @@ type Props = {
   onChoose: (instant: number) => void;
   /** Another day was tapped, so the time chosen before no longer stands. */
   onClear: () => void;
+  /** Scrolls the calendar up, so that the slots under it come into view. */
+  onReveal: (calendar: View | null) => void;
 };
 
 export function TimePicker({
@@ -25,10 +28,12 @@ export function TimePicker({
   chosen,
   onChoose,
   onClear,
+  onReveal,
 }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
+  const calendar = useRef<View>(null);
   const [tappedDay, setTappedDay] = useState(0);
   const [pickingOther, setPickingOther] = useState(false);
   const range = slotRange(zone.offsets, now);
@@ -56,16 +61,19 @@ export function TimePicker({
           onPress={() => setPickingOther(true)}
         />
       </Row>
-      <DayCalendar
-        first={first}
-        last={last}
-        today={dayNumber(now, zone)}
-        chosen={day}
-        onChoose={(tapped) => {
-          setTappedDay(tapped);
-          if (tapped !== wanted) onClear();
-        }}
-      />
+      <View ref={calendar} collapsable={false}>
+        <DayCalendar
+          first={first}
+          last={last}
+          today={dayNumber(now, zone)}
+          chosen={day}
+          onChoose={(tapped) => {
+            setTappedDay(tapped);
+            if (tapped !== wanted) onClear();
+            onReveal(calendar.current);
+          }}
+        />
+      </View>
       <Column gap={2}>
         <AppText variant="strong" heading>
           {formats.wall(day * DAY, "fullDay")}

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
@@ -21,6 +21,7 @@ import { TimePicker } from "./time-picker";
 type Props = {
   when: When;
   onChange: (when: When) => void;
+  onReveal: (child: View | null) => void;
   /** Left out until there is an address. */
   zone?: ComponentProps<typeof Loaded<AddressZone>>["query"];
 };
@@ -30,7 +31,12 @@ const MODES = [
   { name: "schedule", icon: "calendar-month-outline", scheduled: true },
 ] as const;
 
-export function WhenSection({ when, onChange, zone }: Props): ReactElement {
+export function WhenSection({
+  when,
+  onChange,
+  onReveal,
+  zone,
+}: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const { colors, tones } = useAppTheme();
@@ -54,6 +60,7 @@ export function WhenSection({ when, onChange, zone }: Props): ReactElement {
         <TimePicker
           zone={known}
           chosen={chosen}
+          onReveal={onReveal}
           onChoose={(instant) => onChange(whenAt(known, instant))}
           onClear={() => onChange({ scheduled: true })}
         />

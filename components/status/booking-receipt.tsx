@@ -42,7 +42,12 @@ export function BookingReceipt({
         title={
           isOpen(status) && !booking.scheduledFor
             ? t("common.nowSince", { time: formats.time(time, booking) })
-            : formats.dayAndTime(time, booking, now)
+            : t("common.time.dayAndTime", {
+                day: isOpen(status)
+                  ? formats.day(time, booking, now)
+                  : formats.at(time, booking, "date"),
+                time: formats.time(time, booking),
+              })
         }
         caption={formats.zoneNote(time, booking)}
       />

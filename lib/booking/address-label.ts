@@ -1,13 +1,17 @@
-/** What the customer added to the town's name. */
+/** What the customer added to a town such as "Leeds, England", whether they ended with all of that or its name alone. */
 export function streetOfLabel(label: string, town: string): string {
-  if (label === town) return "";
-  return label.endsWith(`, ${town}`) ? label.slice(0, -town.length - 2) : label;
+  const parts = label.split(",");
+  const townParts = town.split(",");
+  const plain = (words: string[]) =>
+    words.map((word) => word.trim().toLowerCase()).join();
+  const ending = [townParts, townParts.slice(0, 1)].find(
+    (words) => plain(parts.slice(-words.length)) === plain(words),
+  );
+  return parts
+    .slice(0, parts.length - (ending?.length ?? 0))
+    .join(",")
+    .trim();
 }
 
-export function addressLabel(street: string, town: string): string {
-  const typed = street.trim();
-  if (!typed) return town;
-  return typed.toLowerCase().endsWith(town.toLowerCase())
-    ? typed
-    : `${typed}, ${town}`;
-}
+export const addressLabel = (street: string, town: string): string =>
+  [streetOfLabel(street, town), town].filter(Boolean).join(", ");

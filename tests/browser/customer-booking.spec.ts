@@ -1,0 +1,223 @@
+import { DAY, toIso } from "@/shared/durations";
+import { kmNorth, LONDON, registerPerson } from "../support/people";
+import { TEST_START } from "../support/test-server";
+import { button, field, shown } from "./support/controls";
+import {
+  bookingsOf,
+  confirm,
+  lead,
+  openForm,
+  pickSlot,
+  pickTown,
+  radio,
+  visible,
+} from "./support/customer";
+import { expect, test } from "./support/fixtures";
+
+test("acceptance check 1: an empty app says that no services are available", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ as: await registerPerson(server, "customer") });
+  await expect(shown(page, "No services available yet")).toBeVisible();
+});
+
+test("acceptance check 2: the address fills in from the position, and Now takes two taps", async ({
+  firm,
+  openApp,
+}) => {
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: customer, at: LONDON });
+  await expect(visible(page, "job-address")).toContainText("London");
+  await button(page, /Plumber/).click();
+  await confirm(page);
+  await expect(lead(page)).toContainText("Finding your provider");
+  expect(await bookingsOf(customer)).toMatchObject([
+    { scheduledFor: null, address: { lat: LONDON.lat } },
+  ]);
+  await button(page, "Back").click();
+  await expect(visible(page, "booking-card")).toContainText("Plumber");
+});
+
+test("acceptance check 3: with location denied, a typed address can be booked", async ({
+  firm,
+  openApp,
+}) => {
+  const customer = await firm.addCustomer();
+  const page = await openApp({ as: customer });
+  await expect(shown(page, "Location is off")).toBeVisible();
+  await field(page, "Enter address").fill("5 Example Road");
+  await pickTown(page, "Leeds");
+  await button(page, /Plumber/).click();
+  await confirm(page);
+  const [{ address }] = await bookingsOf(customer);
+  expect(address.label).toMatch(/^5 Example Road, Leeds/);
+  expect(address.lat).toBeCloseTo(53.8, 1);
+  await button(page, "Back").click();
+  await expect(visible(page, "job-address")).toContainText("5 Example Road");
+});
+
+test("acceptance check 7: a 20% coupon makes 5000 into 4000, and each refusal has its own message", async ({
+  firm,
+  openApp,
+}) => {
+  const terms = {
+    percentOff: 20,
+    maxUses: 1,
+    perUserLimit: 1,
+    minOrderMinor: 0,
+    validFrom: toIso(0),
+    validTo: toIso(TEST_START + DAY),
+  };
+  for (const coupon of [
+    { code: "SAVE20" },
+    { code: "GONE" },
+    { code: "OLD", validTo: toIso(DAY) },
+    { code: "BIG", minOrderMinor: 9000 },
+  ])
+    await firm.operator.call("POST /operator/coupons", {
+      body: { ...terms, ...coupon },
+    });
+  await (await firm.addCustomer()).book({ couponCode: "GONE" });
+  const { page, customer } = await openForm(firm, openApp);
+  for (const [code, message] of [
+    ["old", "expired"],
+    ["gone", "used up"],
+    ["big", "Minimum not met"],
+    ["nope", "Unknown code"],
+  ]) {
+    await field(page, "Coupon code").fill(code);
+    await button(page, "Apply").click();
+    await expect(shown(page, message).first()).toBeVisible();
+  }
+  await field(page, "Coupon code").fill(" save20 ");
+  await button(page, "Apply the coupon").click();
+  await expect(visible(page, "total")).toHaveText("US$40.00");
+  await confirm(page);
+  expect(await bookingsOf(customer)).toMatchObject([{ totalMinor: 4000 }]);
+});
+
+test("acceptance check 9: a declined card keeps the form and books nothing", async ({
+  firm,
+  openApp,
+}) => {
+  const as = await firm.addCustomer();
+  await as.addCard("4000000000000002");
+  const { page } = await openForm(firm, openApp, { as });
+  await radio(page, /0002.*Test payment/).click();
+  await button(page, "Confirm").click();
+  await expect(page.getByRole("alert")).toContainText("declined");
+  expect(await bookingsOf(as)).toEqual([]);
+  await radio(page, /Cash/).click();
+  await confirm(page);
+});
+
+test("a changed price books nothing until the new total is confirmed", async ({
+  firm,
+  openApp,
+}) => {
+  const { page, customer } = await openForm(firm, openApp);
+  await page.route("**/bookings", async (route) => {
+    await firm.operator.call("PATCH /operator/service-types/:id", {
+      params: { id: firm.service.id },
+      body: { basePriceMinor: 6000 },
+    });
+    await route.continue();
+  });
+  await button(page, "Confirm").click();
+  await expect(page.getByRole("alert")).toContainText("price has changed");
+  await expect(visible(page, "total")).toHaveText("US$60.00");
+  expect(await bookingsOf(customer)).toEqual([]);
+  await confirm(page);
+});
+
+test("the draft outlasts a reload and a new position, and Confirm waits for a connection", async ({
+  firm,
+  openApp,
+}) => {
+  const { page, customer } = await openForm(firm, openApp);
+  const note = "🚿".repeat(500);
+  await visible(page, "job-address").click();
+  await field(page, "Enter address").fill("Flat 2");
+  await button(page, "Use this address").click();
+  await pickSlot(page, /13 January/, "09:00");
+  await page.getByRole("textbox", { name: /problem/ }).fill(`${note}!`);
+  await expect(button(page, "Shorten the note")).toBeDisabled();
+  await page.getByRole("textbox", { name: /problem/ }).fill(note);
+  await page
+    .context()
+    .setGeolocation({ latitude: kmNorth(30).lat, longitude: LONDON.lng });
+  await page.reload();
+  await expect(radio(page, "09:00")).toBeChecked();
+
+  await page.context().setOffline(true);
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await expect(button(page, "Go online to confirm")).toBeDisabled();
+  await page.context().setOffline(false);
+  await confirm(page);
+  expect(await bookingsOf(customer)).toMatchObject([
+    {
+      note,
+      scheduledFor: "2027-01-13T09:00:00.000Z",
+      address: { lat: LONDON.lat, label: expect.stringMatching(/^Flat 2, /) },
+    },
+  ]);
+});
+
+async function confirmAndLoseReply(page) {
+  await page.route("**/confirmations/*", (route) => route.abort());
+  await page.route(
+    "**/bookings",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(page, "Confirm").click();
+  await expect(shown(page, "you won't be booked twice")).toBeVisible();
+}
+
+test("after a lost reply, trying again gives the same booking", async ({
+  firm,
+  openApp,
+}) => {
+  const { page, customer } = await openForm(firm, openApp);
+  await confirmAndLoseReply(page);
+  await confirm(page);
+  expect(await bookingsOf(customer)).toHaveLength(1);
+});
+
+test("a key left by a lost reply does not swallow a later booking", async ({
+  firm,
+  openApp,
+}) => {
+  const { page, customer } = await openForm(firm, openApp);
+  await confirmAndLoseReply(page);
+  await page.goto("about:blank");
+  await page.unroute("**/confirmations/*");
+  await page.goto(`/app/book/${firm.service.id}`);
+  await expect(shown(page, "Your earlier try went through")).toBeVisible();
+  await pickSlot(page, /13 January/, "09:00");
+  await confirm(page);
+  expect(await bookingsOf(customer)).toHaveLength(2);
+});
+
+test.describe("without a card gateway", () => {
+  test.use({ serverOptions: { cardGateway: undefined } });
+  test("cash is the only way to pay, and credit comes off the total", async ({
+    server,
+    firm,
+    openApp,
+  }) => {
+    const as = await firm.addCustomer();
+    await server.query(
+      "update users set reward_balance_minor = 1200 where id = $1",
+      [as.id],
+    );
+    const { page } = await openForm(firm, openApp, { as });
+    await expect(
+      page.getByRole("radiogroup", { name: "Payment" }).getByRole("radio"),
+    ).toHaveCount(1);
+    await expect(button(page, "Add a card")).toBeHidden();
+    await expect(shown(page, "Reward credit")).toBeVisible();
+    await expect(visible(page, "total")).toHaveText("US$38.00");
+  });
+});

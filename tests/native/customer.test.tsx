@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { draftOf, editDraft, BLANK_DRAFT } from "@/lib/booking/drafts";
+import { clearPersonalData } from "@/lib/session/personal-data";
+import { SECOND, toIso } from "@/shared/durations";
+import { server, socket } from "./support/fake-server";
+import { openApp, pass, tap } from "./support/open-app";
+import { phone } from "./support/phone";
+import { PLUMBER, sampleBooking } from "./support/samples";
+
+beforeEach(() => {
+  const booking = sampleBooking();
+  for (const route of [
+    "GET /me/addresses",
+    "GET /payments/methods",
+    "GET /geo/nearby",
+    "GET /bookings/:id/history",
+  ])
+    server.on(route, () => ({ items: [] }));
+  server.on("POST /bookings/quote", () => ({ ...booking, coverage: "free" }));
+  server.on("GET /schedule", () => ({
+    timeZone: "Asia/Kolkata",
+    offsets: [{ from: toIso(0), minutes: 330 }],
+  }));
+  server.on("POST /bookings", ({ body }) => {
+    server.bookings = [sampleBooking({ scheduledFor: body.scheduledFor })];
+    return server.bookings[0];
+  });
+});
+
+it("books the time picked on the phone's own picker, as the time at the address", async () => {
+  await openApp("customer");
+  await tap(/Plumber/);
+  await tap(/Schedule/, "radio");
+  await tap("Another time");
+  const picked = Date.parse("2027-01-12T10:10Z");
+  if (Platform.OS === "ios") {
+    fireEvent(screen.getByTestId("wall-time-picker"), "change", {
+      nativeEvent: { timestamp: picked },
+    });
+  } else {
+    phone.picks.time = picked;
+    await tap(/^Time/);
+  }
+  await tap("Use this time");
+  await tap("Confirm");
+
+  expect(server.calls("POST /bookings")).toMatchObject([
+    {
+      body: {
+        scheduledFor: "2027-01-12T04:40:00.000Z",
+        expectedTotalMinor: 5000,
+      },
+    },
+  ]);
+  expect(phone.haptics).toEqual(["light"]);
+  expect(screen.getByText(/No provider yet/)).toBeOnTheScreen();
+});
+
+it("follows a trip from the socket's events, and opens Rate when the job is done", async () => {
+  server.bookings = [sampleBooking({ status: "en_route" })];
+  const [{ id: bookingId, address }] = server.bookings;
+  await openApp("customer");
+  await tap(/On the way/);
+  await act(async () =>
+    socket.emit({
+      type: "location.ping",
+      bookingId,
+      lat: address.lat + 0.02,
+      lng: address.lng,
+      at: toIso(server.now()),
+    }),
+  );
+  expect(screen.getByText("About 5 min away")).toBeOnTheScreen();
+  await pass(29 * SECOND);
+  expect(screen.queryByText(/Last update/)).toBeNull();
+  await pass(3 * SECOND);
+  expect(screen.getByText(/Last update 3\d s ago/)).toBeOnTheScreen();
+  await tap("Call");
+  expect(phone.opened).toEqual(["tel:+442079460959"]);
+
+  server.bookings = [sampleBooking({ status: "completed" })];
+  await act(async () =>
+    socket.emit({ type: "booking.status", bookingId, status: "completed" }),
+  );
+  await pass(SECOND);
+  expect(screen.getByText("Rate the job")).toBeOnTheScreen();
+});
+
+it("forgets the draft and its key when the session ends", async () => {
+  editDraft(PLUMBER.id, { note: "Side door", key: "sent" });
+  await clearPersonalData();
+  expect(draftOf(PLUMBER.id)).toEqual(BLANK_DRAFT);
+});

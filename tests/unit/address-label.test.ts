@@ -1,0 +1,15 @@
+import { expect, it } from "vitest";
+import { addressLabel } from "@/lib/booking/address-label";
+
+it.each([
+  ["", "Leeds, England"],
+  [" leeds ", "Leeds, England"],
+  ["5 Example Road", "5 Example Road, Leeds, England"],
+  ["5 Example Road,LEEDS", "5 Example Road, Leeds, England"],
+  [
+    "Flat 2, 5 Leeds Road, Leeds, England",
+    "Flat 2, 5 Leeds Road, Leeds, England",
+  ],
+])("names the town once after %j", (typed, label) => {
+  expect(addressLabel(typed, "Leeds, England")).toBe(label);
+});
