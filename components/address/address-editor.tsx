@@ -6,6 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useFormats } from "@/hooks/use-formats";
 import { useLanguage, useT } from "@/hooks/use-language";
 import { useTownSearch } from "@/hooks/use-places";
+import { withoutCountry } from "@/lib/booking/address-label";
 import { countryName } from "@/lib/format/country-name";
 import type { Address } from "@/shared/contract";
 import { codePointCount, LIMITS } from "@/shared/limits";
@@ -66,12 +67,12 @@ export function AddressEditor({
           <SettingsRow
             key={`${found.lat},${found.lng},${found.label}`}
             testID="town"
-            title={formats.userText(found.label)}
+            title={formats.userText(withoutCountry(found.label))}
             caption={countryName(found.countryCode, language)}
             onPress={() => {
               if (isStreetTooLong(street)) return;
               setSearch(undefined);
-              onTown(found);
+              onTown({ ...found, label: withoutCountry(found.label) });
             }}
           />
         ))}

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Chip } from "@/components/ui/chip";
-import { Column, Row } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
@@ -13,14 +13,17 @@ import { DayCalendar } from "./day-calendar";
 import { OtherTimeSheet } from "./other-time-sheet";
 import { SlotGrid } from "./slot-grid";
 
+/** Below this window height, the calendar would leave no room for slots. */
+const ROOM_FOR_BOTH = 780;
+
 type Props = {
   zone: Zone;
   chosen?: number;
   onChoose: (instant: number) => void;
   /** Another day was tapped, so the time chosen before no longer stands. */
   onClear: () => void;
-  /** Scrolls the calendar up, so that the slots under it come into view. */
-  onReveal: (calendar: View | null) => void;
+  /** Scrolls a part to the top, so that the slots come into view. */
+  onReveal: (part: View | null) => void;
 };
 
 export function TimePicker({
@@ -33,6 +36,8 @@ export function TimePicker({
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
+  const tall = useWindowDimensions().height >= ROOM_FOR_BOTH;
+  const heading = useRef<View>(null);
   const calendar = useRef<View>(null);
   const [tappedDay, setTappedDay] = useState(0);
   const [pickingOther, setPickingOther] = useState(false);
@@ -70,11 +75,11 @@ export function TimePicker({
           onChoose={(tapped) => {
             setTappedDay(tapped);
             if (tapped !== wanted) onClear();
-            onReveal(calendar.current);
+            onReveal((tall ? calendar : heading).current);
           }}
         />
       </View>
-      <Column gap={2}>
+      <View ref={heading} collapsable={false}>
         <AppText variant="strong" heading>
           {formats.wall(day * DAY, "fullDay")}
         </AppText>
@@ -83,7 +88,7 @@ export function TimePicker({
             {zoneNote}
           </AppText>
         )}
-      </Column>
+      </View>
       <SlotGrid slots={slots} zone={zone} chosen={chosen} onChoose={onChoose} />
       {pickingOther && (
         <OtherTimeSheet

@@ -15,3 +15,7 @@ export function streetOfLabel(label: string, town: string): string {
 
 export const addressLabel = (street: string, town: string): string =>
   [streetOfLabel(street, town), town].filter(Boolean).join(", ");
+
+/** A search result's label ends with its country in English, and then coordinates if it has a twin. */
+export const withoutCountry = (label: string): string =>
+  label.replace(/, [^,(]+( \(.*\))?$/, "$1");

@@ -51,7 +51,7 @@ test("acceptance check 3: with location denied, a typed address can be booked", 
   await button(page, /Plumber/).click();
   await confirm(page);
   const [{ address }] = await bookingsOf(customer);
-  expect(address.label).toMatch(/^5 Example Road, Leeds/);
+  expect(address.label).toBe("5 Example Road, Leeds, England");
   expect(address.lat).toBeCloseTo(53.8, 1);
   await button(page, "Back").click();
   await expect(visible(page, "job-address")).toContainText("5 Example Road");

@@ -1,9 +1,5 @@
-import { pino } from "pino";
-import { createSkippableClock } from "@/server/clock";
-import { startDemo } from "@/server/demo/start-demo";
 import { MINUTE, SECOND } from "@/shared/durations";
 import { kmNorth, LONDON } from "../support/people";
-import { SETUP_CODE, TEST_START } from "../support/test-server";
 import { button, shown } from "./support/controls";
 import {
   bookingsOf,
@@ -14,7 +10,8 @@ import {
   radio,
   visible,
 } from "./support/customer";
-import { expect, test, WEB_ROOT } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
+import { startTestDemo } from "./support/demo";
 import { openPhone } from "./support/phone";
 import { NEARBY, openWaitingProvider } from "./support/provider";
 
@@ -219,15 +216,7 @@ test("My Bookings pages through 2,000 rows, draws few, and opens from the cache"
 test("in the demo, one browser sees a simulated provider accept and set off", async ({
   browser,
 }) => {
-  const demo = await startDemo({
-    host: "127.0.0.1",
-    port: 0,
-    webRoot: WEB_ROOT,
-    setupCode: SETUP_CODE,
-    empty: false,
-    clock: createSkippableClock(TEST_START),
-    logger: pino({ level: "error" }),
-  });
+  const demo = await startTestDemo();
   const page = await openPhone(
     browser,
     demo.url,

@@ -1,24 +1,13 @@
-import { pino } from "pino";
-import { createSkippableClock } from "@/server/clock";
 import { apiCaller } from "@/server/demo/api-client";
-import { startDemo } from "@/server/demo/start-demo";
 import { LONDON } from "../support/people";
-import { SETUP_CODE, TEST_START } from "../support/test-server";
-import { expect, expectAccessible, test, WEB_ROOT } from "./support/fixtures";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { startTestDemo } from "./support/demo";
 import { openPhone } from "./support/phone";
 
 test("the demo signs in with one tap, and skips to when a search starts", async ({
   browser,
 }) => {
-  const demo = await startDemo({
-    host: "127.0.0.1",
-    port: 0,
-    webRoot: WEB_ROOT,
-    setupCode: SETUP_CODE,
-    empty: false,
-    clock: createSkippableClock(TEST_START),
-    logger: pino({ level: "error" }),
-  });
+  const demo = await startTestDemo();
   const page = await openPhone(browser, demo.url, {}, () => undefined);
   try {
     const { token } = await apiCaller(() => demo.url)("POST /demo/sign-in", {

@@ -92,3 +92,23 @@ it("forgets the draft and its key when the session ends", async () => {
   await clearPersonalData();
   expect(draftOf(PLUMBER.id)).toEqual(BLANK_DRAFT);
 });
+
+it("says when a card's failure cancelled a booking, and books it again from the same details", async () => {
+  server.bookings = [
+    sampleBooking({
+      status: "cancelled",
+      cancelCause: "payment_failed",
+      note: "Side door",
+    }),
+  ];
+  await openApp("customer");
+  fireEvent.press(screen.getByText("My Bookings"));
+  await pass();
+  await tap(/Past/, "radio");
+  await tap(/Cancelled/);
+  expect(
+    screen.getByText("Cancelled: your card was declined"),
+  ).toBeOnTheScreen();
+  await tap("Book again");
+  expect(screen.getByDisplayValue("Side door")).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { addressLabel } from "@/lib/booking/address-label";
+import { addressLabel, withoutCountry } from "@/lib/booking/address-label";
 
 it.each([
   ["", "Leeds, England"],
@@ -12,4 +12,12 @@ it.each([
   ],
 ])("names the town once after %j", (typed, label) => {
   expect(addressLabel(typed, "Leeds, England")).toBe(label);
+});
+
+it.each([
+  ["Leeds, England, United Kingdom", "Leeds, England"],
+  ["Singapore", "Singapore"],
+  ["Salem, Ohio, United States (40.90, -80.86)", "Salem, Ohio (40.90, -80.86)"],
+])("drops the country from %j", (label, town) => {
+  expect(withoutCountry(label)).toBe(town);
 });
