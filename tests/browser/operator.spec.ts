@@ -1,12 +1,26 @@
 import { HOUR, toIso } from "@/shared/durations";
 import { LONDON, PASSWORD, registerPerson } from "../support/people";
 import { SETUP_CODE } from "../support/test-server";
-import { button, field, fillIn, MARKUP, shown, topSheet } from "./support/controls";
+import {
+  button,
+  field,
+  fillIn,
+  MARKUP,
+  shown,
+  topSheet,
+} from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
-test("the first operator gets from the set-up link to a job that a provider is offered", async ({ server, openApp }) => {
+test("the first operator gets from the set-up link to a job that a provider is offered", async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp({ path: `/?setup=${SETUP_CODE}` });
-  await fillIn(page, { Name: "Sample operator", "Phone number": "020 7946 0958", Password: PASSWORD });
+  await fillIn(page, {
+    Name: "Sample operator",
+    "Phone number": "020 7946 0958",
+    Password: PASSWORD,
+  });
   await button(page, "Create account").click();
 
   await expect(field(page, "Currency code")).toHaveValue("GBP");
@@ -31,15 +45,31 @@ test("the first operator gets from the set-up link to a job that a provider is o
   const { items } = await customer.call("GET /service-types");
   expect(items).toHaveLength(4);
   const { id } = items.find(({ nameByLang }) => nameByLang.en === "Plumber");
-  await provider.call("PATCH /provider/profile", { body: { serviceTypeIds: [id] } });
-  await provider.call("PUT /provider/presence", { body: { online: true, ...LONDON } });
-  await customer.call("POST /bookings", { body: { serviceTypeId: id, address: LONDON, paymentMethod: "cash" } });
-  expect((await provider.call("GET /provider/offers")).items).toMatchObject([{ totalMinor: 44950, currency: "INR" }]);
+  await provider.call("PATCH /provider/profile", {
+    body: { serviceTypeIds: [id] },
+  });
+  await provider.call("PUT /provider/presence", {
+    body: { online: true, ...LONDON },
+  });
+  await customer.call("POST /bookings", {
+    body: { serviceTypeId: id, address: LONDON, paymentMethod: "cash" },
+  });
+  expect((await provider.call("GET /provider/offers")).items).toMatchObject([
+    { totalMinor: 44950, currency: "INR" },
+  ]);
 });
 
-test("bookings at risk come first, show their offers, and are cancelled with a reason", async ({ server, firm, openApp }) => {
-  const inHours = (hours: number) => ({ scheduledFor: toIso(server.clock.now() + hours * HOUR) });
-  const provider = await firm.addProvider({ form: { name: "Sample provider" } });
+test("bookings at risk come first, show their offers, and are cancelled with a reason", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const inHours = (hours: number) => ({
+    scheduledFor: toIso(server.clock.now() + hours * HOUR),
+  });
+  const provider = await firm.addProvider({
+    form: { name: "Sample provider" },
+  });
   const served = await firm.addCustomer({ name: "Served customer" });
   await provider.accept((await served.book(inHours(1.2))).id);
   const page = await openApp({ as: firm.operator });
@@ -50,10 +80,15 @@ test("bookings at risk come first, show their offers, and are cancelled with a r
   const waiting = await firm.addCustomer({ name: "Waiting customer" });
   const { id } = await waiting.book({ ...inHours(1.5), note: MARKUP });
   await second.decline(id);
-  await expect(cards).toHaveText([/Waiting customer.*no provider yet/, /Served customer/], { timeout: 15_000 });
+  await expect(cards).toHaveText(
+    [/Waiting customer.*no provider yet/, /Served customer/],
+    { timeout: 15_000 },
+  );
 
   await cards.first().click();
-  await expect(page.getByTestId("booking-history")).toContainText(/Offered to Second provider.*Second provider declined/);
+  await expect(page.getByTestId("booking-history")).toContainText(
+    /Offered to Second provider.*Second provider declined/,
+  );
   await expect(shown(page, MARKUP)).toBeVisible();
   await button(page, "Cancel booking").click();
   await button(topSheet(page), "Cancel booking").click();
@@ -63,19 +98,31 @@ test("bookings at risk come first, show their offers, and are cancelled with a r
   await expect(page.getByTestId("booking-history")).toContainText("Cancelled");
   await button(page, "Back").click();
   await expect(cards).toHaveText([/Served customer/]);
-  expect(await waiting.read(id)).toMatchObject({ cancelCause: "operator", cancelReason: "Nobody is free" });
+  expect(await waiting.read(id)).toMatchObject({
+    cancelCause: "operator",
+    cancelReason: "Nobody is free",
+  });
 });
 
-test("a service is added, edited and switched off, and closing asks before losing it", async ({ firm, openApp }) => {
+test("a service is added, edited and switched off, and closing asks before losing it", async ({
+  firm,
+  openApp,
+}) => {
   const page = await openApp({ as: firm.operator, path: "/services" });
   await button(page, "Add a service").click();
   await fillIn(page, { Price: "١٩٫٩٩", "Duration (min)": "2" });
   await button(page, "Save").click();
-  await expect(shown(page, "Give a name in at least one language")).toBeVisible();
+  await expect(
+    shown(page, "Give a name in at least one language"),
+  ).toBeVisible();
   await expect(shown(page, "Enter 5 to 1440 minutes")).toBeVisible();
   await button(topSheet(page), "Close").click();
   await button(page, "Keep editing").click();
-  await fillIn(page, { "Name (English)": MARKUP, "Name (Español)": "Pintor", "Duration (min)": "९०" });
+  await fillIn(page, {
+    "Name (English)": MARKUP,
+    "Name (Español)": "Pintor",
+    "Duration (min)": "९०",
+  });
   await page.getByRole("radio", { name: "Painting" }).click();
   await button(page, "Save").click();
 
@@ -92,16 +139,27 @@ test("a service is added, edited and switched off, and closing asks before losin
     icon: "format-paint",
     basePriceMinor: 1999,
     currency: "USD",
-    duration"Duration (min)": 90,
+    durationMinutes: 90,
     active: false,
   });
 });
 
-test("a coupon is made by percent, with dates in the phone's zone, then changed to an amount", async ({ firm, openApp }) => {
-  const page = await openApp({ as: firm.operator, path: "/coupons", timezone: "Asia/Kolkata" });
+test("a coupon is made by percent, with dates in the phone's zone, then changed to an amount", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: firm.operator,
+    path: "/coupons",
+    timezone: "Asia/Kolkata",
+  });
   const customer = await firm.addCustomer();
   const total = async () =>
-    (await customer.call("POST /coupons/check", { body: { code: "spring", serviceTypeId: firm.service.id } })).totalMinor;
+    (
+      await customer.call("POST /coupons/check", {
+        body: { code: "spring", serviceTypeId: firm.service.id },
+      })
+    ).totalMinor;
 
   await button(page, "Add a coupon").click();
   await fillIn(page, { Code: " spring ", "Percent off": "20%" });
@@ -119,7 +177,8 @@ test("a coupon is made by percent, with dates in the phone's zone, then changed 
   await button(page, "Save").click();
   await expect(button(page, /^SPRING.*US\$7\.50/)).toBeVisible();
   expect(await total()).toBe(4250);
-  const [{ validTo }] = (await firm.operator.call("GET /operator/coupons")).items;
+  const [{ validTo }] = (await firm.operator.call("GET /operator/coupons"))
+    .items;
   expect(Date.parse(validTo)).toBe(Date.parse("2027-03-01T18:00:00Z"));
 
   await button(page, "Add a coupon").click();
@@ -128,8 +187,14 @@ test("a coupon is made by percent, with dates in the phone's zone, then changed 
   await expect(shown(page, "already exists")).toBeVisible();
 });
 
-test("a country's emergency contacts are added, moved, edited and deleted", async ({ firm, openApp }) => {
-  const page = await openApp({ as: firm.operator, path: "/emergency-contacts" });
+test("a country's emergency contacts are added, moved, edited and deleted", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: firm.operator,
+    path: "/emergency-contacts",
+  });
   const rows = page.getByTestId("listed-contact");
   await button(page, "Change").click();
   await field(page, "Search").fill("morocco");
@@ -153,21 +218,31 @@ test("a country's emergency contacts are added, moved, edited and deleted", asyn
   await button(page, "Delete Night desk").click();
   await button(page, "Delete").click();
   await expect(rows).toHaveText([/Police190/]);
-  const { items } = await firm.operator.call("GET /emergency", { query: { country: "MA" } });
+  const { items } = await firm.operator.call("GET /emergency", {
+    query: { country: "MA" },
+  });
   expect(items).toMatchObject([{ label: "Police", number: "190" }]);
 });
 
-test("approval is withdrawn only after a question", async ({ firm, openApp }) => {
+test("approval is withdrawn only after a question", async ({
+  firm,
+  openApp,
+}) => {
   const provider = await firm.addProvider({ form: { name: MARKUP } });
   const page = await openApp({ as: firm.operator, path: "/providers" });
   await button(page, "Withdraw approval").click();
   await expect(topSheet(page)).toContainText(MARKUP);
   await button(topSheet(page), "Withdraw approval").click();
   await expect(shown(page, "Pending approval")).toBeVisible();
-  expect(await provider.call("GET /provider/profile")).toMatchObject({ approved: false });
+  expect(await provider.call("GET /provider/profile")).toMatchObject({
+    approved: false,
+  });
 });
 
-test("sets the referral amount, and a temporary password that signs in", async ({ firm, openApp }) => {
+test("sets the referral amount, and a temporary password that signs in", async ({
+  firm,
+  openApp,
+}) => {
   const { phone } = await firm.addCustomer({ phone: "+442079460958" });
   const page = await openApp({ as: firm.operator, path: "/firm" });
   await button(page, /^Referral reward/).click();
@@ -178,22 +253,35 @@ test("sets the referral amount, and a temporary password that signs in", async (
   await button(page, /^Temporary password/).click();
   await field(page, "Phone number").fill("020 7946 0000");
   await button(page, "Replace their password").click();
-  await expect(shown(page, "No customer or provider has that number")).toBeVisible();
+  await expect(
+    shown(page, "No customer or provider has that number"),
+  ).toBeVisible();
   await field(page, "Phone number").fill("020 7946 0958");
   await button(page, "Replace their password").click();
   const password = await page.getByTestId("temporary-password").innerText();
-  const { user } = await firm.operator.call("POST /auth/sign-in", { body: { phone, password } });
+  const { user } = await firm.operator.call("POST /auth/sign-in", {
+    body: { phone, password },
+  });
   expect(user.phone).toBe(phone);
 });
 
-test("a job whose card hold lapsed is listed as unpaid until it is marked paid", async ({ server, firm, openApp }) => {
-  const [customer, provider] = [await firm.addCustomer(), await firm.addProvider()];
+test("a job whose card hold lapsed is listed as unpaid until it is marked paid", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const [customer, provider] = [
+    await firm.addCustomer(),
+    await firm.addProvider(),
+  ];
   await customer.addCard();
   const { id } = await customer.book({ paymentMethod: "card" });
   await provider.takeTo(id, "in_progress");
   await server.advance(8 * 24 * HOUR);
   await provider.progress(id, "completed");
-  await expect.poll(async () => (await customer.read(id)).paymentStatus).toBe("unpaid");
+  await expect
+    .poll(async () => (await customer.read(id)).paymentStatus)
+    .toBe("unpaid");
 
   const page = await openApp({ as: firm.operator, path: "/unpaid" });
   await button(page, "Mark as paid").click();
