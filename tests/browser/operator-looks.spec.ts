@@ -61,6 +61,7 @@ for (const [name, phone] of Object.entries(PHONES)) {
     await expect(
       page.getByRole("navigation").getByRole("button").last(),
     ).toBeInViewport({ ratio: 1 });
-    await expectSound(page);
+    await expectAccessible(page);
+    await expectNoOverflow(page);
   });
 }
