@@ -23,4 +23,4 @@ export function greatCircleKm(from: Point, to: Point): number {
 }
 
 export const travelMinutes = (km: number): number =>
-  Math.ceil((km / TRAVEL_SPEED_KMH) * 60);
+  Math.ceil(km * (60 / TRAVEL_SPEED_KMH));

@@ -1,22 +1,13 @@
-import { promisify } from "node:util";
-import express, { type Express, type Request, type Response } from "express";
+import type { Express, Request, Response } from "express";
 import type { RouteSpec, RouteTable } from "@/shared/contract/route";
 import { toIso } from "@/shared/durations";
-import { LIMITS } from "@/shared/limits";
 import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
 import { Failure, parseOrRefuse } from "../failure";
 import type { Runtime } from "../workflows/runtime";
 import type { Handlers } from "./handler-types";
+import { readImage, readJson } from "./read-body";
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
-
-// Whatever the content type: a body sent under the wrong one must not be read as empty.
-const readJson = promisify(
-  express.json({ limit: LIMITS.requestBytes, type: () => true }),
-);
-const readImage = promisify(
-  express.raw({ limit: LIMITS.photoBytes, type: () => true }),
-);
 
 async function admit(
   { db, limits }: Runtime,

@@ -55,6 +55,8 @@ export function reportPresence(
     // The report of each minute leaves the profile unlocked, so no offer waits for it.
     if ((await readProfile(tx.db, id)).online)
       await nudge(tx, { providerIds: [id] });
+    // A routine report that arrives late must not undo going offline.
+    else if (presence.renew) return { online: false, offers: [] };
     else await changeProvider(tx, id, { online: true });
     await storePosition(tx, id, presence);
     return { online: true, offers: await openJobCards(tx.db, id, tx.now()) };

@@ -93,7 +93,17 @@ export const providerRoutes = {
       "Go online or offline, or report a position; gives the open offers",
     access: ["provider"],
     body: z.discriminatedUnion("online", [
-      z.object({ online: z.literal(true), lat: latField, lng: lngField }),
+      z.object({
+        online: z.literal(true),
+        lat: latField,
+        lng: lngField,
+        renew: z
+          .boolean()
+          .optional()
+          .describe(
+            "Only refreshes the position of a provider who is online already.",
+          ),
+      }),
       z.object({ online: z.literal(false) }),
     ]),
     reply: z.object({ online: z.boolean(), offers: z.array(offerSchema) }),

@@ -111,3 +111,17 @@ test("a booking that nobody can take waits for a provider, and expires if unansw
     { status: "expired" },
   ]);
 });
+
+test("a routine position report does not undo going offline", async () => {
+  const provider = await firm.addProvider();
+  const renew = () =>
+    provider.call("PUT /provider/presence", {
+      body: { online: true, renew: true, ...kmNorth(1) },
+    });
+  expect(await renew()).toMatchObject({ online: true });
+  await provider.goOffline();
+  expect(await renew()).toEqual({ online: false, offers: [] });
+  expect(await provider.call("GET /provider/profile")).toMatchObject({
+    online: false,
+  });
+});
