@@ -6,6 +6,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: ["tests/**/*.test.ts"],
     exclude: [
+      // Jest runs these.
+      "tests/native/**",
       ...(process.env.TEST_DATABASE_URL ? [] : ["tests/postgres/**"]),
       ...(mode === "package" ? [] : ["tests/package/**"]),
     ],
