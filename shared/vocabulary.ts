@@ -8,8 +8,8 @@ export const PAYMENT_METHODS = ["card", "cash"] as const;
 export type PayBy = (typeof PAYMENT_METHODS)[number];
 
 /**
- * `pending`: cash not yet handed over. `authorized`: a card hold stands. `released`: the booking
- * ended and nobody was charged. `unpaid`: the job is done but the card could not be charged.
+ * `pending`: cash not yet handed over. `authorized`: a card hold stands, or its capture awaits an
+ * answer. `released`: the booking ended and nobody was charged. `unpaid`: the capture was refused.
  */
 export const PAYMENT_STATES = [
   "pending",

@@ -11,7 +11,8 @@ export type HoldRequest = {
 
 /**
  * A card processor. Every call about a hold names it by our key and is safe to repeat. A refusal is
- * a result; a throw means that the outcome is unknown and the call will be made again.
+ * final: no call with that key has succeeded or will. Anything less certain must throw, which means
+ * that the outcome is unknown and the call will be made again.
  */
 export type CardGateway = {
   mode: "off" | "test" | "live";

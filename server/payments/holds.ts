@@ -47,7 +47,7 @@ export async function intendHold(
   return { ...request, key: id };
 }
 
-/** Call it outside any transaction. A decline leaves nothing behind. */
+/** Call it outside any transaction. A decline leaves nothing behind, and a throw says nothing of the card. */
 export async function authorizeHold(
   db: Db,
   gateway: CardGateway,
@@ -56,9 +56,11 @@ export async function authorizeHold(
   const result = await askGateway(() => gateway.authorize(request));
   if (result !== "declined")
     return { id: request.key, lapsesAt: result.lapsesAt };
-  await db
-    .delete(holds)
-    .where(and(eq(holds.id, request.key), eq(holds.state, "intended")));
+  const byKey = eq(holds.id, request.key);
+  await db.delete(holds).where(and(byKey, eq(holds.state, "intended")));
+  // A gateway also declines a key that we have released meanwhile, whatever the card.
+  if ((await db.$count(holds, byKey)) > 0)
+    throw new Error("The hold was released while it was being authorised");
   return result;
 }
 

@@ -1,5 +1,6 @@
 import type { BookingRow } from "@/drizzle/schema";
 import { MINUTE } from "@/shared/durations";
+import { AT_RISK_LEAD } from "@/shared/scheduling";
 import {
   bookingsNeedingFreshHold,
   lockBooking,
@@ -19,8 +20,11 @@ import { cancelOutright } from "./end-booking";
 import type { Runtime } from "./runtime";
 
 const RENEWALS_AT_ONCE = 10;
-/** How long past the opening of offers a gateway that does not answer is waited for. */
-const GATEWAY_PATIENCE = 5 * MINUTE;
+const LEAST_PATIENCE = 5 * MINUTE;
+
+/** No answer is not a decline, so the booking waits until its customer needs to know. */
+const givesUpAt = ({ offersOpenAt, jobAt }: BookingRow): number =>
+  Math.max(offersOpenAt + LEAST_PATIENCE, jobAt - AT_RISK_LEAD);
 
 async function lockIfStillInNeed(
   tx: Tx,
@@ -34,8 +38,9 @@ async function lockIfStillInNeed(
 
 async function renewHold(
   { db, transact, gateway, clock }: Runtime,
-  { id, offersOpenAt }: BookingRow,
+  due: BookingRow,
 ): Promise<void> {
+  const { id } = due;
   const intent = await transact(async (tx) => {
     const booking = await lockIfStillInNeed(tx, id);
     if (!booking) return undefined;
@@ -49,7 +54,7 @@ async function renewHold(
 
   const fresh = await authorizeHold(db, gateway, intent).catch(
     (error: unknown) => {
-      if (clock.now() < offersOpenAt + GATEWAY_PATIENCE) throw error;
+      if (clock.now() < givesUpAt(due)) throw error;
       return "declined" as const;
     },
   );

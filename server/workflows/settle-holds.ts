@@ -15,16 +15,14 @@ async function setPaymentStatus(
   booking: BookingRow,
   paymentStatus: PaymentState,
 ): Promise<void> {
-  if (
-    booking.paymentStatus === paymentStatus ||
-    booking.paymentStatus === "paid"
-  )
-    return;
   await updateBookings(tx.db, [booking.id], { paymentStatus });
   announceStatus(tx, booking);
 }
 
-/** A gateway that does not answer leaves the job unpaid for now, and the hold due to be tried again. */
+/**
+ * Only a refusal makes the job unpaid. With no answer the card may have been charged, so the job
+ * stays `authorized`, where no operator can collect it again, and the worker asks until it knows.
+ */
 export async function captureHold(
   { gateway, transact, logger }: Runtime,
   holdId: string,
@@ -34,16 +32,15 @@ export async function captureHold(
     (error: unknown) =>
       logger.warn({ err: error, holdId }, "A capture will be tried again"),
   );
+  if (!outcome) return;
   await transact(async (tx) => {
     const booking = found(await lockBooking(tx, bookingId));
-    if (outcome === "captured")
-      await moveHolds(tx.db, [holdId], "capturing", { state: "captured" });
-    if (outcome === "refused") await releaseHolds(tx, [holdId], "capturing");
-    await setPaymentStatus(
-      tx,
-      booking,
-      outcome === "captured" ? "paid" : "unpaid",
-    );
+    const captured = outcome === "captured";
+    const isFirstAnswer = await (captured
+      ? moveHolds(tx.db, [holdId], "capturing", { state: "captured" })
+      : releaseHolds(tx, [holdId], "capturing"));
+    if (isFirstAnswer)
+      await setPaymentStatus(tx, booking, captured ? "paid" : "unpaid");
   });
 }
 
@@ -63,6 +60,8 @@ async function settleHold(runtime: Runtime, hold: HoldRow): Promise<void> {
 
 /** Says whether there were any. */
 export async function settleDueHolds(runtime: Runtime): Promise<boolean> {
+  // Only the gateway knows what became of these, so they wait until it is configured again.
+  if (runtime.gateway.mode === "off") return false;
   const due = await leaseDueHolds(
     runtime.db,
     runtime.clock.now(),
@@ -80,8 +79,6 @@ export function settleUnpaidJob(
     const booking = found(await lockBooking(tx, bookingId));
     if (booking.paymentStatus !== "unpaid")
       throw new Failure("invalid_transition", "This job is not unpaid.");
-    // Paid another way, so a capture that is still being retried must stop.
-    if (booking.holdId) await releaseHolds(tx, [booking.holdId], "capturing");
     await setPaymentStatus(tx, booking, "paid");
   });
 }

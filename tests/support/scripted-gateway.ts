@@ -41,6 +41,7 @@ export function createScriptedGateway(clock: Clock) {
     authorize: ({ key, amountMinor }) =>
       perform("authorize", () => {
         if (faults.authorize === "refuse") return "declined";
+        if (books.get(key)?.states.includes("released")) return "declined";
         if (!books.has(key)) books.set(key, { amountMinor, states: ["held"] });
         return { lapsesAt: clock.now() + 7 * DAY };
       }),

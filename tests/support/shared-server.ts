@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach } from "vitest";
 import { toIso } from "@/shared/durations";
 import {
-  registerPerson,
+  setUpFirm,
   setUpTrade,
   type TestCustomer,
   type TestFirm,
@@ -10,24 +10,28 @@ import {
 } from "./people";
 import { startTestServer, TEST_START, type TestServer } from "./test-server";
 
-/* Set anew by `shareServer`, for whichever test is running. */
+/* Set by `shareFirm` or `shareServer`, for whichever test is running. */
 export let server: TestServer;
 export let firm: TestFirm;
 export let customer: TestCustomer;
 
-/** One server for a file. Each test gets a service and a customer of its own, with the clock back at TEST_START. */
-export function shareServer() {
-  let operator: TestPerson;
+/** One server and one firm for a file. The clock stays where each test leaves it. */
+export function shareFirm(options?: Parameters<typeof startTestServer>[0]) {
   beforeAll(async () => {
-    server = await startTestServer();
-    operator = await registerPerson(server, "operator");
-  });
-  beforeEach(async () => {
-    await server.travelTo(TEST_START);
-    firm = await setUpTrade(server, operator);
-    customer = await firm.addCustomer();
+    server = await startTestServer(options);
+    firm = await setUpFirm(server);
   });
   afterAll(() => server.close());
+}
+
+/** The same, but each test gets a service and a customer of its own, with the clock back at TEST_START. */
+export function shareServer() {
+  shareFirm();
+  beforeEach(async () => {
+    await server.travelTo(TEST_START);
+    firm = await setUpTrade(server, firm.operator);
+    customer = await firm.addCustomer();
+  });
 }
 
 /** A time of day, in UTC, on the day when the tests begin at noon. */
