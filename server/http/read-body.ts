@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import express, { type Request, type Response } from "express";
 import { LIMITS } from "@/shared/limits";
 import { Failure, invalidField } from "../failure";
+import { trackUpload } from "./arriving-uploads";
 
 type BodyReader = (request: Request, response: Response) => Promise<void>;
 
@@ -29,19 +30,15 @@ function refusingEarly(parser: typeof express.raw, limit: number): BodyReader {
 export const readJson = refusingEarly(express.json, LIMITS.requestBytes);
 const readBytes = refusingEarly(express.raw, LIMITS.photoBytes);
 
-const MAX_ARRIVING_BYTES = 8 * LIMITS.photoBytes;
-let arrivingBytes = 0;
-
-/** An upload is held in memory, so only so much may be on its way at once. */
-export const readImage: BodyReader = async (request, response) => {
-  const { "content-length": declared, "content-encoding": packed } =
-    request.headers;
-  const bytes = Math.min(
-    declared && !packed ? Number(declared) : Infinity,
-    LIMITS.photoBytes,
-  );
-  if (arrivingBytes + bytes > MAX_ARRIVING_BYTES)
-    throw new Failure("rate_limited");
-  arrivingBytes += bytes;
-  await readBytes(request, response).finally(() => (arrivingBytes -= bytes));
-};
+export const readImage: BodyReader = (request, response) =>
+  new Promise((resolve, reject) => {
+    const upload = trackUpload(() => {
+      // Closing the connection is what frees the part that has arrived.
+      request.pause();
+      response.setHeader("Connection", "close");
+      reject(new Failure("rate_limited"));
+    });
+    readBytes(request, response).finally(upload.end).then(resolve, reject);
+    if (request.headers["content-encoding"]) upload.grow(LIMITS.photoBytes);
+    else request.on("data", ({ length }: Buffer) => upload.grow(length));
+  });

@@ -15,6 +15,9 @@ import {
 } from "./raw-connections";
 
 const CHECK_UP_EVERY = 30 * SECOND;
+/** How long a client has to answer a close, which is also the most that it can hold up a shutdown. */
+const CLOSE_PATIENCE = 3 * SECOND;
+const CLOSE_GOING_AWAY = 1001;
 /** A message somewhat over the limit is answered `too_large`; one past this closes the socket unread. */
 const HARD_LIMIT_BYTES = 4 * LIMITS.requestBytes;
 
@@ -65,6 +68,8 @@ export function attachSockets(server: Server, runtime: Runtime): () => void {
     noServer: true,
     clientTracking: false,
     maxPayload: HARD_LIMIT_BYTES,
+    // `ws` has this option, and its types do not.
+    ...{ closeTimeout: CLOSE_PATIENCE },
     handleProtocols: (offered) => offered.has("bearer") && "bearer",
   });
   sockets.on("headers", (headers) =>
@@ -102,6 +107,6 @@ export function attachSockets(server: Server, runtime: Runtime): () => void {
   return () => {
     clearInterval(checkUps);
     sockets.close();
-    for (const { socket } of clients.all()) socket.terminate();
+    for (const { socket } of clients.all()) socket.close(CLOSE_GOING_AWAY);
   };
 }

@@ -16,6 +16,8 @@ export type Client = {
 
 /** A client this far behind is dropped; it reconnects and refetches. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
+const MAX_SOCKETS_OF_USER = 20;
+const CLOSE_TOO_MANY = 1008;
 
 export function send({ socket }: Client, event: ServerEvent): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
@@ -37,6 +39,12 @@ export class Clients {
       own.delete(client);
       if (own.size === 0) this.byUser.delete(userId);
     });
+    // The oldest goes: a phone that keeps losing its signal leaves dead sockets behind, and must still get in.
+    const open = [...own].filter(
+      ({ socket }) => socket.readyState === socket.OPEN,
+    );
+    if (open.length > MAX_SOCKETS_OF_USER)
+      open[0]?.socket.close(CLOSE_TOO_MANY);
     // A revocation during the handshake found no socket to close.
     this.closeRevoked([client]);
     return client;

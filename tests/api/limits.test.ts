@@ -90,7 +90,6 @@ describe("a request", () => {
       expect(await reply).toMatchObject(TOO_LARGE);
       outgoing.destroy();
     },
-    30_000,
   );
 });
 
@@ -113,6 +112,16 @@ describe("a socket message", () => {
   });
 });
 
+test("an account's 21st socket closes its oldest, and no other", async () => {
+  const person = await firm.addCustomer();
+  const sockets = [await openTestSocket(server, customer)];
+  while (sockets.length <= 21)
+    sockets.push(await openTestSocket(server, person));
+  const [oldest] = sockets.splice(1, 1);
+  expect(await oldest.closed).toBe(1008);
+  for (const { heardSoFar } of sockets) await heardSoFar();
+});
+
 describe("a photo", () => {
   const padded = (bytes) => Buffer.concat([smallPhoto], bytes);
 
@@ -121,26 +130,24 @@ describe("a photo", () => {
     expect(await upload(padded(10 * MB + 1))).toMatchObject(TOO_LARGE);
   });
 
-  test("is told to wait when too many are on their way, until those give up", async () => {
+  test("gets through however many others have stalled, and the oldest of those are told to try again", async () => {
     const almostAll = padded(10 * MB - 1);
-    const stalled = Array.from({ length: 100 }, () => {
-      const headers = { "content-length": 10 * MB };
+    const stalled = [];
+    for (let count = 0; count < 100; count++) {
       const request = beginRequest(server, "PUT /provider/photo", {
         token: provider.token,
-        headers,
+        headers: { "content-length": 10 * MB },
       });
-      request.outgoing.write(almostAll);
       request.reply.catch(() => {});
-      return request;
-    });
-    expect(await Promise.any(stalled.map(({ reply }) => reply))).toMatchObject({
+      await new Promise((sent) => request.outgoing.write(almostAll, sent));
+      stalled.push(request);
+    }
+    expect(await stalled[0].reply).toMatchObject({
       status: 429,
       body: { code: "rate_limited" },
     });
+    expect(await statusesOf(4, () => upload(almostAll))).toEqual(times(4, 200));
     for (const { outgoing } of stalled) outgoing.destroy();
-    await expect
-      .poll(() => statusesOf(4, () => upload(almostAll)))
-      .toEqual(times(4, 200));
   });
 
   test.each([

@@ -3,6 +3,7 @@ import { apiCaller } from "@/server/demo/api-client";
 import { MINUTE } from "@/shared/durations";
 import { runCommand, startCommand } from "../support/command";
 import {
+  outcomeOf,
   PASSWORD,
   refusalOf,
   registerPerson,
@@ -47,9 +48,12 @@ test.each(["SIGTERM", "SIGINT"])(
     const { address } = await customer.book();
     const { closed } = await openTestSocket(server, customer);
 
+    // One that never answers the close must not hold up the exit.
+    (await openTestSocket(server, customer)).socket.pause();
+
     const { code, stdout, stderr } = await server.stop(signal);
     expect(code).toBe(0);
-    await closed;
+    expect(await closed).toBe(1001);
     for (const secret of [
       customer.token,
       customer.phone,
@@ -86,21 +90,21 @@ test("a booking survives kill -9, and expires on time with nobody asking", async
 });
 
 test.each([
-  ["1", 200],
-  ["", 429],
+  ["1", 61],
+  ["", 60],
 ])(
-  "with TRUST_PROXY=%j, the 61st registration from a forwarded address of its own gets %i",
-  async (TRUST_PROXY, status) => {
+  "with TRUST_PROXY=%j, of 61 registrations from forwarded addresses of their own, %i get in",
+  async (TRUST_PROXY, admitted) => {
     const server = await installation({ TRUST_PROXY });
-    await Promise.all(
-      Array.from({ length: 60 }, () => registerPerson(server, "customer")),
-    );
-    expect(
-      await registerPerson(server, "customer").then(
-        () => 200,
-        (refusal) => refusal.status,
+    // All at once: they are counted on arrival, so a slow machine cannot spread them over two minutes.
+    const outcomes = await Promise.all(
+      Array.from({ length: 61 }, () =>
+        outcomeOf(registerPerson(server, "customer")),
       ),
-    ).toBe(status);
+    );
+    expect(outcomes.filter((code) => code !== "rate_limited")).toEqual(
+      Array(admitted).fill("ok"),
+    );
   },
 );
 
