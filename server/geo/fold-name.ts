@@ -11,6 +11,8 @@ const PLAIN: Record<string, string> = {
   ħ: "h",
   ı: "i",
   ə: "e",
+  ة: "ه",
+  ى: "ي",
 };
 const SHORT: Record<string, string> = {
   st: "saint",
@@ -25,7 +27,7 @@ export function foldName(name: string): string {
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\p{M}'`‘’ʻʼʿ]/gu, "")
-    .replace(/[ßæœøłđðþħıə]/g, (letter) => PLAIN[letter]!)
+    .replace(/[ßæœøłđðþħıəةى]/g, (letter) => PLAIN[letter]!)
     .replace(/[^\p{L}\p{N}]+/gu, " ")
     .replace(/\b(st|ste|ft|mt)(?= )/g, (word) => SHORT[word]!)
     .trim();

@@ -2,8 +2,7 @@ import type { Town } from "./gazetteer";
 
 const countryNames = new Intl.DisplayNames("en", { type: "region" });
 
-export const countryName = (code: string): string =>
-  countryNames.of(code) ?? code;
+const countryName = (code: string): string => countryNames.of(code) ?? code;
 
 const joinNames = (...names: (string | undefined)[]): string =>
   [...new Set(names)].filter(Boolean).join(", ");

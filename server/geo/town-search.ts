@@ -1,7 +1,8 @@
 import { feature } from "@rapideditor/country-coder";
+import { LANGUAGES } from "@/shared/vocabulary";
 import { foldName } from "./fold-name";
-import { gazetteer, type Town } from "./gazetteer";
-import { countryName } from "./town-labels";
+import type { Area, Town } from "./gazetteer";
+import { matchName, type NameMatch } from "./town-names";
 
 /** Each is worth a town this many times as large. */
 const WEIGHT = {
@@ -12,26 +13,9 @@ const WEIGHT = {
 };
 const SMALL_TOWN_SIZE = 5;
 const MAX_WORDS = 8;
-
-/** What people call a few large places that GeoNames lists under another name. */
-const OTHER_NAMES = new Map([
-  ["new york", "new york city"],
-  ["nyc", "new york city"],
-  ["bangalore", "bengaluru"],
-  ["bombay", "mumbai"],
-  ["calcutta", "kolkata"],
-  ["gurgaon", "gurugram"],
-  ["mecca", "makkah"],
-  ["medina", "madinah"],
-  ["ciudad de mexico", "mexico city"],
-  ["cdmx", "mexico city"],
-  ["londres", "london"],
-  ["munchen", "munich"],
-]);
-
-type Match = { town: Town; weight: number };
-
-let foldedNames: string[] | undefined;
+const COUNTRY_NAMES = LANGUAGES.map(
+  (language) => new Intl.DisplayNames(language, { type: "region" }),
+);
 
 /** Best first, and those in `homeCountry` before the rest. */
 export function searchTowns(
@@ -40,32 +24,35 @@ export function searchTowns(
   limit: number,
 ): Town[] {
   const isHome = (town: Town): number => Number(town.country === homeCountry);
-  return matchAddress(query)
-    .map(({ town, weight }) => ({
-      town,
-      score:
-        weight *
-        (town.size || SMALL_TOWN_SIZE) *
-        WEIGHT.homeCountry ** isHome(town),
-    }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, limit)
-    .map(({ town }) => town)
-    .sort((a, b) => isHome(b) - isHome(a));
+  // One letter matches tens of thousands, so only the best so far are kept and sorted.
+  const best: { town: Town; score: number }[] = [];
+  for (const { town, part } of matchAddress(query)) {
+    const score =
+      WEIGHT[part] *
+      (town.size || SMALL_TOWN_SIZE) *
+      (isHome(town) ? WEIGHT.homeCountry : 1);
+    if (score <= (best[limit - 1]?.score ?? 0)) continue;
+    const underOtherName = best.find((one) => one.town === town);
+    if (underOtherName)
+      underOtherName.score = Math.max(underOtherName.score, score);
+    else best.push({ town, score });
+    best.sort((a, b) => b.score - a.score).splice(limit);
+  }
+  return best.map(({ town }) => town).sort((a, b) => isHome(b) - isHome(a));
 }
 
 /**
  * The first words are read as a town and the rest as where it lies, longest name first, so that
  * "paris france" needs no comma. Failing that, what stands before the first comma is a street.
  */
-function matchAddress(query: string): Match[] {
-  for (const text of new Set([query, query.slice(query.indexOf(",") + 1)])) {
+function matchAddress(query: string): NameMatch[] {
+  for (const text of new Set([query, query.slice(query.search(/[,،]/) + 1)])) {
     const words = foldName(text).split(" ").filter(Boolean).slice(0, MAX_WORDS);
     for (let nameLength = words.length; nameLength > 0; nameLength--) {
       const where = words.slice(nameLength);
       const name = words.slice(0, nameLength).join(" ");
       const matches = matchName(name, where.length > 0).filter(({ town }) =>
-        liesIn(town, where),
+        where.every((word) => liesIn(town, word)),
       );
       if (matches.length > 0) return matches;
     }
@@ -73,44 +60,38 @@ function matchAddress(query: string): Match[] {
   return [];
 }
 
-/** `finished` says that other words follow, so that the last one is not half typed. */
-function matchName(typed: string, finished: boolean): Match[] {
-  const { towns } = gazetteer();
-  foldedNames ??= towns.map((town) => foldName(town.name));
-  const otherName = OTHER_NAMES.get(typed);
-  const start = finished ? `${typed} ` : typed;
-  const laterWord = ` ${typed}`;
-  const matches: Match[] = [];
-  for (let id = 0; id < towns.length; id++) {
-    const name = foldedNames[id]!;
-    let weight = 0;
-    if (name === typed || name === otherName) weight = WEIGHT.wholeName;
-    else if (name.length <= typed.length) continue;
-    else if (name.startsWith(start)) weight = WEIGHT.startOfName;
-    else if (!finished && name.includes(laterWord)) weight = WEIGHT.laterWord;
-    if (weight > 0) matches.push({ town: towns[id]!, weight });
-  }
-  return matches;
+/** Whether the word starts a name, code or the initials of the town's district, region or country. */
+function liesIn({ district, region, country }: Town, word: string): boolean {
+  return (
+    // A postcode says nothing that the data could check.
+    /\d/.test(word) ||
+    [district, region, country].some(
+      (place) => place && wordsFor(place).some((own) => own.startsWith(word)),
+    )
+  );
 }
 
-/** Whether each word starts a name, code or the initials of the town's district, region or country. */
-function liesIn(town: Town, words: string[]): boolean {
-  if (words.length === 0) return true;
-  const country = feature(town.country)?.properties;
-  const names = [
-    town.district?.name,
-    town.region?.name,
-    town.region?.code,
-    town.country,
-    countryName(town.country),
-    country?.iso1A3,
-    ...(country?.aliases ?? []),
-  ].flatMap((name = "") => {
-    const parts = foldName(name).split(" ");
-    return [...parts, parts.map((part) => part[0]).join("")];
-  });
-  // A postcode says nothing that the data could check.
-  return words.every(
-    (word) => /\d/.test(word) || names.some((name) => name.startsWith(word)),
-  );
+const knownWords = new Map<Area | string, string[]>();
+
+function wordsFor(place: Area | string): string[] {
+  let words = knownWords.get(place);
+  if (!words) {
+    words = namesOf(place).flatMap((name) => {
+      const parts = foldName(name).split(" ");
+      return [...parts, parts.map((part) => part[0]).join("")];
+    });
+    knownWords.set(place, words);
+  }
+  return words;
+}
+
+function namesOf(place: Area | string): string[] {
+  if (typeof place !== "string") return [place.name, place.code];
+  const { iso1A3 = "", aliases = [] } = feature(place)?.properties ?? {};
+  return [
+    place,
+    iso1A3,
+    ...aliases,
+    ...COUNTRY_NAMES.map((names) => names.of(place) ?? ""),
+  ];
 }

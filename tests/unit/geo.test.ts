@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { describePoint } from "@/server/geo/describe-point";
 import { gazetteer } from "@/server/geo/gazetteer";
+import { OTHER_NAMES } from "@/server/geo/other-names";
 import { findTowns, townsNear } from "@/server/geo/towns";
 import { offsetsBetween, timeZoneAt } from "@/server/geo/zones";
 import { addressSchema } from "@/shared/contract/places";
@@ -97,6 +98,11 @@ describe("town search", () => {
     ["sydney nsw", "Sydney, New South Wales"],
     ["dubai uae", "Dubai"],
     ["12 High Street, Oxford", "Oxford, England"],
+    ["Londres, Reino Unido", "London, England"],
+    ["القاهره مصر", "Cairo"],
+    ["الاسكن", "Alexandria, Egypt"],
+    ["١٢ شارع الملك فهد، الرياض", "Riyadh"],
+    ["दिल्ली भारत", "Delhi, India"],
   ])("%j finds %s first", (query, label) => {
     expect(labels(query)[0]).toContain(label);
   });
@@ -111,6 +117,24 @@ describe("town search", () => {
     expect(new Set(towns.map((town) => town.label)).size).toBe(10);
     for (const town of towns) expect(addressSchema.parse(town)).toEqual(town);
   });
+
+  test("finds each town by its other names, once", () => {
+    for (const [key, names] of Object.entries(OTHER_NAMES)) {
+      const [town, country] = key.split(", ");
+      for (const name of names) {
+        const found = labels(name, country);
+        expect(found[0]?.split(", ")[0], name).toBe(town);
+        expect(new Set(found).size).toBe(found.length);
+      }
+    }
+  });
+
+  test.each(["طنطا", "मेरठ", "Москва"])(
+    "%j is refused with the cause",
+    (query) => {
+      expect(() => findTowns(query)).toThrow(/^q: .*Latin letters/);
+    },
+  );
 
   test.each(["", " , ", "%", "zzzzqq"])("%j finds nothing", (query) => {
     expect(findTowns(query)).toEqual([]);
