@@ -1,4 +1,4 @@
-import { eq, inArray, or } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, or } from "drizzle-orm";
 import { bookings, messages, ratings } from "@/drizzle/schema";
 import type { Tx } from "../db/tx";
 
@@ -12,7 +12,10 @@ export async function eraseFromBookings(tx: Tx, userId: string): Promise<void> {
     .select({ id: bookings.id })
     .from(bookings)
     .where(theirs);
-  await tx.db.update(bookings).set({ cancelReason: null }).where(theirs);
+  await tx.db
+    .update(bookings)
+    .set({ cancelReason: null })
+    .where(and(theirs, isNotNull(bookings.cancelReason)));
   await tx.db
     .update(bookings)
     .set({
@@ -28,5 +31,7 @@ export async function eraseFromBookings(tx: Tx, userId: string): Promise<void> {
   await tx.db
     .update(ratings)
     .set({ comment: null })
-    .where(inArray(ratings.bookingId, theirIds));
+    .where(
+      and(inArray(ratings.bookingId, theirIds), isNotNull(ratings.comment)),
+    );
 }

@@ -2,7 +2,6 @@ import { and, desc, eq, not, sql, type SQL } from "drizzle-orm";
 import * as z from "zod";
 import { bookings } from "@/drizzle/schema";
 import type { Address } from "@/shared/contract";
-import { AT_RISK_LEAD, lateAt } from "@/shared/scheduling";
 import type { Role } from "@/shared/vocabulary";
 import { isAssigned, isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
@@ -83,52 +82,6 @@ export const listUnpaid = (
   request: PageRequest,
 ): Promise<Page<Listed>> =>
   pageByTime(db, sql`${bookings.paymentStatus} = 'unpaid'`, "desc", request);
-
-type Triaged = Listed & { atRisk: boolean };
-
-const byUrgency = (a: Triaged, b: Triaged) =>
-  Number(b.atRisk) - Number(a.atRisk) ||
-  a.jobAt - b.jobAt ||
-  a.id.localeCompare(b.id);
-
-/** Ranked here rather than in SQL, so that lateness has one definition. Only open bookings are read. */
-export function listOpenByUrgency(
-  db: Db,
-  request: PageRequest,
-  now: number,
-): Promise<Page<Triaged>> {
-  const { id, jobAt, status, scheduledFor, acceptedAt } = bookings;
-  return readPage(
-    request,
-    z.object({
-      atRisk: cursorParts.flag,
-      jobAt: cursorParts.number,
-      id: cursorParts.id,
-    }),
-    async (after, limit) => {
-      const open = await db
-        .select({ id, jobAt, status, scheduledFor, acceptedAt })
-        .from(bookings)
-        .where(isOpenAt(now));
-      return open
-        .map((row) => {
-          const riskFrom =
-            row.status === "requested"
-              ? row.jobAt - AT_RISK_LEAD
-              : lateAt(row.status, row.scheduledFor, row.acceptedAt);
-          return {
-            id: row.id,
-            jobAt: row.jobAt,
-            atRisk: now >= (riskFrom ?? Infinity),
-          };
-        })
-        .filter((row) => !after || byUrgency(row, after) > 0)
-        .sort(byUrgency)
-        .slice(0, limit);
-    },
-    (row) => row,
-  );
-}
 
 export async function recentAddresses(
   db: Db,

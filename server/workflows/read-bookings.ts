@@ -8,13 +8,9 @@ import type {
 import type { Person } from "../accounts/sessions";
 import { readManyDetails } from "../bookings/details";
 import { readHistory } from "../bookings/history";
-import {
-  listOpenByUrgency,
-  listOwnBookings,
-  listUnpaid,
-  type Listed,
-} from "../bookings/lists";
+import { listOwnBookings, listUnpaid, type Listed } from "../bookings/lists";
 import { customerStanding, findBooking } from "../bookings/rows";
+import { listOpenByUrgency } from "../bookings/urgency";
 import { listMessages } from "../chat/messages";
 import type { Page, PageRequest } from "../db/pages";
 import { found } from "../failure";

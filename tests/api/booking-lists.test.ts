@@ -171,6 +171,11 @@ test("the operator's list puts first the late jobs, and those within 2 hours tha
     await book("14:15"),
     await book("13:30"),
   ];
+  const evening = [
+    await book("19:00"),
+    await book("19:00"),
+    await book("19:00"),
+  ].sort();
   await book(null);
   await customer.cancel(cancelled);
   server.clock.advance(15 * MINUTE);
@@ -182,6 +187,6 @@ test("the operator's list puts first the late jobs, and those within 2 hours tha
     [late, true],
     [near, true],
     [taken, false],
-    [farOff, false],
+    ...[farOff, ...evening].map((id) => [id, false]),
   ]);
 });
