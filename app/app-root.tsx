@@ -16,7 +16,9 @@ import { setPageLanguage } from "@/lib/device/page-language";
 import { loadFormRules } from "@/lib/forms/load-rules";
 import { queryClient } from "@/lib/query/client";
 import { restoreFromDevice, startServices } from "@/lib/start-up";
+import { useSessionStore } from "@/lib/stores/session";
 import { SECOND } from "@/shared/durations";
+import { prefetchHome } from "./customer/prefetch-home";
 import { toPaperTheme } from "./navigation/library-themes";
 import { RootNavigator } from "./navigation/root-navigator";
 
@@ -27,7 +29,10 @@ export function AppRoot(): ReactElement {
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
-    void restoreFromDevice().then(() => setRestored(true));
+    void restoreFromDevice().then(() => {
+      if (useSessionStore.getState().user?.role === "customer") prefetchHome();
+      setRestored(true);
+    });
     // Once the first screen is up, so that forms still work if the connection drops.
     const timer = setTimeout(
       () => loadFormRules().catch(() => undefined),

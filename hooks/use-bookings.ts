@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { listedBooking } from "@/lib/query/bookings";
+import { KEPT_OFFLINE } from "@/lib/query/client";
 import { queryKeys, type BookingScope } from "@/lib/query/keys";
 import type { Booking } from "@/shared/contract";
-import { usePages, type Pages } from "./use-pages";
+import { pagesQuery, usePages, type Pages } from "./use-pages";
 
 const PAGE_SIZE = 50;
 
@@ -16,11 +17,12 @@ export function useBooking(id: string): UseQueryResult<Booking> {
   });
 }
 
-export function useBookings(scope: BookingScope): Pages<Booking> {
-  return usePages(
-    queryKeys.bookingList(scope),
-    (cursor) =>
-      api("GET /bookings", { query: { scope, cursor, limit: PAGE_SIZE } }),
-    { keptOffline: true },
-  );
-}
+export const bookingsQuery = (scope: BookingScope) => ({
+  ...KEPT_OFFLINE,
+  ...pagesQuery(queryKeys.bookingList(scope), (cursor) =>
+    api("GET /bookings", { query: { scope, cursor, limit: PAGE_SIZE } }),
+  ),
+});
+
+export const useBookings = (scope: BookingScope): Pages<Booking> =>
+  usePages(bookingsQuery(scope));

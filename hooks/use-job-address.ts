@@ -3,13 +3,13 @@ import { api } from "@/lib/api";
 import { useDrafts } from "@/lib/booking/drafts";
 import { findPosition } from "@/lib/device/location";
 import { askPermission } from "@/lib/device/permissions";
-import { KEPT_OFFLINE } from "@/lib/query/client";
+import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import { rememberCountry } from "@/lib/stores/last-country";
 import type { Address } from "@/shared/contract";
 import { greatCircleKm } from "@/shared/distance";
 import { MINUTE } from "@/shared/durations";
-import { usePermission } from "./use-permission";
+import { permissionQuery, usePermission } from "./use-permission";
 
 /** A fix this close to an earlier address is that address, with its street and door. */
 const SAME_PLACE_KM = 0.04;
@@ -44,6 +44,18 @@ const detection = (allowed: boolean) =>
     },
   });
 
+export const earlierAddressesQuery = queryOptions({
+  ...KEPT_OFFLINE,
+  queryKey: queryKeys.addresses,
+  queryFn: async () => (await api("GET /me/addresses")).items,
+});
+
+/** Never asks for the permission: that waits until there is a screen behind the question. */
+export async function detectIfAllowed(): Promise<void> {
+  const permission = await queryClient.query(permissionQuery("location"));
+  if (permission === "granted") await queryClient.query(detection(true));
+}
+
 /** Where the next booking is for: what the customer chose, else where the phone is, else the last address used. */
 export function useJobAddress(): JobAddress {
   const permission = usePermission("location");
@@ -54,12 +66,7 @@ export function useJobAddress(): JobAddress {
     ...detection(permission === "granted"),
     enabled: permission !== undefined && !denied,
   });
-  const earlier =
-    useQuery({
-      ...KEPT_OFFLINE,
-      queryKey: queryKeys.addresses,
-      queryFn: async () => (await api("GET /me/addresses")).items,
-    }).data ?? [];
+  const earlier = useQuery(earlierAddressesQuery).data ?? [];
 
   const fix = (!denied && position.data) || undefined;
   const detected =

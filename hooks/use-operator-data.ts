@@ -4,7 +4,7 @@ import { refresh } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import type { RouteReply, ServiceType } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
-import { usePages, type Pages } from "./use-pages";
+import { pagesQuery, usePages, type Pages } from "./use-pages";
 
 export type ListedProvider =
   RouteReply<"GET /operator/providers">["items"][number];
@@ -30,8 +30,10 @@ export function useAllServices(): UseQueryResult<ServiceType[]> {
 }
 
 export function useListedProviders(): Pages<ListedProvider> {
-  return usePages(operatorKeys.providers, (cursor) =>
-    api("GET /operator/providers", { query: { cursor } }),
+  return usePages(
+    pagesQuery(operatorKeys.providers, (cursor) =>
+      api("GET /operator/providers", { query: { cursor } }),
+    ),
   );
 }
 

@@ -1,6 +1,9 @@
-import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
-import { KEPT_OFFLINE } from "@/lib/query/client";
 
 type Page<Item> = { items: Item[]; nextCursor?: string; total?: number };
 
@@ -15,20 +18,26 @@ export type Pages<Item> = {
   refetch: () => Promise<unknown>;
 };
 
-/** A list that the server gives a page at a time, ready for `PagedList`. */
-export function usePages<Item>(
+type FetchPage<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
+
+/** A list that the server gives a page at a time. */
+export const pagesQuery = <Item>(
   queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  { keptOffline = false } = {},
-): Pages<Item> {
-  const query = useInfiniteQuery({
-    ...(keptOffline && KEPT_OFFLINE),
+  fetchPage: FetchPage<Item>,
+) =>
+  infiniteQueryOptions({
     queryKey,
     // Null, since undefined would not survive the offline cache's JSON.
     initialPageParam: null as string | null,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     getNextPageParam: (page) => page.nextCursor,
   });
+
+/** The pages loaded so far as one list, ready for `PagedList`. */
+export function usePages<Item>(
+  options: ReturnType<typeof pagesQuery<Item>>,
+): Pages<Item> {
+  const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
 
   return {

@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 import {
   permissionKey,
   readPermission,
@@ -6,12 +6,13 @@ import {
 } from "@/lib/device/permissions";
 import type { PermissionState } from "@/lib/device/types";
 
-/** Undefined until read. Read again whenever the app comes to the front, since the person may have been in Settings. */
-export function usePermission(
-  name: PermissionName,
-): PermissionState | undefined {
-  return useQuery({
+export const permissionQuery = (name: PermissionName) =>
+  queryOptions({
     queryKey: permissionKey(name),
     queryFn: () => readPermission(name),
-  }).data;
-}
+  });
+
+/** Undefined until read. Read again whenever the app comes to the front, since the person may have been in Settings. */
+export const usePermission = (
+  name: PermissionName,
+): PermissionState | undefined => useQuery(permissionQuery(name)).data;

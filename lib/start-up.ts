@@ -12,6 +12,12 @@ import { liveSocket, stopSocket } from "@/lib/socket";
 import { restoreLanguage } from "@/lib/stores/language";
 import { restoreSession, useSessionStore } from "@/lib/stores/session";
 
+// These read the device or start listening as they load, which must not wait for their first use.
+import "@/lib/booking/drafts";
+import "@/lib/chat/outbox";
+import "@/lib/device/toast";
+import "@/lib/duty/leave-by";
+
 /** Reads what the device remembers. Nothing here waits for the server, and no part can stop the others. */
 export async function restoreFromDevice(): Promise<void> {
   await Promise.allSettled([

@@ -7,9 +7,9 @@ import { SignInScreen } from "./sign-in-screen";
 export function SignedOutNavigator(): ReactElement {
   return (
     <StackNavigator>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Register" component={RegisterScreen} />
-      <Stack.Screen name="Emergency" component={EmergencyScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="Register" getComponent={() => RegisterScreen} />
+      <Stack.Screen name="Emergency" getComponent={() => EmergencyScreen} />
     </StackNavigator>
   );
 }

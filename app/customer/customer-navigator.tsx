@@ -26,12 +26,12 @@ function CustomerTabs(): ReactElement {
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
         name="Home"
-        component={HomeScreen}
+        getComponent={() => HomeScreen}
         options={tabOptions(t("common.tabs.home"), "home-variant")}
       />
       <Tabs.Screen
         name="MyBookings"
-        component={MyBookingsScreen}
+        getComponent={() => MyBookingsScreen}
         options={tabOptions(
           t("common.tabs.myBookings"),
           "calendar-clock",
@@ -40,12 +40,12 @@ function CustomerTabs(): ReactElement {
       />
       <Tabs.Screen
         name="Rewards"
-        component={RewardsScreen}
+        getComponent={() => RewardsScreen}
         options={tabOptions(t("common.tabs.rewards"), "gift")}
       />
       <Tabs.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={tabOptions(t("common.tabs.settings"), "cog")}
       />
     </Tabs.Navigator>
@@ -56,20 +56,31 @@ export function CustomerNavigator(): ReactElement {
   return (
     <StackNavigator>
       <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
-      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="Booking" getComponent={() => BookingScreen} />
       <Stack.Screen
         name="BookingStatus"
-        component={BookingStatusScreen}
+        getComponent={() => BookingStatusScreen}
         getId={byBookingId}
       />
       <Stack.Screen
         name="Reschedule"
-        component={RescheduleScreen}
+        getComponent={() => RescheduleScreen}
         getId={byBookingId}
       />
-      <Stack.Screen name="Chat" component={ChatScreen} getId={byBookingId} />
-      <Stack.Screen name="Rate" component={RateScreen} getId={byBookingId} />
-      <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+      <Stack.Screen
+        name="Chat"
+        getComponent={() => ChatScreen}
+        getId={byBookingId}
+      />
+      <Stack.Screen
+        name="Rate"
+        getComponent={() => RateScreen}
+        getId={byBookingId}
+      />
+      <Stack.Screen
+        name="PaymentMethods"
+        getComponent={() => PaymentMethodsScreen}
+      />
       {ACCOUNT_SCREENS}
     </StackNavigator>
   );

@@ -6,8 +6,11 @@ import { Stack } from "./stack";
 /** The stack screens that Settings opens, for every role. */
 export const ACCOUNT_SCREENS = (
   <>
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-    <Stack.Screen name="Emergency" component={EmergencyScreen} />
+    <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+    <Stack.Screen
+      name="ChangePassword"
+      getComponent={() => ChangePasswordScreen}
+    />
+    <Stack.Screen name="Emergency" getComponent={() => EmergencyScreen} />
   </>
 );

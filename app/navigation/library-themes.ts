@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Importing MD3DarkTheme or MD3LightTheme would bundle all of Paper: its Babel plugin does not know them.
+import { DefaultTheme as base, type MD3Theme } from "react-native-paper";
 import type { AppTheme } from "@/constants/theme";
 
 export function toPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
-  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   // Paper asks browsers for Roboto; the look uses the system's font.
   const fonts = Object.entries(base.fonts).map(([name, font]) => [
     name,
@@ -11,6 +11,7 @@ export function toPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
   ]);
   return {
     ...base,
+    dark: scheme === "dark",
     fonts: Object.fromEntries(fonts),
     colors: {
       ...base.colors,

@@ -8,18 +8,22 @@ import { KeepEmergencyContacts } from "@/hooks/use-emergency";
 import { useDirection, useT } from "@/hooks/use-language";
 import { linkingFor } from "@/lib/navigation/linking";
 import { navigationRef } from "@/lib/navigation/navigation-ref";
+import type { Role } from "@/shared/vocabulary";
 import { toNavigationTheme } from "./library-themes";
 import { SignedInEffects } from "./signed-in-effects";
 
 const staffNavigator = (name: "ProviderNavigator" | "OperatorNavigator") =>
   lazy(async () => ({ default: (await import("./staff-navigators"))[name] }));
 
-const NAVIGATORS = {
-  signedOut: SignedOutNavigator,
-  customer: CustomerNavigator,
-  provider: staffNavigator("ProviderNavigator"),
-  operator: staffNavigator("OperatorNavigator"),
-};
+const ProviderNavigator = staffNavigator("ProviderNavigator");
+const OperatorNavigator = staffNavigator("OperatorNavigator");
+
+function navigatorFor(role: Role | undefined): ReactElement {
+  if (role === "customer") return <CustomerNavigator />;
+  if (role === "provider") return <ProviderNavigator />;
+  if (role === "operator") return <OperatorNavigator />;
+  return <SignedOutNavigator />;
+}
 
 export function RootNavigator(): ReactElement {
   const t = useT();
@@ -29,7 +33,6 @@ export function RootNavigator(): ReactElement {
   const role = user?.role;
   const linking = useMemo(() => linkingFor(role), [role]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
-  const Navigator = NAVIGATORS[role ?? "signedOut"];
 
   return (
     <Suspense>
@@ -42,7 +45,7 @@ export function RootNavigator(): ReactElement {
         theme={navigationTheme}
         documentTitle={{ formatter: () => t("common.appName") }}
       >
-        <Navigator />
+        {navigatorFor(role)}
         <KeepEmergencyContacts />
         {user && <SignedInEffects />}
       </NavigationContainer>

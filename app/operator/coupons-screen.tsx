@@ -15,7 +15,7 @@ import { useFormats } from "@/hooks/use-formats";
 import { useInstallation } from "@/hooks/use-installation";
 import { useT } from "@/hooks/use-language";
 import { operatorKeys } from "@/hooks/use-operator-data";
-import { usePages } from "@/hooks/use-pages";
+import { pagesQuery, usePages } from "@/hooks/use-pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
 import { api } from "@/lib/api";
@@ -87,8 +87,10 @@ export function CouponsScreen(): ReactElement {
   const t = useT();
   const installation = useInstallation();
   const currency = installation.data?.currency;
-  const pages = usePages(operatorKeys.coupons, (cursor) =>
-    api("GET /operator/coupons", { query: { cursor } }),
+  const pages = usePages(
+    pagesQuery(operatorKeys.coupons, (cursor) =>
+      api("GET /operator/coupons", { query: { cursor } }),
+    ),
   );
   const [editing, setEditing] = useState<{ coupon?: Coupon }>();
   useRefetchOnFocus(operatorKeys.coupons);

@@ -20,7 +20,7 @@ import {
   useSetupStep,
 } from "@/hooks/use-operator-data";
 import { useOpenSection } from "@/hooks/use-operator-sections";
-import { usePages } from "@/hooks/use-pages";
+import { pagesQuery, usePages } from "@/hooks/use-pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
 import { api } from "@/lib/api";
@@ -33,8 +33,10 @@ export function OpenBookingsScreen(): ReactElement {
   const openSection = useOpenSection();
   const now = useServerNow(MINUTE);
   const step = useSetupStep();
-  const pages = usePages(operatorKeys.open, (cursor) =>
-    api("GET /operator/bookings", { query: { cursor } }),
+  const pages = usePages(
+    pagesQuery(operatorKeys.open, (cursor) =>
+      api("GET /operator/bookings", { query: { cursor } }),
+    ),
   );
   useRefetchOnFocus(operatorKeys.open, OPERATOR_POLL);
 

@@ -30,18 +30,27 @@ function OperatorDrawer(): ReactElement {
         overlayAccessibilityLabel: t("common.close"),
       }}
     >
-      <Drawer.Screen name="OpenBookings" component={OpenBookingsScreen} />
-      <Drawer.Screen name="ServiceTypes" component={ServiceTypesScreen} />
-      <Drawer.Screen name="Providers" component={ProvidersScreen} />
-      <Drawer.Screen name="Coupons" component={CouponsScreen} />
+      <Drawer.Screen
+        name="OpenBookings"
+        getComponent={() => OpenBookingsScreen}
+      />
+      <Drawer.Screen
+        name="ServiceTypes"
+        getComponent={() => ServiceTypesScreen}
+      />
+      <Drawer.Screen name="Providers" getComponent={() => ProvidersScreen} />
+      <Drawer.Screen name="Coupons" getComponent={() => CouponsScreen} />
       <Drawer.Screen
         name="EmergencyContacts"
-        component={EmergencyContactsScreen}
+        getComponent={() => EmergencyContactsScreen}
       />
-      <Drawer.Screen name="Unpaid" component={UnpaidScreen} />
-      <Drawer.Screen name="FirmSettings" component={FirmSettingsScreen} />
-      <Drawer.Screen name="Setup" component={SetupScreen} />
-      <Drawer.Screen name="Settings" component={SettingsScreen} />
+      <Drawer.Screen name="Unpaid" getComponent={() => UnpaidScreen} />
+      <Drawer.Screen
+        name="FirmSettings"
+        getComponent={() => FirmSettingsScreen}
+      />
+      <Drawer.Screen name="Setup" getComponent={() => SetupScreen} />
+      <Drawer.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Drawer.Navigator>
   );
 }
@@ -52,7 +61,7 @@ export function OperatorNavigator(): ReactElement {
       <Stack.Screen name="OperatorDrawer" component={OperatorDrawer} />
       <Stack.Screen
         name="BookingHistory"
-        component={BookingHistoryScreen}
+        getComponent={() => BookingHistoryScreen}
         getId={byBookingId}
       />
       {ACCOUNT_SCREENS}

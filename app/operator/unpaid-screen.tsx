@@ -13,7 +13,7 @@ import { EmptyCard } from "@/components/ui/states";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { operatorKeys } from "@/hooks/use-operator-data";
-import { usePages } from "@/hooks/use-pages";
+import { pagesQuery, usePages } from "@/hooks/use-pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
 import { api } from "@/lib/api";
@@ -69,8 +69,10 @@ function UnpaidCard({ booking }: { booking: Booking }): ReactElement {
 
 export function UnpaidScreen(): ReactElement {
   const t = useT();
-  const pages = usePages(operatorKeys.unpaid, (cursor) =>
-    api("GET /operator/unpaid", { query: { cursor } }),
+  const pages = usePages(
+    pagesQuery(operatorKeys.unpaid, (cursor) =>
+      api("GET /operator/unpaid", { query: { cursor } }),
+    ),
   );
   useRefetchOnFocus(operatorKeys.unpaid);
 

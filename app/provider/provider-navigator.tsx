@@ -23,22 +23,22 @@ function ProviderTabs(): ReactElement {
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
         name="ProviderHome"
-        component={ProviderHomeScreen}
+        getComponent={() => ProviderHomeScreen}
         options={tabOptions(t("common.tabs.home"), "home-variant", open.length)}
       />
       <Tabs.Screen
         name="Agenda"
-        component={AgendaScreen}
+        getComponent={() => AgendaScreen}
         options={tabOptions(t("common.tabs.agenda"), "calendar-clock")}
       />
       <Tabs.Screen
         name="ProviderProfile"
-        component={ProviderProfileScreen}
+        getComponent={() => ProviderProfileScreen}
         options={tabOptions(t("common.tabs.profile"), "account")}
       />
       <Tabs.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={tabOptions(t("common.tabs.settings"), "cog")}
       />
     </Tabs.Navigator>
@@ -51,8 +51,16 @@ export function ProviderNavigator(): ReactElement {
   return (
     <StackNavigator>
       <Stack.Screen name="ProviderTabs" component={ProviderTabs} />
-      <Stack.Screen name="Job" component={JobScreen} getId={byBookingId} />
-      <Stack.Screen name="Chat" component={ChatScreen} getId={byBookingId} />
+      <Stack.Screen
+        name="Job"
+        getComponent={() => JobScreen}
+        getId={byBookingId}
+      />
+      <Stack.Screen
+        name="Chat"
+        getComponent={() => ChatScreen}
+        getId={byBookingId}
+      />
       {ACCOUNT_SCREENS}
     </StackNavigator>
   );

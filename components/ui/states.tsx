@@ -48,7 +48,7 @@ export function LoadingState(): ReactElement {
       accessible
       style={styles.centred}
     >
-      <Spinner size={28} />
+      <Spinner size="large" />
     </View>
   );
 }

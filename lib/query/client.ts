@@ -28,3 +28,12 @@ export async function refresh(queryKey?: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
+
+/** Refetches everything, but lets the fetches under way finish and show their replies first. */
+export async function refreshAfterFetches(): Promise<void> {
+  await queryClient.refetchQueries(
+    { fetchStatus: "fetching" },
+    { cancelRefetch: false },
+  );
+  await refresh();
+}

@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/api/server-url";
 import { refreshBooking } from "@/lib/query/bookings";
-import { refresh } from "@/lib/query/client";
+import { refresh, refreshAfterFetches } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import { noteTokenRefused, sessionToken } from "@/lib/stores/session";
 import type { ServerEvent } from "@/shared/contract";
@@ -33,9 +33,10 @@ export const liveSocket = createLiveSocket({
     listeners.forEach((listener) => listener(event));
     refreshAfter(event);
   },
-  onOpen: () => {
+  onOpen: (atFirstTry) => {
     useSocketStore.setState({ open: true });
-    void refresh();
+    // Events before now were missed. At start-up the first screen's requests are fresh; after a drop they may be dead.
+    void (atFirstTry ? refreshAfterFetches() : refresh());
   },
   onDrop: () => {
     useSocketStore.setState({ open: false });

@@ -11,7 +11,8 @@ export type LiveSocketOptions = {
   getToken: () => Promise<string | null>;
   open: (token: string) => WebSocket;
   onEvent: (event: ServerEvent) => void;
-  onOpen: () => void;
+  /** `atFirstTry` is false after any drop since the start. */
+  onOpen: (atFirstTry: boolean) => void;
   /** The connection ended or could not be made; another attempt follows. */
   onDrop: () => void;
   onRevoked: (token: string) => void;
@@ -78,9 +79,10 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
     socket = options.open(token);
     socket.onopen = () => {
       state = "open";
+      const atFirstTry = failures === 0;
       failures = 0;
       after(HEARTBEAT_INTERVAL, beat);
-      options.onOpen();
+      options.onOpen(atFirstTry);
     };
     socket.onmessage = ({ data }) => {
       after(HEARTBEAT_INTERVAL, beat);

@@ -1,0 +1,18 @@
+import { bookingsQuery } from "@/hooks/use-bookings";
+import {
+  detectIfAllowed,
+  earlierAddressesQuery,
+} from "@/hooks/use-job-address";
+import { serviceTypesQuery } from "@/hooks/use-service-types";
+import { queryClient } from "@/lib/query/client";
+
+/** Lets the server and the position work while Home is first drawn, rather than after. */
+export function prefetchHome(): void {
+  // Home shows any failure, from the same queries.
+  void Promise.allSettled([
+    queryClient.query(serviceTypesQuery),
+    queryClient.infiniteQuery(bookingsQuery("upcoming")),
+    queryClient.query(earlierAddressesQuery),
+    detectIfAllowed(),
+  ]);
+}
