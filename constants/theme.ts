@@ -1,7 +1,7 @@
 import type { TextStyle } from "react-native";
 import type { BookingStatus } from "@/shared/statuses";
 
-export type Scheme = "light" | "dark";
+type Scheme = "light" | "dark";
 
 const LIGHT_COLORS = {
   brand: "#4A7C59",
@@ -19,7 +19,7 @@ const LIGHT_COLORS = {
   outline: "#84928A",
   backdrop: "rgba(13, 27, 42, 0.55)",
 };
-export type Palette = typeof LIGHT_COLORS;
+type Palette = typeof LIGHT_COLORS;
 
 const DARK_COLORS: Palette = {
   brand: "#6AAF80",
@@ -52,7 +52,7 @@ const INKS = {
 } as const;
 
 export type Tone = keyof typeof INKS;
-export type ToneColors = {
+type ToneColors = {
   /** Text and icons. */
   ink: string;
   /** The same colour, faint and opaque, as a fill. */
@@ -152,6 +152,9 @@ export const TYPE = {
   },
 } as const satisfies Record<string, TextStyle>;
 export type TypeVariant = keyof typeof TYPE;
+
+/** Above this font scale, grids lose columns and rows stack. */
+export const LARGE_TEXT = 1.4;
 
 export const SPACE = {
   xs: 4,

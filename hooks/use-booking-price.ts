@@ -8,7 +8,7 @@ import type { Coverage } from "@/shared/vocabulary";
 
 export const PRICES_KEY = ["booking-price"];
 
-export type BookingPrice = {
+type BookingPrice = {
   /** Undefined until the server has priced exactly what the form holds. */
   price?: RouteReply<"POST /coupons/check">;
   coverage?: Coverage;

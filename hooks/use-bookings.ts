@@ -3,7 +3,7 @@ import { api } from "@/lib/api";
 import { listedBooking } from "@/lib/query/bookings";
 import { KEPT_OFFLINE } from "@/lib/query/client";
 import { queryKeys, type BookingScope } from "@/lib/query/keys";
-import type { Booking } from "@/shared/contract";
+import type { Booking, HistoryEntry } from "@/shared/contract";
 import { pagesQuery, usePages, type Pages } from "./use-pages";
 
 const PAGE_SIZE = 50;
@@ -14,6 +14,15 @@ export function useBooking(id: string): UseQueryResult<Booking> {
     queryFn: () => api("GET /bookings/:id", { params: { id } }),
     initialData: () => listedBooking(id),
     refetchOnMount: "always",
+  });
+}
+
+/** Status changes and, for an operator, offers. Oldest first. */
+export function useBookingHistory(id: string): UseQueryResult<HistoryEntry[]> {
+  return useQuery({
+    queryKey: queryKeys.bookingHistory(id),
+    queryFn: async () =>
+      (await api("GET /bookings/:id/history", { params: { id } })).items,
   });
 }
 

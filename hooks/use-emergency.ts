@@ -5,7 +5,11 @@ import { deviceRegion } from "@/lib/device/locale";
 import { findPosition } from "@/lib/device/location";
 import { KEPT_OFFLINE } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
-import { lastCountry, rememberCountry } from "@/lib/stores/last-country";
+import {
+  lastCountry,
+  NO_COUNTRY,
+  placeOfDevice,
+} from "@/lib/stores/last-country";
 import type { EmergencyContact } from "@/shared/contract";
 
 /** Every country's contacts. */
@@ -33,10 +37,8 @@ export type FoundCountry = {
 async function countryHere(): Promise<string | undefined> {
   const fix = await findPosition();
   if (!fix) return undefined;
-  const { countryCode } = await api("GET /geo/reverse", {
-    query: { lat: fix.lat, lng: fix.lng },
-  });
-  return (await rememberCountry(countryCode)) ? countryCode : undefined;
+  const { countryCode } = await placeOfDevice(fix);
+  return countryCode === NO_COUNTRY ? undefined : countryCode;
 }
 
 /** The best answer so far: what the device remembers comes at once, and its position replaces that. Null when nothing is known. */

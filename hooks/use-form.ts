@@ -15,7 +15,7 @@ type FormRoute = {
 }[keyof FormRules["routes"]];
 
 type BodyOf<Input> = Input extends { body: infer Body } ? Body : never;
-export type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
+type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
 
 type FormOptions<Name extends FormRoute, Values> = {
   /** Its body's schema validates the form. Name the fields after the body's. */

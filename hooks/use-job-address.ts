@@ -5,7 +5,7 @@ import { findPosition } from "@/lib/device/location";
 import { askPermission } from "@/lib/device/permissions";
 import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
-import { rememberCountry } from "@/lib/stores/last-country";
+import { placeOfDevice } from "@/lib/stores/last-country";
 import type { Address } from "@/shared/contract";
 import { greatCircleKm } from "@/shared/distance";
 import { MINUTE } from "@/shared/durations";
@@ -35,12 +35,7 @@ const detection = (allowed: boolean) =>
       // A fix wobbles, and each new pin would reload the open form.
       const known = client.getQueryData<Address | null>(queryKey);
       if (known && greatCircleKm(known, fix) < SAME_PLACE_KM) return known;
-      const pin = { lat: fix.lat, lng: fix.lng };
-      const { label, countryCode } = await api("GET /geo/reverse", {
-        query: pin,
-      });
-      void rememberCountry(countryCode);
-      return { ...pin, label, countryCode };
+      return placeOfDevice(fix);
     },
   });
 

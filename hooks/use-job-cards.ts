@@ -104,14 +104,3 @@ export function useCardAnswer(
     },
   });
 }
-
-export function useSampleJob(): UseMutationResult<
-  void,
-  Error,
-  "now" | "scheduled"
-> {
-  return useMutation({
-    mutationFn: (when: "now" | "scheduled") =>
-      api("POST /demo/sample-job", { body: { when } }),
-  });
-}

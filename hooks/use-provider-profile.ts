@@ -13,7 +13,7 @@ import { queryKeys } from "@/lib/query/keys";
 import type { ProviderProfile } from "@/shared/contract";
 import { LIMITS } from "@/shared/limits";
 
-export type WorkChoices = Pick<ProviderProfile, "serviceTypeIds" | "radiusKm">;
+type WorkChoices = Pick<ProviderProfile, "serviceTypeIds" | "radiusKm">;
 
 export function useProviderProfile(): UseQueryResult<ProviderProfile> {
   return useQuery({

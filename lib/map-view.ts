@@ -83,8 +83,8 @@ export function roundKmWithin(view: MapView, points: number): number {
   return ([5, 2].find((step) => step * power <= km) ?? 1) * power;
 }
 
-export type Box = Spot & { width: number; height: number };
-export type TownLabel = Spot & { name: string };
+type Box = Spot & { width: number; height: number };
+type TownLabel = Spot & { name: string };
 
 const overlaps = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&

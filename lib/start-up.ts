@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { watchConnection } from "@/lib/api/watch-connection";
 import { restoreServerClock } from "@/lib/clock/server-clock";
 import { watchClock } from "@/lib/clock/watch-clock";
+import { restartLinks } from "@/lib/navigation/linking";
 import { refresh } from "@/lib/query/client";
 import {
   keepOfflineCache,
@@ -27,10 +28,11 @@ export async function restoreFromDevice(): Promise<void> {
   ]);
 }
 
-function connectWhileSignedIn(): () => void {
+function followAccount(): () => void {
   if (useSessionStore.getState().user) liveSocket.start();
   const stopFollowing = useSessionStore.subscribe(({ user }, before) => {
     if (user?.id === before.user?.id) return;
+    restartLinks(user !== null);
     stopSocket();
     if (user) liveSocket.start();
   });
@@ -50,7 +52,7 @@ export function startServices(): () => void {
     () => appState.remove(),
     keepOfflineCache(),
     watchClock(),
-    connectWhileSignedIn(),
+    followAccount(),
     watchConnection(() => {
       liveSocket.nudge();
       void refresh();

@@ -17,6 +17,7 @@ import { useOpenStatus } from "@/hooks/use-open-status";
 import { useZoneAt } from "@/hooks/use-places";
 import { useReveal } from "@/hooks/use-reveal";
 import { useServerNow } from "@/hooks/use-server-now";
+import { whyCancelled } from "@/lib/booking/cancel-cause";
 import { jobTimeOf, type When } from "@/lib/booking/when";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { ScreenProps } from "@/lib/navigation/screens";
@@ -96,6 +97,7 @@ export function RescheduleScreen({
               <WhenSection
                 onReveal={reveal}
                 when={when}
+                opensOn={bookingTime(booking)}
                 zone={zone}
                 onChange={change}
               />
@@ -105,7 +107,7 @@ export function RescheduleScreen({
               icon="calendar-lock-outline"
               title={t(
                 booking.replacedById
-                  ? "status.ended.rescheduled"
+                  ? `status.ended.${whyCancelled(booking) ?? "rescheduled"}`
                   : "errors.invalid_transition",
               )}
               action={{

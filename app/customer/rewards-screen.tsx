@@ -56,7 +56,7 @@ function CodeCard({ code }: { code: string }): ReactElement {
           onPress={share}
         />
         <Button
-          label={t("rewards.copy")}
+          label={t("common.copy")}
           icon="content-copy"
           variant="tinted"
           compact

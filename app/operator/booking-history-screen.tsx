@@ -1,8 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { Divider } from "react-native-paper";
 import { BookingListCard } from "@/components/bookings/booking-list-card";
-import { OperatorCancelSheet } from "@/components/operator/cancel-sheet";
+import { CancelWithReasonSheet } from "@/components/bookings/cancel-with-reason-sheet";
 import { HistoryList } from "@/components/operator/history-list";
 import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
@@ -13,14 +12,13 @@ import { Column } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Loaded } from "@/components/ui/states";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking, useBookingHistory } from "@/hooks/use-bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { OPERATOR_POLL } from "@/hooks/use-operator-data";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
-import { api } from "@/lib/api";
-import { openDialler } from "@/lib/device/links";
+import { handOver, openDialler } from "@/lib/device/links";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import { queryKeys } from "@/lib/query/keys";
 import type { Booking } from "@/shared/contract";
@@ -52,7 +50,7 @@ function PartyRow({
             icon="phone"
             tone="brand"
             label={t("operator.bookings.call", { name })}
-            onPress={() => openDialler(phone)}
+            onPress={() => handOver(openDialler(phone))}
           />
         )
       }
@@ -87,11 +85,7 @@ export function BookingHistoryScreen({
   const t = useT();
   const now = useServerNow(MINUTE);
   const query = useBooking(id);
-  const history = useQuery({
-    queryKey: queryKeys.bookingHistory(id),
-    queryFn: async () =>
-      (await api("GET /bookings/:id/history", { params: { id } })).items,
-  });
+  const history = useBookingHistory(id);
   useRefetchOnFocus(queryKeys.booking(id), OPERATOR_POLL);
   const [cancelling, setCancelling] = useState(false);
   const replacementId = query.data?.replacedById;
@@ -153,8 +147,12 @@ export function BookingHistoryScreen({
           </>
         )}
       </Loaded>
-      {cancelling && (
-        <OperatorCancelSheet id={id} onClose={() => setCancelling(false)} />
+      {cancelling && query.data && (
+        <CancelWithReasonSheet
+          booking={query.data}
+          by="operator"
+          onClose={() => setCancelling(false)}
+        />
       )}
     </Screen>
   );

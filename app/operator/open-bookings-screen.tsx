@@ -1,17 +1,16 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { BookingListCard } from "@/components/bookings/booking-list-card";
+import { CancelWithReasonSheet } from "@/components/bookings/cancel-with-reason-sheet";
+import { OpenBookingCard } from "@/components/operator/open-booking-card";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
-import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { GroupLabel } from "@/components/ui/group-label";
-import { Icon } from "@/components/ui/icon";
-import { Column, Row } from "@/components/ui/layout";
+import { Column } from "@/components/ui/layout";
+import { ListStrip } from "@/components/ui/list-strip";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
-import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import {
   OPERATOR_POLL,
@@ -24,12 +23,12 @@ import { pagesQuery, usePages } from "@/hooks/use-pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
 import { api } from "@/lib/api";
+import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 
 export function OpenBookingsScreen(): ReactElement {
   const t = useT();
-  const formats = useFormats();
-  const navigation = useNavigation();
+  const [cancelling, setCancelling] = useState<Booking>();
   const openSection = useOpenSection();
   const now = useServerNow(MINUTE);
   const step = useSetupStep();
@@ -86,47 +85,32 @@ export function OpenBookingsScreen(): ReactElement {
         renderItem={(booking, index) => (
           <Column>
             {booking.atRisk !== pages.items?.[index - 1]?.atRisk && (
-              <GroupLabel
+              <ListStrip
+                tone={booking.atRisk ? "bad" : undefined}
                 label={t(
                   booking.atRisk
                     ? "operator.bookings.atRisk"
                     : "operator.bookings.onTrack",
                 )}
-                hairline
               />
             )}
-            <BookingListCard
+            <OpenBookingCard
               booking={booking}
               now={now}
-              onPress={({ id }) =>
-                navigation.navigate("BookingHistory", { bookingId: id })
-              }
-            >
-              {booking.provider && (
-                <AppText variant="caption" muted>
-                  {t("operator.bookings.takenBy", {
-                    name: formats.personName(booking.provider),
-                  })}
-                </AppText>
-              )}
-              {booking.atRisk && (
-                <Row>
-                  <Icon name="alert-outline" size={18} tone="bad" />
-                  <Column grow>
-                    <AppText variant="label" tone="bad">
-                      {t(
-                        booking.late
-                          ? "operator.bookings.late"
-                          : "operator.bookings.unmatched",
-                      )}
-                    </AppText>
-                  </Column>
-                </Row>
-              )}
-            </BookingListCard>
+              onCancel={() => setCancelling(booking)}
+            />
           </Column>
         )}
       />
+      {cancelling && (
+        <CancelWithReasonSheet
+          booking={cancelling}
+          by="operator"
+          onClose={() => setCancelling(undefined)}
+        >
+          <BookingListCard booking={cancelling} now={now} />
+        </CancelWithReasonSheet>
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,6 @@ import { useT } from "@/hooks/use-language";
 import { operatorKeys, useAllServices } from "@/hooks/use-operator-data";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { ServiceType } from "@/shared/contract";
-import { MINUTE } from "@/shared/durations";
 
 export function ServiceTypesScreen(): ReactElement {
   const t = useT();
@@ -51,7 +50,7 @@ export function ServiceTypesScreen(): ReactElement {
                 <RowContent
                   leading={<ServiceTile service={service} />}
                   title={formats.serviceName(service)}
-                  caption={`${formats.money(service.basePriceMinor, service.currency)} · ${formats.duration(service.durationMinutes * MINUTE)}`}
+                  caption={formats.serviceTerms(service)}
                   trailing={
                     <Row>
                       {!service.active && (

@@ -49,7 +49,7 @@ function UnpaidCard({ booking }: { booking: Booking }): ReactElement {
       <FailureBanner error={error} />
       <Row wrap spread>
         <Button
-          label={t("operator.unpaid.details")}
+          label={t("operator.bookings.details")}
           variant="tinted"
           compact
           onPress={() =>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { CancelWithReasonSheet } from "@/components/bookings/cancel-with-reason-sheet";
 import { PlaceMap } from "@/components/map/place-map";
-import { CancelJobSheet } from "@/components/provider/cancel-job-sheet";
 import {
   BackgroundNotice,
   DutyAlarm,
@@ -12,10 +12,10 @@ import {
   ServiceFact,
 } from "@/components/provider/job-facts";
 import { JobLead } from "@/components/provider/job-lead";
-import { Quote } from "@/components/provider/quote";
 import { StepButton } from "@/components/provider/step-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Quote } from "@/components/ui/quote";
 import { RowContent } from "@/components/ui/row-content";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
@@ -85,11 +85,13 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
           onPress={() => setCancelling(true)}
         />
       )}
-      <CancelJobSheet
-        job={job}
-        visible={cancelling && cancellable}
-        onClose={() => setCancelling(false)}
-      />
+      {cancelling && cancellable && (
+        <CancelWithReasonSheet
+          booking={job}
+          by="provider"
+          onClose={() => setCancelling(false)}
+        />
+      )}
     </>
   );
 }

@@ -18,7 +18,6 @@ import { useServiceTypes } from "@/hooks/use-service-types";
 import { failureText } from "@/lib/api/failure";
 import { refresh } from "@/lib/query/client";
 import type { ProviderProfile } from "@/shared/contract";
-import { MINUTE } from "@/shared/durations";
 
 function ServiceChoices({
   chosen,
@@ -51,7 +50,7 @@ function ServiceChoices({
               role="checkbox"
               leading={<ServiceTile service={service} />}
               title={formats.serviceName(service)}
-              caption={`${formats.money(service.basePriceMinor, service.currency)} · ${formats.duration(service.durationMinutes * MINUTE)}`}
+              caption={formats.serviceTerms(service)}
               selected={chosen.includes(service.id)}
               onPress={() => toggle(service.id)}
             />

@@ -6,6 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useFormats } from "@/hooks/use-formats";
 import { useLanguage, useT } from "@/hooks/use-language";
 import { useTownSearch } from "@/hooks/use-places";
+import { ApiFailure } from "@/lib/api/failure";
 import { withoutCountry } from "@/lib/booking/address-label";
 import { countryName } from "@/lib/format/country-name";
 import type { Address } from "@/shared/contract";
@@ -38,6 +39,9 @@ export function AddressEditor({
   const [search, setSearch] = useState<string>();
   const towns = useTownSearch(search ?? "");
   const searching = Boolean(search?.trim());
+  // The server knows only large cities by their names in other scripts.
+  const needsLatin =
+    towns.error instanceof ApiFailure && towns.error.field === "q";
 
   return (
     <>
@@ -61,7 +65,14 @@ export function AddressEditor({
         value={search ?? town ?? ""}
         onChangeText={setSearch}
       />
-      <FailureBanner error={searching && towns.error} />
+      {searching &&
+        (needsLatin ? (
+          <AppText muted role="status">
+            {t("home.address.tryLatin")}
+          </AppText>
+        ) : (
+          <FailureBanner error={towns.error} />
+        ))}
       {searching &&
         towns.data?.slice(0, TOWNS_SHOWN).map((found) => (
           <SettingsRow

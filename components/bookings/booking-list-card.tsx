@@ -6,7 +6,6 @@ import { Column, Row } from "@/components/ui/layout";
 import { serviceTone, SPACE } from "@/constants/theme";
 import { useSessionUser } from "@/hooks/use-account";
 import { useFormats } from "@/hooks/use-formats";
-import { useT } from "@/hooks/use-language";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { Booking } from "@/shared/contract";
 import { isOpen } from "@/shared/statuses";
@@ -28,7 +27,6 @@ export function BookingListCard({
   now,
   children,
 }: Props): ReactElement {
-  const t = useT();
   const formats = useFormats();
   const person =
     useSessionUser()?.role === "customer" ? booking.provider : booking.customer;
@@ -55,9 +53,7 @@ export function BookingListCard({
       <Row gap={SPACE.md}>
         <Column grow gap={2}>
           <AppText variant="strong">
-            {open && !booking.scheduledFor
-              ? t("common.nowSince", { time: formats.time(instant, booking) })
-              : time}
+            {formats.nowSince(booking) ?? time}
           </AppText>
           {zoneNote && (
             <AppText variant="caption" tone="info">

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
-import { GroupLabel } from "@/components/ui/group-label";
 import { Column } from "@/components/ui/layout";
+import { ListStrip } from "@/components/ui/list-strip";
 import { PagedList } from "@/components/ui/paged-list";
 import { useFormats } from "@/hooks/use-formats";
 import type { Pages } from "@/hooks/use-pages";
@@ -33,12 +33,13 @@ const DAY_LABEL_STEP = 15 * MINUTE;
 const DayRow = memo(function DayRow({
   booking,
   dayLabel,
+  dayCount,
   onOpen,
   renderExtra,
-}: RowProps & { booking: Booking; dayLabel?: string }) {
+}: RowProps & { booking: Booking; dayLabel?: string; dayCount?: number }) {
   return (
     <Column>
-      {dayLabel && <GroupLabel label={dayLabel} hairline />}
+      {dayLabel && <ListStrip label={dayLabel} count={dayCount} />}
       <BookingListCard booking={booking} onPress={onOpen}>
         {renderExtra?.(booking)}
       </BookingListCard>
@@ -55,11 +56,20 @@ export function BookingsByDay({
 }: Props): ReactElement {
   const formats = useFormats();
   const now = useServerNow(DAY_LABEL_STEP);
+  const { items = [], hasMore } = pages;
 
-  function dayLabel(booking: Booking, index: number): string | undefined {
-    const before = pages.items?.[index - 1];
-    if (before && dayOf(before) === dayOf(booking)) return undefined;
-    return formats.day(bookingTime(booking), booking, now);
+  /** Only a day's first booking carries its strip. */
+  function stripOf(booking: Booking, index: number) {
+    const sameDay = (other?: Booking) =>
+      other && dayOf(other) === dayOf(booking);
+    if (sameDay(items[index - 1])) return undefined;
+    let end = index + 1;
+    while (sameDay(items[end])) end++;
+    return {
+      dayLabel: formats.day(bookingTime(booking), booking, now),
+      // The day may go on in the next page.
+      dayCount: end === items.length && hasMore ? undefined : end - index,
+    };
   }
 
   return (
@@ -69,11 +79,7 @@ export function BookingsByDay({
       header={header}
       keyOf={({ id }) => id}
       renderItem={(booking, index) => (
-        <DayRow
-          booking={booking}
-          dayLabel={dayLabel(booking, index)}
-          {...row}
-        />
+        <DayRow booking={booking} {...stripOf(booking, index)} {...row} />
       )}
     />
   );

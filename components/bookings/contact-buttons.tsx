@@ -4,16 +4,9 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { useT } from "@/hooks/use-language";
-import { openDialler, openSms } from "@/lib/device/links";
-import { showToast } from "@/lib/device/toast";
-import { t as translate } from "@/lib/i18n";
+import { handOver, openDialler, openSms } from "@/lib/device/links";
 
 type Props = { bookingId: string; phone?: string };
-
-/** Says so when no app on the phone takes a link. */
-export async function handOver(opening: Promise<boolean>): Promise<void> {
-  if (!(await opening)) showToast(translate("provider.job.noApp"));
-}
 
 export function ContactButtons({ bookingId, phone }: Props): ReactElement {
   const t = useT();
@@ -30,13 +23,13 @@ export function ContactButtons({ bookingId, phone }: Props): ReactElement {
           <Button
             {...look}
             icon="phone-outline"
-            label={t("provider.job.call")}
+            label={t("common.contact.call")}
             onPress={() => handOver(openDialler(phone))}
           />
           <Button
             {...look}
             icon="message-text-outline"
-            label={t("provider.job.sms")}
+            label={t("common.contact.sms")}
             onPress={() => handOver(openSms(phone))}
           />
         </>
@@ -44,7 +37,7 @@ export function ContactButtons({ bookingId, phone }: Props): ReactElement {
       <Button
         {...look}
         icon="chat-outline"
-        label={t("provider.job.chat")}
+        label={t("common.contact.chat")}
         onPress={() => navigation.navigate("Chat", { bookingId })}
       />
     </Row>

@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Grid } from "@/components/ui/grid";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Column } from "@/components/ui/layout";
-import { SIZE, SPACE } from "@/constants/theme";
+import { LARGE_TEXT, SIZE, SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import type { ServiceType } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
@@ -18,7 +18,8 @@ type Props = {
 export function ServiceGrid({ services, onPick }: Props): ReactElement {
   const formats = useFormats();
   const { width, fontScale } = useWindowDimensions();
-  const columns = (width >= SIZE.wide ? 4 : 2) / (fontScale > 1.5 ? 2 : 1);
+  const columns =
+    (width >= SIZE.wide ? 4 : 2) / (fontScale > LARGE_TEXT ? 2 : 1);
   return (
     <Grid columns={columns} gap={SPACE.row}>
       {services.map((service) => (

@@ -10,7 +10,7 @@ import type { Booking, HistoryEntry } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import type { OfferOutcome } from "@/shared/vocabulary";
 
-const OFFER_TONES: Record<OfferOutcome, Tone> = {
+export const OFFER_TONES: Record<OfferOutcome, Tone> = {
   accepted: "good",
   declined: "bad",
   lapsed: "caution",

@@ -53,7 +53,7 @@ export function TemporaryPasswordSheet({
           </AppText>
         </Card>
         <Button
-          label={t("rewards.copy")}
+          label={t("common.copy")}
           icon="content-copy"
           variant="tinted"
           onPress={() => copyAndTell(issued.password)}

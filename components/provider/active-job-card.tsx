@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
+import { Quote } from "@/components/ui/quote";
 import { SPACE } from "@/constants/theme";
 import { useBooking } from "@/hooks/use-bookings";
 import { useT } from "@/hooks/use-language";
@@ -13,7 +14,6 @@ import {
   ServiceFact,
 } from "./job-facts";
 import { JobLead } from "./job-lead";
-import { Quote } from "./quote";
 import { StepButton } from "./step-button";
 
 /** The step comes before the details, so that it is in reach without scrolling. */

@@ -9,6 +9,7 @@ import { FailureBanner } from "@/components/ui/failure-banner";
 import { Icon } from "@/components/ui/icon";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Column, Row } from "@/components/ui/layout";
+import { Quote } from "@/components/ui/quote";
 import { RowContent } from "@/components/ui/row-content";
 import { SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -18,7 +19,6 @@ import { useT } from "@/hooks/use-language";
 import type { Offer } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { CountdownRing } from "./countdown-ring";
-import { Quote } from "./quote";
 import { SwipeToAnswer } from "./swipe-to-answer";
 
 /** Now and scheduled differ in colour, icon and words, since one means leaving at once. */

@@ -1,8 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  ContactButtons,
-  handOver,
-} from "@/components/bookings/contact-buttons";
+import { ContactButtons } from "@/components/bookings/contact-buttons";
 import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,25 +8,21 @@ import { RowContent } from "@/components/ui/row-content";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { openInMaps } from "@/lib/device/links";
+import { handOver, openInMaps } from "@/lib/device/links";
 import { cashDueMinor } from "@/lib/duty/job-steps";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
-import { isOpen } from "@/shared/statuses";
 
 type Props = { job: Booking };
 
 const TILE = 40;
 
 export function ServiceFact({ job }: Props): ReactElement {
-  const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
   const when =
-    isOpen(job.status) && !job.scheduledFor
-      ? t("common.nowSince", { time: formats.time(job.createdAt, job) })
-      : formats.moment(bookingTime(job), job, now);
+    formats.nowSince(job) ?? formats.moment(bookingTime(job), job, now);
   return (
     <RowContent
       leading={<ServiceTile service={job.service} size={TILE} />}

@@ -9,6 +9,7 @@ import { useFormats } from "@/hooks/use-formats";
 import { useLeaveBy } from "@/hooks/use-job-steps";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
+import { whyCancelled } from "@/lib/booking/cancel-cause";
 import type { Booking } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
 import { ASSIGNED_STATUSES } from "@/shared/statuses";
@@ -18,7 +19,8 @@ function useLead(job: Booking): [headline: string, next?: string] {
   const formats = useFormats();
   const now = useServerNow(10 * SECOND);
   const leaveBy = useLeaveBy(job);
-  const { status, scheduledFor, cancelCause, endedAt } = job;
+  const { status, scheduledFor, endedAt } = job;
+  const cancelCause = whyCancelled(job);
 
   if (job.late) return [t("provider.lead.late"), t("provider.lead.lateHint")];
   if (status === "en_route" || status === "arrived" || status === "in_progress")

@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -6,13 +7,16 @@ import { FailureBanner } from "@/components/ui/failure-banner";
 import { Row } from "@/components/ui/layout";
 import { RowContent } from "@/components/ui/row-content";
 import { useInstallation } from "@/hooks/use-installation";
-import { useSampleJob } from "@/hooks/use-job-cards";
 import { useT } from "@/hooks/use-language";
+import { api } from "@/lib/api";
 
 /** In the demo alone. */
 export function SampleJobCard(): ReactElement | null {
   const t = useT();
-  const sample = useSampleJob();
+  const sample = useMutation({
+    mutationFn: (when: "now" | "scheduled") =>
+      api("POST /demo/sample-job", { body: { when } }),
+  });
   if (!useInstallation().data?.demo) return null;
   return (
     <Card>

@@ -37,9 +37,18 @@ export function DayCalendar({
   );
 
   function cell(day: number): ReactElement {
-    if (day < first || day > last)
-      return <View key={day} style={styles.cell} />;
     const date = new Date(day * DAY).getUTCDate();
+    if (day < first || day > last)
+      return (
+        <View
+          key={day}
+          aria-hidden
+          aria-disabled
+          style={[styles.cell, styles.outOfRange]}
+        >
+          <AppText maxFontSizeMultiplier={1.4}>{date}</AppText>
+        </View>
+      );
     const selected = day === chosen;
     return (
       <Touchable
@@ -123,5 +132,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: "transparent",
   },
+  outOfRange: { opacity: 0.3 },
   month: { fontSize: 10, lineHeight: 13, marginTop: -3, fontWeight: "600" },
 });

@@ -6,7 +6,7 @@ import { Grid } from "@/components/ui/grid";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Column } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/touchable";
-import { RADIUS, SIZE, SPACE } from "@/constants/theme";
+import { LARGE_TEXT, RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
@@ -32,7 +32,8 @@ export function SlotGrid({
   const { colors } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   const [nightAsked, setNightAsked] = useState(false);
-  const columns = (width >= SIZE.wide ? 6 : 3) - (fontScale > 1.5 ? 1 : 0);
+  const columns =
+    (width >= SIZE.wide ? 6 : 3) - (fontScale > LARGE_TEXT ? 1 : 0);
   const partOf = (slot: number) => dayPartOf(toWallTime(zone.offsets, slot));
   // Few want the small hours, which would push the morning off the screen.
   const nightShown =

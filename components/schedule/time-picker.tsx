@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
+import { LARGE_TEXT } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
@@ -19,6 +20,8 @@ const ROOM_FOR_BOTH = 780;
 type Props = {
   zone: Zone;
   chosen?: number;
+  /** An instant whose day shows first, in place of the earliest. */
+  opensOn?: number;
   onChoose: (instant: number) => void;
   /** Another day was tapped, so the time chosen before no longer stands. */
   onClear: () => void;
@@ -29,6 +32,7 @@ type Props = {
 export function TimePicker({
   zone,
   chosen,
+  opensOn = 0,
   onChoose,
   onClear,
   onReveal,
@@ -36,10 +40,11 @@ export function TimePicker({
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
-  const tall = useWindowDimensions().height >= ROOM_FOR_BOTH;
+  const { height, fontScale } = useWindowDimensions();
+  const tall = height >= ROOM_FOR_BOTH && fontScale <= LARGE_TEXT;
   const heading = useRef<View>(null);
   const calendar = useRef<View>(null);
-  const [tappedDay, setTappedDay] = useState(0);
+  const [tappedDay, setTappedDay] = useState(dayNumber(opensOn, zone));
   const [pickingOther, setPickingOther] = useState(false);
   const range = slotRange(zone.offsets, now);
   const first = dayNumber(range.first, zone);

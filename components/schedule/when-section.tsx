@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, type View } from "react-native";
+import { StyleSheet, useWindowDimensions, type View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/states";
 import { Touchable } from "@/components/ui/touchable";
-import { RADIUS, SPACE } from "@/constants/theme";
+import { LARGE_TEXT, RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
@@ -20,6 +20,7 @@ import { TimePicker } from "./time-picker";
 
 type Props = {
   when: When;
+  opensOn?: number;
   onChange: (when: When) => void;
   onReveal: (child: View | null) => void;
   /** Left out until there is an address. */
@@ -33,6 +34,7 @@ const MODES = [
 
 export function WhenSection({
   when,
+  opensOn,
   onChange,
   onReveal,
   zone,
@@ -40,6 +42,7 @@ export function WhenSection({
   const t = useT();
   const formats = useFormats();
   const { colors, tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
 
   function picker(known: AddressZone): ReactElement {
     const chosen = jobTimeOf(when, known) ?? undefined;
@@ -60,6 +63,7 @@ export function WhenSection({
         <TimePicker
           zone={known}
           chosen={chosen}
+          opensOn={opensOn}
           onReveal={onReveal}
           onChoose={(instant) => onChange(whenAt(known, instant))}
           onClear={() => onChange({ scheduled: true })}
@@ -71,6 +75,7 @@ export function WhenSection({
   return (
     <>
       <Row
+        wrap
         role="radiogroup"
         aria-label={t("booking.when.title")}
         style={styles.modes}
@@ -85,6 +90,7 @@ export function WhenSection({
               onPress={() => onChange({ ...when, scheduled })}
               style={[
                 styles.mode,
+                { flexBasis: fontScale > LARGE_TEXT ? "100%" : "40%" },
                 selected
                   ? {
                       backgroundColor: tones.brand.tint,
@@ -121,7 +127,8 @@ export function WhenSection({
 const styles = StyleSheet.create({
   modes: { alignItems: "stretch" },
   mode: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     gap: 2,
     padding: SPACE.md,
     borderRadius: RADIUS.button,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Divider } from "react-native-paper";
 import { PriceLines } from "@/components/bookings/price-lines";
-import { Quote } from "@/components/provider/quote";
 import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
+import { Quote } from "@/components/ui/quote";
 import { RowContent } from "@/components/ui/row-content";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
@@ -40,14 +40,13 @@ export function BookingReceipt({
       <RowContent
         leading={tile("calendar-clock")}
         title={
-          isOpen(status) && !booking.scheduledFor
-            ? t("common.nowSince", { time: formats.time(time, booking) })
-            : t("common.time.dayAndTime", {
-                day: isOpen(status)
-                  ? formats.day(time, booking, now)
-                  : formats.at(time, booking, "date"),
-                time: formats.time(time, booking),
-              })
+          formats.nowSince(booking) ??
+          t("common.time.dayAndTime", {
+            day: isOpen(status)
+              ? formats.day(time, booking, now)
+              : formats.at(time, booking, "date"),
+            time: formats.time(time, booking),
+          })
         }
         caption={formats.zoneNote(time, booking)}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { useBooking } from "@/hooks/use-bookings";
 import { useT } from "@/hooks/use-language";
+import { whyCancelled } from "@/lib/booking/cancel-cause";
 
 /** Why this booking took the place of another. */
 export function ReplacementNote({
@@ -10,16 +11,16 @@ export function ReplacementNote({
   replacesId: string;
 }): ReactElement | null {
   const t = useT();
-  const { cancelCause, cancelReason } = useBooking(replacesId).data ?? {};
-  if (cancelCause !== "provider_dropped" && cancelCause !== "rescheduled")
-    return null;
-  const reason = cancelReason
-    ? `\n${t("status.reasonGiven", { reason: cancelReason })}`
+  const replaced = useBooking(replacesId).data;
+  const cause = replaced && whyCancelled(replaced);
+  if (!replaced || !cause) return null;
+  const reason = replaced.cancelReason
+    ? `\n${t("status.reasonGiven", { reason: replaced.cancelReason })}`
     : "";
   return (
     <Banner
       icon="swap-horizontal"
-      title={t(`status.ended.${cancelCause}`)}
+      title={t(`status.ended.${cause}`)}
       message={t("status.carriedOver") + reason}
     />
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { StatusBadge } from "@/components/bookings/status-badge";
-import { Quote } from "@/components/provider/quote";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
+import { Quote } from "@/components/ui/quote";
 import { SPACE, STATUS_TONES, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
@@ -27,6 +27,11 @@ const ICONS: Record<BookingStatus, IconName> = {
   cancelled: "close-circle-outline",
   expired: "timer-sand-complete",
 };
+
+function iconOf({ status, late, replacedById }: Booking): IconName {
+  if (late) return "clock-alert-outline";
+  return replacedById ? "swap-horizontal" : ICONS[status];
+}
 
 function SearchCountdown({
   booking,
@@ -81,7 +86,7 @@ export function StatusLead({ booking }: { booking: Booking }): ReactElement {
     <Card tone={tone} testID="status-lead">
       <Row gap={SPACE.xs} wrap spread>
         <Icon
-          name={searching ? "radar" : ICONS[booking.status]}
+          name={searching ? "radar" : iconOf(booking)}
           tone={tone}
           size={32}
         />

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
@@ -7,11 +6,10 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useBookingHistory } from "@/hooks/use-bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { api } from "@/lib/api";
-import { queryKeys } from "@/lib/query/keys";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { isOpen, STATUS_CHAIN, type BookingStatus } from "@/shared/statuses";
@@ -26,10 +24,7 @@ export function StatusTimeline({
   const { colors } = useAppTheme();
   const now = useServerNow(MINUTE);
   const { id, status } = booking;
-  const history = useQuery({
-    queryKey: queryKeys.bookingHistory(id),
-    queryFn: () => api("GET /bookings/:id/history", { params: { id } }),
-  }).data?.items;
+  const history = useBookingHistory(id).data;
 
   const known: Partial<Record<BookingStatus, string>> = {
     [status]: booking.endedAt,

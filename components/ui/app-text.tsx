@@ -20,7 +20,7 @@ type Props = TextProps & {
 };
 
 /** Phones swap left and right in a right-to-left layout; browsers do not. */
-export function textAlignFor(
+function textAlignFor(
   align: NonNullable<Props["align"]>,
   direction: Direction,
 ): TextStyle["textAlign"] {

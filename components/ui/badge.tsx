@@ -9,9 +9,9 @@ type Props = { label: string; tone: Tone; icon?: IconName };
 
 /** Put it in a `Row`, or it stretches. */
 export function Badge({ label, tone, icon }: Props): ReactElement {
-  const { tones } = useAppTheme();
+  const { tint, edge } = useAppTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.badge, { backgroundColor: tint, borderColor: edge }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <AppText variant="caption" tone={tone} style={styles.label}>
         {label}
@@ -27,8 +27,10 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: "100%",
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: RADIUS.badge,
+    // Keeps its shape on a card of the same tone.
+    borderWidth: 1,
   },
   label: { flexShrink: 1, fontWeight: "700" },
 });

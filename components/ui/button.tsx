@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
+    maxWidth: "100%",
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.sm,

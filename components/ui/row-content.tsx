@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { SPACE, type Tone } from "@/constants/theme";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { LARGE_TEXT, SPACE, type Tone } from "@/constants/theme";
 import { AppText } from "./app-text";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
@@ -24,18 +25,28 @@ export function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const large = fontScale > LARGE_TEXT;
   return (
-    <Row gap={SPACE.md}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Column grow gap={2}>
-        <AppText variant="row">{title}</AppText>
-        {caption ? (
-          <AppText variant="caption" muted>
-            {caption}
-          </AppText>
-        ) : null}
-      </Column>
+    <Row gap={SPACE.md} wrap={large} style={styles.row}>
+      <Row gap={SPACE.md} grow={!large} style={large && styles.roomy}>
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <Column grow gap={2}>
+          <AppText variant="row">{title}</AppText>
+          {caption ? (
+            <AppText variant="caption" muted>
+              {caption}
+            </AppText>
+          ) : null}
+        </Column>
+      </Row>
       {trailing}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "flex-end" },
+  // Anything much wider than a chevron then goes below, rather than break the words.
+  roomy: { flexGrow: 1, flexShrink: 1, flexBasis: "76%" },
+});

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useRef, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
   Platform,
@@ -22,18 +22,39 @@ type Props = HeaderProps & {
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a list does. */
   scroll?: boolean;
-  /** Lets a grid spread past the usual column. */
-  wide?: boolean;
+
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
 };
+
+/** In very large text it scrolls, and stays at its end, where the main button is. */
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={() =>
+        scroller.current?.scrollToEnd({ animated: false })
+      }
+      style={[
+        styles.footer,
+        { backgroundColor: colors.card, borderColor: colors.line },
+      ]}
+      contentContainerStyle={[styles.column, styles.footerContent]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** The frame of every screen: safe areas, header, connection banner, scrolling and the keyboard. */
 export function Screen({
   children,
   footer,
   scroll = true,
-  wide,
   onRefresh,
   scrollRef,
   ...header
@@ -45,7 +66,6 @@ export function Screen({
   const refreshControl = usePullToRefresh(onRefresh);
   // A tab bar already clears the home bar.
   const bottom = useNavigation().getState()?.type === "tab" ? 0 : insets.bottom;
-  const column = [styles.column, wide && styles.wide];
 
   return (
     <View
@@ -62,7 +82,7 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {focused && <DemoBar />}
-        <View style={column}>
+        <View style={styles.column}>
           <Header {...header} />
           {focused && !online && (
             <View style={styles.notice}>
@@ -77,23 +97,14 @@ export function Screen({
             tabIndex={Platform.OS === "web" ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[column, styles.content]}
+            contentContainerStyle={[styles.column, styles.content]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? (
-          <View
-            style={[
-              styles.footer,
-              { backgroundColor: colors.card, borderColor: colors.line },
-            ]}
-          >
-            <View style={[column, styles.footerContent]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -102,7 +113,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
-  wide: { maxWidth: 960 },
+
   notice: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
   content: {
     gap: SPACE.row,
@@ -110,7 +121,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.lg,
   },
-  footer: { borderTopWidth: 1 },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: "70%", borderTopWidth: 1 },
   footerContent: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,

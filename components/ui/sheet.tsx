@@ -22,27 +22,25 @@ type Props = {
   title: string;
   onClose: () => unknown;
   children?: ReactNode;
-  /** Or leave it out, and mount the sheet only while it is open. */
-  visible?: boolean;
+
   footer?: ReactNode;
   /** False gives a full-height sheet, for a child that scrolls by itself. */
   scroll?: boolean;
 };
 
-/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
+/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. Mount it only while it is open. */
 export function Sheet({
   title,
   onClose,
   children,
-  visible = true,
+
   footer,
   scroll = true,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const t = useT();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= SIZE.wide;
-  if (!visible) return null;
 
   return (
     <Modal

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import type { KeyboardEvent, ReactElement } from "react";
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,7 +9,26 @@ import {
 } from "react-native";
 import { SIZE } from "@/constants/theme";
 
-type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, "style" | "onPress"> & {
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** react-native-web presses buttons alone with Space, where radios, switches and tabs expect it too. */
+function spaceKey({
+  role = "button",
+  disabled,
+  onPress,
+}: Props): object | undefined {
+  if (Platform.OS !== "web" || role === "button" || disabled) return undefined;
+  return {
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+}
 
 /** The base of everything that can be tapped: a role, a thumb-sized target and a pressed state. */
 export function Touchable({ style, ...props }: Props): ReactElement {
@@ -16,6 +36,7 @@ export function Touchable({ style, ...props }: Props): ReactElement {
     <Pressable
       role="button"
       {...props}
+      {...spaceKey(props)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -9,7 +9,7 @@ import { SECOND } from "@/shared/durations";
 import { resolveRoute } from "@/shared/route-request";
 import { ApiFailure, failureOfReply } from "./failure";
 
-export const REQUEST_TIMEOUT = 15 * SECOND;
+const REQUEST_TIMEOUT = 15 * SECOND;
 
 /** A part whose fields are all optional may be left out. */
 type Relaxed<Input> = {
@@ -23,7 +23,7 @@ export type ApiRequest<Name extends RouteName> = Relaxed<RouteInput<Name>> &
     ? { body: Blob | ArrayBuffer }
     : unknown) & { signal?: AbortSignal };
 
-export type ApiClient = <Name extends RouteName>(
+type ApiClient = <Name extends RouteName>(
   route: Name,
   ...request: object extends ApiRequest<Name>
     ? [request?: ApiRequest<Name>]
@@ -38,7 +38,7 @@ type AnyRequest = {
   signal?: AbortSignal;
 };
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
   baseUrl: string;
   getToken: () => Promise<string | null>;
   onUnauthenticated: (token: string | null) => void;

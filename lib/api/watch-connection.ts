@@ -6,7 +6,7 @@ import { api } from ".";
 const PROBE_INTERVAL = 3 * SECOND;
 
 /** The client records the outcome of every request, so a probe needs no handling of its own. */
-export async function probeServer(): Promise<void> {
+async function probeServer(): Promise<void> {
   await api("GET /health").catch(() => undefined);
 }
 

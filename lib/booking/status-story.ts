@@ -1,8 +1,9 @@
 import type { Formats } from "@/lib/format/formats";
 import type { Translate } from "@/lib/i18n";
 import type { Booking } from "@/shared/contract";
+import { whyCancelled } from "./cancel-cause";
 
-export type StatusStory = {
+type StatusStory = {
   /** What is happening. */
   title: string;
   /** What comes next, or why it ended. */
@@ -18,7 +19,8 @@ export function statusStory(
 ): StatusStory {
   const { status, scheduledFor, provider, offersOpenAt } = booking;
   const name = provider ? formats.personName(provider) : "";
-  const moment = (instant: string) => formats.moment(instant, booking, now);
+  const moment = (instant: string) =>
+    formats.momentMidSentence(instant, booking, now);
 
   if (booking.late)
     return {
@@ -70,7 +72,7 @@ export function statusStory(
       };
     case "cancelled":
       return {
-        title: t(`status.ended.${booking.cancelCause ?? "operator"}`),
+        title: t(`status.ended.${whyCancelled(booking) ?? "operator"}`),
         next: t(
           booking.replacedById ? "status.ended.replaced" : "status.ended.free",
         ),

@@ -14,8 +14,7 @@ export const serverClock = createSyncedClock(
 /** The server's time in milliseconds. Use it wherever `Date.now()` comes to mind. */
 export const serverNow = (): number => serverClock.now();
 
-/** How far the server is ahead of the phone's clock, for alarms that the phone itself keeps. */
-export const serverAhead = (): number => serverNow() - Date.now();
+const serverAhead = (): number => serverNow() - Date.now();
 
 /** Called when the server's time turns out to be seconds or more from what we thought. */
 export function onClockJump(listener: () => void): () => void {

@@ -3,14 +3,12 @@ import { SECOND } from "@/shared/durations";
 /** Smaller corrections are network noise. */
 const JUMP = 2 * SECOND;
 
-export type DeviceClocks = {
+type DeviceClocks = {
   /** Anyone can change it. */
   wall: () => number;
   /** Nobody can change it, but it may stand still while the phone sleeps. */
   monotonic: () => number;
 };
-
-export type SyncedClock = ReturnType<typeof createSyncedClock>;
 
 /** The server's time, carried forward on the monotonic clock. */
 export function createSyncedClock(device: DeviceClocks, onJump: () => void) {

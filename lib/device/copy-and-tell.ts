@@ -4,5 +4,5 @@ import { showToast } from "./toast";
 
 export async function copyAndTell(text: string): Promise<void> {
   const copied = await copyText(text).catch(() => false);
-  showToast(t(copied ? "rewards.copied" : "errors.unexpected"));
+  showToast(t(copied ? "common.copied" : "errors.unexpected"));
 }

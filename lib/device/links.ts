@@ -1,6 +1,8 @@
 import { openSettings, openURL } from "expo-linking";
 import { Platform } from "react-native";
+import { t } from "@/lib/i18n";
 import type { Point } from "@/shared/distance";
+import { showToast } from "./toast";
 
 /** Android 11 and later answer `canOpenURL("tel:")` with false even when it works, so this just tries. */
 function tryToOpen(url: string): Promise<boolean> {
@@ -30,6 +32,11 @@ export async function openInMaps({ lat, lng }: Point): Promise<boolean> {
   const url = `https://www.openstreetmap.org/directions?to=${pin}`;
   window.open(url, "_blank", "noopener,noreferrer");
   return true;
+}
+
+/** Says so when no app on the phone takes one of the links above. */
+export async function handOver(opening: Promise<boolean>): Promise<void> {
+  if (!(await opening)) showToast(t("common.noApp"));
 }
 
 /** Undefined in a browser, where a page cannot open its own permissions. */

@@ -8,7 +8,7 @@ import { isBeforeArrival, STARTED_STATUSES } from "@/shared/statuses";
 const STORAGE_KEY = "duty";
 
 /** What decides which positions the phone sends. Kept on the device for the background task. */
-export type Duty = {
+type Duty = {
   online: boolean;
   /** The job that the provider is travelling to. */
   tripId: string | null;

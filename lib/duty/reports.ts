@@ -1,7 +1,12 @@
 import { findPosition } from "@/lib/device/location";
 import type { Fix } from "@/lib/device/types";
 import { onSessionEnd } from "@/lib/session/personal-data";
-import { PING_INTERVAL, PRESENCE_INTERVAL } from "@/shared/distance";
+import { placeOfDevice } from "@/lib/stores/last-country";
+import {
+  greatCircleKm,
+  PING_INTERVAL,
+  PRESENCE_INTERVAL,
+} from "@/shared/distance";
 import { SECOND } from "@/shared/durations";
 import {
   currentDuty,
@@ -16,12 +21,14 @@ const RETRY_INTERVAL = 10 * SECOND;
 /** Timers and fixes come a little early or late, and one that is early must not be skipped. */
 const EARLY_SHARE = 0.95;
 const FAILURES_TO_TELL = 2;
+const SAME_COUNTRY_KM = 1;
 
 /** On the phone's own clock, because the monotonic one stands still while it sleeps between fixes. */
 const triedAt = { presence: 0, ping: 0 };
 let latest: { fix: Fix; arrivedAt: number } | undefined;
 let failures = 0;
 let presenceUnderWay = false;
+let countryKnownAt: Fix | undefined;
 
 /** True once per interval, whoever asks. */
 function claim(kind: keyof typeof triedAt, interval: number): boolean {
@@ -51,6 +58,14 @@ async function locate(maxAgeMs: number): Promise<Fix | undefined> {
   return fix;
 }
 
+/** So that Emergency has the right numbers later, even with no connection or position. */
+async function keepCountry(fix: Fix): Promise<void> {
+  if (countryKnownAt && greatCircleKm(countryKnownAt, fix) < SAME_COUNTRY_KM)
+    return;
+  await placeOfDevice(fix);
+  countryKnownAt = fix;
+}
+
 async function reportPresence(): Promise<void> {
   if (presenceUnderWay || !needsPresence(currentDuty())) return;
   if (!claim("presence", failures ? RETRY_INTERVAL : PRESENCE_INTERVAL)) return;
@@ -59,6 +74,7 @@ async function reportPresence(): Promise<void> {
     const fix = await locate(PRESENCE_INTERVAL / 2);
     if (fix) await renewPresence(fix);
     noteOutcome(fix ? undefined : "noPosition");
+    if (fix) keepCountry(fix).catch(() => undefined);
   } catch {
     noteOutcome("unreachable");
   }
@@ -81,7 +97,7 @@ export async function reportPosition(fix?: Fix): Promise<void> {
 }
 
 onSessionEnd(() => {
-  latest = undefined;
+  latest = countryKnownAt = undefined;
   failures = 0;
   makeReportsDue();
 });

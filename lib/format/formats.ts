@@ -1,11 +1,13 @@
 import type { Translate } from "@/lib/i18n";
 import { isolate, isolateLtr } from "@/lib/i18n/isolate";
-import type { ServiceLabel } from "@/shared/contract";
+import type { Booking, ServiceLabel, ServiceType } from "@/shared/contract";
+import { MINUTE } from "@/shared/durations";
 import { decimalsOf, toDecimalText } from "@/shared/money";
+import { isOpen } from "@/shared/statuses";
 import type { Language } from "@/shared/vocabulary";
 import { createTimeFormats } from "./time";
 
-export type Habits = { language: Language; region?: string; clock24: boolean };
+type Habits = { language: Language; region?: string; clock24: boolean };
 export type Formats = ReturnType<typeof createFormats>;
 
 export function createFormats(
@@ -34,11 +36,25 @@ export function createFormats(
     );
   }
 
+  const times = createTimeFormats(locale, clock24, t);
+
   return {
-    ...createTimeFormats(locale, clock24, t),
+    ...times,
     locale,
     clock24,
     money,
+    /** Its price and how long it takes. */
+    serviceTerms: ({
+      basePriceMinor,
+      currency,
+      durationMinutes,
+    }: ServiceType): string =>
+      `${money(basePriceMinor, currency)} · ${times.duration(durationMinutes * MINUTE)}`,
+    /** What an open Now booking shows in place of a time. Undefined for any other. */
+    nowSince: (booking: Booking): string | undefined =>
+      isOpen(booking.status) && !booking.scheduledFor
+        ? t("common.nowSince", { time: times.time(booking.createdAt, booking) })
+        : undefined,
     /** To one decimal at most. */
     number: (value: number): string => numbers.format(value),
     distance: (km: number): string =>

@@ -8,7 +8,7 @@ import {
 } from "@/shared/wall-clock";
 
 /** Milliseconds, or ISO text as the API sends it. */
-export type Instant = number | string;
+type Instant = number | string;
 /** A booking, an offer or the reply of `GET /schedule`. */
 export type Zone = { offsets: Offsets };
 
@@ -26,7 +26,9 @@ const STYLES = {
   weekday: { weekday: "short" },
   weekdayInitial: { weekday: "narrow" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type WallStyle = keyof typeof STYLES;
+type WallStyle = keyof typeof STYLES;
+
+const DAY_WORDS = ["yesterday", "today", "tomorrow"] as const;
 
 const toMs = (instant: Instant): number =>
   typeof instant === "string" ? Date.parse(instant) : instant;
@@ -45,15 +47,13 @@ export const phoneZoneAt = (instant: Instant): Zone => ({
 export const dayNumber = (instant: Instant, { offsets }: Zone): number =>
   Math.floor(toWallTime(offsets, toMs(instant)) / DAY);
 
-export function utcOffsetText(minutes: number): string {
+function utcOffsetText(minutes: number): string {
   const size = Math.abs(minutes);
   const rest = size % 60 ? `:${String(size % 60).padStart(2, "0")}` : "";
   return size
     ? `UTC${minutes < 0 ? "−" : "+"}${Math.floor(size / 60)}${rest}`
     : "UTC";
 }
-
-export type TimeFormats = ReturnType<typeof createTimeFormats>;
 
 export function createTimeFormats(
   locale: string,
@@ -97,22 +97,30 @@ export function createTimeFormats(
     return which ? t("common.time.noted", { time: text, note: which }) : text;
   }
 
-  /** "Today" or "Tomorrow" at the address, when `now` is given; otherwise the date. */
+  /** "Today", "Tomorrow" or "Yesterday" at the address. */
+  function dayWord(
+    instant: Instant,
+    zone: Zone,
+    now: number,
+  ): string | undefined {
+    // While the phone is on another date, "today" would mean two things.
+    if (dayNumber(now, zone) !== dayNumber(now, phoneZoneAt(now)))
+      return undefined;
+    const word = DAY_WORDS[dayNumber(instant, zone) - dayNumber(now, zone) + 1];
+    return word && t(`common.time.${word}`);
+  }
+
+  /** The date. Given `now`, a word for it if there is one, and the year if it is far off. */
   function day(
     instant: Instant,
     zone = phoneZoneAt(instant),
     now?: number,
   ): string {
-    const days =
-      now === undefined ? NaN : dayNumber(instant, zone) - dayNumber(now, zone);
-    // While the phone is on another date, "today" would mean two things.
-    const sameDate =
-      now !== undefined &&
-      dayNumber(now, zone) === dayNumber(now, phoneZoneAt(now));
-    if (sameDate && days === 0) return t("common.time.today");
-    if (sameDate && days === 1) return t("common.time.tomorrow");
-    if (sameDate && days === -1) return t("common.time.yesterday");
-    return at(instant, zone, Math.abs(days) > 180 ? "date" : "day");
+    if (now === undefined) return at(instant, zone, "day");
+    const far = Math.abs(dayNumber(instant, zone) - dayNumber(now, zone)) > 180;
+    return (
+      dayWord(instant, zone, now) ?? at(instant, zone, far ? "date" : "day")
+    );
   }
 
   /** Whose time it is, or undefined when the phone's clock reads the same. */
@@ -138,6 +146,16 @@ export function createTimeFormats(
     const text = dayAndTime(instant, zone, now);
     const note = zoneNote(instant, zone);
     return note ? t("common.time.zoned", { time: text, note }) : text;
+  }
+
+  /** As `moment`, with "tomorrow" in lower case. */
+  function momentMidSentence(
+    instant: Instant,
+    zone: Zone,
+    now: number,
+  ): string {
+    const word = dayWord(instant, zone, now) ?? "";
+    return moment(instant, zone, now).replace(word, word.toLowerCase());
   }
 
   /** "45 min", "1 h 30 min" or "2 d 3 h", rounded up to the minute. */
@@ -166,6 +184,7 @@ export function createTimeFormats(
     zoneNote,
     dayAndTime,
     moment,
+    momentMidSentence,
     duration,
   };
 }

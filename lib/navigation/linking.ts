@@ -81,21 +81,40 @@ const PATHS: Record<Role | "signedOut", Paths> = {
   },
 };
 
+const SCHEME = "homeservices://";
+
+/** A path that was asked for while signed out, and needs an account. */
+let awaitingSignIn: string | undefined;
+/** Where a phone's next navigator opens. Until an account changes, that is the link that launched the app. */
+let nextUrl: string | null | undefined;
+
+/** Call when the account changes: the next one opens at a link that waited for it, and never where the last one stopped. */
+export function restartLinks(signedIn: boolean): void {
+  const path = signedIn ? awaitingSignIn : undefined;
+  awaitingSignIn = undefined;
+  if (Platform.OS === "web") history.replaceState(null, "", path ?? "/app/");
+  else nextUrl = path ? SCHEME + path : null;
+}
+
 /** Screens have addresses: under /app in a browser, and under homeservices:// on a phone. */
 export function linkingFor(
   role: Role | undefined,
 ): LinkingOptions<StackParams> {
   return {
-    prefixes: ["homeservices://"],
+    prefixes: [SCHEME],
     config: {
       ...PATHS[role ?? "signedOut"],
       path: Platform.OS === "web" ? "app" : undefined,
     },
-    // The server prints /app/?setup=CODE for the first operator.
-    getStateFromPath: (path, config) =>
-      getStateFromPath(
+    ...(nextUrl !== undefined && { getInitialURL: () => nextUrl }),
+    getStateFromPath: (path, config) => {
+      const state = getStateFromPath(
+        // The server prints /app/?setup=CODE for the first operator.
         path.replace(/^(\/app)?\/?\?setup=/, "$1/register?setup="),
         config,
-      ),
+      );
+      if (!state && !role) awaitingSignIn = path;
+      return state;
+    },
   };
 }

@@ -7,7 +7,7 @@ const LONGEST_RETRY = 15 * SECOND;
 const HEARTBEAT_INTERVAL = 20 * SECOND;
 const ANSWER_WITHIN = 10 * SECOND;
 
-export type LiveSocketOptions = {
+type LiveSocketOptions = {
   getToken: () => Promise<string | null>;
   open: (token: string) => WebSocket;
   onEvent: (event: ServerEvent) => void;
@@ -18,7 +18,7 @@ export type LiveSocketOptions = {
   onRevoked: (token: string) => void;
 };
 
-export type LiveSocket = {
+type LiveSocket = {
   start: () => void;
   stop: () => void;
   /** Reconnects without waiting, or checks that an open connection still works. */

@@ -106,3 +106,25 @@ test("acceptance check 8: a referred user's first completed booking shows in the
   await expect(figures).toHaveText([/^1Successful/, /^US\$7\.50/]);
   await expect(shown(page, "Referral reward")).toHaveCount(1);
 });
+
+test("Share hands the code to the share sheet, and copies it where there is none", async ({
+  firm,
+  openApp,
+}) => {
+  const as = await firm.addCustomer();
+  const invitation = `Sign up to Home Services with my code: ${as.referralCode}`;
+  const page = await openApp({ as, path: "/rewards" });
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.evaluate(() => {
+    navigator.share = async ({ text }) =>
+      void (document.body.dataset.shared = text);
+  });
+  await button(page, "Share").click();
+  await expect(page.locator("body")).toHaveAttribute("data-shared", invitation);
+
+  await page.evaluate(() => (navigator.share = undefined));
+  await button(page, "Share").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(invitation);
+});

@@ -161,6 +161,7 @@ test("a late booking offers someone else", async ({
   await expect(lead(page)).toContainText("running late");
   await button(page, "Find someone else").click();
   await expect(lead(page)).toContainText("Finding your provider");
+  await expect(shown(page, "You asked for another provider")).toBeVisible();
 });
 
 test("an expired booking says why, and books again from the same details", async ({

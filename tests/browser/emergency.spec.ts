@@ -80,3 +80,18 @@ test("shipped labels are translated, and an operator's own stay as typed", async
     /<b>Desk<\/b>020 7946 0958/,
   ]);
 });
+
+test("a provider's position reports keep the last known country", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: await firm.addProvider({ at: DELHI }),
+    at: DELHI,
+  });
+  await page.waitForFunction(() => localStorage["last-country"]);
+  await page.context().clearPermissions();
+  await page.goto("/app/emergency");
+  await expect(shown(page, "Where you last were")).toBeVisible();
+  await expect(shown(page, "India")).toBeVisible();
+});

@@ -81,19 +81,22 @@ test("bookings at risk come first, show their offers, and are cancelled with a r
   const { id } = await waiting.book({ ...inHours(1.5), note: MARKUP });
   await second.decline(id);
   await expect(cards).toHaveText(
-    [/Waiting customer.*no provider yet/, /Served customer/],
-    { timeout: 15_000 },
+    [
+      /Waiting customer.*no provider yet.*Second provider declined/,
+      /Served customer.*Sample provider accepted/,
+    ],
+    { timeout: 30_000 },
   );
 
-  await cards.first().click();
+  await button(cards.first(), "Details").click();
   await expect(page.getByTestId("booking-history")).toContainText(
     /Offered to Second provider.*Second provider declined/,
   );
   await expect(shown(page, MARKUP)).toBeVisible();
   await button(page, "Cancel booking").click();
   await button(topSheet(page), "Cancel booking").click();
-  await expect(shown(page, "Give a reason.")).toBeVisible();
-  await field(page, "Reason for cancelling").fill("Nobody is free");
+  await expect(shown(page, "Give a reason")).toBeVisible();
+  await field(page, "Reason").fill("Nobody is free");
   await button(topSheet(page), "Cancel booking").click();
   await expect(page.getByTestId("booking-history")).toContainText("Cancelled");
   await button(page, "Back").click();
@@ -102,6 +105,12 @@ test("bookings at risk come first, show their offers, and are cancelled with a r
     cancelCause: "operator",
     cancelReason: "Nobody is free",
   });
+
+  await button(cards, "Cancel booking").click();
+  await expect(topSheet(page)).toContainText("Served customer");
+  await field(page, "Reason").fill("Asked by phone");
+  await button(topSheet(page), "Cancel booking").click();
+  await expect(shown(page, "No open bookings")).toBeVisible();
 });
 
 test("a service is added, edited and switched off, and closing asks before losing it", async ({

@@ -168,3 +168,17 @@ test("the demo's provider can ask for a sample job", async ({ browser }) => {
     await demo.close();
   }
 });
+
+test("Space works a switch, a tab, a checkbox and a radio", async ({
+  firm,
+  openApp,
+}) => {
+  const { page } = await openWaitingProvider(firm, openApp);
+  await page.getByRole("switch").press("Space");
+  await expect(page.getByRole("switch")).not.toBeChecked();
+  await page.getByRole("tab", { name: "Profile" }).press("Space");
+  await page.getByRole("checkbox").press("Space");
+  await expect(page.getByRole("checkbox")).not.toBeChecked();
+  await page.getByRole("radio", { name: "25 km" }).press("Space");
+  await expect(page.getByTestId("radius")).toHaveText("25 km");
+});

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { PASSWORD } from "../support/people";
 import { SETUP_CODE } from "../support/test-server";
+import { button } from "./support/controls";
 import {
   expect,
   expectAccessible,
@@ -9,8 +10,7 @@ import {
 } from "./support/fixtures";
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name });
-const button = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true });
+
 const homeTab = (page: Page) => page.getByRole("tab", { name: "Home" });
 
 async function signIn(page: Page, phone: string, password = PASSWORD) {
@@ -42,6 +42,24 @@ test("signs in with a number as people write it, and stays signed in", async ({
   await page.reload();
   await expect(homeTab(page)).toBeVisible();
   await expect(page.getByText("Skip ahead")).toBeHidden();
+});
+
+test("a link waits for the sign-in, and the next account does not open where the last one stopped", async ({
+  firm,
+  openApp,
+}) => {
+  const customer = await firm.addCustomer();
+  const { id } = await customer.book();
+  const page = await openApp({ path: `/bookings/${id}` });
+  await signIn(page, customer.phone);
+  await expect(page.getByTestId("status-lead")).toBeVisible();
+
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await button(page, "Sign out").click();
+  await button(page.getByRole("dialog"), "Sign out").click();
+  await signIn(page, customer.phone);
+  await expect(homeTab(page)).toHaveAttribute("aria-selected", "true");
 });
 
 test("reads Devanagari digits with the chosen country's help", async ({

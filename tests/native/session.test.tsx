@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Alert } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Alert, Linking, Share } from "react-native";
 import { serverNow } from "@/lib/clock/server-clock";
 import { tokenStore } from "@/lib/device/token-store";
+import { beginSession } from "@/lib/stores/session";
 import { DAY, SECOND } from "@/shared/durations";
 import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
 import { server, socket } from "./support/fake-server";
@@ -55,3 +56,26 @@ test.each([false, true])(
     expect(Math.abs(serverNow() - server.now())).toBeLessThan(SECOND);
   },
 );
+
+test("a link that arrives while signed out opens after the sign-in, where Share uses the phone's sheet", async () => {
+  const listen = jest.spyOn(Linking, "addEventListener");
+  const share = jest
+    .spyOn(Share, "share")
+    .mockResolvedValue({ action: "sharedAction" });
+  server.on("GET /me/rewards", () => ({
+    referralCode: "ABCD2345",
+    successfulReferrals: 0,
+    rewardBalanceMinor: 0,
+    credits: [],
+  }));
+  await openApp(null);
+  act(() => listen.mock.lastCall[1]({ url: "homeservices://rewards" }));
+
+  server.account = sampleAccount("customer");
+  await act(() => beginSession({ token: "new-token", user: server.account }));
+  await pass(200);
+  await tap("Share");
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining("ABCD2345"),
+  });
+});

@@ -11,4 +11,9 @@ export const bookings: Area<"bookings"> = {
     none: "لا توجد حجوزات سابقة",
     hint: "تُحفظ هنا الأعمال المنتهية وإيصالاتها.",
   },
+  cancel: {
+    reason: "السبب",
+    reasonHint: "يمكن للعميل والمشغّل قراءته.",
+    needsReason: "اذكر سببًا لا يتجاوز %{limit} حرف.",
+  },
 };

@@ -11,7 +11,6 @@ export const common: Area<"common"> = {
   saved: "تم الحفظ",
   done: "تم",
   add: "إضافة",
-  edit: "تعديل",
   delete: "حذف",
   search: "بحث",
   retry: "حاول مجددًا",
@@ -86,4 +85,12 @@ export const common: Area<"common"> = {
     title: "الدولة",
     noMatch: "لا توجد دولة مطابقة. تحقّق من الكتابة.",
   },
+  contact: {
+    call: "اتصال",
+    sms: "رسالة",
+    chat: "محادثة",
+  },
+  noApp: "لا يوجد تطبيق على هذا الجهاز لفتح ذلك.",
+  copy: "نسخ",
+  copied: "تم النسخ",
 };

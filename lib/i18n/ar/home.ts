@@ -28,5 +28,6 @@ export const home: Area<"home"> = {
       detected: "موقعك الحالي",
       earlier: "من حجزك الأخير",
     },
+    tryLatin: "لم نجد هذه المدينة. جرّب اسمها بحروف لاتينية، مثل Cairo.",
   },
 };

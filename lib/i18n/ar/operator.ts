@@ -41,7 +41,6 @@ export const operator: Area<"operator"> = {
     onTrack: "تسير كما يجب",
     late: "مقدّم الخدمة متأخر",
     unmatched: "اقترب الموعد ولا مقدّم خدمة بعد",
-    takenBy: "مقدّم الخدمة: %{name}",
     call: "الاتصال بـ%{name}",
     address: "العنوان",
     payment: "الدفع",
@@ -51,7 +50,7 @@ export const operator: Area<"operator"> = {
     askCancel: "إلغاء هذا الحجز؟",
     cancelHint: "يُبلَّغ العميل بالسبب ولا يدفع شيئًا. لا يمكن التراجع.",
     reason: "سبب الإلغاء",
-    needsReason: "اذكر السبب.",
+    details: "التفاصيل",
   },
   history: {
     title: "العروض والسجل",
@@ -61,6 +60,8 @@ export const operator: Area<"operator"> = {
     lapsed: "لم يردّ %{name}",
     withdrawn: "لم يعد %{name} متاحًا",
     closed: "أُغلق العرض على %{name}",
+    noOffers: "لا عروض بعد: لا أحد متاح في الجوار.",
+    earlier: "عروض سابقة: %{count}",
   },
   services: {
     add: "إضافة خدمة",
@@ -157,7 +158,6 @@ export const operator: Area<"operator"> = {
   unpaid: {
     none: "لا مبالغ غير مدفوعة",
     hint: "تظهر هنا الأعمال المكتملة التي تعذّر خصمها من البطاقة.",
-    details: "التفاصيل",
     settle: "تحديد كمدفوع",
     ask: "هل دُفع %{amount} بطريقة أخرى؟",
   },

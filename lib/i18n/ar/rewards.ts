@@ -4,8 +4,6 @@ export const rewards: Area<"rewards"> = {
   yourCode: "رمز الإحالة الخاص بك",
   how: "يُدخله صديقك عند التسجيل، وعند اكتمال أول حجز له تحصل على رصيد.",
   share: "مشاركة",
-  copy: "نسخ",
-  copied: "تم النسخ",
   invitation: "سجّل في %{app} برمزي: %{code}",
   referrals: "الإحالات الناجحة",
   balance: "الرصيد المتاح",

@@ -56,6 +56,7 @@ export const status: Area<"status"> = {
     payment_failed: "أُلغي الحجز: رُفضت بطاقتك",
     free: "لم يُخصم منك شيء ويمكنك الحجز مجددًا.",
     replaced: "حلّ محله حجز جديد بالسعر نفسه.",
+    late: "طلبت مقدّم خدمة آخر",
   },
   trip: {
     eta: "يصل خلال نحو %{duration}",

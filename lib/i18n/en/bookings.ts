@@ -9,4 +9,9 @@ export const bookings = {
     none: "No past bookings",
     hint: "Finished jobs and their receipts are kept here.",
   },
+  cancel: {
+    reason: "Reason",
+    reasonHint: "The customer and the operator can read it.",
+    needsReason: "Give a reason of up to %{limit} characters.",
+  },
 } as const;

@@ -9,7 +9,6 @@ export const common = {
   saved: "Saved",
   done: "Done",
   add: "Add",
-  edit: "Edit",
   delete: "Delete",
   search: "Search",
   retry: "Try again",
@@ -82,4 +81,12 @@ export const common = {
     title: "Country",
     noMatch: "No country matches. Check the spelling.",
   },
+  contact: {
+    call: "Call",
+    sms: "SMS",
+    chat: "Chat",
+  },
+  noApp: "No app on this device can open that.",
+  copy: "Copy",
+  copied: "Copied",
 } as const;

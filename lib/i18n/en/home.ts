@@ -27,5 +27,6 @@ export const home = {
       detected: "Your current location",
       earlier: "From your last booking",
     },
+    tryLatin: "No town found. Try its name in Latin letters, such as Cairo.",
   },
 } as const;

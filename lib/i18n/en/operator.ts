@@ -40,7 +40,6 @@ export const operator = {
     onTrack: "On track",
     late: "The provider is late",
     unmatched: "Due soon, with no provider yet",
-    takenBy: "Provider: %{name}",
     call: "Call %{name}",
     address: "Address",
     payment: "Payment",
@@ -51,7 +50,7 @@ export const operator = {
     cancelHint:
       "The customer is told why and pays nothing. This can't be undone.",
     reason: "Reason for cancelling",
-    needsReason: "Give a reason.",
+    details: "Details",
   },
   history: {
     title: "Offers and history",
@@ -61,6 +60,8 @@ export const operator = {
     lapsed: "%{name} didn't answer",
     withdrawn: "%{name} was no longer available",
     closed: "Offer to %{name} closed",
+    noOffers: "No offers yet: nobody nearby is free.",
+    earlier: "Earlier offers: %{count}",
   },
   services: {
     add: "Add a service",
@@ -159,7 +160,6 @@ export const operator = {
   unpaid: {
     none: "Nothing is unpaid",
     hint: "Completed jobs whose card couldn't be charged are listed here.",
-    details: "Details",
     settle: "Mark as paid",
     ask: "Was %{amount} paid another way?",
   },

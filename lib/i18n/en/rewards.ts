@@ -2,8 +2,6 @@ export const rewards = {
   yourCode: "Your referral code",
   how: "A friend enters it when signing up. When their first booking is completed, you earn credit.",
   share: "Share",
-  copy: "Copy",
-  copied: "Copied",
   invitation: "Sign up to %{app} with my code: %{code}",
   referrals: "Successful referrals",
   balance: "Credit to spend",

@@ -55,6 +55,7 @@ export const status = {
     payment_failed: "Cancelled: your card was declined",
     free: "You haven't been charged, and you can book again.",
     replaced: "A new booking took its place, at the same price.",
+    late: "You asked for another provider",
   },
   trip: {
     eta: "About %{duration} away",

@@ -11,4 +11,9 @@ export const bookings: Area<"bookings"> = {
     none: "No hay reservas anteriores",
     hint: "Aquí se guardan los trabajos terminados y sus recibos.",
   },
+  cancel: {
+    reason: "Motivo",
+    reasonHint: "El cliente y el operador pueden leerlo.",
+    needsReason: "Indica un motivo de hasta %{limit} caracteres.",
+  },
 };

@@ -11,7 +11,6 @@ export const common: Area<"common"> = {
   saved: "Guardado",
   done: "Listo",
   add: "Añadir",
-  edit: "Editar",
   delete: "Eliminar",
   search: "Buscar",
   retry: "Reintentar",
@@ -84,4 +83,12 @@ export const common: Area<"common"> = {
     title: "País",
     noMatch: "Ningún país coincide. Revisa lo escrito.",
   },
+  contact: {
+    call: "Llamar",
+    sms: "SMS",
+    chat: "Chat",
+  },
+  noApp: "Ninguna app de este dispositivo puede abrirlo.",
+  copy: "Copiar",
+  copied: "Copiado",
 };

@@ -28,5 +28,7 @@ export const home: Area<"home"> = {
       detected: "Tu ubicación actual",
       earlier: "De tu última reserva",
     },
+    tryLatin:
+      "No se encontró ninguna localidad. Prueba con su nombre en letras latinas, como Cairo.",
   },
 };

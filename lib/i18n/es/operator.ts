@@ -44,7 +44,6 @@ export const operator: Area<"operator"> = {
     onTrack: "Según lo previsto",
     late: "El profesional va con retraso",
     unmatched: "Falta poco y aún no hay profesional",
-    takenBy: "Profesional: %{name}",
     call: "Llamar a %{name}",
     address: "Dirección",
     payment: "Pago",
@@ -55,7 +54,7 @@ export const operator: Area<"operator"> = {
     cancelHint:
       "El cliente verá el motivo y no pagará nada. No se puede deshacer.",
     reason: "Motivo de la cancelación",
-    needsReason: "Indica un motivo.",
+    details: "Detalles",
   },
   history: {
     title: "Ofertas e historial",
@@ -65,6 +64,8 @@ export const operator: Area<"operator"> = {
     lapsed: "%{name} no respondió",
     withdrawn: "%{name} ya no estaba disponible",
     closed: "Oferta a %{name} cerrada",
+    noOffers: "Aún sin ofertas: no hay nadie libre cerca.",
+    earlier: "Ofertas anteriores: %{count}",
   },
   services: {
     add: "Añadir servicio",
@@ -165,7 +166,6 @@ export const operator: Area<"operator"> = {
   unpaid: {
     none: "No hay impagos",
     hint: "Aquí aparecen los trabajos completados cuya tarjeta no se pudo cobrar.",
-    details: "Detalles",
     settle: "Marcar como pagado",
     ask: "¿Se pagó %{amount} de otra forma?",
   },

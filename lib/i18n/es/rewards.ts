@@ -4,8 +4,6 @@ export const rewards: Area<"rewards"> = {
   yourCode: "Tu código de invitación",
   how: "Un amigo lo escribe al registrarse. Cuando se completa su primera reserva, ganas saldo.",
   share: "Compartir",
-  copy: "Copiar",
-  copied: "Copiado",
   invitation: "Regístrate en %{app} con mi código: %{code}",
   referrals: "Invitaciones completadas",
   balance: "Saldo disponible",

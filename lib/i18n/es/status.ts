@@ -57,6 +57,7 @@ export const status: Area<"status"> = {
     payment_failed: "Cancelada: tarjeta rechazada",
     free: "No se te ha cobrado y puedes volver a reservar.",
     replaced: "Una nueva reserva la sustituye, al mismo precio.",
+    late: "Pediste otro profesional",
   },
   trip: {
     eta: "A unos %{duration}",

@@ -11,4 +11,9 @@ export const bookings: Area<"bookings"> = {
     none: "Aucune réservation passée",
     hint: "Les interventions terminées et leurs reçus sont ici.",
   },
+  cancel: {
+    reason: "Motif",
+    reasonHint: "Le client et l’opérateur peuvent le lire.",
+    needsReason: "Indiquez un motif de %{limit} caractères au plus.",
+  },
 };

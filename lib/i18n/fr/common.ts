@@ -11,7 +11,6 @@ export const common: Area<"common"> = {
   saved: "Enregistré",
   done: "Terminé",
   add: "Ajouter",
-  edit: "Modifier",
   delete: "Supprimer",
   search: "Rechercher",
   retry: "Réessayer",
@@ -84,4 +83,12 @@ export const common: Area<"common"> = {
     title: "Pays",
     noMatch: "Aucun pays ne correspond. Vérifiez la saisie.",
   },
+  contact: {
+    call: "Appeler",
+    sms: "SMS",
+    chat: "Chat",
+  },
+  noApp: "Aucune application de cet appareil ne peut l’ouvrir.",
+  copy: "Copier",
+  copied: "Copié",
 };

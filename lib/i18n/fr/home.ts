@@ -29,5 +29,7 @@ export const home: Area<"home"> = {
       detected: "Votre position actuelle",
       earlier: "De votre dernière réservation",
     },
+    tryLatin:
+      "Aucune ville trouvée. Essayez son nom en lettres latines, par exemple Cairo.",
   },
 };

@@ -43,7 +43,6 @@ export const operator: Area<"operator"> = {
     onTrack: "Comme prévu",
     late: "Le prestataire est en retard",
     unmatched: "Imminente, sans prestataire",
-    takenBy: "Prestataire : %{name}",
     call: "Appeler %{name}",
     address: "Adresse",
     payment: "Paiement",
@@ -53,7 +52,7 @@ export const operator: Area<"operator"> = {
     askCancel: "Annuler cette réservation ?",
     cancelHint: "Le client voit le motif et ne paie rien. C'est définitif.",
     reason: "Motif de l'annulation",
-    needsReason: "Indiquez un motif.",
+    details: "Détails",
   },
   history: {
     title: "Offres et historique",
@@ -63,6 +62,8 @@ export const operator: Area<"operator"> = {
     lapsed: "%{name} n'a pas répondu",
     withdrawn: "%{name} n'était plus disponible",
     closed: "Offre à %{name} close",
+    noOffers: "Aucune offre pour l’instant : personne n’est libre à proximité.",
+    earlier: "Offres précédentes : %{count}",
   },
   services: {
     add: "Ajouter un service",
@@ -163,7 +164,6 @@ export const operator: Area<"operator"> = {
   unpaid: {
     none: "Aucun impayé",
     hint: "Les interventions terminées dont la carte n'a pu être débitée figurent ici.",
-    details: "Détails",
     settle: "Marquer comme payé",
     ask: "%{amount} a-t-il été payé autrement ?",
   },

@@ -116,6 +116,7 @@ export const provider: Area<"provider"> = {
       provider_dropped:
         "Elle a été rendue, pour qu’un autre prestataire la prenne.",
       payment_failed: "La carte du client a été refusée.",
+      late: "Vous étiez en retard, le client a donc demandé quelqu’un d’autre.",
     },
     progress: "Étape %{step} sur %{steps}",
   },
@@ -123,10 +124,6 @@ export const provider: Area<"provider"> = {
     title: "Mission",
     details: "Détails de la mission",
     directions: "Ouvrir la carte",
-    call: "Appeler",
-    sms: "SMS",
-    chat: "Chat",
-    noApp: "Aucune application de cet appareil ne peut l’ouvrir.",
     note: "Note du client",
     reason: "Motif indiqué",
     rated: "Note de %{stars} sur 5",
@@ -148,16 +145,12 @@ export const provider: Area<"provider"> = {
     beforeArrival:
       "Le client est prévenu et nous cherchons un autre prestataire. La mission ne vous sera plus proposée.",
     afterArrival: "La réservation prend fin et le client ne paie rien.",
-    reason: "Motif",
-    reasonHint: "Le client et l’opérateur peuvent le lire.",
-    needsReason: "Indiquez un motif de %{limit} caractères au plus.",
     common: {
       time: "Je ne peux pas arriver à temps",
       vehicle: "Problème de véhicule",
       absent: "Personne à l’adresse",
       parts: "Je n’ai pas les pièces nécessaires",
     },
-    keep: "Garder la mission",
   },
   agenda: {
     filter: "Quelles missions",

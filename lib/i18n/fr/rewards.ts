@@ -4,8 +4,6 @@ export const rewards: Area<"rewards"> = {
   yourCode: "Votre code de parrainage",
   how: "Un proche le saisit à l'inscription. Sa première réservation terminée, vous gagnez un crédit.",
   share: "Partager",
-  copy: "Copier",
-  copied: "Copié",
   invitation: "Inscris-toi sur %{app} avec mon code : %{code}",
   referrals: "Parrainages réussis",
   balance: "Crédit disponible",

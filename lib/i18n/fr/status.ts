@@ -57,6 +57,7 @@ export const status: Area<"status"> = {
     payment_failed: "Annulée : carte refusée",
     free: "Rien n’a été débité. Vous pouvez réserver à nouveau.",
     replaced: "Une nouvelle réservation la remplace, au même prix.",
+    late: "Vous avez demandé un autre prestataire",
   },
   trip: {
     eta: "À environ %{duration}",

@@ -11,4 +11,9 @@ export const bookings: Area<"bookings"> = {
     none: "कोई पिछली बुकिंग नहीं",
     hint: "पूरे हुए काम और रसीदें यहाँ रहती हैं।",
   },
+  cancel: {
+    reason: "कारण",
+    reasonHint: "ग्राहक और ऑपरेटर इसे पढ़ सकते हैं।",
+    needsReason: "अधिकतम %{limit} अक्षरों में कारण बताएँ।",
+  },
 };

@@ -11,7 +11,6 @@ export const common: Area<"common"> = {
   saved: "सहेजा गया",
   done: "हो गया",
   add: "जोड़ें",
-  edit: "बदलें",
   delete: "हटाएँ",
   search: "खोजें",
   retry: "फिर कोशिश करें",
@@ -84,4 +83,12 @@ export const common: Area<"common"> = {
     title: "देश",
     noMatch: "कोई देश नहीं मिला। वर्तनी जाँचें।",
   },
+  contact: {
+    call: "कॉल",
+    sms: "SMS",
+    chat: "चैट",
+  },
+  noApp: "इस डिवाइस पर इसे खोलने वाला कोई ऐप नहीं है।",
+  copy: "कॉपी करें",
+  copied: "कॉपी हो गया",
 };

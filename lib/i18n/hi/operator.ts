@@ -40,7 +40,6 @@ export const operator: Area<"operator"> = {
     onTrack: "ठीक चल रही",
     late: "प्रदाता को देर हो गई है",
     unmatched: "समय पास है, अभी कोई प्रदाता नहीं",
-    takenBy: "प्रदाता: %{name}",
     call: "%{name} को कॉल करें",
     address: "पता",
     payment: "भुगतान",
@@ -51,7 +50,7 @@ export const operator: Area<"operator"> = {
     cancelHint:
       "ग्राहक को कारण बताया जाएगा और उसे कुछ नहीं देना होगा। इसे पलटा नहीं जा सकता।",
     reason: "रद्द करने का कारण",
-    needsReason: "कारण बताएँ।",
+    details: "विवरण",
   },
   history: {
     title: "ऑफ़र और इतिहास",
@@ -61,6 +60,8 @@ export const operator: Area<"operator"> = {
     lapsed: "%{name} ने जवाब नहीं दिया",
     withdrawn: "%{name} अब उपलब्ध नहीं",
     closed: "%{name} का ऑफ़र बंद हुआ",
+    noOffers: "अभी कोई ऑफ़र नहीं: आस-पास कोई खाली नहीं है।",
+    earlier: "पहले के ऑफ़र: %{count}",
   },
   services: {
     add: "सेवा जोड़ें",
@@ -158,7 +159,6 @@ export const operator: Area<"operator"> = {
   unpaid: {
     none: "कुछ बकाया नहीं",
     hint: "जिन पूरे कामों का कार्ड से भुगतान नहीं हुआ, वे यहाँ दिखते हैं।",
-    details: "विवरण",
     settle: "भुगतान दर्ज करें",
     ask: "क्या %{amount} किसी और तरीके से मिला?",
   },

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-import { Column } from "@/components/ui/layout";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useT } from "@/hooks/use-language";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Column } from "./layout";
 
 const FOLDED_LINES = 3;
 const FOLDED_LENGTH = 140;
