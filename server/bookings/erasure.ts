@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNotNull, or } from "drizzle-orm";
+import { and, eq, gt, inArray, isNotNull, or } from "drizzle-orm";
 import { bookings, messages, ratings } from "@/drizzle/schema";
+import { CONTACT_AFTERLIFE } from "@/shared/scheduling";
 import type { Tx } from "../db/tx";
 
 /** Threads, comments and reasons go whoever wrote them, since the other side may have used the person's name or address. */
@@ -12,6 +13,12 @@ export async function eraseFromBookings(tx: Tx, userId: string): Promise<void> {
     .select({ id: bookings.id })
     .from(bookings)
     .where(theirs);
+  // A message being sent holds its booking's lock, and must not outlive the deletion that it raced.
+  await tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(theirs, gt(bookings.endedAt, tx.now() - CONTACT_AFTERLIFE)))
+    .for("no key update");
   await tx.db
     .update(bookings)
     .set({ cancelReason: null })
