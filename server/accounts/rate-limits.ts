@@ -9,7 +9,8 @@ import {
 import { Failure } from "../failure";
 import { digest } from "./sessions";
 
-export const RATE_LIMITS = {
+/** Timed by the machine's clock, which the library reads itself. So the demo's skips lift no block. */
+const RATE_LIMITS = {
   failedPasswords: { points: 10, duration: 15 * 60 },
   registrations: { points: 60, duration: 60 },
   requests: { points: 1200, duration: 60 },

@@ -1,10 +1,6 @@
 import type { UserRow } from "@/drizzle/schema";
 import type { ParsedInput, SignedIn } from "@/shared/contract";
-import {
-  hashPassword,
-  passwordMatches,
-  temporaryPassword,
-} from "../accounts/passwords";
+import { hashPassword, passwordMatches } from "../accounts/passwords";
 import {
   digest,
   openSession,
@@ -17,10 +13,9 @@ import {
   insertUser,
   lockUser,
   presentAccount,
-  updateUser,
 } from "../accounts/users";
 import type { Tx } from "../db/tx";
-import { Failure, found } from "../failure";
+import { Failure } from "../failure";
 import { insertProfile } from "../providers/profiles";
 import { recordReferral } from "../rewards/rewards";
 import { lockInstallation } from "../settings/settings";
@@ -29,7 +24,7 @@ import type { Runtime } from "./runtime";
 
 type Registration = ParsedInput<"POST /auth/register">["body"];
 
-const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
+export const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
   token: await openSession(tx, user.id),
   user: presentAccount(user),
 });
@@ -113,64 +108,4 @@ export function signOut({ transact }: Runtime, caller: Caller): Promise<void> {
     await revokeSessions(tx, caller.id, caller.tokenHash);
     if (caller.role === "provider") await goOffline(tx, caller.id);
   });
-}
-
-async function setPassword(
-  tx: Tx,
-  userId: string,
-  passwordHash: string,
-): Promise<UserRow> {
-  const user = await updateUser(tx.db, userId, { passwordHash });
-  await revokeSessions(tx, userId);
-  return user;
-}
-
-export async function changePassword(
-  { db, limits, transact }: Runtime,
-  { id }: Caller,
-  currentPassword: string,
-  newPassword: string,
-): Promise<SignedIn> {
-  const { phone, passwordHash } = found(await findUser(db, "id", id));
-  if (
-    !(await limits.guardPassword(phone ?? id, () =>
-      passwordMatches(passwordHash, currentPassword),
-    ))
-  )
-    throw new Failure("wrong_password");
-  const newHash = await hashPassword(newPassword);
-  return transact(async (tx) => {
-    // A change or reset since the check has revoked the caller's token, and must stand.
-    if ((await lockUser(tx, id)).passwordHash !== passwordHash)
-      throw new Failure("unauthenticated");
-    return signedIn(tx, await setPassword(tx, id, newHash));
-  });
-}
-
-/** Signs the user out everywhere, lifts any sign-in block, and gives the new password. */
-export async function resetPassword(
-  { limits, transact }: Runtime,
-  user: UserRow,
-): Promise<string> {
-  const password = temporaryPassword();
-  const passwordHash = await hashPassword(password);
-  await transact(async (tx) => {
-    await setPassword(tx, user.id, passwordHash);
-    if (user.role === "provider") await goOffline(tx, user.id);
-  });
-  if (user.phone) await limits.forgetFailedPasswords(user.phone);
-  return password;
-}
-
-export async function issueTemporaryPassword(
-  runtime: Runtime,
-  phone: string,
-): Promise<{ name: string; password: string }> {
-  const user = found(await findUser(runtime.db, "phone", phone));
-  if (user.role === "operator")
-    throw new Failure(
-      "forbidden",
-      "An operator's password is reset on the server.",
-    );
-  return { name: user.name, password: await resetPassword(runtime, user) };
 }

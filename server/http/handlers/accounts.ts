@@ -4,12 +4,8 @@ import { recentAddresses } from "../../bookings/lists";
 import { found } from "../../failure";
 import { readRewards } from "../../rewards/rewards";
 import { deleteAccount } from "../../workflows/account-life";
-import {
-  changePassword,
-  register,
-  signIn,
-  signOut,
-} from "../../workflows/sign-in";
+import { changePassword } from "../../workflows/new-password";
+import { register, signIn, signOut } from "../../workflows/sign-in";
 import { asList, type Handlers } from "../handler-types";
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {

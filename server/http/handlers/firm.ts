@@ -15,7 +15,7 @@ import {
 } from "../../emergency/contacts";
 import { readFirmSettings, updateFirmSettings } from "../../settings/settings";
 import { changeFirm } from "../../workflows/firm-changes";
-import { issueTemporaryPassword } from "../../workflows/sign-in";
+import { issueTemporaryPassword } from "../../workflows/new-password";
 import { asList, type Handlers } from "../handler-types";
 
 export const firmHandlers: Handlers<
