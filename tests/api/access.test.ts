@@ -1,12 +1,12 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { routes } from "@/shared/contract";
 import { demoRoutes } from "@/shared/contract/demo";
 import { clientEventSchema } from "@/shared/contract/socket";
 import { toIso } from "@/shared/durations";
 import { setScene } from "../support/every-route";
-import { kmNorth, setUpFirm } from "../support/people";
+import { kmNorth } from "../support/people";
 import { sendToRoute } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { readEveryTable } from "../support/whole-database";
 
@@ -92,12 +92,7 @@ const CODES = {
 };
 const EVENTS = clientEventSchema.options.map(({ shape }) => shape.type.value);
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 /** Gives the failure's code, and checks a success against the contract, extra fields included. */
 async function callRoute(name, request, { token }) {

@@ -1,21 +1,17 @@
 import { once } from "node:events";
 import fc from "fast-check";
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-  vi,
-} from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { routes } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { setScene } from "../support/every-route";
-import { setUpFirm } from "../support/people";
 import { sendToRoute } from "../support/raw-http";
+import {
+  firm,
+  freezeRateLimitClock,
+  server,
+  shareFirm,
+} from "../support/shared-server";
 import { damaged, extreme, malformedRequests } from "../support/spoiled-input";
-import { startTestServer } from "../support/test-server";
 import { openTestSocket } from "../support/test-socket";
 import { readEveryTable } from "../support/whole-database";
 
@@ -29,18 +25,10 @@ const FAILURE = {
   message: expect.stringMatching(/\w/),
 };
 
-let server, firm;
-beforeAll(async () => {
-  // Rate limits go by the real clock, and would otherwise answer in place of the routes.
-  vi.useFakeTimers({ toFake: ["Date"] });
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
+// Or the rate limits would answer in place of the routes.
+freezeRateLimitClock();
+shareFirm();
 beforeEach(() => void vi.advanceTimersByTime(15 * MINUTE));
-afterAll(async () => {
-  await server.close();
-  vi.useRealTimers();
-});
 
 async function unchangedBy(work) {
   const before = await readEveryTable(server);

@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 import { MINUTE, SECOND } from "@/shared/durations";
-import { kmNorth, outcomeOf } from "../support/people";
+import { allPages } from "../support/all-pages";
+import { outcomeOf } from "../support/people";
 import {
+  addProviders,
   customer,
   firm,
   historyOf,
@@ -12,26 +14,14 @@ import {
 
 shareServer();
 
-async function allPages(person, route, query = {}) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await person.call(route, {
-      query: { ...query, cursor, limit: 2 },
-    });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
+const inPairs = (person, route, query = {}) =>
+  allPages(person, route, { query: { ...query, limit: 2 } });
 
 const idsOf = (items) => items.map(({ id }) => id);
 
 describe("history", () => {
   test("gives the operator every offer and status with who and when, and the others less", async () => {
-    const providers = [];
-    for (const km of [1, 2, 3, 4])
-      providers.push(await firm.addProvider({ at: kmNorth(km) }));
+    const providers = await addProviders(1, 2, 3, 4);
     const [a, b, c, d] = providers;
     const { id } = await customer.book();
     await a.decline(id);
@@ -108,7 +98,7 @@ test("upcoming bookings come soonest first and past ones latest first, once each
     bookings.push(await customer.book({ scheduledFor: time && today(time) }));
   for (const { id } of bookings.slice(6)) await customer.cancel(id);
 
-  const upcoming = await allPages(customer, "GET /bookings", {
+  const upcoming = await inPairs(customer, "GET /bookings", {
     scope: "upcoming",
   });
   expect(idsOf(upcoming).sort()).toEqual(idsOf(bookings.slice(0, 6)).sort());
@@ -117,7 +107,7 @@ test("upcoming bookings come soonest first and past ones latest first, once each
     ...["14:00", "16:00", "16:00", "16:00", "18:00"].map(today),
   ]);
   expect(
-    idsOf(await allPages(customer, "GET /bookings", { scope: "past" })),
+    idsOf(await inPairs(customer, "GET /bookings", { scope: "past" })),
   ).toEqual(idsOf([7, 8, 6].map((index) => bookings[index])));
   expect(
     (await customer.call("GET /bookings", { query: { limit: 2 } })).total,
@@ -148,7 +138,7 @@ test("a provider's list has accepted jobs, and no cards", async () => {
   await provider.accept(ahead.id);
   await customer.book();
   const listed = async (scope) =>
-    idsOf(await allPages(provider, "GET /bookings", { scope }));
+    idsOf(await inPairs(provider, "GET /bookings", { scope }));
   expect([await listed("upcoming"), await listed("past")]).toEqual([
     [ahead.id],
     [done.id],
@@ -156,10 +146,7 @@ test("a provider's list has accepted jobs, and no cards", async () => {
 });
 
 test("the operator's list puts first the late jobs, and those within 2 hours that nobody has taken", async () => {
-  const [a, b] = [
-    await firm.addProvider(),
-    await firm.addProvider({ at: kmNorth(2) }),
-  ];
+  const [a, b] = await addProviders(1, 2);
   const book = async (time) =>
     (await customer.book({ scheduledFor: time && today(time) })).id;
   const late = await book(null);
@@ -181,7 +168,7 @@ test("the operator's list puts first the late jobs, and those within 2 hours tha
   server.clock.advance(15 * MINUTE);
 
   const listed = (
-    await allPages(firm.operator, "GET /operator/bookings")
+    await inPairs(firm.operator, "GET /operator/bookings")
   ).filter(({ customerId }) => customerId === customer.id);
   expect(listed.map(({ id, atRisk }) => [id, atRisk])).toEqual([
     [late, true],

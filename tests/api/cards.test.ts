@@ -1,16 +1,12 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { DAY, HOUR, toIso } from "@/shared/durations";
 import { refusalOf, setUpFirm } from "../support/people";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { startTestServer } from "../support/test-server";
 import { openTrade } from "../support/trade";
 import { findInDatabase, readEveryTable } from "../support/whole-database";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 const BY_CARD = { paymentMethod: "card" };
 const DECLINING = "4000 0000 0000 0002";

@@ -1,16 +1,11 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY, toIso } from "@/shared/durations";
-import { setUpFirm } from "../support/people";
-import { startTestServer } from "../support/test-server";
+import { allPages } from "../support/all-pages";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { openTrade } from "../support/trade";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 async function connect(person, bookingId) {
   const socket = await openTestSocket(server, person);
@@ -21,19 +16,8 @@ async function connect(person, bookingId) {
   };
 }
 
-async function threadOf(person, id) {
-  const messages = [];
-  let cursor;
-  do {
-    const page = await person.call("GET /bookings/:id/messages", {
-      params: { id },
-      query: { cursor },
-    });
-    messages.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return messages;
-}
+const threadOf = (person, id) =>
+  allPages(person, "GET /bookings/:id/messages", { params: { id } });
 const textsOf = async (person, id) =>
   (await threadOf(person, id)).map(({ text }) => text);
 
@@ -105,9 +89,12 @@ test("messages sent again after a lost connection or a restart are neither lost 
     const echoed = (await twin.heardSoFar()).map(({ clientId }) => clientId);
     expect([...new Set(echoed)].sort()).toEqual([...texts].sort());
   }
-  expect((await answering.heardSoFar()).map(({ text }) => text).sort()).toEqual(
-    [...texts].sort(),
-  );
+  // A twin can hear of a message before its first sender's commit has been announced.
+  await expect
+    .poll(async () =>
+      (await answering.heardSoFar()).map(({ text }) => text).sort(),
+    )
+    .toEqual([...texts].sort());
 
   await server.stop();
   await server.start();

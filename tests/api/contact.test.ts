@@ -1,16 +1,11 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { DAY, HOUR, SECOND, toIso } from "@/shared/durations";
-import { kmNorth, LONDON, refusalOf, setUpFirm } from "../support/people";
-import { startTestServer } from "../support/test-server";
+import { kmNorth, LONDON, refusalOf } from "../support/people";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { addCoupon, openTrade } from "../support/trade";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 /** Everything that a person can fetch about a booking, as one text. */
 async function allSeenBy(person, id) {

@@ -1,15 +1,11 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
-import { LONDON, refusalOf, setUpFirm } from "../support/people";
-import { startTestServer } from "../support/test-server";
+import { allPages } from "../support/all-pages";
+import { LONDON, refusalOf } from "../support/people";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { addCoupon, openTrade } from "../support/trade";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 const coupon = (terms?) => addCoupon(server, firm, terms);
 const fromNow = (duration) => toIso(server.clock.now() + duration);
@@ -242,15 +238,10 @@ test("an operator can change a coupon's kind, but not its count", async () => {
 test("the list gives every coupon once, even across a page that ends on the longest code", async () => {
   await coupon({ code: "छ".repeat(64) });
   await coupon({ code: "🎁".repeat(64) });
-  const codes = [];
-  let cursor;
-  do {
-    const page = await firm.operator.call("GET /operator/coupons", {
-      query: { limit: 1, cursor },
-    });
-    codes.push(...page.items.map(({ code }) => code));
-    cursor = page.nextCursor;
-  } while (cursor);
-  const stored = await server.query("select code from coupons order by code");
-  expect(codes).toEqual(stored.map(({ code }) => code));
+  const listed = await allPages(firm.operator, "GET /operator/coupons", {
+    query: { limit: 1 },
+  });
+  expect(listed).toMatchObject(
+    await server.query("select code from coupons order by code"),
+  );
 });

@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { DAY, MINUTE, SECOND, toIso } from "@/shared/durations";
-import { kmNorth, outcomeOf } from "../support/people";
+import { outcomeOf } from "../support/people";
 import {
+  addProviders,
   askedFor,
   cardsOf,
   customer,
@@ -51,10 +52,7 @@ test.each([null, today("14:00")])(
 );
 
 test("a Now booking whose server is down from 12:00:30 to 12:11 expires, is released, and is offered no more", async () => {
-  const [first, second] = [
-    await firm.addProvider(),
-    await firm.addProvider({ at: kmNorth(2) }),
-  ];
+  const [first, second] = await addProviders(1, 2);
   await customer.addCard();
   const booking = await customer.book({ paymentMethod: "card" });
   await server.travelTo(today("12:00:30"));
@@ -69,10 +67,7 @@ test("a Now booking whose server is down from 12:00:30 to 12:11 expires, is rele
 });
 
 test("a restart keeps an open card, its deadline, and the opening of later offers", async () => {
-  const [first, second] = [
-    await firm.addProvider(),
-    await firm.addProvider({ at: kmNorth(2) }),
-  ];
+  const [first, second] = await addProviders(1, 2);
   const now = await customer.book();
   const later = await customer.book({
     scheduledFor: toIso(TEST_START + DAY + MINUTE),
@@ -100,10 +95,7 @@ test("a jump past both the opening and the expiry makes no offer", async () => {
 });
 
 test("a clock that is set back undoes nothing, and the search goes on", async () => {
-  const [first, second] = [
-    await firm.addProvider(),
-    await firm.addProvider({ at: kmNorth(2) }),
-  ];
+  const [first, second] = await addProviders(1, 2);
   const { id } = await customer.book();
   await server.advance(MINUTE);
   await server.advance(-30 * SECOND);

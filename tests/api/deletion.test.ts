@@ -1,21 +1,16 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import sharp from "sharp";
 import { digest } from "@/server/accounts/sessions";
 import { routes } from "@/shared/contract";
 import { DAY, MINUTE, toIso } from "@/shared/durations";
-import { refusalOf, setUpFirm } from "../support/people";
+import { refusalOf } from "../support/people";
 import { sendRaw } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { addCoupon, openTrade } from "../support/trade";
 import { findInDatabase } from "../support/whole-database";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 const amounts = () =>
   server.query(
@@ -266,5 +261,20 @@ test("requests that race a deletion leave nothing behind", async () => {
         customer.id,
       ]),
     ).toEqual([]);
+  }
+});
+
+test("messages that race a provider's deletion leave nothing behind", async () => {
+  for (let round = 0; round < 5; round++) {
+    const { customer, provider, job } = await openTrade(firm);
+    const bookingId = await job("completed");
+    const { send, next, heardSoFar } = await openTestSocket(server, customer);
+    const text = `Raced message ${round}`;
+    for (let count = 0; count < 50; count++)
+      send({ type: "chat.send", bookingId, text });
+    await next("chat.message");
+    await provider.call("DELETE /me");
+    await heardSoFar();
+    expect(await findInDatabase(server, [text])).toEqual([]);
   }
 });

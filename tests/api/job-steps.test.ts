@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { DAY, HOUR, MINUTE, SECOND } from "@/shared/durations";
-import { kmNorth, outcomeOf, refusalOf } from "../support/people";
+import { outcomeOf, refusalOf } from "../support/people";
 import {
+  addProviders,
   cardsOf,
   customer,
   firm,
@@ -101,15 +102,20 @@ test("a provider has one started job at a time", async () => {
 
 test("a cash job is complete only once the cash is received", async () => {
   const { id, provider } = await jobAt("in_progress");
-  const complete = provider.call("POST /bookings/:id/progress", {
-    params: { id },
-    body: { status: "completed" },
-  });
-  expect(await outcomeOf(complete)).toBe("cash_not_confirmed");
+  for (const cashReceived of [undefined, false])
+    expect(
+      await refusalOf(
+        provider.call("POST /bookings/:id/progress", {
+          params: { id },
+          body: { status: "completed", cashReceived },
+        }),
+      ),
+    ).toMatchObject({ status: 422, code: "cash_not_confirmed" });
   expect(await customer.read(id)).toMatchObject({
     status: "in_progress",
     paymentStatus: "pending",
   });
+  expect((await provider.progress(id, "completed")).paymentStatus).toBe("paid");
 });
 
 describe("cancelling", () => {
@@ -221,9 +227,7 @@ test("moving on ends lateness", async () => {
 });
 
 test("the socket tells each side what concerns them, in order", async () => {
-  const providers = [];
-  for (const km of [1, 2, 3, 4])
-    providers.push(await firm.addProvider({ at: kmNorth(km) }));
+  const providers = await addProviders(1, 2, 3, 4);
   const sockets = await Promise.all(
     [customer, ...providers].map((person) => openTestSocket(server, person)),
   );

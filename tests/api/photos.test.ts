@@ -1,16 +1,13 @@
 import sharp from "sharp";
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { setUpFirm } from "../support/people";
+import { beforeAll, expect, test } from "vitest";
 import { sendRaw } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import { firm, server, shareFirm } from "../support/shared-server";
 
-let server, firm, provider;
+shareFirm();
+let provider;
 beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
   provider = await firm.addProvider();
 });
-afterAll(() => server.close());
 
 const plain = (width = 40, height = 30, background = "#0000ff") =>
   sharp({ create: { width, height, channels: 4, background } });

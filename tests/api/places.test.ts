@@ -1,16 +1,11 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { MINUTE } from "@/shared/durations";
-import { DELHI, LONDON, refusalOf, setUpFirm } from "../support/people";
+import { DELHI, LONDON, refusalOf } from "../support/people";
 import { sendRaw } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTrade } from "../support/trade";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 const signedOut = async (path) => (await sendRaw(server, `GET ${path}`)).body;
 

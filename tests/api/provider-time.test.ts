@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { MINUTE, SECOND } from "@/shared/durations";
 import { kmNorth, LONDON, outcomeOf } from "../support/people";
 import {
+  addProviders,
   cardsOf,
   customer,
   firm,
@@ -147,10 +148,7 @@ test.each([
 ])(
   "of a Now card and one for later, accepting number %i leaves the other (%s) %s",
   async (taken, time, fate) => {
-    const [near, far] = [
-      await firm.addProvider(),
-      await firm.addProvider({ at: kmNorth(2) }),
-    ];
+    const [near, far] = await addProviders(1, 2);
     const ids = [
       (await customer.book()).id,
       (await customer.book({ scheduledFor: today(time) })).id,

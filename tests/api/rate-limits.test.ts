@@ -1,21 +1,17 @@
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { MINUTE, SECOND } from "@/shared/durations";
-import { PASSWORD, refusalOf, setUpFirm } from "../support/people";
+import { PASSWORD, refusalOf } from "../support/people";
 import { sendRaw } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import {
+  firm,
+  freezeRateLimitClock,
+  server,
+  shareFirm,
+} from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 
-let server, firm;
-beforeAll(async () => {
-  // These limits go by the machine's clock, which the demo's skips do not move.
-  vi.useFakeTimers({ toFake: ["Date"] });
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(async () => {
-  await server.close();
-  vi.useRealTimers();
-});
+freezeRateLimitClock();
+shareFirm();
 
 const limitedFor = (seconds) => ({
   status: 429,

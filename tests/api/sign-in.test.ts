@@ -1,39 +1,18 @@
-import {
-  afterAll,
-  beforeAll,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-} from "vitest";
-import { apiCaller } from "@/server/demo/api-client";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
-import {
-  PASSWORD,
-  refusalOf,
-  registerPerson,
-  setUpFirm,
-} from "../support/people";
+import { PASSWORD, refusalOf, registerPerson, signIn } from "../support/people";
 import { sendRaw } from "../support/raw-http";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { SETUP_CODE, startTestServer } from "../support/test-server";
 import { openTestSocket } from "../support/test-socket";
 import { openTrade } from "../support/trade";
 import { findInDatabase } from "../support/whole-database";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 const UNAUTHENTICATED = { status: 401, code: "unauthenticated" };
 const FORBIDDEN = { status: 403, code: "forbidden" };
 
-const signIn = ({ phone }, password = PASSWORD) =>
-  apiCaller(() => server.url)("POST /auth/sign-in", {
-    body: { phone, password },
-  });
 const statusWith = async ({ token }) =>
   (await sendRaw(server, "GET /me", { token })).status;
 const changePassword = (person, newPassword, currentPassword = PASSWORD) =>
@@ -46,9 +25,13 @@ describe("passwords", () => {
     "%j is allowed, and must be typed exactly",
     async (password) => {
       const customer = await firm.addCustomer({ password });
-      expect((await signIn(customer, password)).user).toEqual(customer.user);
+      expect((await signIn(server, customer, password)).user).toEqual(
+        customer.user,
+      );
       expect(
-        await refusalOf(signIn(customer, [...password].slice(0, -1).join(""))),
+        await refusalOf(
+          signIn(server, customer, [...password].slice(0, -1).join("")),
+        ),
       ).toMatchObject(UNAUTHENTICATED);
     },
   );
@@ -65,20 +48,24 @@ describe("passwords", () => {
 
   test("an accent matches however the keyboard composed it", async () => {
     const customer = await firm.addCustomer({ password: "contrase\u00f1a" });
-    expect((await signIn(customer, "contrasen\u0303a")).user.id).toBe(
+    expect((await signIn(server, customer, "contrasen\u0303a")).user.id).toBe(
       customer.id,
     );
   });
 
   test("a wrong one and an unknown phone get the same answer", async () => {
-    const wrong = await refusalOf(signIn(await firm.addCustomer(), "wrong"));
+    const wrong = await refusalOf(
+      signIn(server, await firm.addCustomer(), "wrong"),
+    );
     expect(wrong).toMatchObject(UNAUTHENTICATED);
-    expect(await refusalOf(signIn({ phone: "+442079460001" }))).toEqual(wrong);
+    expect(await refusalOf(signIn(server, { phone: "+442079460001" }))).toEqual(
+      wrong,
+    );
   });
 
   test("neither they nor tokens are stored", async () => {
     const customer = await firm.addCustomer();
-    const { token } = await signIn(customer);
+    const { token } = await signIn(server, customer);
     expect(token).not.toBe(customer.token);
     expect(Buffer.from(token, "base64url")).toHaveLength(32);
     expect(
@@ -105,7 +92,7 @@ describe("passwords", () => {
       (_, at) => outcomes[at].status === "fulfilled",
     );
     expect(stood).toHaveLength(1);
-    await signIn(customer, stood[0]);
+    await signIn(server, customer, stood[0]);
   });
 
   test("a change needs the current one, and a slip signs nobody out", async () => {
@@ -120,7 +107,7 @@ describe("passwords", () => {
 describe("revocation", () => {
   test("signing out ends that token and its socket, and no other", async () => {
     const phone = await firm.addCustomer();
-    const tablet = await signIn(phone);
+    const tablet = await signIn(server, phone);
     const [leaving, staying] = [
       await openTestSocket(server, phone),
       await openTestSocket(server, tablet),
@@ -142,7 +129,7 @@ describe("revocation", () => {
     "%s ends every token, socket and the old password",
     async (_name, revoke) => {
       const person = await firm.addCustomer();
-      const devices = [person, await signIn(person)];
+      const devices = [person, await signIn(server, person)];
       const sockets = await Promise.all(
         devices.map((device) => openTestSocket(server, device)),
       );
@@ -150,7 +137,9 @@ describe("revocation", () => {
       for (const { closed } of sockets)
         expect(await closed).toBe(CLOSE_TOKEN_REVOKED);
       expect(await Promise.all(devices.map(statusWith))).toEqual([401, 401]);
-      expect(await refusalOf(signIn(person))).toMatchObject(UNAUTHENTICATED);
+      expect(await refusalOf(signIn(server, person))).toMatchObject(
+        UNAUTHENTICATED,
+      );
     },
   );
 
@@ -173,7 +162,7 @@ describe("revocation", () => {
     const { provider, book } = await openTrade(firm);
     await provider.call("POST /auth/sign-out");
     await book();
-    const call = apiCaller(() => server.url, (await signIn(provider)).token);
+    const { call } = await signIn(server, provider);
     expect([
       (await call("GET /provider/profile")).online,
       (await call("GET /provider/offers")).items,
@@ -187,13 +176,10 @@ describe("a temporary password", () => {
     async (role) => {
       const person = await registerPerson(server, role);
       for (let guess = 0; guess < 10; guess++)
-        await refusalOf(signIn(person, "forgotten"));
+        await refusalOf(signIn(server, person, "forgotten"));
       const { name, password } = await resetPassword(person);
       expect(name).toBe(person.name);
-      const call = apiCaller(
-        () => server.url,
-        (await signIn(person, password)).token,
-      );
+      const { call } = await signIn(server, person, password);
       expect(
         await statusWith(
           await changePassword({ call }, "my own again", password),
@@ -233,8 +219,10 @@ test("a phone has one account, however it is written and however fast", async ()
     await refusalOf(other.call("PATCH /me", { body: { phone: spellings[1] } })),
   ).toMatchObject({ status: 409, code: "phone_taken" });
   await other.call("PATCH /me", { body: { phone: "+44 20 7946 0004" } });
-  expect((await signIn({ phone: "+442079460004" })).user.id).toBe(other.id);
-  expect(await refusalOf(signIn(other))).toMatchObject(UNAUTHENTICATED);
+  expect((await signIn(server, { phone: "+442079460004" })).user.id).toBe(
+    other.id,
+  );
+  expect(await refusalOf(signIn(server, other))).toMatchObject(UNAUTHENTICATED);
 });
 
 test("nobody can make themselves operator, approved or richer", async () => {

@@ -1,19 +1,14 @@
 import fc from "fast-check";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { codeField } from "@/shared/contract/fields";
 import { toE164 } from "@/shared/phone";
-import { LONDON, PASSWORD, refusalOf, setUpFirm } from "../support/people";
+import { LONDON, PASSWORD, refusalOf } from "../support/people";
 import { sendRaw } from "../support/raw-http";
-import { startTestServer } from "../support/test-server";
+import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { openTrade } from "../support/trade";
 
-let server, firm;
-beforeAll(async () => {
-  server = await startTestServer();
-  firm = await setUpFirm(server);
-});
-afterAll(() => server.close());
+shareFirm();
 
 describe("phones", () => {
   test.each([

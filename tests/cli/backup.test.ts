@@ -3,10 +3,11 @@ import { expect, onTestFinished, test } from "vitest";
 import { writeBackup } from "@/server/db/backup/write-backup";
 import { openDatabase } from "@/server/db/open";
 import { runCommand } from "../support/command";
-import { fillEveryTable, readEveryTable } from "../support/sample-firm";
+import { fillEveryTable } from "../support/sample-firm";
 import { temporaryFolder } from "../support/temporary-folder";
 import { createTestDatabase } from "../support/test-database";
 import { startTestServer } from "../support/test-server";
+import { readEveryTable } from "../support/whole-database";
 
 // The test database is PostgreSQL under `npm run test:postgres`, so data then crosses both ways.
 test("a firm moves into a new embedded folder, and from there into the test database", async () => {

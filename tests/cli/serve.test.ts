@@ -1,5 +1,5 @@
+import { once } from "node:events";
 import { expect, onTestFinished, test } from "vitest";
-import { apiCaller } from "@/server/demo/api-client";
 import { MINUTE } from "@/shared/durations";
 import { runCommand, startCommand } from "../support/command";
 import {
@@ -8,7 +8,9 @@ import {
   refusalOf,
   registerPerson,
   setUpFirm,
+  signIn,
 } from "../support/people";
+import { beginRequest } from "../support/raw-http";
 import { createTestDatabase } from "../support/test-database";
 import { SETUP_CODE } from "../support/test-server";
 import { openTestSocket } from "../support/test-socket";
@@ -66,6 +68,26 @@ test.each(["SIGTERM", "SIGINT"])(
   },
 );
 
+test("a request under way at SIGTERM is answered before the exit", async () => {
+  const server = await installation();
+  const customer = await registerPerson(server, "customer");
+  const { closed } = await openTestSocket(server, customer);
+  const { outgoing, reply } = beginRequest(server, "PATCH /me", {
+    token: customer.token,
+    headers: { expect: "100-continue" },
+  });
+  await once(outgoing, "continue");
+
+  const stopped = server.stop();
+  await closed;
+  outgoing.end(JSON.stringify({ name: "Just in time" }));
+  expect(await reply).toMatchObject({
+    status: 200,
+    body: { name: "Just in time" },
+  });
+  expect(await stopped).toMatchObject({ code: 0 });
+});
+
 test("a booking survives kill -9, and expires on time with nobody asking", async () => {
   const server = await installation({ CARD_GATEWAY: "local" });
   const customer = await (await setUpFirm(server)).addCustomer();
@@ -114,12 +136,8 @@ test("account rescues a locked-out operator, and makes another", async () => {
   const customer = await registerPerson(server, "customer", {
     phone: "+442079460958",
   });
-  const signIn = (phone, password) =>
-    apiCaller(() => server.url)("POST /auth/sign-in", {
-      body: { phone, password },
-    });
   for (let i = 0; i < 10; i++)
-    await refusalOf(signIn(operator.phone, "forgotten"));
+    await refusalOf(signIn(server, operator, "forgotten"));
   await server.stop();
 
   const { stdout } = await runCommand(["account", operator.phone], server.env);
@@ -138,9 +156,9 @@ test("account rescues a locked-out operator, and makes another", async () => {
   });
 
   await server.start();
-  expect((await signIn(operator.phone, password)).user.id).toBe(operator.id);
+  expect((await signIn(server, operator, password)).user.id).toBe(operator.id);
   expect(await refusalOf(operator.call("GET /me"))).toMatchObject({
     status: 401,
   });
-  expect((await signIn(customer.phone, PASSWORD)).user.role).toBe("operator");
+  expect((await signIn(server, customer, PASSWORD)).user.role).toBe("operator");
 });

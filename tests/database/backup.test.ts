@@ -5,16 +5,15 @@ import { expect, onTestFinished, test } from "vitest";
 import { restoreBackup } from "@/server/db/backup/restore-backup";
 import { writeBackup } from "@/server/db/backup/write-backup";
 import { readMigrations } from "@/server/db/migrate";
-import { apiCaller } from "@/server/demo/api-client";
-import { PASSWORD, registerPerson } from "../support/people";
+import { registerPerson, signIn } from "../support/people";
 import {
   fillEveryTable,
-  readEveryTable,
   SAMPLE_CUSTOMER_PHONE,
   SAMPLE_NOTE,
 } from "../support/sample-firm";
 import { temporaryFolder } from "../support/temporary-folder";
 import { startTestServer } from "../support/test-server";
+import { readEveryTable } from "../support/whole-database";
 
 const RELEASED = join(import.meta.dirname, "../fixtures/backups");
 const FIRST_RELEASE = join(RELEASED, "0.1.0.backup");
@@ -46,10 +45,7 @@ test.each(fs.readdirSync(RELEASED))(
     const { server, pool } = await emptyServer();
     await restoreBackup(pool, join(RELEASED, name));
 
-    const { token } = await apiCaller(() => server.url)("POST /auth/sign-in", {
-      body: { phone: SAMPLE_CUSTOMER_PHONE, password: PASSWORD },
-    });
-    const call = apiCaller(() => server.url, token);
+    const { call } = await signIn(server, { phone: SAMPLE_CUSTOMER_PHONE });
     const { items } = await call("GET /bookings");
     expect(items.map(({ status }) => status).sort()).toEqual([
       "completed",

@@ -64,6 +64,18 @@ export async function registerPerson(
   return { ...user, user, token, call: apiCaller(() => server.url, token) };
 }
 
+export async function signIn(
+  server: Server,
+  { phone }: { phone: string },
+  password = PASSWORD,
+) {
+  const { token, user } = await apiCaller(() => server.url)(
+    "POST /auth/sign-in",
+    { body: { phone, password } },
+  );
+  return { user, token, call: apiCaller(() => server.url, token) };
+}
+
 /** The failure that a call ends in, as `{ status, code, message, field }`. */
 export async function refusalOf(call: Promise<unknown>) {
   const outcome = await call.catch((error: unknown) => error);

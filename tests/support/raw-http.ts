@@ -12,7 +12,7 @@ export type RawParts = {
   body?: unknown;
 };
 
-export async function readReply(response: IncomingMessage) {
+async function readReply(response: IncomingMessage) {
   const bytes = await buffer(response);
   const isJson =
     response.headers["content-type"]?.includes("json") && bytes.length > 0;

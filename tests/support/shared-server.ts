@@ -1,6 +1,7 @@
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach, vi } from "vitest";
 import { toIso } from "@/shared/durations";
 import {
+  kmNorth,
   setUpFirm,
   setUpTrade,
   type TestCustomer,
@@ -34,8 +35,22 @@ export function shareServer() {
   });
 }
 
+/** Rate limits go by the machine's clock, which then moves only with `vi.advanceTimersByTime`. */
+export function freezeRateLimitClock() {
+  beforeAll(() => void vi.useFakeTimers({ toFake: ["Date"] }));
+  afterAll(() => void vi.useRealTimers());
+}
+
 /** A time of day, in UTC, on the day when the tests begin at noon. */
 export const today = (time: string) => toIso(Date.parse(`2027-01-10T${time}Z`));
+
+/** One provider at each of these distances north of the usual address. */
+export async function addProviders(...kms: number[]) {
+  const providers: TestProvider[] = [];
+  for (const km of kms)
+    providers.push(await firm.addProvider({ at: kmNorth(km) }));
+  return providers;
+}
 
 /** Jumps, has these providers report their positions, and only then lets the worker look. */
 export async function travelWith(

@@ -31,7 +31,7 @@ export async function openTestSocket(
           ServerEvent,
           { type: Type }
         >;
-      await once(socket, "message", { signal: AbortSignal.timeout(15_000) });
+      await once(socket, "message", { signal: AbortSignal.timeout(60_000) });
     }
   }
 

@@ -1,11 +1,13 @@
+import type { Pool } from "pg";
 import type { TestServer } from "./test-server";
 
 /** Every row of every table as JSON text, by table, found through the catalogue so that no new table is missed. */
-export async function readEveryTable(server: TestServer) {
-  const tables = await server.query(
+export async function readEveryTable(source: TestServer | Pool) {
+  const pool = "runtime" in source ? source.runtime.db.$client : source;
+  const { rows: tables } = await pool.query(
     "select tablename from pg_tables where schemaname = 'public'",
   );
-  const rows = await server.query(
+  const { rows } = await pool.query(
     tables
       .map(
         ({ tablename }) =>
