@@ -50,7 +50,7 @@ export const paymentRoutes = {
     params: idParams,
   },
   "GET /operator/unpaid": {
-    summary: "Completed jobs whose card could not be charged",
+    summary: "Completed jobs whose charge the card gateway refused",
     access: ["operator"],
     query: pageQuery,
     reply: listOf(bookingSchema),

@@ -39,7 +39,7 @@ export const placeRoutes = {
   },
   "GET /geo/towns": {
     summary:
-      "Find towns by the start of their name; those in `country` come first",
+      "Find towns by the start of their name; those in `country` come first. A search in another script than Latin that finds nothing is refused with that reason",
     access: ["customer", "provider", "operator"],
     query: z.object({ q: optionalText(100), country: countryField.optional() }),
     reply: listOf(addressSchema),
