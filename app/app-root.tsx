@@ -10,6 +10,7 @@ import {
 import { ConfirmHost } from "@/components/ui/confirm-host";
 import { CrashGuard } from "@/components/ui/crash-guard";
 import { DirectionView } from "@/components/ui/direction-view";
+import { loadIconFont } from "@/components/ui/icon";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLanguage } from "@/hooks/use-language";
 import { setPageLanguage } from "@/lib/device/page-language";
@@ -31,6 +32,7 @@ export function AppRoot(): ReactElement {
   useEffect(() => {
     void restoreFromDevice().then(() => {
       if (useSessionStore.getState().user?.role === "customer") prefetchHome();
+      loadIconFont();
       setRestored(true);
     });
     // Once the first screen is up, so that forms still work if the connection drops.

@@ -11,6 +11,11 @@ type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
 
 const POINTS_ALONG_THE_TEXT = /^(arrow|chevron)-(left|right)$|^(send|logout)/;
 
+/** Call before the first icon is drawn. Left to the icons, each would wait for the font and none would catch its failure. */
+export function loadIconFont(): void {
+  MaterialCommunityIcons.loadFont().catch(console.warn);
+}
+
 /** An operator may have stored any name. */
 export const serviceIcon = ({ icon }: { icon: string }): IconName =>
   Object.hasOwn(MaterialCommunityIcons.glyphMap, icon)

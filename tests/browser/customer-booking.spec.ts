@@ -57,6 +57,15 @@ test("acceptance check 3: with location denied, a typed address can be booked", 
   await expect(visible(page, "job-address")).toContainText("5 Example Road");
 });
 
+test("a town that is not found in another script points to Latin letters", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({ as: await firm.addCustomer() });
+  await field(page, "Town or city").fill("قريةمجهولة");
+  await expect(shown(page, "Try its name in Latin letters")).toBeVisible();
+});
+
 test("acceptance check 7: a 20% coupon makes 5000 into 4000, and each refusal has its own message", async ({
   firm,
   openApp,

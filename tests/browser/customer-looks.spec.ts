@@ -19,6 +19,7 @@ for (const [name, phone] of Object.entries(PHONES))
     firm,
     openApp,
   }) => {
+    test.slow();
     const provider = await firm.addProvider({ at: NEARBY });
     const as = await firm.addCustomer({ language: phone.language });
     const trip = await as.book({ note: "Leaking tap" });

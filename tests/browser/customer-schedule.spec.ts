@@ -127,6 +127,7 @@ test("a reschedule opens the replacement, and Back leads Home", async ({
   const { id } = await as.book({ scheduledFor: "2027-01-13T09:00:00Z" });
   const page = await openApp({ as, at: LONDON, path: `/bookings/${id}` });
   await button(page, "Reschedule").click();
+  await expect(radio(page, /13 January/)).toBeChecked();
   await pickSlot(page, /15 January/, "14:00");
   await button(page, "Confirm new time").click();
   await expect(lead(page)).toContainText("15 Jan at 14:00");

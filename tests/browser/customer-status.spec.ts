@@ -10,9 +10,7 @@ import {
   radio,
   visible,
 } from "./support/customer";
-import { expect, test } from "./support/fixtures";
-import { startTestDemo } from "./support/demo";
-import { openPhone } from "./support/phone";
+import { expect, test, untilSocketOpen } from "./support/fixtures";
 import { NEARBY, openWaitingProvider } from "./support/provider";
 
 async function watchJob(firm, openApp, step) {
@@ -22,6 +20,7 @@ async function watchJob(firm, openApp, step) {
   if (step) await provider.takeTo(id, step);
   const page = await openApp({ as: customer, path: `/bookings/${id}` });
   await expect(lead(page)).toBeVisible();
+  await untilSocketOpen(page);
   return { provider, customer, id, page };
 }
 
@@ -57,9 +56,7 @@ test("acceptance check 5: the marker follows the provider, and says when it is o
     latitude: kmNorth(0.9).lat,
     longitude: LONDON.lng + 0.002,
   });
-  await expect(visible(page, "eta")).toContainText("2 min", {
-    timeout: 40_000,
-  });
+  await expect(visible(page, "eta")).toContainText("2 min");
   expect(await visible(page, "map-provider").boundingBox()).not.toEqual(before);
   await van.close();
   await server.advance(31 * SECOND);
@@ -115,7 +112,7 @@ test("five taps book three days ahead; it is offered at 24 hours, completed, and
   await server.travelTo("2027-01-12T09:00:00Z");
   await expect(lead(page)).toContainText("Finding your provider");
   await button(van, /^Accept/).click();
-  await expect(lead(page)).toContainText("Expect them Tomorrow at 09:00");
+  await expect(lead(page)).toContainText("Expect them tomorrow at 09:00");
 
   await server.travelTo("2027-01-13T08:30:00Z");
   for (const step of [
@@ -215,24 +212,13 @@ test("My Bookings pages through 2,000 rows, draws few, and opens from the cache"
 });
 
 test("in the demo, one browser sees a simulated provider accept and set off", async ({
-  browser,
+  openDemo,
 }) => {
-  const demo = await startTestDemo();
-  const page = await openPhone(
-    browser,
-    demo.url,
-    { at: LONDON },
-    () => undefined,
-  );
-  try {
-    await button(page, /Sample customer/).click();
-    await button(page, /Plumber/).click();
-    await confirm(page);
-    await expect(visible(page, "map-provider")).toBeVisible({
-      timeout: 60_000,
-    });
-  } finally {
-    await page.context().close();
-    await demo.close();
-  }
+  const page = await openDemo({ at: LONDON });
+  await button(page, /Sample customer/).click();
+  await button(page, /Plumber/).click();
+  await confirm(page);
+  await expect(visible(page, "map-provider")).toBeVisible({
+    timeout: 60_000,
+  });
 });

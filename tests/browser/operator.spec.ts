@@ -80,13 +80,10 @@ test("bookings at risk come first, show their offers, and are cancelled with a r
   const waiting = await firm.addCustomer({ name: "Waiting customer" });
   const { id } = await waiting.book({ ...inHours(1.5), note: MARKUP });
   await second.decline(id);
-  await expect(cards).toHaveText(
-    [
-      /Waiting customer.*no provider yet.*Second provider declined/,
-      /Served customer.*Sample provider accepted/,
-    ],
-    { timeout: 30_000 },
-  );
+  await expect(cards).toHaveText([
+    /Waiting customer.*no provider yet.*Second provider declined/,
+    /Served customer.*Sample provider accepted/,
+  ]);
 
   await button(cards.first(), "Details").click();
   await expect(page.getByTestId("booking-history")).toContainText(

@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from "@/shared/durations";
 import { DELHI, LONDON } from "../support/people";
-import { expect, test } from "./support/fixtures";
+import { button } from "./support/controls";
+import { expect, expectToast, test, untilSocketOpen } from "./support/fixtures";
 import { NEARBY, openWaitingProvider } from "./support/provider";
 
 const TOMORROW = "2027-01-11T09:00:00Z";
 
 const card = (page) => page.getByTestId("job-card");
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** The countdown is within a few seconds of what the server has left, however slow the machine. */
 async function expectCountdown(page, server, provider) {
@@ -48,9 +48,7 @@ test("Now and scheduled cards say when, and nothing of who or where", async ({
   await button(card(page).nth(1), "Decline").click();
   await expect(card(page)).toHaveCount(1);
   await button(page, "Accept").click();
-  await expect(
-    page.getByText("Added to your agenda: Tomorrow at 09:00"),
-  ).toBeVisible();
+  await expectToast(page, "Added to your agenda: Tomorrow at 09:00");
   await expect(page.getByTestId("booking-card")).toContainText(
     "Leave by 08:30",
   );
@@ -204,12 +202,14 @@ test("a new card raises one browser notification, which leads back to it", async
       }),
   });
   await expect(page.getByText("No jobs ahead")).toBeVisible();
+  await untilSocketOpen(page);
   await customer.book({ scheduledFor: TOMORROW });
   await expect(page.getByRole("tab", { name: "Home, 1" })).toBeVisible();
   const reported = page.waitForResponse("**/provider/presence");
   await server.advance(SECOND);
   await reported;
 
+  await page.waitForFunction(() => window.raised.length > 0);
   await page.evaluate(() => window.raised[0].onclick());
   await expect(button(page, "Accept")).toBeVisible();
   expect(

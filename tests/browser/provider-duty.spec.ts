@@ -1,10 +1,6 @@
-import { pino } from "pino";
 import sharp from "sharp";
-import { startDemo } from "@/server/demo/start-demo";
 import { HOUR } from "@/shared/durations";
-import { SETUP_CODE } from "../support/test-server";
-import { expect, test, WEB_ROOT } from "./support/fixtures";
-import { openPhone } from "./support/phone";
+import { expect, test } from "./support/fixtures";
 import { NEARBY, openWaitingProvider } from "./support/provider";
 
 const button = (page, name) => page.getByRole("button", { name });
@@ -62,14 +58,14 @@ test("an open app keeps the provider matchable, and says when its reports stop g
 
   await page.route("**/provider/presence", (route) => route.abort());
   await server.advance(HOUR);
-  await expect(page.getByText("No jobs can arrive")).toBeVisible({
-    timeout: 40_000,
-  });
+  await expect(page.getByText("No jobs can arrive")).toBeVisible();
+  // A report may have been on its way when the route was cut.
+  await server.advance(HOUR);
   await customer.book();
   expect(await provider.offers()).toEqual([]);
 
   await page.unrouteAll();
-  await expect(page.getByTestId("job-card")).toBeVisible({ timeout: 40_000 });
+  await expect(page.getByTestId("job-card")).toBeVisible();
   await expect(page.getByText("No jobs can arrive")).toHaveCount(0);
 });
 
@@ -142,31 +138,16 @@ test("a photo is uploaded and shown, and a file that is none is refused", async 
   await expect(page.locator(`img[src$="${photoUrl}"]`)).toBeAttached();
 });
 
-test("the demo's provider can ask for a sample job", async ({ browser }) => {
-  const demo = await startDemo({
-    host: "127.0.0.1",
-    port: 0,
-    webRoot: WEB_ROOT,
-    setupCode: SETUP_CODE,
-    empty: false,
-    logger: pino({ level: "error" }),
-  });
-  const page = await openPhone(browser, demo.url, { at: NEARBY }, () => {});
-  try {
-    await button(page, "Sample provider").click();
-    await page.getByRole("switch").click();
-    await button(page, "Sample job now").click();
-    await expect(page.getByTestId("job-card")).toContainText(
-      "Needed right away",
-    );
-    await button(page, "Decline").click();
-    await button(page, "Sample job for later").click();
-    await button(page, "Accept").click();
-    await expect(page.getByText("Leave by")).toBeVisible();
-  } finally {
-    await page.context().close();
-    await demo.close();
-  }
+test("the demo's provider can ask for a sample job", async ({ openDemo }) => {
+  const page = await openDemo({ at: NEARBY });
+  await button(page, "Sample provider").click();
+  await page.getByRole("switch").click();
+  await button(page, "Sample job now").click();
+  await expect(page.getByTestId("job-card")).toContainText("Needed right away");
+  await button(page, "Decline").click();
+  await button(page, "Sample job for later").click();
+  await button(page, "Accept").click();
+  await expect(page.getByText("Leave by")).toBeVisible();
 });
 
 test("Space works a switch, a tab, a checkbox and a radio", async ({

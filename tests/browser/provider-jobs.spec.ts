@@ -1,11 +1,11 @@
 import { MINUTE } from "@/shared/durations";
 import { kmNorth, LONDON } from "../support/people";
-import { expect, test } from "./support/fixtures";
+import { button } from "./support/controls";
+import { expect, expectToast, test, untilSocketOpen } from "./support/fixtures";
 import { NEARBY } from "./support/provider";
 
 const TOMORROW = "2027-01-11T09:00:00Z";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const heading = (page, name) =>
   page.getByRole("heading", { name, exact: true });
 
@@ -34,7 +34,7 @@ test("a cash job goes from Start trip to Cash received, sharing the position on 
   expect((await read()).status).toBe("en_route");
   const { lat, lng } = kmNorth(1);
   await page.context().setGeolocation({ latitude: lat, longitude: lng });
-  await expect.poll(sharedLat, { timeout: 40_000 }).toBeCloseTo(lat, 5);
+  await expect.poll(sharedLat).toBeCloseTo(lat, 5);
 
   await button(page, "Arrived").click();
   await button(page, "Start work").click();
@@ -176,8 +176,9 @@ test("the provider is told when the customer cancels", async ({
   await expect
     .poll(async () => (await customer.read(id)).lastPosition)
     .toBeDefined();
+  await untilSocketOpen(page);
   await customer.cancel(id);
-  await expect(page.getByText("The customer cancelled this job")).toBeVisible();
+  await expectToast(page, "The customer cancelled this job");
   await expect(page.getByTestId("active-job")).toHaveCount(0);
 });
 

@@ -1,16 +1,15 @@
 import type { Page } from "@playwright/test";
 import { apiCaller } from "@/server/demo/api-client";
 import { LONDON, PASSWORD, refusalOf } from "../support/people";
+import { button, field } from "./support/controls";
 import {
   expect,
   expectAccessible,
   expectNoOverflow,
+  expectToast,
   test,
 } from "./support/fixtures";
 
-const field = (page: Page, name: string) => page.getByRole("textbox", { name });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const stored = (page: Page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage }));
 const personalKeys = (page: Page) =>
@@ -101,7 +100,7 @@ test("a new password keeps this phone signed in, and signs the other out", async
   await expect(page.getByText("isn't your current password")).toBeVisible();
   await field(page, "Current password").fill(PASSWORD);
   await button(page, "Save").click();
-  await expect(page.getByText("Password changed")).toBeVisible();
+  await expectToast(page, "Password changed");
 
   await page.goto("/app/settings");
   await expect(page.getByText(customer.phone)).toBeVisible();
@@ -158,7 +157,7 @@ test("deletion waits for open bookings, then erases the account", async ({
 
   await customer.cancel(booking.id);
   await button(page, "Delete for good").click();
-  await expect(page.getByText("Your account was deleted")).toBeVisible();
+  await expectToast(page, "Your account was deleted");
   await expect(button(page, "Sign in")).toBeVisible();
   await expect.poll(() => personalKeys(page)).toEqual([]);
   expect(

@@ -191,9 +191,7 @@ test("a slow server shows progress, and times out at 15 s", async ({
   const started = performance.now();
   await signIn(page, "020 7946 0958");
   await expect(button(page, "Sign in")).toHaveAttribute("aria-busy", "true");
-  await expect(page.getByText("took too long")).toBeVisible({
-    timeout: 40_000,
-  });
+  await expect(page.getByText("took too long")).toBeVisible();
   expect(performance.now() - started).toBeGreaterThanOrEqual(15_000);
   await expect(button(page, "Sign in")).toBeEnabled();
 });

@@ -1,8 +1,16 @@
 import { resolve } from "node:path";
-import { test as base, expect, type BrowserContext } from "@playwright/test";
+import {
+  test as base,
+  expect,
+  type Browser,
+  type BrowserContext,
+} from "@playwright/test";
+import { pino } from "pino";
 import { createSkippableClock } from "@/server/clock";
+import { startDemo } from "@/server/demo/start-demo";
 import { setUpFirm, type TestFirm } from "../../support/people";
 import {
+  SETUP_CODE,
   startTestServer,
   TEST_START,
   type TestServer,
@@ -11,8 +19,9 @@ import { openPhone, type Phone } from "./phone";
 
 export { expect };
 export { expectAccessible, expectNoOverflow } from "./checks";
+export { expectToast, untilSocketOpen } from "./phone";
 
-export const WEB_ROOT = resolve(process.env.WEB_ROOT ?? "dist/web");
+const WEB_ROOT = resolve(process.env.WEB_ROOT ?? "dist/web");
 
 type Fixtures = {
   /** Where the server's clock starts. It runs in real time, and `server.advance` moves it. */
@@ -22,7 +31,29 @@ type Fixtures = {
   firm: TestFirm;
   /** Opens the app on a phone of its own. The test fails if the page throws. */
   openApp: (phone?: Phone) => ReturnType<typeof openPhone>;
+  /** The demo, with its sample people, in place of `server`. */
+  demo: Awaited<ReturnType<typeof startDemo>>;
+  openDemo: Fixtures["openApp"];
 };
+
+async function lendPhones(
+  browser: Browser,
+  origin: string,
+  use: (open: Fixtures["openApp"]) => Promise<void>,
+) {
+  const contexts: BrowserContext[] = [];
+  const thrown: string[] = [];
+  await use((phone = {}) =>
+    openPhone(browser, origin, phone, (context) => {
+      contexts.push(context);
+      context.on("weberror", (event) =>
+        thrown.push(String(event.error().stack)),
+      );
+    }),
+  );
+  await Promise.all(contexts.map((context) => context.close()));
+  expect(thrown, "errors that the app did not catch").toEqual([]);
+}
 
 export const test = base.extend<Fixtures>({
   startAt: [TEST_START, { option: true }],
@@ -51,18 +82,21 @@ export const test = base.extend<Fixtures>({
 
   firm: async ({ server }, use) => use(await setUpFirm(server)),
 
-  openApp: async ({ browser, server }, use) => {
-    const contexts: BrowserContext[] = [];
-    const thrown: string[] = [];
-    await use((phone = {}) =>
-      openPhone(browser, server.url, phone, (context) => {
-        contexts.push(context);
-        context.on("weberror", (event) =>
-          thrown.push(String(event.error().stack)),
-        );
-      }),
-    );
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(thrown, "errors that the app did not catch").toEqual([]);
+  openApp: ({ browser, server }, use) => lendPhones(browser, server.url, use),
+
+  demo: async ({ startAt }, use) => {
+    const demo = await startDemo({
+      host: "127.0.0.1",
+      port: 0,
+      webRoot: WEB_ROOT,
+      setupCode: SETUP_CODE,
+      empty: false,
+      clock: createSkippableClock(new Date(startAt).getTime()),
+      logger: pino({ level: "error" }),
+    });
+    await use(demo);
+    await demo.close();
   },
+
+  openDemo: ({ browser, demo }, use) => lendPhones(browser, demo.url, use),
 });

@@ -1,4 +1,9 @@
-import type { Browser, BrowserContext, Page } from "@playwright/test";
+import {
+  expect,
+  type Browser,
+  type BrowserContext,
+  type Page,
+} from "@playwright/test";
 import type { SignedIn } from "@/shared/contract";
 import type { Point } from "@/shared/distance";
 import type { Language } from "@/shared/vocabulary";
@@ -37,6 +42,35 @@ function storedOnDevice({ as, language }: Phone) {
   );
 }
 
+/** Runs in the page, and notes what a test could otherwise miss on a slow machine. */
+function keepRecords() {
+  window.toasts = [];
+  new MutationObserver((changes) => {
+    for (const { target, addedNodes } of changes)
+      if (target.matches("body > [aria-live]"))
+        addedNodes.forEach(({ textContent }) =>
+          window.toasts.push(textContent),
+        );
+  }).observe(document, { subtree: true, childList: true });
+
+  window.WebSocket = class extends WebSocket {
+    constructor(...address) {
+      super(...address);
+      window.lastSocket = this;
+    }
+  };
+}
+
+/** A toast lasts a few seconds, so this looks among all that the page has shown. */
+export const expectToast = (page: Page, text: string) =>
+  expect
+    .poll(() => page.evaluate(() => window.toasts))
+    .toContainEqual(expect.stringContaining(text));
+
+/** An event sent before this is lost: the app refetches, but never hears why something changed. */
+export const untilSocketOpen = (page: Page) =>
+  page.waitForFunction(() => window.lastSocket?.readyState === 1);
+
 export async function openPhone(
   browser: Browser,
   origin: string,
@@ -65,6 +99,7 @@ export async function openPhone(
     ({ hostname }) => hostname !== "127.0.0.1",
     (route) => route.abort(),
   );
+  await context.addInitScript(keepRecords);
   const page = await context.newPage();
   await phone.prepare?.(page);
   await page.goto(`/app${phone.path ?? "/"}`);

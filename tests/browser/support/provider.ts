@@ -1,5 +1,5 @@
 import { kmNorth } from "../../support/people";
-import { expect } from "./fixtures";
+import { expect, untilSocketOpen } from "./fixtures";
 
 export const NEARBY = kmNorth(2.4);
 
@@ -9,5 +9,6 @@ export async function openWaitingProvider(firm, openApp, phone = {}) {
   const customer = await firm.addCustomer();
   const page = await openApp({ as: provider, at: NEARBY, ...phone });
   await expect(page.getByText("Waiting for a job")).toBeVisible();
+  await untilSocketOpen(page);
   return { provider, customer, page };
 }
