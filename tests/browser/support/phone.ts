@@ -47,7 +47,7 @@ function keepRecords() {
   window.toasts = [];
   new MutationObserver((changes) => {
     for (const { target, addedNodes } of changes)
-      if (target.matches("body > [aria-live]"))
+      if (target === document.querySelector("body > [aria-live]"))
         addedNodes.forEach(({ textContent }) =>
           window.toasts.push(textContent),
         );
