@@ -37,8 +37,8 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"customer_id" uuid NOT NULL,
 	"provider_id" uuid,
+	"customer_id" uuid NOT NULL,
 	"service_type_id" uuid NOT NULL,
 	"idempotency_key" text,
 	"status" text NOT NULL,
@@ -210,7 +210,6 @@ CREATE TABLE "provider_photos" (
 --> statement-breakpoint
 CREATE TABLE "provider_positions" (
 	"provider_id" uuid PRIMARY KEY NOT NULL,
-	"band" integer NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"reported_at" bigint NOT NULL
@@ -229,22 +228,31 @@ CREATE TABLE "provider_profiles" (
 	"version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "service_spots" (
+	"provider_id" uuid NOT NULL,
+	"service_type_id" uuid NOT NULL,
+	"band" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"reported_at" bigint NOT NULL,
+	CONSTRAINT "service_spots_provider_id_service_type_id_pk" PRIMARY KEY("provider_id","service_type_id")
+);
+--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_users_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookings" ADD CONSTRAINT "bookings_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_changes" ADD CONSTRAINT "status_changes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_positions" ADD CONSTRAINT "trip_positions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "offers" ADD CONSTRAINT "offers_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_photos" ADD CONSTRAINT "provider_photos_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_positions" ADD CONSTRAINT "provider_positions_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_spots" ADD CONSTRAINT "service_spots_provider_id_provider_positions_provider_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."provider_positions"("provider_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "referrals_referrer" ON "referrals" USING btree ("referrer_id","rewarded_at");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
@@ -252,7 +260,7 @@ CREATE UNIQUE INDEX "bookings_confirmation" ON "bookings" USING btree ("customer
 CREATE UNIQUE INDEX "bookings_one_started_job" ON "bookings" USING btree ("provider_id") WHERE "bookings"."status" in ('en_route', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE INDEX "bookings_of_customer" ON "bookings" USING btree ("customer_id","job_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_of_provider" ON "bookings" USING btree ("provider_id","job_at","id") WHERE "bookings"."provider_id" is not null;--> statement-breakpoint
-CREATE INDEX "bookings_open" ON "bookings" USING btree ("customer_id") WHERE "bookings"."status" in ('requested', 'accepted', 'en_route', 'arrived', 'in_progress');--> statement-breakpoint
+CREATE INDEX "bookings_open" ON "bookings" USING btree ("customer_id") WHERE "bookings"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "bookings_assigned" ON "bookings" USING btree ("provider_id") WHERE "bookings"."status" in ('accepted', 'en_route', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE INDEX "bookings_due" ON "bookings" USING btree ("due_at") WHERE "bookings"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_waiting" ON "bookings" USING btree ("service_type_id","lat","lng") WHERE "bookings"."waiting";--> statement-breakpoint
@@ -263,13 +271,13 @@ CREATE INDEX "messages_thread" ON "messages" USING btree ("booking_id","position
 CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("booking_id","sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "status_changes_of_booking" ON "status_changes" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "nudges_due" ON "nudges" USING btree ("due_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "offers_one_per_booking" ON "offers" USING btree ("booking_id") WHERE "offers"."outcome" is null;--> statement-breakpoint
-CREATE UNIQUE INDEX "offers_one_of_each_kind" ON "offers" USING btree ("provider_id","is_now") WHERE "offers"."outcome" is null;--> statement-breakpoint
-CREATE INDEX "offers_to_lapse" ON "offers" USING btree ("expires_at") WHERE "offers"."outcome" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_per_booking" ON "offers" USING btree ("booking_id") WHERE coalesce(outcome, 'open') = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_of_each_kind" ON "offers" USING btree ("provider_id","is_now") WHERE outcome is null;--> statement-breakpoint
+CREATE INDEX "offers_to_lapse" ON "offers" USING btree ("expires_at") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "offers_of_booking" ON "offers" USING btree ("booking_id","provider_id");--> statement-breakpoint
 CREATE INDEX "card_setups_of_user" ON "card_setups" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cards_of_user" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holds_one_intent" ON "holds" USING btree ("purpose") WHERE "holds"."state" = 'intended';--> statement-breakpoint
 CREATE INDEX "holds_due" ON "holds" USING btree ("due_at") WHERE "holds"."due_at" is not null;--> statement-breakpoint
-CREATE INDEX "provider_positions_box" ON "provider_positions" USING btree ("band","lng");--> statement-breakpoint
-CREATE INDEX "provider_profiles_listing" ON "provider_profiles" USING btree ("approved","position" DESC NULLS FIRST);
+CREATE INDEX "provider_profiles_listing" ON "provider_profiles" USING btree ("approved","position" DESC NULLS FIRST);--> statement-breakpoint
+CREATE INDEX "service_spots_box" ON "service_spots" USING btree ("service_type_id","band","lng");

@@ -11,7 +11,6 @@ import {
 } from "drizzle-orm/pg-core";
 import {
   ASSIGNED_STATUSES,
-  OPEN_STATUSES,
   STARTED_STATUSES,
   type BookingStatus,
 } from "../../shared/statuses";
@@ -29,11 +28,9 @@ export const bookings = pgTable(
   "bookings",
   {
     id: uuid("id").primaryKey(),
-    customerId: uuid("customer_id")
-      .notNull()
-      .references(() => users.id),
     providerId: uuid("provider_id").references(() => users.id),
-    // No foreign key: service types are never deleted, and every booking would share-lock the same few rows.
+    // No foreign keys on Confirm's path: it has just read these rows, and they are never deleted.
+    customerId: uuid("customer_id").notNull(),
     serviceTypeId: uuid("service_type_id").notNull(),
     idempotencyKey: text("idempotency_key"),
     status: text("status").$type<BookingStatus>().notNull(),
@@ -82,40 +79,40 @@ export const bookings = pgTable(
     // The hold would lapse too soon, so no offer goes out until it is renewed.
     needsFreshHold: boolean("needs_fresh_hold").notNull(),
   },
-  (table) => {
-    const open = sql`${table.status} in ${literals(OPEN_STATUSES)}`;
-    return [
-      uniqueIndex("bookings_confirmation")
-        .on(table.customerId, table.idempotencyKey)
-        .where(sql`${table.idempotencyKey} is not null`),
-      uniqueIndex("bookings_one_started_job")
-        .on(table.providerId)
-        .where(sql`${table.status} in ${literals(STARTED_STATUSES)}`),
-      index("bookings_of_customer").on(table.customerId, table.jobAt, table.id),
-      index("bookings_of_provider")
-        .on(table.providerId, table.jobAt, table.id)
-        .where(sql`${table.providerId} is not null`),
-      index("bookings_open").on(table.customerId).where(open),
-      index("bookings_assigned")
-        .on(table.providerId)
-        .where(sql`${table.status} in ${literals(ASSIGNED_STATUSES)}`),
-      index("bookings_due")
-        .on(table.dueAt)
-        .where(sql`${table.dueAt} is not null`),
-      index("bookings_waiting")
-        .on(table.serviceTypeId, table.lat, table.lng)
-        .where(sql`${table.waiting}`),
-      index("bookings_coupon_uses")
-        .on(table.couponCode, table.status, table.customerId)
-        .where(sql`${table.couponCode} is not null`),
-      index("bookings_to_renew")
-        .on(table.offersOpenAt)
-        .where(sql`${table.needsFreshHold}`),
-      index("bookings_unpaid")
-        .on(table.jobAt, table.id)
-        .where(sql`${table.paymentStatus} = 'unpaid'`),
-    ];
-  },
+  (table) => [
+    uniqueIndex("bookings_confirmation")
+      .on(table.customerId, table.idempotencyKey)
+      .where(sql`${table.idempotencyKey} is not null`),
+    uniqueIndex("bookings_one_started_job")
+      .on(table.providerId)
+      .where(sql`${table.status} in ${literals(STARTED_STATUSES)}`),
+    index("bookings_of_customer").on(table.customerId, table.jobAt, table.id),
+    index("bookings_of_provider")
+      .on(table.providerId, table.jobAt, table.id)
+      .where(sql`${table.providerId} is not null`),
+    // Not by status, or the planner could scan it whole for a provider's jobs.
+    index("bookings_open")
+      .on(table.customerId)
+      .where(sql`${table.endedAt} is null`),
+    index("bookings_assigned")
+      .on(table.providerId)
+      .where(sql`${table.status} in ${literals(ASSIGNED_STATUSES)}`),
+    index("bookings_due")
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+    index("bookings_waiting")
+      .on(table.serviceTypeId, table.lat, table.lng)
+      .where(sql`${table.waiting}`),
+    index("bookings_coupon_uses")
+      .on(table.couponCode, table.status, table.customerId)
+      .where(sql`${table.couponCode} is not null`),
+    index("bookings_to_renew")
+      .on(table.offersOpenAt)
+      .where(sql`${table.needsFreshHold}`),
+    index("bookings_unpaid")
+      .on(table.jobAt, table.id)
+      .where(sql`${table.paymentStatus} = 'unpaid'`),
+  ],
 );
 export type BookingRow = typeof bookings.$inferSelect;
 

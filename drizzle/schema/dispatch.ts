@@ -9,16 +9,23 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import type { OfferOutcome } from "../../shared/vocabulary";
-import { bookings } from "./bookings";
 import { instant, sequence } from "./columns";
+
+/**
+ * Three ways to say that an offer is open, one for each partial index. Statistics taken at a quiet
+ * hour make all three look empty, and a planner that may choose then scans the wrong one whole.
+ */
+export const openOffer = {
+  byBooking: sql`coalesce(outcome, 'open') = 'open'`,
+  byProvider: sql`outcome is null`,
+  byExpiry: sql`ended_at is null`,
+};
 
 export const offers = pgTable(
   "offers",
   {
     id: sequence("id").primaryKey(),
-    bookingId: uuid("booking_id")
-      .notNull()
-      .references(() => bookings.id),
+    bookingId: uuid("booking_id").notNull(),
     providerId: uuid("provider_id").notNull(),
     isNow: boolean("is_now").notNull(),
     distanceKm: doublePrecision("distance_km").notNull(),
@@ -30,17 +37,16 @@ export const offers = pgTable(
     outcome: text("outcome").$type<OfferOutcome>(),
     endedAt: instant("ended_at"),
   },
-  (table) => {
-    const open = sql`${table.outcome} is null`;
-    return [
-      uniqueIndex("offers_one_per_booking").on(table.bookingId).where(open),
-      uniqueIndex("offers_one_of_each_kind")
-        .on(table.providerId, table.isNow)
-        .where(open),
-      index("offers_to_lapse").on(table.expiresAt).where(open),
-      index("offers_of_booking").on(table.bookingId, table.providerId),
-    ];
-  },
+  (table) => [
+    uniqueIndex("offers_one_per_booking")
+      .on(table.bookingId)
+      .where(openOffer.byBooking),
+    uniqueIndex("offers_one_of_each_kind")
+      .on(table.providerId, table.isNow)
+      .where(openOffer.byProvider),
+    index("offers_to_lapse").on(table.expiresAt).where(openOffer.byExpiry),
+    index("offers_of_booking").on(table.bookingId, table.providerId),
+  ],
 );
 export type OfferRow = typeof offers.$inferSelect;
 

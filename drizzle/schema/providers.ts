@@ -5,6 +5,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   uuid,
 } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
@@ -38,20 +39,36 @@ export const providerProfiles = pgTable(
 );
 export type ProviderRow = typeof providerProfiles.$inferSelect;
 
+const report = () => ({
+  lat: doublePrecision("lat").notNull(),
+  lng: doublePrecision("lng").notNull(),
+  reportedAt: instant("reported_at").notNull(),
+});
+
 /** Apart from the profile, so that a position report takes no lock that an offer waits for. */
-export const providerPositions = pgTable(
-  "provider_positions",
+export const providerPositions = pgTable("provider_positions", {
+  providerId: uuid("provider_id")
+    .primaryKey()
+    .references(() => users.id),
+  ...report(),
+});
+
+/** A copy of the position for each service on the profile, so that a search reads only those who offer its own. */
+export const serviceSpots = pgTable(
+  "service_spots",
   {
     providerId: uuid("provider_id")
-      .primaryKey()
-      .references(() => users.id),
+      .notNull()
+      .references(() => providerPositions.providerId, { onDelete: "cascade" }),
+    serviceTypeId: uuid("service_type_id").notNull(),
     // A strip of latitude. Within one, the index is ordered by longitude, so a box costs only what is in it.
     band: integer("band").notNull(),
-    lat: doublePrecision("lat").notNull(),
-    lng: doublePrecision("lng").notNull(),
-    reportedAt: instant("reported_at").notNull(),
+    ...report(),
   },
-  (table) => [index("provider_positions_box").on(table.band, table.lng)],
+  (table) => [
+    primaryKey({ columns: [table.providerId, table.serviceTypeId] }),
+    index("service_spots_box").on(table.serviceTypeId, table.band, table.lng),
+  ],
 );
 
 export const providerPhotos = pgTable("provider_photos", {

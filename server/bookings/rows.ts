@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, lte, ne, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, lte, ne, not, sql } from "drizzle-orm";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import {
   isAssigned,
@@ -160,21 +160,23 @@ export async function hasStartedJob(
   );
 }
 
-export function bookingsNeedingFreshHold(
-  db: Db,
-  now: number,
-  limit: number,
-): Promise<BookingRow[]> {
-  return db
+const selectNeedingFreshHold = prepared((db) =>
+  db
     .select()
     .from(bookings)
     .where(
       and(
         bookings.needsFreshHold,
-        lte(bookings.offersOpenAt, now),
-        isOpenAt(now),
+        lte(bookings.offersOpenAt, arg("now")),
+        not(isOverdue(arg("now"))),
       ),
     )
     .orderBy(bookings.offersOpenAt)
-    .limit(limit);
-}
+    .limit(arg("limit")),
+);
+
+export const bookingsNeedingFreshHold = (
+  db: Db,
+  now: number,
+  limit: number,
+): Promise<BookingRow[]> => selectNeedingFreshHold(db, { now, limit });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, getTableColumns, ne } from "drizzle-orm";
+import { eq, getTableColumns, ne } from "drizzle-orm";
 import { bookings, serviceTypes } from "@/drizzle/schema";
 import type { ParsedInput, ServiceType } from "@/shared/contract";
 import { DEFAULT_DURATION_MINUTES } from "@/shared/scheduling";
@@ -16,24 +16,30 @@ const { position, ...fields } = getTableColumns(serviceTypes);
 const selectAll = prepared((db) =>
   db.select(fields).from(serviceTypes).orderBy(position),
 );
-const selectActive = prepared((db) =>
+const selectOne = prepared((db) =>
   db
     .select(fields)
     .from(serviceTypes)
-    .where(and(eq(serviceTypes.id, arg("id")), serviceTypes.active)),
+    .where(eq(serviceTypes.id, arg("id"))),
 );
 
 export const listServiceTypes = (db: Db): Promise<ServiceType[]> =>
   selectAll(db);
 
-export async function bookableService(
+export const findService = async (
   db: Db,
   id: string,
-): Promise<ServiceType> {
-  const [service] = await selectActive(db, { id });
-  if (!service) throw new Failure("service_unavailable");
+): Promise<ServiceType | undefined> => (await selectOne(db, { id }))[0];
+
+export function requireActive(service: ServiceType | undefined): ServiceType {
+  if (!service?.active) throw new Failure("service_unavailable");
   return service;
 }
+
+export const bookableService = async (
+  db: Db,
+  id: string,
+): Promise<ServiceType> => requireActive(await findService(db, id));
 
 export async function installationCurrency(db: Db): Promise<string | null> {
   return (await listServiceTypes(db))[0]?.currency ?? null;

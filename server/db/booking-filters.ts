@@ -1,12 +1,12 @@
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import { bookings } from "@/drizzle/schema";
 import { literals } from "@/drizzle/schema/columns";
-import { ASSIGNED_STATUSES, OPEN_STATUSES } from "@/shared/statuses";
+import { ASSIGNED_STATUSES } from "@/shared/statuses";
 
 type Now = number | Placeholder;
 
 /** Open as stored: the worker may not have reached a deadline yet. */
-export const isStoredOpen = sql`${bookings.status} in ${literals(OPEN_STATUSES)}`;
+export const isStoredOpen = sql`${bookings.endedAt} is null`;
 
 export const isAssigned = sql`${bookings.status} in ${literals(ASSIGNED_STATUSES)}`;
 

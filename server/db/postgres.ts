@@ -32,6 +32,7 @@ export function connectPostgres(url: string, logger?: Logger): Connection {
   };
   const pool = new pg.Pool({
     ...config,
+    pipeline: true,
     max: POOL_SIZE,
     idleTimeoutMillis: 300 * SECOND,
   });

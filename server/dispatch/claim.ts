@@ -1,9 +1,16 @@
 import { sql, type SQL } from "drizzle-orm";
-import type { BookingRow, OfferRow } from "@/drizzle/schema";
+import { openOffer, type BookingRow, type OfferRow } from "@/drizzle/schema";
 import { askAgainAt, OFFER_LIFETIME } from "@/shared/scheduling";
 import { arg, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { isOfferable, isRecent, isUntried, kmBetween, now } from "./offerable";
+import {
+  boundJob,
+  isOfferable,
+  isOfferableAndUntried,
+  isRecent,
+  kmBetween,
+  now,
+} from "./offerable";
 import { lapseOffersOf } from "./offer-endings";
 import { nearestFirst, ringsAround } from "./rings";
 
@@ -19,7 +26,7 @@ export type NewOffer = Pick<
  */
 const claimAmong = (candidates: SQL, condition: SQL) =>
   preparedSql<{ providerId: string; distanceKm: number; claimed: boolean }>(sql`
-    with job as materialized (select * from bookings where id = ${arg("bookingId")}),
+    with job as not materialized ${boundJob},
     pick as materialized (
       select near.provider_id, round(near.km * 10) / 10 as distance_km, fit.version
       from ${candidates} near
@@ -31,22 +38,23 @@ const claimAmong = (candidates: SQL, condition: SQL) =>
       limit 1
     ),
     unchanged as materialized (
-      select from provider_profiles
-      where user_id = (select provider_id from pick) and version = (select version from pick)
-      for share
+      select pick.* from pick cross join lateral (
+        select from provider_profiles where user_id = pick.provider_id and version = pick.version
+        for share
+      ) locked
     ),
     made as (
       insert into offers (booking_id, provider_id, is_now, distance_km, made_at, expires_at, ask_again_at)
-      select job.id, pick.provider_id, job.scheduled_for is null, pick.distance_km, ${now}, ${arg("expiresAt")}, ${arg("askAgainAt")}
-      from job, pick, unchanged
-      on conflict (provider_id, is_now) where outcome is null do nothing
+      select job.id, provider_id, job.scheduled_for is null, distance_km, ${now}, ${arg("expiresAt")}, ${arg("askAgainAt")}
+      from job, unchanged
+      on conflict (provider_id, is_now) where ${openOffer.byProvider} do nothing
       returning id
     )
     select provider_id as "providerId", distance_km as "distanceKm", exists (select from made) as claimed from pick`);
 
 const claimUntried = claimAmong(
   nearestFirst(isRecent(sql`spot.reported_at`)),
-  sql`${isOfferable} and ${isUntried}`,
+  isOfferableAndUntried,
 );
 
 const claimAskedBefore = claimAmong(
@@ -71,7 +79,14 @@ export async function claimNearest(
 ): Promise<NewOffer | undefined> {
   const expiresAt = offerEndsAt(booking.expiresAt, madeAt);
   const values = {
-    bookingId: booking.id,
+    id: booking.id,
+    serviceTypeId: booking.serviceTypeId,
+    lat: booking.lat,
+    lng: booking.lng,
+    scheduledFor: booking.scheduledFor,
+    busyFrom: booking.busyFrom,
+    busyUntil: booking.busyUntil,
+    excludedProviderIds: booking.excludedProviderIds,
     rings: ringsAround(booking),
     askedIds,
     now: madeAt,

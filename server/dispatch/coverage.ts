@@ -4,8 +4,8 @@ import type { Point } from "@/shared/distance";
 import { busySpan } from "@/shared/scheduling";
 import type { Coverage } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
-import { arg, preparedSql } from "../db/prepared";
-import { covers, isEligible, isRecent } from "./offerable";
+import { preparedSql } from "../db/prepared";
+import { boundJob, covers, isEligible, isRecent } from "./offerable";
 import { nearestFirst, ringsAround } from "./rings";
 
 const anyone = (positionFilter: SQL, condition: SQL) => sql`exists (
@@ -21,10 +21,7 @@ const selectCoverage = preparedSql<{ coverage: Coverage }>(sql`
     when ${anyone(sql`true`, covers)} then 'busy'
     else 'none'
   end as coverage
-  from (
-    select ${arg("serviceTypeId")}::uuid as service_type_id, null::bigint as scheduled_for,
-      ${arg("busyFrom")}::bigint as busy_from, ${arg("busyUntil")}::bigint as busy_until
-  ) job`);
+  from ${boundJob} job`);
 
 /** About a kilometre, so that probing with quotes cannot find where a provider is. */
 const coarsen = (degrees: number) => Math.round(degrees * 100) / 100;
@@ -35,12 +32,16 @@ export async function judgeCoverage(
   pin: Point,
   now: number,
 ): Promise<Coverage> {
-  const rings = ringsAround({ lat: coarsen(pin.lat), lng: coarsen(pin.lng) });
+  const centre = { lat: coarsen(pin.lat), lng: coarsen(pin.lng) };
   const [row] = await selectCoverage(db, {
-    rings,
-    now,
-    serviceTypeId: service.id,
+    ...centre,
     ...busySpan(null, service.durationMinutes, now),
+    rings: ringsAround(centre),
+    now,
+    id: null,
+    serviceTypeId: service.id,
+    scheduledFor: null,
+    excludedProviderIds: [],
   });
   return row?.coverage ?? "none";
 }

@@ -1,5 +1,10 @@
 import { and, eq, lte, sql } from "drizzle-orm";
-import { bookings, serviceTypes, type BookingRow } from "@/drizzle/schema";
+import {
+  bookings,
+  openOffer,
+  serviceTypes,
+  type BookingRow,
+} from "@/drizzle/schema";
 import type { ServiceLabel } from "@/shared/contract";
 import { serviceLabel } from "../bookings/details";
 import { isOverdue } from "../db/booking-filters";
@@ -9,32 +14,28 @@ import type { Tx } from "../db/tx";
 import { byPriority, now } from "./offerable";
 
 const EXPIRIES_AT_ONCE = 200;
-const LOOKS_AT_ONCE = 10;
+const LOOKS_AT_ONCE = 25;
 /** Any number that no other advisory lock here uses. */
 const WORKER_LOCK = 7_240_001;
 
-export type DueWork = {
-  expiries: boolean;
-  lapses: boolean;
-  nudges: boolean;
-  looks: boolean;
-};
+type Work = "lapses" | "nudges" | "looks";
 
 const isDue = lte(bookings.dueAt, arg("now"));
 
-// min() reads one end of an index, where a plan for "exists" may choose to scan the table.
-const selectDueWork = preparedSql<DueWork>(sql`
+// Asked ten times a second, so it has no values to plan for, and reads one end of each index.
+const selectEarliest = preparedSql<Record<Work, number | null>>(sql`
   select
-    exists (select from (select status, expires_at from bookings where due_at <= ${now} order by due_at) bookings where ${isOverdue(arg("now"))}) as expiries,
-    coalesce((select min(expires_at) from offers where outcome is null) <= ${now}, false) as lapses,
-    coalesce((select min(due_at) from nudges) <= ${now}, false) as nudges,
-    coalesce((select min(due_at) from bookings) <= ${now}, false) as looks`);
+    (select min(expires_at) from offers where ${openOffer.byExpiry})::float8 as lapses,
+    (select min(due_at) from nudges)::float8 as nudges,
+    (select min(due_at) from bookings)::float8 as looks`);
 
 export async function findDueWork(
   db: Db,
   at: number,
-): Promise<DueWork | undefined> {
-  return (await selectDueWork(db, { now: at }))[0];
+): Promise<Record<Work, boolean>> {
+  const [earliest] = await selectEarliest(db);
+  const has = (work: Work) => (earliest?.[work] ?? Infinity) <= at;
+  return { lapses: has("lapses"), nudges: has("nudges"), looks: has("looks") };
 }
 
 const takeLock = preparedSql(
@@ -59,14 +60,17 @@ const selectExpired = prepared((db) =>
 export const lockExpired = (tx: Tx): Promise<BookingRow[]> =>
   selectExpired(tx.db, { now: tx.now() });
 
+// Apart from the lock, under which every due row would be sorted whole.
+const mostUrgent = sql`select id from bookings due where due_at <= ${now}
+  order by ${byPriority("due")} limit ${sql.raw(String(LOOKS_AT_ONCE))}`;
+
 const selectDue = prepared((db) =>
   db
     .select({ booking: bookings, service: serviceLabel })
     .from(bookings)
     .innerJoin(serviceTypes, eq(serviceTypes.id, bookings.serviceTypeId))
-    .where(isDue)
+    .where(and(isDue, sql`${bookings.id} = any(array(${mostUrgent}))`))
     .orderBy(byPriority("bookings"))
-    .limit(LOOKS_AT_ONCE)
     .for("no key update", { of: bookings, skipLocked: true }),
 );
 

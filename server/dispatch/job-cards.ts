@@ -1,7 +1,8 @@
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import {
   bookings,
   offers,
+  openOffer,
   serviceTypes,
   type BookingRow,
   type OfferRow,
@@ -47,7 +48,7 @@ const selectOpen = prepared((db) =>
     .where(
       and(
         eq(offers.providerId, arg("providerId")),
-        isNull(offers.outcome),
+        openOffer.byProvider,
         gt(offers.expiresAt, arg("now")),
       ),
     )

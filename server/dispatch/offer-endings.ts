@@ -1,5 +1,5 @@
-import { and, eq, isNull, lte, sql, type SQL } from "drizzle-orm";
-import { offers, type OfferRow } from "@/drizzle/schema";
+import { and, eq, lte, sql, type SQL } from "drizzle-orm";
+import { offers, openOffer, type OfferRow } from "@/drizzle/schema";
 import { askAgainAt } from "@/shared/scheduling";
 import type { OfferOutcome } from "@/shared/vocabulary";
 import { arg, isAnyOf, prepared, preparedSql } from "../db/prepared";
@@ -9,9 +9,11 @@ import { isFree, now } from "./offerable";
 
 const LAPSES_AT_ONCE = 500;
 
-const isOpen = isNull(offers.outcome);
 const isOverdue = lte(offers.expiresAt, now);
-const ofProvider = eq(offers.providerId, arg("providerId"));
+const heldByProvider = and(
+  openOffer.byProvider,
+  eq(offers.providerId, arg("providerId")),
+);
 
 /** An offer past its time has lapsed, whatever else was about to end it. */
 function endingWhere(condition: SQL | undefined) {
@@ -22,7 +24,7 @@ function endingWhere(condition: SQL | undefined) {
         outcome: sql`case when ${isOverdue} then 'lapsed' else ${arg("outcome")} end`,
         endedAt: sql`least(${offers.expiresAt}, ${now})`,
       })
-      .where(and(isOpen, condition))
+      .where(condition)
       .returning(),
   );
   return async (
@@ -48,12 +50,14 @@ function endingWhere(condition: SQL | undefined) {
 }
 
 const endOwn = endingWhere(
-  and(ofProvider, eq(offers.bookingId, arg("bookingId"))),
+  and(heldByProvider, eq(offers.bookingId, arg("bookingId"))),
 );
-const endOfBookings = endingWhere(isAnyOf(offers.bookingId, "bookingIds"));
-const endOverdueOfProvider = endingWhere(and(ofProvider, isOverdue));
+const endOfBookings = endingWhere(
+  and(openOffer.byBooking, isAnyOf(offers.bookingId, "bookingIds")),
+);
+const endOverdueOfProvider = endingWhere(and(heldByProvider, isOverdue));
 const endOverdue = endingWhere(sql`${offers.id} = any(array(
-  select id from offers where outcome is null and expires_at <= ${now}
+  select id from offers where ${openOffer.byExpiry} and expires_at <= ${now}
   limit ${sql.raw(String(LAPSES_AT_ONCE))} for no key update skip locked
 ))`);
 
@@ -92,7 +96,7 @@ const selectUntenable = preparedSql<{
   from offers card
   join bookings job on job.id = card.booking_id
   join provider_profiles provider on provider.user_id = card.provider_id
-  where card.provider_id = ${arg("providerId")} and card.outcome is null
+  where card.provider_id = ${arg("providerId")} and ${openOffer.byProvider}
     and not (provider.online and provider.approved and ${isFree(sql`card.made_at`)})`);
 
 /** Takes back the cards that a locked provider can no longer accept. */

@@ -1,4 +1,5 @@
 import { sql, type SQL } from "drizzle-orm";
+import { openOffer } from "@/drizzle/schema";
 import { literals } from "@/drizzle/schema/columns";
 import { EARTH_RADIUS_KM, PRESENCE_STALE_AFTER } from "@/shared/distance";
 import { ASSIGNED_STATUSES } from "@/shared/statuses";
@@ -11,6 +12,14 @@ import { arg } from "../db/prepared";
  */
 
 export const now = sql`${arg("now")}::bigint`;
+
+/** A `job` row made of bound values, which is quicker to read than the booking's own. */
+export const boundJob = sql`(
+  select ${arg("id")}::uuid as id, ${arg("serviceTypeId")}::uuid as service_type_id,
+    ${arg("lat")}::float8 as lat, ${arg("lng")}::float8 as lng, ${arg("scheduledFor")}::bigint as scheduled_for,
+    ${arg("busyFrom")}::bigint as busy_from, ${arg("busyUntil")}::bigint as busy_until,
+    ${arg("excludedProviderIds")}::uuid[] as excluded_provider_ids
+)`;
 
 /** Great-circle distance between two rows that have `lat` and `lng`. */
 export function kmBetween(from: string, to: string): SQL {
@@ -43,18 +52,18 @@ export const isEligible = sql`${covers} and provider.online and ${isRecent(sql`n
 const holdsNoCardOfItsKind = sql`not exists (
   select from offers card
   where card.provider_id = provider.user_id and card.is_now = (job.scheduled_for is null)
-    and card.outcome is null and card.expires_at > ${now}
+    and ${openOffer.byProvider} and card.expires_at > ${now}
   offset 0
 )`;
 
 const earlierOffer = sql`select from offers earlier where earlier.booking_id = job.id and earlier.provider_id = provider.user_id`;
 
-export const isUntried = sql`not exists (${earlierOffer} offset 0)`;
+const isFit = sql`${isEligible} and ${holdsNoCardOfItsKind} and provider.user_id <> all(job.excluded_provider_ids)`;
 
-export const isOfferable = sql`${isEligible}
-  and ${holdsNoCardOfItsKind}
-  and provider.user_id <> all(job.excluded_provider_ids)
+export const isOfferable = sql`${isFit}
   and not exists (${earlierOffer} and (earlier.outcome = 'declined' or earlier.ask_again_at > ${now}) offset 0)`;
+
+export const isOfferableAndUntried = sql`${isFit} and not exists (${earlierOffer} offset 0)`;
 
 /** Of bookings that want the same provider: Now before scheduled, then in order of expiry. */
 export const byPriority = (table: string): SQL =>

@@ -46,7 +46,7 @@ export function ringsAround(centre: Point): string {
 }
 
 /**
- * Providers by distance, as `near` rows. The rings widen only as far as the rows are read, so a query
+ * The providers of the service bound as `serviceTypeId`, by distance, as `near` rows. The rings widen only as far as the rows are read, so a query
  * that stops at its first match looks at few providers however many there are.
  */
 export const nearestFirst = (positionFilter: SQL): SQL => sql`(
@@ -57,8 +57,9 @@ export const nearestFirst = (positionFilter: SQL): SQL => sql`(
       select spot.provider_id, spot.reported_at, ${kmBetween("ring", "spot")} as km
       from generate_series(ring.south, ring.north) band
       cross join lateral (
-        select * from provider_positions spot
-        where spot.band = band.band and spot.lng between ring.west and ring.east and ${positionFilter}
+        select * from service_spots spot
+        where spot.service_type_id = ${arg("serviceTypeId")} and spot.band = band.band
+          and spot.lng between ring.west and ring.east and ${positionFilter}
         offset 0
       ) spot
       offset 0

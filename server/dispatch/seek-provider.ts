@@ -1,7 +1,8 @@
+import { sql } from "drizzle-orm";
 import type { BookingRow, OfferRow } from "@/drizzle/schema";
 import type { ServiceLabel } from "@/shared/contract";
 import { readDetails } from "../bookings/details";
-import { updateBookings } from "../bookings/rows";
+import { arg, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found } from "../failure";
 import { claimNearest } from "./claim";
@@ -9,14 +10,20 @@ import { offersOfBookings, presentOffer } from "./job-cards";
 import { lapseOffersOf } from "./offer-endings";
 
 type NextLook = { dueAt: number; waiting: boolean };
+export type BookingLook = {
+  id: string;
+  dueAt: number | null;
+  waiting: boolean;
+};
 
-async function look(
+/** Makes the next offer of a locked, `requested` booking if one is due, and says when to look again. */
+export async function makeNextOffer(
   tx: Tx,
   booking: BookingRow,
   service: ServiceLabel,
   earlier: OfferRow[],
-  now: number,
 ): Promise<NextLook> {
+  const now = tx.now();
   if (now < booking.offersOpenAt)
     return { dueAt: booking.offersOpenAt, waiting: false };
   if (now >= booking.expiresAt || booking.needsFreshHold)
@@ -53,21 +60,37 @@ async function look(
   return { dueAt: Math.min(booking.expiresAt, ...pauseEnds), waiting: true };
 }
 
-/** Makes the next offer of a locked, `requested` booking if one is due, and stores when to look again. */
+const updateLooks = preparedSql(sql`
+  update bookings set (due_at, waiting) = (
+    select look.due_at, look.waiting
+    from unnest(${arg("ids")}::uuid[], ${arg("dueAts")}::bigint[], ${arg("waitings")}::boolean[]) look(id, due_at, waiting)
+    where look.id = bookings.id
+  )
+  where id = any(${arg("ids")})`);
+
+export async function storeLooks(tx: Tx, looks: BookingLook[]): Promise<void> {
+  if (looks.length > 0)
+    await updateLooks(tx.db, {
+      ids: looks.map(({ id }) => id),
+      dueAts: looks.map(({ dueAt }) => dueAt),
+      waitings: looks.map(({ waiting }) => waiting),
+    });
+}
+
+/** Both steps, for one booking. A stored look that is merely early is left as it is. */
 export async function seekProvider(
   tx: Tx,
   booking: BookingRow,
   service: ServiceLabel,
   earlier: OfferRow[],
 ): Promise<void> {
-  const now = tx.now();
-  const next = await look(tx, booking, service, earlier, now);
+  const next = await makeNextOffer(tx, booking, service, earlier);
   const storedWillDo =
     booking.waiting === next.waiting &&
     booking.dueAt !== null &&
-    now < booking.dueAt &&
+    tx.now() < booking.dueAt &&
     booking.dueAt <= next.dueAt;
-  if (!storedWillDo) await updateBookings(tx.db, [booking.id], next);
+  if (!storedWillDo) await storeLooks(tx, [{ id: booking.id, ...next }]);
 }
 
 /** The same, for a caller that has only the lock. */

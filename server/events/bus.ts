@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Connection } from "../db/connection";
 import type { Signal } from "./signal";
 
 const CHANNEL = "home_services";
+/** Milliseconds after one batch before the next may leave. A lone event leaves at once. */
+const GATHER_FOR = 15;
 
 export type EventBus = {
   publish(signals: Signal[]): void;
@@ -45,6 +48,7 @@ export async function createEventBus(
         1000,
       ).unref();
     }
+    await sleep(GATHER_FOR);
   }
 
   function enqueue(signals: Signal[]) {

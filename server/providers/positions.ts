@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import { providerPositions } from "@/drizzle/schema";
 import type { Point } from "@/shared/distance";
-import { argsFor, prepared } from "../db/prepared";
+import { arg, argsFor, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 
 /** About 550 m. Stored rows depend on it, so a change needs a migration. */
@@ -10,14 +10,31 @@ export const BANDS_PER_DEGREE = 200;
 export const bandOf = (lat: number): number =>
   Math.floor(lat * BANDS_PER_DEGREE);
 
+const copyToSpots = preparedSql(sql`
+  with wanted as (
+    insert into service_spots (provider_id, service_type_id, band, lat, lng, reported_at)
+    select provider_id, unnest(service_type_ids), floor(lat * ${sql.raw(String(BANDS_PER_DEGREE))}), lat, lng, reported_at
+    from provider_positions join provider_profiles on user_id = provider_id
+    where provider_id = ${arg("providerId")}
+    on conflict (provider_id, service_type_id) do update
+      set band = excluded.band, lat = excluded.lat, lng = excluded.lng, reported_at = excluded.reported_at
+    returning service_type_id
+  )
+  delete from service_spots
+  where provider_id = ${arg("providerId")} and service_type_id <> all(array(select service_type_id from wanted))`);
+
+/** Must follow any change of position or services, under the user's lock so that neither overtakes the other. */
+export async function refreshSpots(tx: Tx, providerId: string): Promise<void> {
+  await copyToSpots(tx.db, { providerId });
+}
+
 const upsertPosition = prepared((db) =>
   db
     .insert(providerPositions)
-    .values(argsFor(["providerId", "band", "lat", "lng", "reportedAt"]))
+    .values(argsFor(["providerId", "lat", "lng", "reportedAt"]))
     .onConflictDoUpdate({
       target: providerPositions.providerId,
       set: {
-        band: sql`excluded.band`,
         lat: sql`excluded.lat`,
         lng: sql`excluded.lng`,
         reportedAt: sql`excluded.reported_at`,
@@ -30,13 +47,8 @@ export async function storePosition(
   providerId: string,
   { lat, lng }: Point,
 ): Promise<void> {
-  await upsertPosition(tx.db, {
-    providerId,
-    band: bandOf(lat),
-    lat,
-    lng,
-    reportedAt: tx.now(),
-  });
+  await upsertPosition(tx.db, { providerId, lat, lng, reportedAt: tx.now() });
+  await refreshSpots(tx, providerId);
 }
 
 /** Searches then pass over it at once, while a quote can still say that the area is covered. */
@@ -48,4 +60,5 @@ export async function retirePosition(
     .update(providerPositions)
     .set({ reportedAt: 0 })
     .where(eq(providerPositions.providerId, providerId));
+  await refreshSpots(tx, providerId);
 }

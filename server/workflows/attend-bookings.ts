@@ -12,7 +12,11 @@ import {
 import { offersOfBookings } from "../dispatch/job-cards";
 import { followNudges } from "../dispatch/nudges";
 import { lapseOverdueOffers } from "../dispatch/offer-endings";
-import { seekProvider } from "../dispatch/seek-provider";
+import {
+  makeNextOffer,
+  storeLooks,
+  type BookingLook,
+} from "../dispatch/seek-provider";
 import { expireBookings } from "./end-booking";
 import type { Runtime } from "./runtime";
 
@@ -33,24 +37,28 @@ async function lookAtBatch(
     tx.db,
     due.map(({ booking }) => booking.id),
   );
+  const looks: BookingLook[] = [];
   for (const { booking, service } of due) {
-    onBooking(booking.id);
+    const { id } = booking;
+    onBooking(id);
     if (booking.status === "requested") {
-      await seekProvider(
-        tx,
-        booking,
-        service,
-        offers.filter(({ bookingId }) => bookingId === booking.id),
-      );
+      const earlier = offers.filter(({ bookingId }) => bookingId === id);
+      looks.push({
+        id,
+        ...(await makeNextOffer(tx, booking, service, earlier)),
+      });
     } else {
       const late = isLate(booking, tx.now());
       if (late) announceStatus(tx, booking);
-      await updateBookings(tx.db, [booking.id], {
+      looks.push({
+        id,
         dueAt: late ? null : becomesLateAt(booking),
+        waiting: false,
       });
     }
   }
   onBooking(undefined);
+  await storeLooks(tx, looks);
   return due.length > 0;
 }
 
@@ -64,13 +72,13 @@ export async function attendDueBookings({
     transact((tx) => takeWorkerTurn(tx).then(() => work(tx)));
 
   const due = await findDueWork(db, clock.now());
-  if (due?.expiries && (await inTurn(expireBatch))) return true;
+  if (due.looks && (await inTurn(expireBatch))) return true;
   if (
-    due?.lapses &&
+    due.lapses &&
     (await inTurn(async (tx) => (await lapseOverdueOffers(tx)).length > 0))
   )
     return true;
-  if (!due?.nudges && !due?.looks) return false;
+  if (!due.nudges && !due.looks) return false;
 
   let current: string | undefined;
   try {

@@ -4,7 +4,7 @@ import { LIMITS } from "@/shared/limits";
 import type { Person } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
 import { customerStanding, lockOverdueOfCustomer } from "../bookings/rows";
-import { bookableService } from "../catalog/service-types";
+import { findService, requireActive } from "../catalog/service-types";
 import { lockCoupon } from "../coupons/coupon-uses";
 import type { Tx } from "../db/tx";
 import { Failure } from "../failure";
@@ -51,14 +51,18 @@ async function bookOrAskForHold(
   authorized: AuthorizedHold | undefined,
 ): Promise<Booking | HoldRequest> {
   const { form, key } = confirmation;
-  const customer = await lockUser(tx, confirmation.customer.id);
-  const standing = await customerStanding(tx.db, customer.id, key, tx.now());
+  // These run in order, so the standing is read under the lock.
+  const [customer, standing, chosen] = await Promise.all([
+    lockUser(tx, confirmation.customer.id),
+    customerStanding(tx.db, confirmation.customer.id, key, tx.now()),
+    findService(tx.db, form.serviceTypeId),
+  ]);
   if (standing.confirmedId)
     return viewBooking(tx.db, customer, standing.confirmedId, tx.now());
 
   const scheduledFor = parseJobTime(form.scheduledFor);
   requireBookableTime(scheduledFor, confirmation.confirmedAt);
-  const service = await bookableService(tx.db, form.serviceTypeId);
+  const service = requireActive(chosen);
   if (standing.openCount >= LIMITS.openBookings)
     throw new Failure("too_many_bookings");
   if (form.paymentMethod === "card") requireCardPayments(confirmation.gateway);
@@ -138,7 +142,10 @@ export async function confirmBooking(
       const outcome = await runtime.transact((tx) =>
         bookOrAskForHold(tx, confirmation, authorized),
       );
-      if ("id" in outcome) return outcome;
+      if ("id" in outcome) {
+        if (outcome.cardPaymentId === authorized?.id) authorized = undefined;
+        return outcome;
+      }
       const answer = await authorizeHold(
         runtime.db,
         runtime.gateway,

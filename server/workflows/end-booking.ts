@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { BookingRow } from "@/drizzle/schema";
 import { timeAfterDropOut, type JobTime } from "@/shared/scheduling";
 import type { CancelCause } from "@/shared/vocabulary";
-import { readDetails } from "../bookings/details";
 import { changeStatus, SYSTEM, type Actor } from "../bookings/status";
+import { findService } from "../catalog/service-types";
 import type { Tx } from "../db/tx";
 import { nudge } from "../dispatch/nudges";
 import { closeOffers } from "../dispatch/offer-endings";
@@ -82,7 +82,7 @@ export async function replaceBooking(
   { by, cancelCause, cancelReason, scheduledFor, excludeProvider }: Replacement,
 ): Promise<string> {
   const id = randomUUID();
-  const { service } = found(await readDetails(tx.db, booking.id));
+  const service = found(await findService(tx.db, booking.serviceTypeId));
   await stop(tx, [booking], "cancelled", by, {
     cancelCause,
     cancelReason: cancelReason || null,

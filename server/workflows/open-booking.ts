@@ -8,6 +8,7 @@ import {
 } from "@/shared/scheduling";
 import { insertBooking } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
+import { sendTogether } from "../db/database";
 import type { Tx } from "../db/tx";
 import { offerEndsAt } from "../dispatch/claim";
 import { seekProvider } from "../dispatch/seek-provider";
@@ -61,11 +62,8 @@ export async function openBooking(
   const now = tx.now();
   const window = searchWindow(terms.scheduledFor, now);
   const span = busySpan(terms.scheduledFor, terms.durationMinutes, now);
-  const booking: BookingRow = {
-    ...terms,
-    ...window,
-    ...span,
-    status: "requested",
+  const fresh = {
+    status: "requested" as const,
     jobAt: terms.scheduledFor ?? now,
     createdAt: now,
     // As though the first offer will find someone, which saves an update when it does.
@@ -84,8 +82,13 @@ export async function openBooking(
     cancelCause: null,
     cancelReason: null,
   };
-  await insertBooking(tx, booking);
+  // Object.assign, since V8 spreads objects of this size several times more slowly.
+  const booking: BookingRow = Object.assign({}, terms, window, span, fresh);
   announceStatus(tx, booking);
-  await seekProvider(tx, booking, service, []);
+  sendTogether(tx.db.$client);
+  await Promise.all([
+    insertBooking(tx, booking),
+    seekProvider(tx, booking, service, []),
+  ]);
   return booking;
 }

@@ -13,7 +13,11 @@ import { openJobCards } from "../dispatch/job-cards";
 import { nudge } from "../dispatch/nudges";
 import { withdrawUntenableOffers } from "../dispatch/offer-endings";
 import { reencodePhoto, replacePhoto } from "../providers/photos";
-import { retirePosition, storePosition } from "../providers/positions";
+import {
+  refreshSpots,
+  retirePosition,
+  storePosition,
+} from "../providers/positions";
 import {
   knownServiceTypeIds,
   lockProvider,
@@ -72,9 +76,13 @@ export function editProviderProfile(
     const serviceTypeIds =
       changes.serviceTypeIds &&
       (await knownServiceTypeIds(tx.db, changes.serviceTypeIds));
-    return presentProfile(
-      await changeProvider(tx, id, { ...changes, serviceTypeIds }),
-    );
+    await lockUser(tx, id);
+    const profile = await changeProvider(tx, id, {
+      ...changes,
+      serviceTypeIds,
+    });
+    await refreshSpots(tx, id);
+    return presentProfile(profile);
   });
 }
 

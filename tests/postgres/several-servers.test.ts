@@ -19,14 +19,17 @@ test("two servers that start together share events, revocations and deadlines, a
     holds,
     expectNoErrorsLogged,
   } = await startTwoServers();
-  const [customer, near, far] = [
+  const [customer, leaver, near, far] = [
+    await firm.addCustomer(),
     await firm.addCustomer(),
     await firm.addProvider(),
     await firm.addProvider({ at: kmNorth(2) }),
   ];
   await customer.addCard();
-  const [toCustomer, toNear, toFar] = await Promise.all(
-    [customer, near, far].map((person) => openTestSocket(second, person)),
+  const [toCustomer, toLeaver, toNear, toFar] = await Promise.all(
+    [customer, leaver, near, far].map((person) =>
+      openTestSocket(second, person),
+    ),
   );
 
   balancer.servers = [first];
@@ -50,11 +53,12 @@ test("two servers that start together share events, revocations and deadlines, a
     (await toCustomer.heardSoFar()).flatMap(({ status }) => status ?? []),
   ).toEqual(["requested", "accepted", "en_route"]);
 
+  await leaver.call("POST /auth/sign-out");
+  expect(await toLeaver.closed).toBe(CLOSE_TOKEN_REVOKED);
+
   await customer.cancel(id);
   const orphan = await customer.book({ paymentMethod: "card" });
-  await near.call("POST /auth/sign-out");
-  expect(await toNear.closed).toBe(CLOSE_TOKEN_REVOKED);
-
+  expect(await near.offers()).toMatchObject([{ bookingId: orphan.id }]);
   await first.stop("SIGKILL");
   balancer.servers = [second];
   await advance(MINUTE);

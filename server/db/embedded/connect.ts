@@ -24,6 +24,7 @@ export async function connectEmbedded(
     // Stated so that the PG* variables of some other database have no say.
     user: "postgres",
     ssl: false,
+    pipeline: true,
     max: 1,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30 * SECOND,
