@@ -30,11 +30,20 @@ export function databaseError(
   return error.cause instanceof Error ? error.cause : error;
 }
 
-/** Queries that are started before the caller next waits go out in one write, and run in that order. */
-export function sendTogether(client: Pool | PoolClient): void {
-  const { stream } = (client as PoolClient & Client).connection;
+/**
+ * Sends the first queries of the steps that `start` begins in one write. The database runs them in
+ * that order. It waits for every step, and fails as the earliest did, since that aborts the rest.
+ */
+export async function pipelined<Steps extends readonly unknown[] | []>(
+  { $client }: Db,
+  start: () => Steps,
+): Promise<{ -readonly [Step in keyof Steps]: Awaited<Steps[Step]> }> {
+  const { stream } = ($client as PoolClient & Client).connection;
   stream.cork();
   process.nextTick(() => stream.uncork());
+  const steps = start();
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
 }
 
 /**
@@ -51,10 +60,10 @@ export async function inTransaction<Result>(
     const impatient = attempt <= IMPATIENT_ATTEMPTS && pool.options.max > 1;
     let broken = false;
     try {
-      sendTogether(client);
-      const [, result] = await Promise.all([
+      const db = dbOn(client);
+      const [, result] = await pipelined(db, () => [
         client.query(impatient ? BEGIN_IMPATIENT : BEGIN),
-        work(dbOn(client)),
+        work(db),
       ]);
       await client.query("commit");
       return result;

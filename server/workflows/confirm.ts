@@ -6,6 +6,7 @@ import { lockUser } from "../accounts/users";
 import { customerStanding, lockOverdueOfCustomer } from "../bookings/rows";
 import { findService, requireActive } from "../catalog/service-types";
 import { lockCoupon } from "../coupons/coupon-uses";
+import { pipelined } from "../db/database";
 import type { Tx } from "../db/tx";
 import { Failure } from "../failure";
 import { timeZoneAt } from "../geo/zones";
@@ -51,8 +52,7 @@ async function bookOrAskForHold(
   authorized: AuthorizedHold | undefined,
 ): Promise<Booking | HoldRequest> {
   const { form, key } = confirmation;
-  // These run in order, so the standing is read under the lock.
-  const [customer, standing, chosen] = await Promise.all([
+  const [customer, standing, chosen] = await pipelined(tx.db, () => [
     lockUser(tx, confirmation.customer.id),
     customerStanding(tx.db, confirmation.customer.id, key, tx.now()),
     findService(tx.db, form.serviceTypeId),

@@ -8,7 +8,7 @@ import {
 } from "@/shared/scheduling";
 import { insertBooking } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
-import { sendTogether } from "../db/database";
+import { pipelined } from "../db/database";
 import type { Tx } from "../db/tx";
 import { offerEndsAt } from "../dispatch/claim";
 import { seekProvider } from "../dispatch/seek-provider";
@@ -85,8 +85,7 @@ export async function openBooking(
   // Object.assign, since V8 spreads objects of this size several times more slowly.
   const booking: BookingRow = Object.assign({}, terms, window, span, fresh);
   announceStatus(tx, booking);
-  sendTogether(tx.db.$client);
-  await Promise.all([
+  await pipelined(tx.db, () => [
     insertBooking(tx, booking),
     seekProvider(tx, booking, service, []),
   ]);

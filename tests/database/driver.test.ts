@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { inTransaction, pipelined } from "@/server/db/database";
 import { inLongTransaction } from "@/server/db/long-transaction";
 import { isDatabaseUnreachable } from "@/server/db/unreachable";
 import { createTestDatabase } from "../support/test-database";
@@ -88,6 +89,26 @@ test("several statements give a result each, and fail together", async () => {
     pool.query("insert into notes values (20); select 1 / 0"),
   ).rejects.toMatchObject({ code: "22012" });
   expect(await hasNote(20)).toBe(false);
+});
+
+test("pipelined queries run in order, and fail with the first error, leaving nothing", async () => {
+  const send = (...texts) =>
+    inTransaction(pool, (db) =>
+      pipelined(db, () => texts.map((text) => db.$client.query(text, [40]))),
+    );
+  const [insert, select] = [
+    "insert into notes values ($1)",
+    "select id from notes where id = $1",
+  ];
+  await expect(send(insert, insert, select)).rejects.toMatchObject({
+    code: "23505",
+  });
+  expect(await hasNote(40)).toBe(false);
+  expect((await send(select, insert, select)).map(({ rows }) => rows)).toEqual([
+    [],
+    [],
+    [{ id: 40 }],
+  ]);
 });
 
 test("a discarded session takes its transaction with it", async () => {

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test, vi } from "vitest";
+import { inTransaction } from "@/server/db/database";
 import { appliedMigrations, readMigrations } from "@/server/db/migrate";
 import { openDatabase } from "@/server/db/open";
 import { isDatabaseUnreachable } from "@/server/db/unreachable";
@@ -43,6 +44,23 @@ test("idle, held and busy connections can all drop, and the pool comes back", as
 
   await relay.mend();
   expect((await pool.query("show jit")).rows).toEqual([{ jit: "off" }]);
+});
+
+test("transactions that lock in opposite orders both commit, without waiting for the deadlock detector", async () => {
+  const { pool } = await openThroughRelay();
+  let holders = 0;
+  let bothHoldOne;
+  const crossed = new Promise((resolve) => (bothHoldOne = resolve));
+  const lockBoth = (first, second) =>
+    inTransaction(pool, async ({ $client }) => {
+      if (holders < 2) await $client.query("set local deadlock_timeout = '1h'");
+      await $client.query("select pg_advisory_xact_lock($1)", [first]);
+      if (++holders === 2) bothHoldOne();
+      await crossed;
+      await $client.query("select pg_advisory_xact_lock($1)", [second]);
+      return first;
+    });
+  expect(await Promise.all([lockBoth(1, 2), lockBoth(2, 1)])).toEqual([1, 2]);
 });
 
 test("a session that PostgreSQL ends counts as an outage", async () => {

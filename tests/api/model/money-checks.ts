@@ -56,10 +56,7 @@ function checkHolds({ oracle, bank, reach }: Day, rowOf) {
       ).toEqual(["held", key]);
     } else if (booking?.status === "completed") {
       const state = `${rowOf(booking).payment_status}, ${hold.state}`;
-      const pending = ["authorized", "unpaid"].flatMap((status) => [
-        `${status}, held`,
-        `${status}, captured`,
-      ]);
+      const pending = ["authorized, held", "authorized, captured"];
       const allowed = [
         "paid, captured",
         ...(hold.refused ? ["unpaid, released"] : []),
