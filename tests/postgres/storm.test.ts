@@ -1,7 +1,6 @@
 /** Everybody acts at once on two servers while time races on. No order is expected, only sound books at the end. */
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { Refusal } from "@/server/demo/api-client";
 import { DAY, MINUTE, SECOND, toIso } from "@/shared/durations";
 import { nextStep } from "@/shared/statuses";
 import { Oracle } from "../api/model/oracle";
@@ -150,7 +149,7 @@ test(
       })),
       { person: providers[0], acts: [passTime, move] },
     ];
-    const refusals = new Set();
+    const faults = [];
     await Promise.all(
       parts.map(async ({ person, acts }, seed) => {
         for (const [act, pick] of fc.sample(
@@ -158,13 +157,11 @@ test(
           { seed, numRuns: TURNS },
         ))
           await act(person, pick).catch((error) =>
-            refusals.add(error instanceof Refusal ? error.status : error),
+            [409, 422].includes(error.status) || faults.push(error.message),
           );
       }),
     );
-    expect(
-      [...refusals].filter((status) => status !== 409 && status !== 422),
-    ).toEqual([]);
+    expect(faults).toEqual([]);
     await expect.poll(() => neglectedBookings(servers)).toEqual([]);
 
     const counts = "status not in ('cancelled', 'expired')";
