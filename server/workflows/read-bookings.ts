@@ -5,6 +5,7 @@ import type {
   ParsedInput,
   RouteReply,
 } from "@/shared/contract";
+import { isOpen } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { readManyDetails } from "../bookings/details";
 import { readHistory } from "../bookings/history";
@@ -17,10 +18,14 @@ import { found } from "../failure";
 import { presentBooking, viewBooking, visibleTo } from "./booking-view";
 import type { Runtime } from "./runtime";
 
+const isStillOpen = ({ status }: Booking) => isOpen(status);
+
+/** A booking may change between being listed and being read, so `belongs` judges it again. */
 async function presentPage(
   { db, clock }: Runtime,
   viewer: Person,
   page: Page<Listed>,
+  belongs: (booking: Booking) => boolean,
 ): Promise<Page<Booking>> {
   const details = await readManyDetails(
     db,
@@ -29,7 +34,9 @@ async function presentPage(
   const now = clock.now();
   return {
     ...page,
-    items: details.map((one) => presentBooking(one, viewer, now)),
+    items: details
+      .map((one) => presentBooking(one, viewer, now))
+      .filter(belongs),
   };
 }
 
@@ -48,6 +55,7 @@ export async function readOwnBookings(
       query,
       runtime.clock.now(),
     ),
+    (booking) => query.scope !== "upcoming" || isStillOpen(booking),
   );
 }
 
@@ -61,12 +69,14 @@ export async function readOpenBookings(
     request,
     runtime.clock.now(),
   );
-  const page = await presentPage(runtime, operator, ranked);
+  const page = await presentPage(runtime, operator, ranked, isStillOpen);
   return {
     ...page,
-    items: page.items.map((booking, index) => ({
+    items: page.items.map((booking) => ({
       ...booking,
-      atRisk: ranked.items[index]?.atRisk ?? false,
+      atRisk: ranked.items.some(
+        ({ id, atRisk }) => atRisk && id === booking.id,
+      ),
     })),
   };
 }
@@ -76,7 +86,12 @@ export async function readUnpaidBookings(
   operator: Person,
   request: PageRequest,
 ): Promise<Page<Booking>> {
-  return presentPage(runtime, operator, await listUnpaid(runtime.db, request));
+  return presentPage(
+    runtime,
+    operator,
+    await listUnpaid(runtime.db, request),
+    ({ paymentStatus }) => paymentStatus === "unpaid",
+  );
 }
 
 export async function readConfirmation(

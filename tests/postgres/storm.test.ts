@@ -156,8 +156,9 @@ test(
           fc.noBias(fc.tuple(fc.constantFrom(...acts), fc.nat(999))),
           { seed, numRuns: TURNS },
         ))
-          await act(person, pick).catch((error) =>
-            [409, 422].includes(error.status) || faults.push(error.message),
+          await act(person, pick).catch(
+            (error) =>
+              [409, 422].includes(error.status) || faults.push(error.message),
           );
       }),
     );
