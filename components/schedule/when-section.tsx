@@ -66,7 +66,7 @@ export function WhenSection({
           opensOn={opensOn}
           onReveal={onReveal}
           onChoose={(instant) => onChange(whenAt(known, instant))}
-          onClear={() => onChange({ scheduled: true })}
+          onClear={() => when.time && onChange({ scheduled: true })}
         />
       </>
     );
