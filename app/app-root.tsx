@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import {
   initialWindowMetrics,
@@ -23,6 +23,15 @@ import { prefetchHome } from "./customer/prefetch-home";
 import { toPaperTheme } from "./navigation/library-themes";
 import { RootNavigator } from "./navigation/root-navigator";
 
+async function prepareFirstScreen(): Promise<void> {
+  await restoreFromDevice();
+  if (useSessionStore.getState().user?.role === "customer") prefetchHome();
+  loadIconFont();
+}
+
+/** A browser need not wait for React. A phone does, since it may have been started for the background task alone. */
+const earlyStart = Platform.OS === "web" ? prepareFirstScreen() : undefined;
+
 export function AppRoot(): ReactElement {
   const theme = useAppTheme();
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
@@ -30,11 +39,7 @@ export function AppRoot(): ReactElement {
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
-    void restoreFromDevice().then(() => {
-      if (useSessionStore.getState().user?.role === "customer") prefetchHome();
-      loadIconFont();
-      setRestored(true);
-    });
+    void (earlyStart ?? prepareFirstScreen()).then(() => setRestored(true));
     // Once the first screen is up, so that forms still work if the connection drops.
     const timer = setTimeout(
       () => loadFormRules().catch(() => undefined),
