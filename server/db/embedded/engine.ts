@@ -19,6 +19,8 @@ const SETTINGS = [
   "max_wal_size=64MB",
   "min_wal_size=32MB",
   "shared_buffers=32MB",
+  // ANALYZE holds up every request, and the default sample takes ten times as long.
+  "default_statistics_target=10",
   "timezone=UTC",
 ];
 
