@@ -1,13 +1,13 @@
 import { HOUR, MINUTE, SECOND } from "./durations";
 import type { BookingStatus } from "./statuses";
 
-export const MIN_LEAD = HOUR;
-export const MAX_LEAD = 720 * HOUR;
+const MIN_LEAD = HOUR;
+const MAX_LEAD = 720 * HOUR;
 export const OFFER_LEAD = 24 * HOUR;
-export const NOW_LIFETIME = 10 * MINUTE;
+const NOW_LIFETIME = 10 * MINUTE;
 export const OFFER_LIFETIME = 60 * SECOND;
 export const TRAVEL_ALLOWANCE = 30 * MINUTE;
-export const TRIP_LEAD = 2 * HOUR;
+const TRIP_LEAD = 2 * HOUR;
 export const AT_RISK_LEAD = 2 * HOUR;
 export const CONTACT_AFTERLIFE = 24 * HOUR;
 export const DEFAULT_DURATION_MINUTES = 60;

@@ -33,7 +33,7 @@ export const ASSIGNED_STATUSES: readonly BookingStatus[] = [
   "accepted",
   ...STARTED_STATUSES,
 ];
-export const OPEN_STATUSES: readonly BookingStatus[] = [
+const OPEN_STATUSES: readonly BookingStatus[] = [
   "requested",
   ...ASSIGNED_STATUSES,
 ];

@@ -6,7 +6,7 @@ import { systemClock } from "../clock";
 import { openDatabase } from "../db/open";
 import { SetupError } from "../db/setup-error";
 import { startDemo } from "../demo/start-demo";
-import { gazetteer } from "../geo/gazetteer";
+import { townIndex } from "../geo/town-names";
 import { WEB_ROOT } from "../package-root";
 import { startServer } from "../start-server";
 import { createLogger } from "./logger";
@@ -54,8 +54,8 @@ async function commonOptions({ HOST, PORT, LOG_LEVEL, SETUP_CODE }: Settings) {
       `HOST must be an address of this machine, which ${HOST} is not.`,
     );
   });
-  // Read now, so that the first customer does not wait for it.
-  gazetteer();
+  // Built now, since it would hold up every request and deadline later.
+  townIndex();
   return {
     host: HOST,
     port: PORT,

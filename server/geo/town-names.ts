@@ -11,8 +11,10 @@ type Entry = { town: Town; name: string };
 
 const KEY_LENGTH = 2;
 
-/** Folded names, under the first letter and the first two of each of their words. Built on first use. */
 let index: Map<string, Entry[]> | undefined;
+
+/** Folded names, under the first letter and the first two of each of their words. Built on first use. */
+export const townIndex = (): Map<string, Entry[]> => (index ??= buildIndex());
 
 function buildIndex(): Map<string, Entry[]> {
   const built = new Map<string, Entry[]>();
@@ -37,12 +39,12 @@ function buildIndex(): Map<string, Entry[]> {
 
 /** `typed` is folded. `finished` says that other words follow, so that its last one is not half typed. */
 export function matchName(typed: string, finished: boolean): NameMatch[] {
-  index ??= buildIndex();
   const start = finished ? `${typed} ` : typed;
   const laterWord = ` ${typed}`;
   const matches: NameMatch[] = [];
-  for (const { town, name } of index.get(typed.slice(0, KEY_LENGTH).trim()) ??
-    []) {
+  for (const { town, name } of townIndex().get(
+    typed.slice(0, KEY_LENGTH).trim(),
+  ) ?? []) {
     if (name === typed) matches.push({ town, part: "wholeName" });
     else if (name.length <= typed.length) continue;
     else if (name.startsWith(start))

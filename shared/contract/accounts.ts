@@ -16,7 +16,7 @@ import {
 import { addressSchema } from "./places";
 import type { RouteTable } from "./route";
 
-export const accountSchema = z
+const accountSchema = z
   .object({
     id: idField,
     role: z.enum(ROLES),

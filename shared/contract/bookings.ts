@@ -34,7 +34,7 @@ export const priceSchema = z.object({
   currency: z.string(),
 });
 
-export const ratingSchema = z.object({
+const ratingSchema = z.object({
   stars: z.int().min(1).max(5),
   comment: optionalText(LIMITS.commentLength).nullish(),
 });
@@ -97,7 +97,7 @@ export const bookingSchema = priceSchema
   .meta({ id: "Booking" });
 export type Booking = z.infer<typeof bookingSchema>;
 
-export const historyEntrySchema = z
+const historyEntrySchema = z
   .object({
     at: instantField,
     kind: z

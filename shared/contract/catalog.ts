@@ -26,7 +26,7 @@ const serviceTypeFields = z.object({
   durationMinutes: z.int().min(5).max(1440),
 });
 
-export const serviceTypeSchema = serviceTypeFields
+const serviceTypeSchema = serviceTypeFields
   .extend({ id: idField })
   .meta({ id: "ServiceType" });
 export type ServiceType = z.infer<typeof serviceTypeSchema>;

@@ -3,7 +3,7 @@ import { ROLES } from "../vocabulary";
 import { idField, idParams, instantField, listOf, pageQuery } from "./fields";
 import type { RouteTable } from "./route";
 
-export const chatMessageSchema = z
+const chatMessageSchema = z
   .object({
     id: idField,
     bookingId: idField,

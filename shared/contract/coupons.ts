@@ -39,7 +39,7 @@ export const newCouponSchema = couponTerms
     { path: ["validTo"], error: "must not be before validFrom" },
   );
 
-export const couponSchema = couponTerms
+const couponSchema = couponTerms
   .extend({ code: z.string(), usedCount: z.int() })
   .meta({ id: "Coupon" });
 export type Coupon = z.infer<typeof couponSchema>;

@@ -4,7 +4,7 @@ import { bookingSchema } from "./bookings";
 import { idField, idParams, listOf, pageQuery } from "./fields";
 import type { RouteTable } from "./route";
 
-export const savedCardSchema = z
+const savedCardSchema = z
   .object({ id: idField, brand: z.string(), last4: z.string() })
   .meta({ id: "Card" });
 export type SavedCard = z.infer<typeof savedCardSchema>;
@@ -18,7 +18,7 @@ const digitsField = (min: number, max: number) =>
       `must have ${min} to ${max} digits`,
     );
 
-export const cardEntrySchema = z.object({
+const cardEntrySchema = z.object({
   number: digitsField(12, 19),
   expMonth: z.int().min(1).max(12),
   expYear: z.int().min(0).max(2100).describe("Two digits or four."),

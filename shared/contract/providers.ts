@@ -18,7 +18,7 @@ import {
 import { offsetsSchema } from "./places";
 import type { RouteTable } from "./route";
 
-export const providerProfileSchema = z
+const providerProfileSchema = z
   .object({
     userId: idField,
     photoUrl: z.string().optional().describe("A path on this server."),
@@ -32,7 +32,7 @@ export const providerProfileSchema = z
   .meta({ id: "ProviderProfile" });
 export type ProviderProfile = z.infer<typeof providerProfileSchema>;
 
-export const offerSchema = z
+const offerSchema = z
   .object({
     bookingId: idField,
     serviceTypeId: idField,

@@ -49,7 +49,7 @@ export function lateFrom({ status, scheduledFor, acceptedAt }) {
   return Math.max(scheduledFor ?? 0, (acceptedAt ?? 0) + 15 * MINUTE) + grace;
 }
 
-export function pauseEnd({ booking, endedAt }) {
+function pauseEnd({ booking, endedAt }) {
   if (isNow(booking)) return endedAt + 2 * MINUTE;
   const half = Math.floor((booking.scheduledFor - endedAt) / 2);
   return endedAt + Math.max(2 * MINUTE, Math.min(30 * MINUTE, half));
