@@ -1,5 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { and, count, eq, isNull, sql } from "drizzle-orm";
+import {
+  and,
+  count,
+  eq,
+  isNull,
+  sql,
+  type Placeholder,
+  type SQL,
+} from "drizzle-orm";
 import { users, type UserRow } from "@/drizzle/schema";
 import type { Account } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
@@ -12,6 +20,9 @@ import { randomCode } from "./random-code";
 const REFERRAL_CODE_LENGTH = 8;
 
 const isLive = isNull(users.deletionRequestedAt);
+
+export const isLiveUser = (id: string | Placeholder): SQL | undefined =>
+  and(eq(users.id, id), isLive);
 
 export function presentAccount(user: UserRow): Account {
   return {
@@ -40,7 +51,7 @@ const selectForUpdate = prepared((db) =>
   db
     .select()
     .from(users)
-    .where(and(eq(users.id, arg("id")), isLive))
+    .where(isLiveUser(arg("id")))
     .for("no key update"),
 );
 
@@ -83,7 +94,7 @@ export async function updateUser(
     const [user] = await db
       .update(users)
       .set({ id, ...changes })
-      .where(and(eq(users.id, id), isLive))
+      .where(isLiveUser(id))
       .returning();
     return found(user);
   } catch (error) {

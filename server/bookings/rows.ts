@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, lte, ne, not, sql } from "drizzle-orm";
+import { v7 as timeOrderedUuid } from "uuid";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import {
   isAssigned,
@@ -24,6 +25,9 @@ const selectRow = prepared((db) => db.select().from(bookings).where(byId));
 const selectForUpdate = prepared((db) =>
   db.select().from(bookings).where(byId).for("no key update"),
 );
+
+/** Ids that rise with time land on the same few index pages, however long the history. */
+export const newBookingId = (): string => timeOrderedUuid();
 
 export async function insertBooking(
   tx: Tx,

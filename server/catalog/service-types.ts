@@ -31,7 +31,9 @@ export const findService = async (
   id: string,
 ): Promise<ServiceType | undefined> => (await selectOne(db, { id }))[0];
 
-export function requireActive(service: ServiceType | undefined): ServiceType {
+export function requireActive(
+  service: ServiceType | null | undefined,
+): ServiceType {
   if (!service?.active) throw new Failure("service_unavailable");
   return service;
 }

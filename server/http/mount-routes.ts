@@ -57,9 +57,9 @@ export function mountRoutes<Table extends RouteTable>(
     app[method.toLowerCase() as Method](path, async (request, response) => {
       const caller = await admit(runtime, spec, request);
       const reply = await handle(runtime, {
-        ...(await parse(spec, request, response)),
         caller,
         request,
+        ...(await parse(spec, request, response)),
       });
       stampTime(response, runtime);
       if (spec.image === "reply")

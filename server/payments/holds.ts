@@ -3,6 +3,7 @@ import { and, eq, inArray, lte, sql } from "drizzle-orm";
 import { holds, type HoldRow, type HoldState } from "@/drizzle/schema";
 import { HOUR, MINUTE, SECOND } from "@/shared/durations";
 import type { Db } from "../db/database";
+import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import type { CardRow } from "./cards";
 import { askGateway, type CardGateway, type HoldRequest } from "./gateway";
@@ -110,26 +111,28 @@ export async function holdLapsesAt(db: Db, id: string): Promise<number> {
   return hold?.lapsesAt ?? 0;
 }
 
-/** Takes due holds for a while, so that no two servers call the gateway about the same one. */
-export function leaseDueHolds(
-  db: Db,
-  now: number,
-  limit: number,
-): Promise<HoldRow[]> {
+const lease = prepared((db) => {
   const due = db
     .select({ id: holds.id })
     .from(holds)
-    .where(lte(holds.dueAt, now))
+    .where(lte(holds.dueAt, arg("now")))
     .orderBy(holds.dueAt)
-    .limit(limit)
+    .limit(arg("limit"))
     .for("update", { skipLocked: true });
   return db
     .update(holds)
     .set({
-      dueAt: now + RETRY_AFTER,
+      dueAt: sql`${arg("until")}`,
       purpose: null,
       state: sql`case ${holds.state} when 'intended' then 'releasing' else ${holds.state} end`,
     })
     .where(sql`${holds.id} = any(array${due})`)
     .returning();
-}
+});
+
+/** Takes due holds for a while, so that no two servers call the gateway about the same one. */
+export const leaseDueHolds = (
+  db: Db,
+  now: number,
+  limit: number,
+): Promise<HoldRow[]> => lease(db, { now, limit, until: now + RETRY_AFTER });

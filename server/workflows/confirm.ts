@@ -2,9 +2,12 @@ import { randomUUID } from "node:crypto";
 import type { Booking, ParsedInput } from "@/shared/contract";
 import { LIMITS } from "@/shared/limits";
 import type { Person } from "../accounts/sessions";
-import { lockUser } from "../accounts/users";
-import { customerStanding, lockOverdueOfCustomer } from "../bookings/rows";
-import { findService, requireActive } from "../catalog/service-types";
+import {
+  customerStanding,
+  lockOverdueOfCustomer,
+  newBookingId,
+} from "../bookings/rows";
+import { requireActive } from "../catalog/service-types";
 import { lockCoupon } from "../coupons/coupon-uses";
 import { pipelined } from "../db/database";
 import type { Tx } from "../db/tx";
@@ -25,6 +28,7 @@ import {
 } from "../payments/holds";
 import { addCredit } from "../rewards/rewards";
 import { presentBooking, viewBooking } from "./booking-view";
+import { lockCustomerWithService } from "./confirm-lock";
 import { expireBookings } from "./end-booking";
 import { openBooking, parseJobTime, requireBookableTime } from "./open-booking";
 import { priceOrder } from "./quote";
@@ -52,11 +56,14 @@ async function bookOrAskForHold(
   authorized: AuthorizedHold | undefined,
 ): Promise<Booking | HoldRequest> {
   const { form, key } = confirmation;
-  const [customer, standing, chosen] = await pipelined(tx.db, () => [
-    lockUser(tx, confirmation.customer.id),
-    customerStanding(tx.db, confirmation.customer.id, key, tx.now()),
-    findService(tx.db, form.serviceTypeId),
-  ]);
+  const customerId = confirmation.customer.id;
+  const [{ customer, service: chosen }, standing] = await pipelined(
+    tx.db,
+    () => [
+      lockCustomerWithService(tx, customerId, form.serviceTypeId),
+      customerStanding(tx.db, customerId, key, tx.now()),
+    ],
+  );
   if (standing.confirmedId)
     return viewBooking(tx.db, customer, standing.confirmedId, tx.now());
 
@@ -96,7 +103,7 @@ async function bookOrAskForHold(
   await addCredit(tx, customer.id, -price.creditUsedMinor);
   const { label: addressLabel, ...pin } = form.address;
   const terms = {
-    id: randomUUID(),
+    id: newBookingId(),
     customerId: customer.id,
     serviceTypeId: service.id,
     idempotencyKey: key,

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import type { BookingRow } from "@/drizzle/schema";
 import { timeAfterDropOut, type JobTime } from "@/shared/scheduling";
 import type { CancelCause } from "@/shared/vocabulary";
+import { newBookingId } from "../bookings/rows";
 import { changeStatus, SYSTEM, type Actor } from "../bookings/status";
 import { findService } from "../catalog/service-types";
 import type { Tx } from "../db/tx";
@@ -81,7 +81,7 @@ export async function replaceBooking(
   booking: BookingRow,
   { by, cancelCause, cancelReason, scheduledFor, excludeProvider }: Replacement,
 ): Promise<string> {
-  const id = randomUUID();
+  const id = newBookingId();
   const service = found(await findService(tx.db, booking.serviceTypeId));
   await stop(tx, [booking], "cancelled", by, {
     cancelCause,

@@ -12,8 +12,8 @@ import { found } from "../failure";
 import type { Runtime } from "./runtime";
 
 export type Price = PriceBreakdown & { currency: string };
-type Order = {
-  customer: UserRow;
+export type Order = {
+  customer: Pick<UserRow, "id" | "role" | "rewardBalanceMinor">;
   standing: CustomerStanding;
   service: ServiceType;
   couponCode?: string | null;
