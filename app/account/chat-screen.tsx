@@ -40,6 +40,14 @@ export function ChatScreen({ route }: ScreenProps<"Chat">): ReactElement {
 
   const scroller = useRef<ScrollView>(null);
   const following = useRef(true);
+  const lastOffset = useRef(0);
+  // Only scrolling up leaves the end. A keyboard or a long message also puts it far away.
+  const noteScroll = (event: NativeScrollEvent) => {
+    if (isNearEnd(event)) following.current = true;
+    else if (event.contentOffset.y < lastOffset.current)
+      following.current = false;
+    lastOffset.current = event.contentOffset.y;
+  };
   // Someone reading older messages is left there, unless they have just written one.
   const follow = () => {
     if (following.current || unsent.length)
@@ -75,9 +83,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => {
-          following.current = isNearEnd(nativeEvent);
-        }}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
         onLayout={follow}
         onContentSizeChange={follow}
         contentContainerStyle={styles.thread}
