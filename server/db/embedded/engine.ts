@@ -18,7 +18,8 @@ const SETTINGS = [
   "wal_sync_method=fsync",
   "max_wal_size=64MB",
   "min_wal_size=32MB",
-  "shared_buffers=32MB",
+  // Room for the index pages that Confirm reads among a million bookings.
+  "shared_buffers=96MB",
   // ANALYZE holds up every request, and the default sample takes ten times as long.
   "default_statistics_target=10",
   "timezone=UTC",
