@@ -61,6 +61,8 @@ export const nudges = pgTable(
     providerId: uuid("provider_id"),
     bookingId: uuid("booking_id"),
     dueAt: instant("due_at").notNull(),
+    // Set if nothing changed but the provider's position, which was reported at `dueAt`.
+    movedKm: doublePrecision("moved_km"),
   },
   (table) => [index("nudges_due").on(table.dueAt)],
 );

@@ -52,6 +52,7 @@ export const providerPositions = pgTable("provider_positions", {
     .references(() => users.id),
   ...report(),
 });
+export type PositionRow = typeof providerPositions.$inferSelect;
 
 /** A copy of the position for each service on the profile, so that a search reads only those who offer its own. */
 export const serviceSpots = pgTable(

@@ -1,4 +1,6 @@
 import { sql } from "drizzle-orm";
+import type { PositionRow } from "@/drizzle/schema";
+import { greatCircleKm, PRESENCE_STALE_AFTER } from "@/shared/distance";
 import { updateBookings } from "../bookings/rows";
 import { arg, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
@@ -8,6 +10,9 @@ import { DEGREES_PER_KM } from "./rings";
 const NUDGES_AT_ONCE = 50;
 /** A provider holds two cards at most; the rest cover for bookings that find someone nearer. */
 const BOOKINGS_PER_PROVIDER = 4;
+/** After a gap this short, no search on any server can have passed the provider over as stale. */
+const UNBROKEN_PRESENCE = PRESENCE_STALE_AFTER / 2;
+const ROUNDING_KM = 0.001;
 
 const insertNudges = preparedSql(sql`
   insert into nudges (provider_id, booking_id, due_at)
@@ -26,6 +31,26 @@ export async function nudge(
     await insertNudges(tx.db, { providerIds, bookingIds, dueAt });
 }
 
+const insertMove = preparedSql(sql`
+  insert into nudges (provider_id, due_at, moved_km) values (${arg("providerId")}, ${arg("reportedAt")}, ${arg("movedKm")})`);
+
+/** Every provider reports each minute, and must not each time be tried against every booking in range. */
+export async function nudgeAfterReport(
+  tx: Tx,
+  position: PositionRow,
+  previous: PositionRow | undefined,
+): Promise<void> {
+  const gap = position.reportedAt - (previous?.reportedAt ?? 0);
+  const movedKm =
+    previous && gap > 0 && gap < UNBROKEN_PRESENCE
+      ? greatCircleKm(previous, position) + ROUNDING_KM
+      : null;
+  await insertMove(tx.db, { ...position, movedKm });
+}
+
+/** A move brings into range only a rim as wide as itself. After a further move, that width says nothing. */
+const inRangeBefore = sql`coalesce(case when spot.reported_at = nudge.due_at then provider.radius_km - nudge.moved_km end, 0)`;
+
 const reach = sql`provider.radius_km * ${sql.raw(String(DEGREES_PER_KM))}::float8`;
 
 /** A provider's nudge stays until no waiting booking could be offered to them. */
@@ -42,7 +67,7 @@ const takeNudges = preparedSql<{ bookingIds: string[] }>(sql`
           select job.*, job, ${kmBetween("spot", "job")} as km from bookings job
           where job.waiting and job.service_type_id = service.service and job.expires_at > ${now}
             and job.lat between spot.lat - ${reach} and spot.lat + ${reach}
-            and ${kmBetween("spot", "job")} <= provider.radius_km
+            and ${kmBetween("spot", "job")} between ${inRangeBefore} and provider.radius_km
           offset 0
         ) waiting
         order by ${byPriority("waiting")}

@@ -1,6 +1,6 @@
 import { eq, sql } from "drizzle-orm";
-import { providerPositions } from "@/drizzle/schema";
-import type { Point } from "@/shared/distance";
+import { providerPositions, type PositionRow } from "@/drizzle/schema";
+import { pipelined } from "../db/database";
 import { arg, argsFor, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 
@@ -42,13 +42,24 @@ const upsertPosition = prepared((db) =>
     }),
 );
 
+const selectPosition = prepared((db) =>
+  db
+    .select()
+    .from(providerPositions)
+    .where(eq(providerPositions.providerId, arg("providerId"))),
+);
+
+/** Gives the position that this one replaces. */
 export async function storePosition(
   tx: Tx,
-  providerId: string,
-  { lat, lng }: Point,
-): Promise<void> {
-  await upsertPosition(tx.db, { providerId, lat, lng, reportedAt: tx.now() });
-  await refreshSpots(tx, providerId);
+  position: PositionRow,
+): Promise<PositionRow | undefined> {
+  const [[previous]] = await pipelined(tx.db, () => [
+    selectPosition(tx.db, position),
+    upsertPosition(tx.db, position),
+    refreshSpots(tx, position.providerId),
+  ]);
+  return previous;
 }
 
 /** Searches then pass over it at once, while a quote can still say that the area is covered. */

@@ -10,7 +10,7 @@ import { lockUser } from "../accounts/users";
 import { lockJobsOfProvider } from "../bookings/rows";
 import type { Tx } from "../db/tx";
 import { openJobCards } from "../dispatch/job-cards";
-import { nudge } from "../dispatch/nudges";
+import { nudge, nudgeAfterReport } from "../dispatch/nudges";
 import { withdrawUntenableOffers } from "../dispatch/offer-endings";
 import { reencodePhoto, replacePhoto } from "../providers/photos";
 import {
@@ -57,12 +57,14 @@ export function reportPresence(
       return { online: false, offers: [] };
     }
     // The report of each minute leaves the profile unlocked, so no offer waits for it.
-    if ((await readProfile(tx.db, id)).online)
-      await nudge(tx, { providerIds: [id] });
-    // A routine report that arrives late must not undo going offline.
-    else if (presence.renew) return { online: false, offers: [] };
-    else await changeProvider(tx, id, { online: true });
-    await storePosition(tx, id, presence);
+    if (!(await readProfile(tx.db, id)).online) {
+      // A routine report that arrives late must not undo going offline.
+      if (presence.renew) return { online: false, offers: [] };
+      await changeProvider(tx, id, { online: true });
+    }
+    const { lat, lng } = presence;
+    const position = { providerId: id, lat, lng, reportedAt: tx.now() };
+    await nudgeAfterReport(tx, position, await storePosition(tx, position));
     return { online: true, offers: await openJobCards(tx.db, id, tx.now()) };
   });
 }

@@ -64,6 +64,22 @@ describe("a booking waits, and is offered as soon as a provider", () => {
     expect(await cardsOf(provider)).toEqual([id]);
   });
 
+  test.each([
+    ["in one step", [10.001, 9.999]],
+    ["from far away", [40, 0]],
+    ["in steps that the worker sees together", [10.5, 9.5, 8.5, 7.5]],
+    ["and stands still before the worker looks", [11, 9, 9]],
+  ])("moves into range between reports, %s", async (_name, [from, ...kms]) => {
+    const provider = await firm.addProvider({ at: kmNorth(from) });
+    const { id } = await customer.book();
+    expect(await cardsOf(provider)).toEqual([]);
+    for (const km of kms) {
+      server.clock.advance(MINUTE);
+      await provider.report(kmNorth(km));
+    }
+    expect(await cardsOf(provider)).toEqual([id]);
+  });
+
   test("reports again, after more than 5 minutes of silence", async () => {
     const provider = await firm.addProvider();
     await server.advance(5 * MINUTE);

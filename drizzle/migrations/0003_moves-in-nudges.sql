@@ -1,0 +1,1 @@
+ALTER TABLE "nudges" ADD COLUMN "moved_km" double precision;
