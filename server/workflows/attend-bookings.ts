@@ -21,6 +21,8 @@ import { expireBookings } from "./end-booking";
 import type { Runtime } from "./runtime";
 
 const SET_ASIDE_FOR = MINUTE;
+/** A search that finds nobody reads every provider in range, and a batch of those must not hold up other deadlines. */
+const LONGEST_BATCH_MS = 50;
 
 async function expireBatch(tx: Tx): Promise<boolean> {
   const expired = await lockExpired(tx);
@@ -38,6 +40,7 @@ async function lookAtBatch(
     due.map(({ booking }) => booking.id),
   );
   const looks: BookingLook[] = [];
+  const stopAt = performance.now() + LONGEST_BATCH_MS;
   for (const { booking, service } of due) {
     const { id } = booking;
     onBooking(id);
@@ -56,6 +59,7 @@ async function lookAtBatch(
         waiting: false,
       });
     }
+    if (performance.now() > stopAt) break;
   }
   onBooking(undefined);
   await storeLooks(tx, looks);
