@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, type View } from "react-native";
+import { useRef, type ComponentProps, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
@@ -43,6 +43,7 @@ export function WhenSection({
   const formats = useFormats();
   const { colors, tones } = useAppTheme();
   const { fontScale } = useWindowDimensions();
+  const modes = useRef<View>(null);
 
   function picker(known: AddressZone): ReactElement {
     const chosen = jobTimeOf(when, known) ?? undefined;
@@ -74,8 +75,9 @@ export function WhenSection({
 
   return (
     <>
-      <Row
-        wrap
+      <View
+        ref={modes}
+        collapsable={false}
         role="radiogroup"
         aria-label={t("booking.when.title")}
         style={styles.modes}
@@ -87,7 +89,10 @@ export function WhenSection({
               key={name}
               role="radio"
               aria-checked={selected}
-              onPress={() => onChange({ ...when, scheduled })}
+              onPress={() => {
+                onChange({ ...when, scheduled });
+                if (scheduled && zone) onReveal(modes.current);
+              }}
               style={[
                 styles.mode,
                 { flexBasis: fontScale > LARGE_TEXT ? "100%" : "40%" },
@@ -113,7 +118,7 @@ export function WhenSection({
             </Touchable>
           );
         })}
-      </Row>
+      </View>
       {when.scheduled &&
         (zone ? (
           <Loaded query={zone}>{picker}</Loaded>
@@ -125,7 +130,7 @@ export function WhenSection({
 }
 
 const styles = StyleSheet.create({
-  modes: { alignItems: "stretch" },
+  modes: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   mode: {
     flexGrow: 1,
     flexShrink: 1,

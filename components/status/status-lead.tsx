@@ -74,7 +74,7 @@ function SearchCountdown({
 
 export function StatusLead({ booking }: { booking: Booking }): ReactElement {
   const t = useT();
-  const { title, next, searching } = statusStory(
+  const { title, next, searching, zoneNote } = statusStory(
     booking,
     useServerNow(MINUTE),
     t,
@@ -98,6 +98,11 @@ export function StatusLead({ booking }: { booking: Booking }): ReactElement {
         <AppText variant="title" heading>
           {title}
         </AppText>
+        {zoneNote && (
+          <AppText variant="label" tone={tone}>
+            {zoneNote}
+          </AppText>
+        )}
         <AppText>{next}</AppText>
       </Column>
       {booking.cancelReason ? (

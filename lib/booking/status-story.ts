@@ -9,6 +9,8 @@ type StatusStory = {
   /** What comes next, or why it ended. */
   next: string;
   searching?: boolean;
+  /** Whose time the texts give, where it is not the phone's. */
+  zoneNote?: string;
 };
 
 export function statusStory(
@@ -19,8 +21,11 @@ export function statusStory(
 ): StatusStory {
   const { status, scheduledFor, provider, offersOpenAt } = booking;
   const name = provider ? formats.personName(provider) : "";
+  const zoneNote = scheduledFor
+    ? formats.zoneNote(scheduledFor, booking)
+    : undefined;
   const moment = (instant: string) =>
-    formats.momentMidSentence(instant, booking, now);
+    formats.momentMidSentence(instant, booking, now, zoneNote);
 
   if (booking.late)
     return {
@@ -38,6 +43,7 @@ export function statusStory(
         return {
           title: t("status.waiting.title", { time: moment(scheduledFor) }),
           next: t("status.waiting.next", { time: moment(offersOpenAt) }),
+          zoneNote,
         };
       return {
         title: t("status.searching.title"),
@@ -45,6 +51,7 @@ export function statusStory(
           ? t("status.searching.until", { time: moment(scheduledFor) })
           : t("status.searching.next"),
         searching: true,
+        zoneNote,
       };
     case "accepted":
       return {
@@ -52,6 +59,7 @@ export function statusStory(
         next: scheduledFor
           ? t("status.accepted.at", { time: moment(scheduledFor) })
           : t("status.accepted.next"),
+        zoneNote,
       };
     case "en_route":
     case "arrived":

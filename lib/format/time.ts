@@ -148,14 +148,16 @@ export function createTimeFormats(
     return note ? t("common.time.zoned", { time: text, note }) : text;
   }
 
-  /** As `moment`, with "tomorrow" in lower case. */
+  /** As `moment`, with "tomorrow" in lower case, and without a zone note that is shown already. */
   function momentMidSentence(
     instant: Instant,
     zone: Zone,
     now: number,
+    noteShown?: string,
   ): string {
     const word = dayWord(instant, zone, now) ?? "";
-    return moment(instant, zone, now).replace(word, word.toLowerCase());
+    const format = zoneNote(instant, zone) === noteShown ? dayAndTime : moment;
+    return format(instant, zone, now).replace(word, word.toLowerCase());
   }
 
   /** "45 min", "1 h 30 min" or "2 d 3 h", rounded up to the minute. */

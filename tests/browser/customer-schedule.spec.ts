@@ -66,9 +66,10 @@ test("a phone in London books for Delhi, keeping the clock time", async ({
   await button(page, "Use this address").click();
   await expect(shown(page, "another time zone. We kept 10:00")).toBeVisible();
   await confirm(page);
-  await expect(lead(page)).toContainText(
-    "10:00 · Time at the address (UTC+5:30)",
-  );
+  await expect(lead(page).getByRole("heading")).toHaveText(/12 Jan at 10:00$/);
+  await expect(
+    lead(page).getByText("Time at the address (UTC+5:30)"),
+  ).toHaveCount(1);
   expect(await bookedTime(customer)).toBe("2027-01-12T04:30:00.000Z");
 });
 
@@ -136,12 +137,13 @@ test("a reschedule opens the replacement, and Back leads Home", async ({
   await expect(visible(page, "booking-card")).toContainText("15 Jan at 14:00");
 });
 
-test("a tapped day brings its slots into view, and Earliest takes the first", async ({
+test("Schedule brings every day into view, a day its slots, and Earliest takes the first", async ({
   firm,
   openApp,
 }) => {
   const { page, customer } = await openForm(firm, openApp);
   await radio(page, /Schedule/).click();
+  await expect(radio(page, / 9 February/)).toBeInViewport({ ratio: 1 });
   await radio(page, /13 January/).click();
   await expect(radio(page, "09:00")).toBeInViewport();
   await button(page, /^Earliest/).click();

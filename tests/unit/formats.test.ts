@@ -32,6 +32,16 @@ test("a time is the address's, and says so only when the phone differs", () => {
   );
 });
 
+test("a sentence repeats whose time it is only if the clocks change in between", () => {
+  const { zoneNote, momentMidSentence } = formats();
+  const [opening, job] = ["2027-11-06T14:00:00Z", "2027-11-07T14:00:00Z"];
+  const shown = zoneNote(job, NEW_YORK);
+  expect(momentMidSentence(job, NEW_YORK, NOW, shown)).toMatch(/at 09:00$/);
+  expect(momentMidSentence(opening, NEW_YORK, NOW, shown)).toMatch(
+    /at 10:00 · Time at the address \(UTC−4\)$/,
+  );
+});
+
 test("gives the date while the phone and the address disagree about today", () => {
   expect(formats().day(NOW + HOUR, fixed(13 * 60), NOW)).toMatch(
     /^Mon,? 11 Jan$/,
