@@ -47,11 +47,12 @@ function UnpaidCard({ booking }: { booking: Booking }): ReactElement {
     <BookingListCard booking={booking} now={now}>
       <Divider />
       <FailureBanner error={error} />
-      <Row wrap spread>
+      <Row wrap>
         <Button
           label={t("operator.bookings.details")}
           variant="tinted"
           compact
+          half
           onPress={() =>
             navigation.navigate("BookingHistory", { bookingId: booking.id })
           }
@@ -59,6 +60,7 @@ function UnpaidCard({ booking }: { booking: Booking }): ReactElement {
         <Button
           label={t("operator.unpaid.settle")}
           compact
+          half
           loading={isPending}
           onPress={settle}
         />

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { BookingListCard } from "@/components/bookings/booking-list-card";
 import { AppText } from "@/components/ui/app-text";
@@ -32,7 +31,7 @@ export function OpenBookingCard({
   const look = {
     variant: "tinted",
     compact: true,
-    style: styles.action,
+    half: true,
   } as const;
 
   return (
@@ -77,5 +76,3 @@ export function OpenBookingCard({
     </BookingListCard>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: "40%" } });

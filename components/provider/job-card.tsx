@@ -128,7 +128,7 @@ export function JobCard({ offer }: { offer: Offer }): ReactElement {
                 loading={isPending && sent === "accept"}
                 disabled={isPending && sent !== "accept"}
                 onPress={() => answer("accept")}
-                style={styles.answer}
+                half
               />
               <Button
                 label={t("provider.card.decline")}
@@ -138,7 +138,7 @@ export function JobCard({ offer }: { offer: Offer }): ReactElement {
                 loading={isPending && sent === "decline"}
                 disabled={isPending && sent !== "decline"}
                 onPress={() => answer("decline")}
-                style={styles.answer}
+                half
               />
             </Row>
           </Column>
@@ -153,5 +153,4 @@ const styles = StyleSheet.create({
   band: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
   what: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
   foot: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
-  answer: { flexGrow: 1 },
 });

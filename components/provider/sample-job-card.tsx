@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FailureBanner } from "@/components/ui/failure-banner";
@@ -37,12 +36,10 @@ export function SampleJobCard(): ReactElement | null {
             compact
             loading={sample.isPending && sample.variables === when}
             onPress={() => sample.mutate(when)}
-            style={styles.button}
+            half
           />
         ))}
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FailureBanner } from "@/components/ui/failure-banner";
 import { Row } from "@/components/ui/layout";
@@ -49,7 +48,7 @@ export function ChangeActions({
           <Button
             variant="tinted"
             label={t("status.action.reschedule")}
-            style={styles.action}
+            half
             onPress={() => navigation.navigate("Reschedule", { bookingId: id })}
           />
         )}
@@ -59,7 +58,7 @@ export function ChangeActions({
             tone="bad"
             label={t("common.cancel")}
             loading={cancel.isPending}
-            style={styles.action}
+            half
             onPress={askToCancel}
           />
         )}
@@ -88,7 +87,7 @@ export function EndedActions({ booking }: Props): ReactElement {
       <Button
         variant={unrated ? "tinted" : "solid"}
         label={t("status.action.again")}
-        style={styles.action}
+        half
         onPress={() => {
           draftAgain(booking);
           navigation.navigate("Booking", { serviceTypeId });
@@ -97,12 +96,10 @@ export function EndedActions({ booking }: Props): ReactElement {
       {unrated && (
         <Button
           label={t("status.action.rate")}
-          style={styles.action}
+          half
           onPress={() => navigation.navigate("Rate", { bookingId: id })}
         />
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: "45%" } });

@@ -23,6 +23,8 @@ type Props = {
   icon?: IconName;
   /** 44 high rather than 52. */
   compact?: boolean;
+  /** Shares a wrapping row with another button. */
+  half?: boolean;
   loading?: boolean;
   disabled?: boolean;
   /** When the label alone does not say what it acts on. */
@@ -58,6 +60,7 @@ export function Button({
   tone = "brand",
   icon,
   compact,
+  half,
   loading = false,
   disabled = false,
   accessibilityLabel,
@@ -75,6 +78,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        half && styles.half,
         { backgroundColor: fill, borderColor: edge ?? "transparent" },
         style,
       ]}
@@ -114,5 +118,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
+  half: { flexGrow: 1, minWidth: "45%" },
   label: { flexShrink: 1 },
 });
