@@ -14,9 +14,12 @@ const BOOKINGS_PER_PROVIDER = 4;
 const UNBROKEN_PRESENCE = PRESENCE_STALE_AFTER / 2;
 const ROUNDING_KM = 0.001;
 
+/** In separate rows: a provider's may stay, and would put the booking back in the queue again and again. */
 const insertNudges = preparedSql(sql`
   insert into nudges (provider_id, booking_id, due_at)
-  select unnest(${arg("providerIds")}::uuid[]), unnest(${arg("bookingIds")}::uuid[]), ${arg("dueAt")}`);
+  select unnest(${arg("providerIds")}::uuid[]), null::uuid, ${arg("dueAt")}::bigint
+  union all
+  select null, unnest(${arg("bookingIds")}::uuid[]), ${arg("dueAt")}`);
 
 /** Says that these providers may be offerable from `dueAt`, and that these bookings have lost their offer. */
 export async function nudge(

@@ -1,11 +1,14 @@
 import { describe, expect, test } from "vitest";
+import { attendDueBookings } from "@/server/workflows/attend-bookings";
 import { MINUTE, SECOND } from "@/shared/durations";
 import { kmNorth, LONDON, outcomeOf } from "../support/people";
 import {
   addProviders,
+  askedFor,
   cardsOf,
   customer,
   firm,
+  historyOf,
   server,
   shareServer,
   today,
@@ -207,4 +210,26 @@ describe("a quote", () => {
       "none",
     ]);
   });
+});
+
+test("a batch of bookings whose cards were withdrawn does not keep a later one from being offered", async () => {
+  const providers = await addProviders(...Array(25).fill(1));
+  for (let count = 0; count < providers.length; count++) {
+    const other = await firm.addCustomer();
+    await other.book({ scheduledFor: today("13:00") });
+    await other.book();
+  }
+  const evening = await customer.book({ scheduledFor: today("20:00") });
+  expect(await askedFor(evening.id)).toEqual([]);
+
+  for (const provider of providers) {
+    const cards = await provider.offers();
+    await provider.accept(cards.find((card) => !card.scheduledFor).bookingId);
+  }
+  // A fixed number of batches, since `settle` would never return from a worker that goes round in circles.
+  for (let batch = 0; batch < 200; batch++)
+    await attendDueBookings(server.runtime);
+  expect(await historyOf(evening.id)).toContainEqual(
+    expect.objectContaining({ kind: "offer_made" }),
+  );
 });
