@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, lte, ne, not, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
 import { v7 as timeOrderedUuid } from "uuid";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import {
@@ -163,24 +163,3 @@ export async function hasStartedJob(
     )) > 0
   );
 }
-
-const selectNeedingFreshHold = prepared((db) =>
-  db
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        bookings.needsFreshHold,
-        lte(bookings.offersOpenAt, arg("now")),
-        not(isOverdue(arg("now"))),
-      ),
-    )
-    .orderBy(bookings.offersOpenAt)
-    .limit(arg("limit")),
-);
-
-export const bookingsNeedingFreshHold = (
-  db: Db,
-  now: number,
-  limit: number,
-): Promise<BookingRow[]> => selectNeedingFreshHold(db, { now, limit });

@@ -1,12 +1,11 @@
-import type { BookingRow } from "@/drizzle/schema";
+import { and, lte, not, sql } from "drizzle-orm";
+import { bookings, type BookingRow } from "@/drizzle/schema";
 import { MINUTE } from "@/shared/durations";
 import { AT_RISK_LEAD } from "@/shared/scheduling";
-import {
-  bookingsNeedingFreshHold,
-  lockBooking,
-  updateBookings,
-} from "../bookings/rows";
+import { lockBooking, updateBookings } from "../bookings/rows";
 import { statusAt, SYSTEM } from "../bookings/status";
+import { isOverdue } from "../db/booking-filters";
+import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { resumeSearch } from "../dispatch/seek-provider";
 import { chooseCard } from "../payments/cards";
@@ -21,6 +20,27 @@ import type { Runtime } from "./runtime";
 
 const RENEWALS_AT_ONCE = 10;
 const LEAST_PATIENCE = 5 * MINUTE;
+const PURPOSE_PREFIX = "renew ";
+
+const awaitsAnswer = sql`exists (
+  select from holds where purpose = ${PURPOSE_PREFIX} || bookings.id::text and state = 'intended'
+)`;
+
+/** The untried go first, so that cards which get no answer cannot fill every batch. */
+const selectDue = prepared((db) =>
+  db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        bookings.needsFreshHold,
+        lte(bookings.offersOpenAt, arg("now")),
+        not(isOverdue(arg("now"))),
+      ),
+    )
+    .orderBy(awaitsAnswer, bookings.offersOpenAt)
+    .limit(RENEWALS_AT_ONCE),
+);
 
 /** No answer is not a decline, so the booking waits until its customer needs to know. */
 const givesUpAt = ({ offersOpenAt, jobAt }: BookingRow): number =>
@@ -45,7 +65,7 @@ async function renewHold(
     const booking = await lockIfStillInNeed(tx, id);
     if (!booking) return undefined;
     const card = await chooseCard(tx.db, booking.customerId, booking.cardId);
-    return intendHold(tx, `renew ${id}`, card, {
+    return intendHold(tx, PURPOSE_PREFIX + id, card, {
       amountMinor: booking.totalMinor,
       currency: booking.currency,
     });
@@ -84,11 +104,7 @@ async function renewHold(
 
 /** Renews the holds that stand in the way of a first offer, and says whether there were any. */
 export async function renewDueHolds(runtime: Runtime): Promise<boolean> {
-  const due = await bookingsNeedingFreshHold(
-    runtime.db,
-    runtime.clock.now(),
-    RENEWALS_AT_ONCE,
-  );
+  const due = await selectDue(runtime.db, { now: runtime.clock.now() });
   const results = await Promise.allSettled(
     due.map((booking) => renewHold(runtime, booking)),
   );
