@@ -90,6 +90,17 @@ describe("a failing gateway", () => {
     expect(await refusalOf(markPaid(id))).toMatchObject({ status: 409 });
   });
 
+  test("that refuses the capture and then goes down has the hold released once it is back", async () => {
+    Object.assign(bank.faults, { capture: "refuse", release: "down" });
+    const id = await job("completed", BY_CARD);
+    await server.settle();
+    expect([await unpaidIds(), bank.holds()]).toEqual([[id], ["5000 held"]]);
+    delete bank.faults.release;
+    await server.advance(MINUTE);
+    expect(bank.holds()).toEqual(["5000 held released"]);
+    await markPaid(id);
+  });
+
   test.each(["down", "reply lost"])(
     "(%s) at capture lets no operator collect, is asked again after a restart, and charges once",
     async (fault) => {

@@ -56,7 +56,9 @@ function checkHolds({ oracle, bank, reach }: Day, rowOf) {
       ).toEqual(["held", key]);
     } else if (booking?.status === "completed") {
       const state = `${rowOf(booking).payment_status}, ${hold.state}`;
-      const pending = ["authorized, held", "authorized, captured"];
+      const pending = hold.refused
+        ? ["unpaid, held"]
+        : ["authorized, held", "authorized, captured"];
       const allowed = [
         "paid, captured",
         ...(hold.refused ? ["unpaid, released"] : []),
