@@ -7,7 +7,7 @@ import { onClockJump } from "@/lib/clock/server-clock";
 import { onAlertOpened } from "@/lib/device/notifications";
 import { askPermission } from "@/lib/device/permissions";
 import type { SessionUser } from "@/lib/stores/session";
-import { useBookings } from "./use-bookings";
+import { useBookings } from "@/lib/data/bookings";
 import { useLanguage } from "./use-language";
 import { usePermission } from "./use-permission";
 

@@ -4,7 +4,7 @@ import { FormFooter } from "@/components/ui/form-footer";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { TextField } from "@/components/ui/text-field";
-import { useAccount } from "@/hooks/use-account";
+import { useAccount } from "@/lib/data/account";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";

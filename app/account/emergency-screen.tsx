@@ -8,7 +8,7 @@ import {
   useDeviceCountry,
   useEmergencyContacts,
   type FoundCountry,
-} from "@/hooks/use-emergency";
+} from "@/lib/data/emergency";
 import { useT } from "@/hooks/use-language";
 
 export function EmergencyScreen(): ReactElement {

@@ -8,9 +8,9 @@ import { Avatar } from "@/components/ui/avatar";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { useAccount, useSessionUser } from "@/hooks/use-account";
+import { useAccount, useSessionUser } from "@/lib/data/account";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/hooks/use-installation";
+import { useInstallation } from "@/lib/data/installation";
 import { useLanguage, useT } from "@/hooks/use-language";
 import { LANGUAGE_NAMES } from "@/lib/i18n/languages";
 

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useT } from "@/hooks/use-language";
-import { useRegistration } from "@/hooks/use-registration";
+import { useRegistration } from "@/hooks/account/use-registration";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import { ROLES } from "@/shared/vocabulary";
 

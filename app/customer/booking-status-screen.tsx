@@ -14,7 +14,7 @@ import { GroupLabel } from "@/components/ui/group-label";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import type { ScreenProps } from "@/lib/navigation/screens";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
-import { useBookings } from "@/hooks/use-bookings";
+import { useBookings } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
 import type { CustomerTabParams } from "@/lib/navigation/screens";
 import { ChatScreen } from "@/app/account/chat-screen";

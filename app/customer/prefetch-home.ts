@@ -1,9 +1,9 @@
-import { bookingsQuery } from "@/hooks/use-bookings";
+import { bookingsQuery } from "@/lib/data/bookings";
 import {
   detectIfAllowed,
   earlierAddressesQuery,
-} from "@/hooks/use-job-address";
-import { serviceTypesQuery } from "@/hooks/use-service-types";
+} from "@/hooks/places/use-job-address";
+import { serviceTypesQuery } from "@/lib/data/service-types";
 import { queryClient } from "@/lib/query/client";
 
 /** Lets the server and the position work while Home is first drawn, rather than after. */

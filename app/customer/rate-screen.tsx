@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { TextField } from "@/components/ui/text-field";
 import { SPACE } from "@/constants/theme";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking, refreshBooking } from "@/lib/data/bookings";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useForm } from "@/hooks/use-form";
 import { useFormats } from "@/hooks/use-formats";
@@ -18,7 +18,6 @@ import { useT } from "@/hooks/use-language";
 import { api } from "@/lib/api";
 import { showToast } from "@/lib/device/toast";
 import type { ScreenProps } from "@/lib/navigation/screens";
-import { refreshBooking } from "@/lib/query/bookings";
 import { LIMITS } from "@/shared/limits";
 
 export function RateScreen({

@@ -12,7 +12,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/hooks/use-installation";
+import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { api } from "@/lib/api";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useAccount, useSessionUser } from "@/hooks/use-account";
+import { useAccount, useSessionUser } from "@/lib/data/account";
 import { useBookingAlerts } from "@/hooks/use-booking-alerts";
 import type { SessionUser } from "@/lib/stores/session";
 

@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
-import { useDeviceCountry, useEmergencyContacts } from "@/hooks/use-emergency";
+import { useDeviceCountry, useEmergencyContacts } from "@/lib/data/emergency";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";

@@ -6,9 +6,12 @@ import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Loaded } from "@/components/ui/states";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/hooks/use-installation";
+import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys, useFirmSettings } from "@/hooks/use-operator-data";
+import {
+  operatorKeys,
+  useFirmSettings,
+} from "@/hooks/operator/use-operator-data";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 
 export function FirmSettingsScreen(): ReactElement {

@@ -17,9 +17,9 @@ import {
   operatorKeys,
   useAllServices,
   useSetupStep,
-} from "@/hooks/use-operator-data";
-import { useOpenSection } from "@/hooks/use-operator-sections";
-import { pagesQuery, usePages } from "@/hooks/use-pages";
+} from "@/hooks/operator/use-operator-data";
+import { useOpenSection } from "@/hooks/operator/use-operator-sections";
+import { pagesQuery, usePages } from "@/lib/query/pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
 import { api } from "@/lib/api";

@@ -6,7 +6,10 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys, useListedProviders } from "@/hooks/use-operator-data";
+import {
+  operatorKeys,
+  useListedProviders,
+} from "@/hooks/operator/use-operator-data";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 
 export function ProvidersScreen(): ReactElement {

@@ -13,7 +13,10 @@ import { EmptyCard, Loaded } from "@/components/ui/states";
 import { serviceTone } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys, useAllServices } from "@/hooks/use-operator-data";
+import {
+  operatorKeys,
+  useAllServices,
+} from "@/hooks/operator/use-operator-data";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { ServiceType } from "@/shared/contract";
 

@@ -13,8 +13,8 @@ import {
   operatorKeys,
   useAllServices,
   useSetupStep,
-} from "@/hooks/use-operator-data";
-import { useOpenSection } from "@/hooks/use-operator-sections";
+} from "@/hooks/operator/use-operator-data";
+import { useOpenSection } from "@/hooks/operator/use-operator-sections";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 
 function NextSteps({

@@ -20,7 +20,7 @@ import { RowContent } from "@/components/ui/row-content";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { STATUS_TONES } from "@/constants/theme";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useDutyStore } from "@/lib/duty/duty-store";

@@ -13,8 +13,8 @@ import { useT } from "@/hooks/use-language";
 import {
   useProviderProfile,
   useWorkChoices,
-} from "@/hooks/use-provider-profile";
-import { useServiceTypes } from "@/hooks/use-service-types";
+} from "@/lib/data/provider-profile";
+import { useServiceTypes } from "@/lib/data/service-types";
 import { failureText } from "@/lib/api/failure";
 import { refresh } from "@/lib/query/client";
 import type { ProviderProfile } from "@/shared/contract";

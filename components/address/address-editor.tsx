@@ -5,7 +5,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { TextField } from "@/components/ui/text-field";
 import { useFormats } from "@/hooks/use-formats";
 import { useLanguage, useT } from "@/hooks/use-language";
-import { useTownSearch } from "@/hooks/use-places";
+import { useTownSearch } from "@/lib/data/places";
 import { ApiFailure } from "@/lib/api/failure";
 import { withoutCountry } from "@/lib/booking/address-label";
 import { countryName } from "@/lib/format/country-name";

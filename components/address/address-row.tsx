@@ -3,7 +3,7 @@ import { AppText } from "@/components/ui/app-text";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Spinner } from "@/components/ui/spinner";
 import { useFormats } from "@/hooks/use-formats";
-import type { JobAddress } from "@/hooks/use-job-address";
+import type { JobAddress } from "@/hooks/places/use-job-address";
 import { useT } from "@/hooks/use-language";
 
 type Props = { place: JobAddress; onPress: () => void };

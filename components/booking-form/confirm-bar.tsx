@@ -4,7 +4,7 @@ import { WhenSummary } from "@/components/schedule/when-summary";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
-import type { BookingForm } from "@/hooks/use-booking-form";
+import type { BookingForm } from "@/hooks/booking/use-booking-form";
 
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import type { BookingForm } from "@/hooks/use-booking-form";
+import type { BookingForm } from "@/hooks/booking/use-booking-form";
 import { useT } from "@/hooks/use-language";
 import { failureText } from "@/lib/api/failure";
 

@@ -3,8 +3,8 @@ import { AddCardSheet } from "@/components/payments/add-card-sheet";
 import { Button } from "@/components/ui/button";
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choice-row";
 import { GroupLabel } from "@/components/ui/group-label";
-import type { BookingForm } from "@/hooks/use-booking-form";
-import { useInstallation } from "@/hooks/use-installation";
+import type { BookingForm } from "@/hooks/booking/use-booking-form";
+import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
 import { cardLabel } from "@/lib/payments/card-label";
 

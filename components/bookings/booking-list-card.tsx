@@ -4,7 +4,7 @@ import { Card } from "@/components/ui/card";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Column, Row } from "@/components/ui/layout";
 import { serviceTone, SPACE } from "@/constants/theme";
-import { useSessionUser } from "@/hooks/use-account";
+import { useSessionUser } from "@/lib/data/account";
 import { useFormats } from "@/hooks/use-formats";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { Booking } from "@/shared/contract";

@@ -3,7 +3,7 @@ import { Column } from "@/components/ui/layout";
 import { ListStrip } from "@/components/ui/list-strip";
 import { PagedList } from "@/components/ui/paged-list";
 import { useFormats } from "@/hooks/use-formats";
-import type { Pages } from "@/hooks/use-pages";
+import type { Pages } from "@/lib/query/pages";
 import { useServerNow } from "@/hooks/use-server-now";
 import { bookingTime } from "@/lib/format/booking-time";
 import { dayNumber } from "@/lib/format/time";

@@ -7,7 +7,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
 import { api } from "@/lib/api";
-import { storeBooking } from "@/lib/query/bookings";
+import { storeBooking } from "@/lib/data/bookings";
 import type { Booking } from "@/shared/contract";
 import { LIMITS } from "@/shared/limits";
 import { isBeforeArrival } from "@/shared/statuses";

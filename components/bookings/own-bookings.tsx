@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { Chip } from "@/components/ui/chip";
 import { ChoiceGroup } from "@/components/ui/choice-row";
-import { useBookings } from "@/hooks/use-bookings";
+import { useBookings } from "@/lib/data/bookings";
 import type { BookingScope } from "@/lib/query/keys";
 import { BookingsByDay } from "./bookings-by-day";
 

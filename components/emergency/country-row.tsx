@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { CountrySheet } from "@/components/ui/country-sheet";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { useEmergencyContacts } from "@/hooks/use-emergency";
+import { useEmergencyContacts } from "@/lib/data/emergency";
 import { useFormRules } from "@/hooks/use-form-rules";
 import { useLanguage, useT } from "@/hooks/use-language";
 import { countryName } from "@/lib/format/country-name";

@@ -9,7 +9,7 @@ import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { useConnection } from "@/hooks/use-connection";
 import { useFormats } from "@/hooks/use-formats";
-import { useJobAddress } from "@/hooks/use-job-address";
+import { useJobAddress } from "@/hooks/places/use-job-address";
 import { useT } from "@/hooks/use-language";
 import { addressLabel } from "@/lib/booking/address-label";
 import { chooseAddress, useDrafts } from "@/lib/booking/drafts";

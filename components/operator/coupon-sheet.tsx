@@ -9,7 +9,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys } from "@/hooks/use-operator-data";
+import { operatorKeys } from "@/hooks/operator/use-operator-data";
 import { api } from "@/lib/api";
 import { serverNow } from "@/lib/clock/server-clock";
 import { WallTimePicker } from "@/lib/device/date-time-picker";

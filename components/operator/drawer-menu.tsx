@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { RowContent } from "@/components/ui/row-content";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACE } from "@/constants/theme";
-import { useSessionUser } from "@/hooks/use-account";
+import { useSessionUser } from "@/lib/data/account";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";

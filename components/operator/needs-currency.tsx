@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { EmptyCard } from "@/components/ui/states";
 import { useT } from "@/hooks/use-language";
-import { useOpenSection } from "@/hooks/use-operator-sections";
+import { useOpenSection } from "@/hooks/operator/use-operator-sections";
 import { OPERATOR_ICONS } from "./sections";
 
 /** In place of anything with an amount in it, until the firm has a currency. */

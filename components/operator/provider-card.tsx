@@ -14,7 +14,7 @@ import {
   operatorKeys,
   useAllServices,
   type ListedProvider,
-} from "@/hooks/use-operator-data";
+} from "@/hooks/operator/use-operator-data";
 import { api } from "@/lib/api";
 import { askToConfirm } from "@/lib/device/ask";
 import { refresh } from "@/lib/query/client";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys } from "@/hooks/use-operator-data";
+import { operatorKeys } from "@/hooks/operator/use-operator-data";
 import { api } from "@/lib/api";
 import { amountError, minorOf } from "@/lib/forms/typed-number";
 import { refresh } from "@/lib/query/client";

@@ -13,7 +13,7 @@ import {
   refreshServices,
   useAllServices,
   useFirmSettings,
-} from "@/hooks/use-operator-data";
+} from "@/hooks/operator/use-operator-data";
 import { api } from "@/lib/api";
 import { deviceRegion } from "@/lib/device/locale";
 import {

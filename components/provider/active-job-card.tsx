@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { Quote } from "@/components/ui/quote";
 import { SPACE } from "@/constants/theme";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
 import {
   AddressFact,

@@ -14,7 +14,7 @@ import { RowContent } from "@/components/ui/row-content";
 import { SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
-import { useCardAnswer } from "@/hooks/use-job-cards";
+import { useCardAnswer } from "@/hooks/provider/use-job-cards";
 import { useT } from "@/hooks/use-language";
 import type { Offer } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";

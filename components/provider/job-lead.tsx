@@ -6,7 +6,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
-import { useLeaveBy } from "@/hooks/use-job-steps";
+import { useLeaveBy } from "@/hooks/provider/use-job-steps";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
 import { whyCancelled } from "@/lib/booking/cancel-cause";

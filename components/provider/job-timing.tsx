@@ -3,7 +3,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { useFormats } from "@/hooks/use-formats";
-import { useLeaveBy } from "@/hooks/use-job-steps";
+import { useLeaveBy } from "@/hooks/provider/use-job-steps";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
 import { tripLockedUntil } from "@/lib/duty/job-steps";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useBookings } from "@/hooks/use-bookings";
+import { useBookings } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { useOnlineSwitch } from "@/hooks/use-online-switch";
+import { useOnlineSwitch } from "@/hooks/provider/use-online-switch";
 import { useDutyStore } from "@/lib/duty/duty-store";
 import type { ProviderProfile } from "@/shared/contract";
 

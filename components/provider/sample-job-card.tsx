@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { FailureBanner } from "@/components/ui/failure-banner";
 import { Row } from "@/components/ui/layout";
 import { RowContent } from "@/components/ui/row-content";
-import { useInstallation } from "@/hooks/use-installation";
+import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
 import { api } from "@/lib/api";
 

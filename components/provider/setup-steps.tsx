@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { useT } from "@/hooks/use-language";
-import { useServiceTypes } from "@/hooks/use-service-types";
+import { useServiceTypes } from "@/lib/data/service-types";
 import type { ProviderProfile } from "@/shared/contract";
 
 /** What stands between a provider and their first job. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { FailureBanner } from "@/components/ui/failure-banner";
-import { useBookings } from "@/hooks/use-bookings";
+import { useBookings } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
-import { useJobStep } from "@/hooks/use-job-steps";
+import { useJobStep } from "@/hooks/provider/use-job-steps";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
 import { isUnderWay, tripLockedUntil } from "@/lib/duty/job-steps";

@@ -14,7 +14,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import type { CardAnswer } from "@/hooks/use-job-cards";
+import type { CardAnswer } from "@/hooks/provider/use-job-cards";
 import { useDirection, useT } from "@/hooks/use-language";
 
 /** Long enough that a scroll gone sideways answers nothing. */

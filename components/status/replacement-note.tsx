@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
-import { useBooking } from "@/hooks/use-bookings";
+import { useBooking } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
 import { whyCancelled } from "@/lib/booking/cancel-cause";
 

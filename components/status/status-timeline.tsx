@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useBookingHistory } from "@/hooks/use-bookings";
+import { useBookingHistory } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { SIZE, SPACE } from "@/constants/theme";
 import { useT } from "@/hooks/use-language";
-import type { Pages } from "@/hooks/use-pages";
+import type { Pages } from "@/lib/query/pages";
 import { Button } from "./button";
 import { Column } from "./layout";
 import { usePullToRefresh } from "./pull-to-refresh";

@@ -14,7 +14,7 @@ import {
 } from "@/lib/device/push-gateway";
 import { showToast } from "@/lib/device/toast";
 import type { LocalAlert } from "@/lib/device/types";
-import { listedBooking } from "@/lib/query/bookings";
+import { listedBooking } from "@/lib/data/bookings";
 import { onSessionEnd } from "@/lib/session/personal-data";
 import type { EventOf } from "@/lib/socket";
 import {

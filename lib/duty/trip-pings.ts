@@ -4,7 +4,7 @@ import { failureCode } from "@/lib/api/failure";
 import { serverNow } from "@/lib/clock/server-clock";
 import { deliverLocally } from "@/lib/device/push-gateway";
 import type { Fix } from "@/lib/device/types";
-import { refreshBooking } from "@/lib/query/bookings";
+import { refreshBooking } from "@/lib/data/bookings";
 import { liveSocket } from "@/lib/socket";
 import { changeDuty, currentDuty, dutyOfJobs } from "./duty-store";
 

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/api/server-url";
-import { refreshBooking } from "@/lib/query/bookings";
+import { refreshBooking } from "@/lib/data/bookings";
 import { refresh, refreshAfterFetches } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import { noteTokenRefused, sessionToken } from "@/lib/stores/session";

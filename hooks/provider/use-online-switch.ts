@@ -4,8 +4,8 @@ import { askToConfirm } from "@/lib/device/ask";
 import { findPosition } from "@/lib/device/location";
 import { askPermission } from "@/lib/device/permissions";
 import { goOffline, goOnlineAt } from "@/lib/duty/presence";
-import { useBookings } from "./use-bookings";
-import { useT } from "./use-language";
+import { useBookings } from "@/lib/data/bookings";
+import { useT } from "@/hooks/use-language";
 
 /** Gives what stood in the way, if anything did. */
 async function goOnline(): Promise<"denied" | "noPosition" | undefined> {

@@ -12,7 +12,7 @@ import {
 import { lightHaptic } from "@/lib/device/haptics";
 import { showToast } from "@/lib/device/toast";
 import { t } from "@/lib/i18n";
-import { storeBooking } from "@/lib/query/bookings";
+import { storeBooking } from "@/lib/data/bookings";
 import { refresh } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import type { Booking, RouteInput } from "@/shared/contract";

@@ -7,13 +7,13 @@ import { changeDuty, dutyOfJobs } from "@/lib/duty/duty-store";
 import { cashDueMinor } from "@/lib/duty/job-steps";
 import { leaveBy, useJobDistances } from "@/lib/duty/leave-by";
 import { queryClient } from "@/lib/query/client";
-import { refreshBooking, storeBooking } from "@/lib/query/bookings";
+import { refreshBooking, storeBooking } from "@/lib/data/bookings";
 import { queryKeys } from "@/lib/query/keys";
 import type { Booking } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
 import type { ProgressStep } from "@/shared/statuses";
-import { useFormats } from "./use-formats";
-import { useT } from "./use-language";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
 
 /** The next step's button takes the last one's place, and no step can be undone. */
 const DOUBLE_TAP = SECOND / 2;

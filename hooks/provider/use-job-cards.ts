@@ -21,12 +21,11 @@ import {
 import { rememberJobDistance } from "@/lib/duty/leave-by";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
-import { refreshBooking, storeBooking } from "@/lib/query/bookings";
+import { refreshBooking, storeBooking, useBookings } from "@/lib/data/bookings";
 import { queryKeys } from "@/lib/query/keys";
 import type { Offer } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
-import { useBookings } from "./use-bookings";
-import { useServerEvent } from "./use-server-event";
+import { useServerEvent } from "@/hooks/use-server-event";
 
 export type CardAnswer = "accept" | "decline";
 

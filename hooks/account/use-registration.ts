@@ -7,8 +7,8 @@ import {
 } from "@/lib/forms/typed-phone";
 import { enterAccount } from "@/lib/session/actions";
 import type { Role } from "@/shared/vocabulary";
-import { useForm, type FormState } from "./use-form";
-import { useLanguage, useT } from "./use-language";
+import { useForm, type FormState } from "@/hooks/use-form";
+import { useLanguage, useT } from "@/hooks/use-language";
 
 type Registration = TypedPhone & {
   role: Role;

@@ -13,11 +13,11 @@ import { cancelSilenceAlert } from "@/lib/duty/presence";
 import { makeReportsDue, reportPosition } from "@/lib/duty/reports";
 import { useSocketStore } from "@/lib/socket";
 import { SECOND } from "@/shared/durations";
-import { useBookings } from "./use-bookings";
-import { useLanguage } from "./use-language";
-import { usePermission } from "./use-permission";
-import { useProviderProfile } from "./use-provider-profile";
-import { useServerEvent } from "./use-server-event";
+import { useBookings } from "@/lib/data/bookings";
+import { useLanguage } from "@/hooks/use-language";
+import { usePermission } from "@/hooks/use-permission";
+import { useProviderProfile } from "@/lib/data/provider-profile";
+import { useServerEvent } from "@/hooks/use-server-event";
 
 /** Keeps the provider's position flowing for as long as matching or a trip needs it. Mount it once. */
 export function usePositionReports(): void {

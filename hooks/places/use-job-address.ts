@@ -9,7 +9,7 @@ import { placeOfDevice } from "@/lib/stores/last-country";
 import type { Address } from "@/shared/contract";
 import { greatCircleKm } from "@/shared/distance";
 import { MINUTE } from "@/shared/durations";
-import { permissionQuery, usePermission } from "./use-permission";
+import { permissionQuery, usePermission } from "@/hooks/use-permission";
 
 /** A fix this close to an earlier address is that address, with its street and door. */
 const SAME_PLACE_KM = 0.04;

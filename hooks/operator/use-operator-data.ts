@@ -4,7 +4,7 @@ import { refresh } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import type { RouteReply, ServiceType } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
-import { pagesQuery, usePages, type Pages } from "./use-pages";
+import { pagesQuery, usePages, type Pages } from "@/lib/query/pages";
 
 export type ListedProvider =
   RouteReply<"GET /operator/providers">["items"][number];

@@ -7,11 +7,11 @@ import {
 import { jobTimeOf, jobTimeText } from "@/lib/booking/when";
 import { codePointCount, LIMITS } from "@/shared/limits";
 import { useBookingPrice } from "./use-booking-price";
-import { useCards } from "./use-cards";
+import { useCards } from "@/lib/data/payment-cards";
 import { useConfirmBooking } from "./use-confirm-booking";
-import { useConnection } from "./use-connection";
-import { useJobAddress } from "./use-job-address";
-import { useZoneAt } from "./use-places";
+import { useConnection } from "@/hooks/use-connection";
+import { useJobAddress } from "@/hooks/places/use-job-address";
+import { useZoneAt } from "@/lib/data/places";
 
 export type BookingForm = ReturnType<typeof useBookingForm>;
 
