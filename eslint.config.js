@@ -9,10 +9,12 @@ const FEATURES = [
   "coupons",
   "emergency",
   "geo",
+  "notices",
   "payments",
   "providers",
   "rewards",
   "settings",
+  "takings",
 ].map((feature) => `server/${feature}`);
 
 /** Top floor first. Code imports from its own floor and those below. */

@@ -3,6 +3,7 @@ import {
   FAILURES,
   type FailureBody,
   type FailureCode,
+  type FailureDetails,
 } from "@/shared/failures";
 
 /** A refusal that the caller is told about, as opposed to a fault of ours. */
@@ -11,6 +12,7 @@ export class Failure extends Error {
     readonly code: FailureCode,
     message: string = FAILURES[code][1],
     readonly field?: string,
+    readonly details?: FailureDetails,
   ) {
     super(message);
   }
@@ -20,7 +22,12 @@ export class Failure extends Error {
   }
 
   get body(): FailureBody {
-    return { code: this.code, message: this.message, field: this.field };
+    return {
+      code: this.code,
+      message: this.message,
+      field: this.field,
+      ...this.details,
+    };
   }
 }
 

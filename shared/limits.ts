@@ -2,6 +2,7 @@
 export const LIMITS = {
   nameLength: 100,
   addressLength: 300,
+  directionsLength: 300,
   noteLength: 500,
   reasonLength: 500,
   commentLength: 1000,

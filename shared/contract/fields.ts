@@ -89,7 +89,7 @@ export const latField = degreesField(90);
 export const lngField = degreesField(180);
 
 /** A number in a query string. `z.coerce` would read an empty one as 0. */
-const queryNumber = (target: z.ZodNumber) =>
+export const queryNumber = (target: z.ZodNumber) =>
   z.preprocess(
     (text: number | string) =>
       typeof text === "string" && text.trim() ? Number(text) : text,

@@ -5,11 +5,18 @@ import { catalogRoutes } from "./catalog";
 import { chatRoutes } from "./chat";
 import { couponRoutes } from "./coupons";
 import type { demoRoutes } from "./demo";
+import { diaryRoutes } from "./diary";
 import { emergencyRoutes } from "./emergency";
+import { healthRoutes } from "./health";
 import { installationRoutes } from "./installation";
+import { noticeRoutes } from "./notices";
+import { operatorBookingRoutes } from "./operator-bookings";
 import { paymentRoutes } from "./payments";
+import { peopleRoutes } from "./people";
 import { placeRoutes } from "./places";
 import { providerRoutes } from "./providers";
+import { slotRoutes } from "./slots";
+import { takingsRoutes } from "./takings";
 
 export const routes = {
   ...installationRoutes,
@@ -22,6 +29,13 @@ export const routes = {
   ...paymentRoutes,
   ...couponRoutes,
   ...emergencyRoutes,
+  ...healthRoutes,
+  ...operatorBookingRoutes,
+  ...diaryRoutes,
+  ...noticeRoutes,
+  ...slotRoutes,
+  ...takingsRoutes,
+  ...peopleRoutes,
 };
 
 export type Routes = typeof routes & typeof demoRoutes;
@@ -44,13 +58,21 @@ export type RouteReply<Name extends RouteName> = Routes[Name] extends {
   ? z.output<Reply>
   : void;
 
-export type { Account, SignedIn } from "./accounts";
-export type { Booking, HistoryEntry } from "./bookings";
-export type { ServiceLabel, ServiceType } from "./catalog";
-export type { ChatMessage } from "./chat";
-export type { Coupon } from "./coupons";
-export type { EmergencyContact } from "./emergency";
-export type { CardEntry, SavedCard } from "./payments";
-export type { Address } from "./places";
-export type { Offer, ProviderProfile } from "./providers";
-export type { ClientEvent, ServerEvent } from "./socket";
+export type * from "./accounts";
+export type * from "./bookings";
+export type * from "./catalog";
+export type * from "./chat";
+export type * from "./coupons";
+export type * from "./diary";
+export type * from "./emergency";
+export type * from "./hours";
+export type * from "./installation";
+export type * from "./notices";
+export type * from "./operator-bookings";
+export type * from "./payments";
+export type * from "./people";
+export type * from "./places";
+export type * from "./providers";
+export type * from "./slots";
+export type * from "./socket";
+export type * from "./takings";

@@ -1,15 +1,10 @@
 import * as z from "zod";
-import { amountField, phoneField } from "./fields";
+import { amountField } from "./fields";
 import type { RouteTable } from "./route";
 
 const firmSettings = z.object({ referralRewardMinor: amountField });
 
 export const installationRoutes = {
-  "GET /health": {
-    summary: "200 while the database answers",
-    access: "anyone",
-    reply: z.object({ ok: z.literal(true) }),
-  },
   "GET /installation": {
     summary: "What this server offers",
     access: "anyone",
@@ -32,12 +27,5 @@ export const installationRoutes = {
     access: ["operator"],
     body: firmSettings.partial(),
     reply: firmSettings,
-  },
-  "POST /operator/temporary-password": {
-    summary:
-      "Give a customer or provider a new random password, and sign them out everywhere",
-    access: ["operator"],
-    body: z.object({ phone: phoneField }),
-    reply: z.object({ name: z.string(), password: z.string() }),
   },
 } as const satisfies RouteTable;

@@ -6,7 +6,9 @@ import {
   latField,
   listOf,
   lngField,
+  nameField,
   optionalText,
+  phoneField,
   pointQuery,
   requiredText,
 } from "./fields";
@@ -18,6 +20,12 @@ export const addressSchema = z
     lng: lngField,
     label: requiredText(LIMITS.addressLength),
     countryCode: countryField.describe("ZZ where the pin is in no country."),
+    approximate: z
+      .boolean()
+      .optional()
+      .describe("The pin is a town's centre or a poor fix, and not the door."),
+    directions: optionalText(LIMITS.directionsLength).optional(),
+    personOnSite: z.object({ name: nameField, phone: phoneField }).optional(),
   })
   .meta({ id: "Address" });
 export type Address = z.infer<typeof addressSchema>;

@@ -64,6 +64,7 @@ export async function setScene(server: TestServer, firm: TestFirm) {
         role: "customer",
         name: "Newcomer",
         phone: `+4478${String(++serial).padStart(8, "0")}`,
+        phoneConfirmed: true,
         password: PASSWORD,
         language: "fr",
         referralCode: customer.referralCode,

@@ -55,6 +55,7 @@ export async function registerPerson(
         role,
         name: `Test ${role} ${serial}`,
         phone: `+4477${String(serial).padStart(8, "0")}`,
+        phoneConfirmed: true,
         password: PASSWORD,
         setupCode: role === "operator" ? SETUP_CODE : undefined,
         ...form,

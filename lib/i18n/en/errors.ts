@@ -37,8 +37,16 @@ export const errors = {
   service_unavailable: "This service can't be booked right now.",
   cards_unavailable: "Card payments aren't available. Pay in cash.",
   cash_not_confirmed: "Confirm that the cash was received.",
+  account_blocked: "The firm has blocked this account.",
+  slot_taken: "That time has just been taken. Choose another.",
+  provider_busy: "That provider has another job at that time.",
+  edit_conflict:
+    "Someone else changed this in the meantime. Check it and save again.",
+  coupon_not_started: "This coupon isn't valid yet.",
+  coupon_held: "This coupon is already on one of your open bookings.",
+  phone_doubtful: "That number doesn't look right. Check it.",
   too_many_bookings:
-    "You can have 20 open bookings. Finish or cancel one first.",
+    "You can have 20 open bookings, and 3 of them for Now. Finish or cancel one first.",
   wrong_password: "That isn't your current password.",
   rate_limited: "Too many attempts. Try again in a few minutes.",
   internal: "Something went wrong on the server. Try again.",

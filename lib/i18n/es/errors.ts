@@ -40,8 +40,16 @@ export const errors: Area<"errors"> = {
   cards_unavailable:
     "El pago con tarjeta no está disponible. Paga en efectivo.",
   cash_not_confirmed: "Confirma que recibiste el efectivo.",
+  account_blocked: "La empresa ha bloqueado esta cuenta.",
+  slot_taken: "Esa hora acaba de ocuparse. Elige otra.",
+  provider_busy: "Ese profesional tiene otro trabajo a esa hora.",
+  edit_conflict:
+    "Otra persona lo ha cambiado mientras tanto. Revísalo y guarda de nuevo.",
+  coupon_not_started: "Este cupón aún no es válido.",
+  coupon_held: "Este cupón ya está en una de tus reservas abiertas.",
+  phone_doubtful: "Ese número no parece correcto. Revísalo.",
   too_many_bookings:
-    "Puedes tener 20 reservas abiertas. Termina o cancela una.",
+    "Puedes tener 20 reservas abiertas, 3 de ellas para ahora. Termina o cancela una.",
   wrong_password: "Esa no es tu contraseña actual.",
   rate_limited: "Demasiados intentos. Reinténtalo en unos minutos.",
   internal: "Algo falló en el servidor. Reinténtalo.",

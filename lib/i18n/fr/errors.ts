@@ -39,8 +39,16 @@ export const errors: Area<"errors"> = {
   cards_unavailable:
     "Le paiement par carte est indisponible. Payez en espèces.",
   cash_not_confirmed: "Confirmez la réception des espèces.",
+  account_blocked: "L'entreprise a bloqué ce compte.",
+  slot_taken: "Ce créneau vient d'être pris. Choisissez-en un autre.",
+  provider_busy: "Ce prestataire a une autre intervention à cette heure.",
+  edit_conflict:
+    "Quelqu'un d'autre l'a modifié entre-temps. Vérifiez, puis enregistrez à nouveau.",
+  coupon_not_started: "Ce coupon n'est pas encore valable.",
+  coupon_held: "Ce coupon figure déjà sur l'une de vos réservations en cours.",
+  phone_doubtful: "Ce numéro semble incorrect. Vérifiez-le.",
   too_many_bookings:
-    "Vous pouvez avoir 20 réservations en cours. Terminez-en ou annulez-en une.",
+    "Vous pouvez avoir 20 réservations en cours, dont 3 immédiates. Terminez-en ou annulez-en une.",
   wrong_password: "Ce n'est pas votre mot de passe actuel.",
   rate_limited: "Trop de tentatives. Réessayez dans quelques minutes.",
   internal: "Une erreur est survenue sur le serveur. Réessayez.",

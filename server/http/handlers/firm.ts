@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import type { catalogRoutes } from "@/shared/contract/catalog";
 import type { emergencyRoutes } from "@/shared/contract/emergency";
 import type { installationRoutes } from "@/shared/contract/installation";
@@ -15,14 +14,11 @@ import {
 } from "../../emergency/contacts";
 import { readFirmSettings, updateFirmSettings } from "../../settings/settings";
 import { changeFirm } from "../../workflows/firm-changes";
-import { issueTemporaryPassword } from "../../workflows/new-password";
 import { asList, type Handlers } from "../handler-types";
 
 export const firmHandlers: Handlers<
   typeof installationRoutes & typeof catalogRoutes & typeof emergencyRoutes
 > = {
-  "GET /health": ({ db }) =>
-    db.execute(sql`select 1`).then(() => ({ ok: true })),
   "GET /installation": async ({ db, gateway }) => ({
     currency: await installationCurrency(db),
     cardPayments: gateway.mode,
@@ -34,8 +30,6 @@ export const firmHandlers: Handlers<
   }),
   "PATCH /operator/settings": ({ db }, { body }) =>
     updateFirmSettings(db, body),
-  "POST /operator/temporary-password": (runtime, { body }) =>
-    issueTemporaryPassword(runtime, body.phone),
   "GET /service-types": async ({ db }) =>
     asList((await listServiceTypes(db)).filter(({ active }) => active)),
   "GET /operator/service-types": ({ db }) => asList(listServiceTypes(db)),

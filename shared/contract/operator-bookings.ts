@@ -1,0 +1,3 @@
+import type { RouteTable } from "./route";
+
+export const operatorBookingRoutes = {} as const satisfies RouteTable;
