@@ -12,16 +12,18 @@ const chromium = String(process.env.PATH)
   )
   .find((path) => existsSync(path));
 
+/** Generous, since a passing test never waits it out and CI is slow. QUICK_FAIL is for writing tests. */
+const patience = process.env.QUICK_FAIL ? 12_000 : 40_000;
+
 export default defineConfig({
   testDir: "tests/browser",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  // Generous, since a passing test never waits them out and CI is slow.
   timeout: 240_000,
-  expect: { timeout: 40_000 },
+  expect: { timeout: patience },
   use: {
-    actionTimeout: 40_000,
+    actionTimeout: patience,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: chromium },
   },

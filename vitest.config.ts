@@ -14,6 +14,6 @@ export default defineConfig(({ mode }) => ({
     // Only a hang should reach these, even on a slow machine that starts several servers in one test.
     testTimeout: 300_000,
     hookTimeout: 300_000,
-    expect: { poll: { timeout: 60_000 } },
+    expect: { poll: { timeout: process.env.QUICK_FAIL ? 12_000 : 60_000 } },
   },
 }));
