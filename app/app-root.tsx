@@ -10,6 +10,7 @@ import {
 import { ConfirmHost } from "@/components/ui/confirm-host";
 import { CrashGuard } from "@/components/ui/crash-guard";
 import { DirectionView } from "@/components/ui/direction-view";
+import { FailureHost } from "@/components/ui/failure-host";
 import { loadIconFont } from "@/components/ui/icon";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLanguage } from "@/hooks/use-language";
@@ -59,6 +60,7 @@ export function AppRoot(): ReactElement {
           >
             <StatusBar style="auto" />
             <CrashGuard>{restored && <RootNavigator />}</CrashGuard>
+            <FailureHost />
             <ConfirmHost />
           </DirectionView>
         </PaperProvider>

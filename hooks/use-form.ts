@@ -5,7 +5,9 @@ import {
   type ApiFailureCode,
 } from "@/lib/api/failure";
 import { loadFormRules, type FormRules } from "@/lib/forms/load-rules";
+import { reportFailure } from "@/lib/writes/unshown-failures";
 import type { ParsedInput, RouteInput } from "@/shared/contract";
+import { useFailureShown, useFailureText } from "./use-failure";
 import { useT } from "./use-language";
 
 type FormRoute = {
@@ -71,6 +73,9 @@ export function useForm<Name extends FormRoute, Values extends object>(
   const [values, setValues] = useState(initial);
   const [faults, setFaults] = useState<Faults>({});
   const [failure, setFailure] = useState<unknown>();
+  const [fieldFailure, setFieldFailure] = useState<unknown>();
+  const failureMessage = useFailureText(failure);
+  useFailureShown(fieldFailure);
   const [submitting, setSubmitting] = useState(false);
   const [inputs] = useState(() => new Map<Field, Focusable | null>());
   // State lags a render behind, which is long enough for a double tap.
@@ -123,10 +128,12 @@ export function useForm<Name extends FormRoute, Values extends object>(
   }
 
   function show(error: unknown): void {
+    reportFailure(error);
     if (!(error instanceof ApiFailure)) return setFailure(error);
     const named = options.failureFields?.[error.code];
     const field = named ?? fieldAt(error.field);
     if (!field) return setFailure(error);
+    setFieldFailure(error);
     mark({ [field]: named ? error : "refused" } as Faults);
   }
 
@@ -145,7 +152,7 @@ export function useForm<Name extends FormRoute, Values extends object>(
     errors: Object.fromEntries(
       fields.map((field) => [field, errorOf(field)]),
     ) as FieldErrors<Values>,
-    failure: failure === undefined ? undefined : failureText(failure, t),
+    failure: failureMessage,
     submitting,
     edited: JSON.stringify(values) !== JSON.stringify(initial),
     set,

@@ -12,6 +12,7 @@ import {
 import { liveSocket, stopSocket } from "@/lib/socket";
 import { restoreLanguage } from "@/lib/stores/language";
 import { restoreSession, useSessionStore } from "@/lib/stores/session";
+import { keepSendingOutbox, startOutbox } from "@/lib/writes/outbox";
 
 // These read the device or start listening as they load, which must not wait for their first use.
 import "@/lib/booking/drafts";
@@ -25,6 +26,7 @@ export async function restoreFromDevice(): Promise<void> {
     restoreLanguage(),
     restoreSession().finally(restoreOfflineCache),
     restoreServerClock(),
+    startOutbox(),
   ]);
 }
 
@@ -53,6 +55,7 @@ export function startServices(): () => void {
     keepOfflineCache(),
     watchClock(),
     followAccount(),
+    keepSendingOutbox(),
     watchConnection(() => {
       liveSocket.nudge();
       void refresh();

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { useT } from "@/hooks/use-language";
-import { failureText } from "@/lib/api/failure";
+import { useFailureText } from "@/hooks/use-failure";
 import { Banner } from "./banner";
 
 /** Says why a request failed, and draws nothing while none has. */
@@ -9,6 +8,6 @@ export function FailureBanner({
 }: {
   error: unknown;
 }): ReactElement | null {
-  const t = useT();
-  return error ? <Banner tone="bad" message={failureText(error, t)} /> : null;
+  const message = useFailureText(error);
+  return message ? <Banner tone="bad" message={message} /> : null;
 }

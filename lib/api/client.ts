@@ -5,11 +5,21 @@ import type {
   RouteReply,
   Routes,
 } from "@/shared/contract";
-import { SECOND } from "@/shared/durations";
+import { MINUTE, SECOND } from "@/shared/durations";
 import { resolveRoute } from "@/shared/route-request";
 import { ApiFailure, failureOfReply } from "./failure";
 
 const REQUEST_TIMEOUT = 15 * SECOND;
+/** Android and browsers time the whole exchange, sending included, where iOS times only a silence. */
+const UPLOAD_TIMEOUT = 3 * MINUTE;
+
+type CallOptions = {
+  signal?: AbortSignal;
+  /** In place of the session's. */
+  token?: string;
+  /** Called when the reply is the stored one of an earlier request with this idempotency key. */
+  onReplay?: () => void;
+};
 
 /** A part whose fields are all optional may be left out. */
 type Relaxed<Input> = {
@@ -21,22 +31,28 @@ type Relaxed<Input> = {
 export type ApiRequest<Name extends RouteName> = Relaxed<RouteInput<Name>> &
   (Routes[Name] extends { image: "body" }
     ? { body: Blob | ArrayBuffer }
-    : unknown) & { signal?: AbortSignal };
+    : unknown) &
+  CallOptions;
 
-type ApiClient = <Name extends RouteName>(
+export type ApiClient = <Name extends RouteName>(
   route: Name,
   ...request: object extends ApiRequest<Name>
     ? [request?: ApiRequest<Name>]
     : [request: ApiRequest<Name>]
 ) => Promise<RouteReply<Name>>;
 
-type AnyRequest = {
+export type AnyRequest = CallOptions & {
   params?: Record<string, string>;
   query?: object;
   headers?: Record<string, string>;
   body?: unknown;
-  signal?: AbortSignal;
 };
+
+/** The client, for code that passes any route's request along. */
+export type AnyCall = (
+  route: RouteName,
+  request?: AnyRequest,
+) => Promise<unknown>;
 
 type ApiClientOptions = {
   baseUrl: string;
@@ -50,7 +66,6 @@ type ApiClientOptions = {
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const http = create({
     baseURL: options.baseUrl,
-    timeout: REQUEST_TIMEOUT,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
   });
@@ -61,6 +76,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     token: string | null,
   ): Promise<AxiosResponse> {
     const { method, path } = resolveRoute(route, params);
+    const upload = route === "PUT /provider/photo";
     try {
       return await http.request({
         method,
@@ -69,12 +85,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         data:
           body ?? (method === "GET" || method === "DELETE" ? undefined : {}),
         headers: {
-          ...(route === "PUT /provider/photo" && {
-            "content-type": "application/octet-stream",
-          }),
+          ...(upload && { "content-type": "application/octet-stream" }),
           ...(token && { authorization: `Bearer ${token}` }),
           ...headers,
         },
+        timeout: upload ? UPLOAD_TIMEOUT : REQUEST_TIMEOUT,
         signal,
       });
     } catch (error) {
@@ -87,7 +102,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   async function call(route: RouteName, request: AnyRequest = {}) {
-    const token = await options.getToken();
+    const token = request.token ?? (await options.getToken());
     const sentAt = performance.now();
     const { status, headers, data } = await exchange(route, request, token);
 
@@ -96,6 +111,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const ours = !Number.isNaN(serverTime);
     if (ours) options.onServerTime(serverTime, sentAt);
     options.onReachable(ours || status === 413);
+    if (headers["idempotent-replayed"] === "true") request.onReplay?.();
     if (ours && status < 300) return status === 204 ? undefined : data;
 
     const failure = failureOfReply(status, ours ? data : undefined);

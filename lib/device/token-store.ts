@@ -1,15 +1,16 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session-token";
-
 /** The default cannot be read on a locked iPhone, where background tasks run. */
 const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-export const tokenStore = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),
-  write: (token: string): Promise<void> =>
-    SecureStore.setItemAsync(KEY, token, OPTIONS),
-  erase: (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS),
-};
+const secret = (key: string) => ({
+  read: (): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS),
+  write: (value: string): Promise<void> =>
+    SecureStore.setItemAsync(key, value, OPTIONS),
+  erase: (): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
+});
+
+export const tokenStore = secret("session-token");
+export const signedOutTokenStore = secret("signed-out-tokens");

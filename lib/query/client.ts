@@ -1,5 +1,6 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import { failureCode } from "@/lib/api/failure";
+import type { Resource } from "@/shared/resources";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -27,6 +28,12 @@ export const KEPT_OFFLINE = {
 export async function refresh(queryKey?: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+export async function refreshResources(
+  resources: readonly Resource[],
+): Promise<void> {
+  await Promise.all(resources.map((resource) => refresh([resource])));
 }
 
 /** Refetches everything, but lets the fetches under way finish and show their replies first. */

@@ -1,8 +1,11 @@
 import { create } from "zustand";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/api/server-url";
-import { refreshBooking } from "@/lib/data/bookings";
-import { refresh, refreshAfterFetches } from "@/lib/query/client";
+import {
+  refresh,
+  refreshAfterFetches,
+  refreshResources,
+} from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
 import { noteTokenRefused, sessionToken } from "@/lib/stores/session";
 import type { ServerEvent } from "@/shared/contract";
@@ -20,7 +23,11 @@ export const useSocketStore = create(() => ({ open: false }));
 
 /** Events are hints: the screens show what a refetch brings. */
 function refreshAfter(event: ServerEvent): void {
-  if (event.type === "booking.status") refreshBooking(event.bookingId);
+  if (event.type === "booking.status") {
+    void refreshResources(["bookings", "rewards", "addresses"]);
+    void refresh(queryKeys.booking(event.bookingId));
+    void refresh(queryKeys.bookingLists);
+  }
   if (event.type === "offer.made" || event.type === "offer.ended")
     void refresh(queryKeys.offers);
   if (event.type === "refetch") void refresh();

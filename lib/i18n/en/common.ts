@@ -26,6 +26,14 @@ export const common = {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  dismiss: "Dismiss",
+  write: {
+    unanswered: "It may have gone through, and trying again won't do it twice.",
+    earlierTry:
+      "Your earlier try went through, without the changes you made since. Check it before you save again.",
+    refused: "That wasn't done",
+    unconfirmed: "Not confirmed",
+  },
   connection: {
     offline: "You're offline. What you see may be out of date.",
     unreachable: "Can't reach the server. Trying again…",

@@ -28,6 +28,15 @@ export const common: Area<"common"> = {
     confirm: "Descartar",
     cancel: "Seguir editando",
   },
+  dismiss: "Descartar",
+  write: {
+    unanswered:
+      "Puede que se haya realizado; si lo intentas de nuevo, no se hará dos veces.",
+    earlierTry:
+      "Tu intento anterior se realizó, sin los cambios que hiciste después. Revísalo antes de volver a guardar.",
+    refused: "No se realizó",
+    unconfirmed: "Sin confirmar",
+  },
   connection: {
     offline: "Sin conexión. Lo que ves puede no estar al día.",
     unreachable: "No se puede conectar con el servidor. Reintentando…",

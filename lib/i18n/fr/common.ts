@@ -28,6 +28,15 @@ export const common: Area<"common"> = {
     confirm: "Abandonner",
     cancel: "Continuer à modifier",
   },
+  dismiss: "Ignorer",
+  write: {
+    unanswered:
+      "L’action a peut-être abouti ; réessayer ne la fera pas deux fois.",
+    earlierTry:
+      "Votre essai précédent a abouti, sans les modifications faites depuis. Vérifiez-le avant d’enregistrer à nouveau.",
+    refused: "L’action n’a pas abouti",
+    unconfirmed: "Non confirmé",
+  },
   connection: {
     offline: "Vous êtes hors ligne. Ces informations peuvent dater.",
     unreachable: "Serveur injoignable. Nouvelle tentative…",

@@ -1,0 +1,137 @@
+import { notifyManager } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { api } from "@/lib/api";
+import type { AnyCall, ApiClient } from "@/lib/api/client";
+import {
+  ApiFailure,
+  EarlierTryLanded,
+  failureStatus,
+  gotNoReply,
+  UnansweredWrite,
+  wasRefused,
+} from "@/lib/api/failure";
+import { refreshResources } from "@/lib/query/client";
+import { useConnectionStore } from "@/lib/stores/connection";
+import { useSessionStore } from "@/lib/stores/session";
+import type { Resource } from "@/shared/resources";
+
+/** These refusals mean that the screen was out of date. */
+const STALE_STATUSES = [403, 404, 409];
+
+type WriteSpec<Input, Result> = {
+  /** Make the requests with the client given here, which adds the idempotency key. */
+  send: (input: Input, client: ApiClient) => Promise<Result>;
+  /** Refetched after it is done, and after a refusal. */
+  changes: readonly Resource[];
+  /**
+   * For a write whose repeat would be refused, such as Cancel. Asks the server whether a try that
+   * got no reply took effect: gives what its reply would have been, or false.
+   */
+  landed?: (input: Input) => Promise<NoInfer<Result> | false>;
+  /** Takes in the result, also when `landed` found it. */
+  onDone?: (result: Result, input: Input) => unknown;
+};
+
+/** A try whose outcome is unknown. Trying again with its key cannot do the thing twice. */
+type OpenTry = { key: string; fingerprint: string };
+
+/** One form's memory of its open try, so that the key outlasts edits to the form. */
+export type FormTries = { open?: OpenTry };
+
+export type Write<Input, Result> = {
+  (input: Input): Promise<Result>;
+  fromForm: (input: Input, tries: FormTries) => Promise<Result>;
+};
+
+/** Each request of a write has its own key, so that a write of several steps repeats as a whole. */
+function keyedClient(key: string, onReplay: () => void): ApiClient {
+  let step = 0;
+  const call: AnyCall = (route, request) =>
+    (api as AnyCall)(
+      route,
+      route.startsWith("GET")
+        ? request
+        : {
+            ...request,
+            headers: {
+              "idempotency-key": `${key}.${step++}`,
+              ...request?.headers,
+            },
+            onReplay: () => {
+              request?.onReplay?.();
+              if (request?.body && !request.headers) onReplay();
+            },
+          },
+    );
+  return call as ApiClient;
+}
+
+/** Waits until the screens have been redrawn, so that a refusal is not handed to a button that is about to go. */
+async function catchUp(changes: readonly Resource[]): Promise<void> {
+  await refreshResources(changes);
+  await new Promise<void>((drawn) => notifyManager.schedule(drawn));
+}
+
+/** The one way to change anything on the server. Call the result, or give it to `useWrite`. */
+export function defineWrite<Input = void, Result = void>(
+  spec: WriteSpec<Input, Result>,
+): Write<Input, Result> {
+  const openTries = new Map<string, OpenTry>();
+
+  async function sendOrFind(input: Input, client: ApiClient, repeat: boolean) {
+    try {
+      return await spec.send(input, client);
+    } catch (error) {
+      if (!spec.landed || (wasRefused(error) && !repeat)) throw error;
+      const found = await spec.landed(input).catch(() => false as const);
+      if (found === false) throw error;
+      return found;
+    }
+  }
+
+  async function fromForm(input: Input, tries: FormTries): Promise<Result> {
+    const fingerprint = JSON.stringify([
+      useSessionStore.getState().user?.id,
+      input,
+    ]);
+    const earlier = openTries.get(fingerprint) ?? tries.open;
+    const thisTry = earlier ?? { key: randomUUID(), fingerprint };
+    const mayLeave = useConnectionStore.getState().networkUp;
+    let replayed = false;
+    const client = keyedClient(thisTry.key, () => (replayed = true));
+
+    function closeTry(): void {
+      openTries.delete(thisTry.fingerprint);
+      tries.open = undefined;
+    }
+    openTries.set(thisTry.fingerprint, thisTry);
+    tries.open = thisTry;
+
+    let result: Result;
+    try {
+      result = await sendOrFind(input, client, earlier !== undefined);
+    } catch (error) {
+      // A refusal settles this request, and says nothing of an earlier one.
+      if (wasRefused(error) && !earlier) closeTry();
+      if (STALE_STATUSES.includes(failureStatus(error) ?? 0))
+        await catchUp(spec.changes);
+      else if (!gotNoReply(error)) void refreshResources(spec.changes);
+      const inDoubt = spec.changes.length > 0 && (mayLeave || earlier);
+      throw error instanceof ApiFailure && gotNoReply(error) && inDoubt
+        ? new UnansweredWrite(error.code)
+        : error;
+    }
+
+    closeTry();
+    try {
+      if (replayed && thisTry.fingerprint !== fingerprint)
+        throw new EarlierTryLanded();
+      await spec.onDone?.(result, input);
+      return result;
+    } finally {
+      void refreshResources(spec.changes);
+    }
+  }
+
+  return Object.assign((input: Input) => fromForm(input, {}), { fromForm });
+}

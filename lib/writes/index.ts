@@ -1,0 +1,2 @@
+export { defineWrite } from "./define-write";
+export { useWrite, type WriteState } from "./use-write";
