@@ -80,7 +80,7 @@ function TypedText({
 export function BookingHistoryScreen({
   route,
   navigation,
-}: ScreenProps<"BookingHistory">): ReactElement {
+}: ScreenProps<"BookingDetails">): ReactElement {
   const { bookingId: id } = route.params;
   const t = useT();
   const now = useServerNow(MINUTE);
@@ -132,7 +132,7 @@ export function BookingHistoryScreen({
                 label={t("operator.bookings.replacement")}
                 variant="tinted"
                 onPress={() =>
-                  navigation.replace("BookingHistory", {
+                  navigation.replace("BookingDetails", {
                     bookingId: replacementId,
                   })
                 }

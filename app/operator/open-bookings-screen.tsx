@@ -50,7 +50,7 @@ export function OpenBookingsScreen(): ReactElement {
   });
 
   return (
-    <Screen title={t("operator.sections.OpenBookings")} scroll={false}>
+    <Screen title={t("operator.sections.Diary")} scroll={false}>
       <PagedList
         pages={pages}
         keyOf={({ id }) => id}
@@ -77,7 +77,7 @@ export function OpenBookingsScreen(): ReactElement {
         }
         empty={
           <EmptyCard
-            icon={OPERATOR_ICONS.OpenBookings}
+            icon={OPERATOR_ICONS.Diary}
             title={t("operator.bookings.none")}
             message={t("operator.bookings.noneHint")}
           />

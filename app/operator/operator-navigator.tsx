@@ -30,10 +30,7 @@ function OperatorDrawer(): ReactElement {
         overlayAccessibilityLabel: t("common.close"),
       }}
     >
-      <Drawer.Screen
-        name="OpenBookings"
-        getComponent={() => OpenBookingsScreen}
-      />
+      <Drawer.Screen name="Diary" getComponent={() => OpenBookingsScreen} />
       <Drawer.Screen
         name="ServiceTypes"
         getComponent={() => ServiceTypesScreen}
@@ -60,7 +57,7 @@ export function OperatorNavigator(): ReactElement {
     <StackNavigator>
       <Stack.Screen name="OperatorDrawer" component={OperatorDrawer} />
       <Stack.Screen
-        name="BookingHistory"
+        name="BookingDetails"
         getComponent={() => BookingHistoryScreen}
         getId={byBookingId}
       />

@@ -54,7 +54,7 @@ function UnpaidCard({ booking }: { booking: Booking }): ReactElement {
           compact
           half
           onPress={() =>
-            navigation.navigate("BookingHistory", { bookingId: booking.id })
+            navigation.navigate("BookingDetails", { bookingId: booking.id })
           }
         />
         <Button

@@ -63,7 +63,7 @@ export function OpenBookingCard({
           {...look}
           label={t("operator.bookings.details")}
           onPress={() =>
-            navigation.navigate("BookingHistory", { bookingId: id })
+            navigation.navigate("BookingDetails", { bookingId: id })
           }
         />
         <Button

@@ -1,9 +1,13 @@
 import type { IconName } from "@/components/ui/icon";
 import type { OperatorDrawerParams } from "@/lib/navigation/screens";
 
-/** The drawer's entries in order, whose icons the screens share. */
+/** The menu's entries, whose icons the screens share. */
 export const OPERATOR_ICONS = {
-  OpenBookings: "clipboard-text-clock-outline",
+  Attention: "bell-alert-outline",
+  Diary: "calendar-month-outline",
+  FindBookings: "magnify",
+  People: "account-multiple-outline",
+  Takings: "chart-bar",
   ServiceTypes: "tools",
   Providers: "account-hard-hat-outline",
   Coupons: "ticket-percent-outline",

@@ -9,6 +9,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { Hours } from "../../shared/contract/hours";
 import type { Language } from "../../shared/vocabulary";
 import { instant, minorUnits, sequence } from "./columns";
 
@@ -20,6 +21,12 @@ export const settings = pgTable(
     referralRewardMinor: minorUnits("referral_reward_minor")
       .notNull()
       .default(0),
+    name: text("name"),
+    phone: text("phone"),
+    currency: text("currency"),
+    openingHours: jsonb("opening_hours").$type<Hours>(),
+    closedDates: jsonb("closed_dates").$type<string[]>().notNull().default([]),
+    hoursAnswered: boolean("hours_answered").notNull().default(false),
   },
   (table) => [check("settings_one_row", sql`${table.id}`)],
 );
@@ -32,6 +39,7 @@ export const serviceTypes = pgTable("service_types", {
     .notNull(),
   icon: text("icon").notNull(),
   basePriceMinor: minorUnits("base_price_minor").notNull(),
+  /** Always the firm's. It is kept beside the price, so that one read gives both. */
   currency: text("currency").notNull(),
   durationMinutes: integer("duration_minutes").notNull(),
   active: boolean("active").notNull(),

@@ -15,3 +15,8 @@ export function useInstallation(): UseQueryResult<
     staleTime: MINUTE,
   });
 }
+
+/** The firm's name and phone, as far as it has given them. */
+export function useFirm(): RouteReply<"GET /installation">["firm"] {
+  return useInstallation().data?.firm ?? {};
+}

@@ -65,7 +65,11 @@ const PATHS: Record<Role | "signedOut", Paths> = {
       ...ACCOUNT_PATHS,
       OperatorDrawer: {
         screens: {
-          OpenBookings: "",
+          Diary: "",
+          Attention: "attention",
+          FindBookings: "bookings",
+          People: "people",
+          Takings: "takings",
           ServiceTypes: "services",
           Providers: "providers",
           Coupons: "coupons",
@@ -76,7 +80,11 @@ const PATHS: Record<Role | "signedOut", Paths> = {
           Settings: "settings",
         },
       },
-      BookingHistory: "bookings/:bookingId",
+      BookingDetails: "bookings/:bookingId",
+      MoveBooking: "bookings/:bookingId/move",
+      CallerBooking: "book",
+      ProviderHours: "providers/:userId/hours",
+      OpeningHours: "firm/hours",
     },
   },
 };

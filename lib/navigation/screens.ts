@@ -18,12 +18,16 @@ export type ProviderTabParams = {
 };
 
 export type OperatorDrawerParams = {
-  OpenBookings: undefined;
-  ServiceTypes: undefined;
+  Attention: undefined;
+  Diary: undefined;
+  FindBookings: undefined;
   Providers: undefined;
+  People: undefined;
+  Takings: undefined;
+  Unpaid: undefined;
+  ServiceTypes: undefined;
   Coupons: undefined;
   EmergencyContacts: undefined;
-  Unpaid: undefined;
   FirmSettings: undefined;
   Setup: undefined;
   Settings: undefined;
@@ -50,7 +54,11 @@ export type StackParams = {
   Job: { bookingId: string };
 
   OperatorDrawer: NavigatorScreenParams<OperatorDrawerParams> | undefined;
-  BookingHistory: { bookingId: string };
+  BookingDetails: { bookingId: string };
+  MoveBooking: { bookingId: string };
+  CallerBooking: undefined;
+  ProviderHours: { userId: string };
+  OpeningHours: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { eq, getTableColumns, ne } from "drizzle-orm";
-import { bookings, serviceTypes } from "@/drizzle/schema";
+import { eq, getTableColumns } from "drizzle-orm";
+import { serviceTypes } from "@/drizzle/schema";
 import type { ParsedInput, ServiceType } from "@/shared/contract";
 import { DEFAULT_DURATION_MINUTES } from "@/shared/scheduling";
 import type { Db } from "../db/database";
 import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { Failure, found, invalidField } from "../failure";
+import { Failure, found } from "../failure";
 
 export type NewServiceType =
   ParsedInput<"POST /operator/service-types">["body"];
@@ -43,25 +43,10 @@ export const bookableService = async (
   id: string,
 ): Promise<ServiceType> => requireActive(await findService(db, id));
 
-export async function installationCurrency(db: Db): Promise<string | null> {
-  return (await listServiceTypes(db))[0]?.currency ?? null;
-}
-
-export async function isCurrencyFixed(db: Db): Promise<boolean> {
-  return (
-    (await db.select({ id: bookings.id }).from(bookings).limit(1)).length > 0
-  );
-}
-
-const wrongCurrency = (currency: string) =>
-  invalidField("currency", `must be ${currency}, the installation's currency`);
-
 export async function insertServiceType(
   tx: Tx,
-  input: NewServiceType,
+  input: NewServiceType & { currency: string },
 ): Promise<ServiceType> {
-  const currency = await installationCurrency(tx.db);
-  if (currency && currency !== input.currency) throw wrongCurrency(currency);
   const service = {
     id: randomUUID(),
     active: true,
@@ -77,14 +62,6 @@ export async function updateServiceType(
   id: string,
   changes: Partial<NewServiceType>,
 ): Promise<ServiceType> {
-  const currency = await installationCurrency(tx.db);
-  if (currency && changes.currency && changes.currency !== currency) {
-    if (await isCurrencyFixed(tx.db)) throw wrongCurrency(currency);
-    await tx.db
-      .update(serviceTypes)
-      .set({ currency: changes.currency })
-      .where(ne(serviceTypes.id, id));
-  }
   const [service] = await tx.db
     .update(serviceTypes)
     .set({ id, ...changes })

@@ -1,31 +1,29 @@
+import { getTableColumns } from "drizzle-orm";
 import { settings } from "@/drizzle/schema";
+import type { FirmSettings } from "@/shared/contract";
 import type { Db } from "../db/database";
+import { prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found } from "../failure";
 
-export type FirmSettings = { referralRewardMinor: number };
+export type StoredSettings = Omit<FirmSettings, "currencyFixed">;
 
-const fields = { referralRewardMinor: settings.referralRewardMinor };
+const { id: _id, ...fields } = getTableColumns(settings);
 
-export async function readFirmSettings(db: Db): Promise<FirmSettings> {
-  return found((await db.select(fields).from(settings))[0]);
+const selectSettings = prepared((db) => db.select(fields).from(settings));
+
+export async function readFirmSettings(db: Db): Promise<StoredSettings> {
+  return found((await selectSettings(db))[0]);
 }
 
 export async function updateFirmSettings(
-  db: Db,
-  changes: Partial<FirmSettings>,
-): Promise<FirmSettings> {
-  return found(
-    (
-      await db
-        .update(settings)
-        .set({ id: true, ...changes })
-        .returning(fields)
-    )[0],
-  );
+  tx: Tx,
+  changes: Partial<StoredSettings>,
+): Promise<void> {
+  await tx.db.update(settings).set({ id: true, ...changes });
 }
 
-/** Lines up the rare changes that concern the whole installation: its operators and its currency. */
+/** Lines up the rare changes that concern the whole installation: its operators, settings and lists. */
 export async function lockInstallation(tx: Tx): Promise<void> {
-  await tx.db.select().from(settings).for("update");
+  await tx.db.select({ id: settings.id }).from(settings).for("update");
 }

@@ -1,14 +1,162 @@
+import { isDeepStrictEqual } from "node:util";
+import type {
+  Coupon,
+  EmergencyContact,
+  FirmSettings,
+  ParsedInput,
+  ServiceType,
+} from "@/shared/contract";
+import {
+  findService,
+  insertServiceType,
+  updateServiceType,
+  type NewServiceType,
+} from "../catalog/service-types";
+import {
+  insertCoupon,
+  readCoupon,
+  updateCoupon,
+  type NewCoupon,
+} from "../coupons/coupon-list";
+import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
-import { lockInstallation } from "../settings/settings";
+import {
+  listEmergencyContacts,
+  replaceEmergencyContacts,
+} from "../emergency/contacts";
+import { Failure, found, invalidField } from "../failure";
+import { isCurrencyFixed, setCurrency } from "../settings/currency";
+import {
+  lockInstallation,
+  readFirmSettings,
+  updateFirmSettings,
+} from "../settings/settings";
 import type { Runtime } from "./runtime";
 
-/** Runs an operator's change to lists that must stay consistent as a whole, one at a time. */
-export function changeFirm<Result>(
+type Fields = Record<string, unknown>;
+
+/** Operators' changes run one at a time, so each sees the last one's result. */
+function changeFirm<Result>(
   { transact }: Runtime,
   change: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   return transact(async (tx) => {
     await lockInstallation(tx);
     return change(tx);
+  });
+}
+
+/** A field that has the wanted value already is no conflict, so an edit can be repeated after a lost reply. */
+function refuseStaleEdit(
+  current: Fields,
+  changes: Fields,
+  previous: Fields = {},
+): void {
+  const overwritten = Object.keys(changes).find(
+    (field) =>
+      previous[field] !== undefined &&
+      !isDeepStrictEqual(current[field], previous[field]) &&
+      !isDeepStrictEqual(current[field], changes[field]),
+  );
+  if (overwritten) throw new Failure("edit_conflict", undefined, overwritten);
+}
+
+export async function showSettings(db: Db): Promise<FirmSettings> {
+  return {
+    ...(await readFirmSettings(db)),
+    currencyFixed: await isCurrencyFixed(db),
+  };
+}
+
+export function editSettings(
+  runtime: Runtime,
+  { previous, ...changes }: ParsedInput<"PATCH /operator/settings">["body"],
+): Promise<FirmSettings> {
+  return changeFirm(runtime, async (tx) => {
+    refuseStaleEdit(await readFirmSettings(tx.db), changes, previous);
+    const { currency, openingHours, closedDates } = changes;
+    if (currency) await setCurrency(tx, currency);
+    await updateFirmSettings(tx, {
+      ...changes,
+      ...(openingHours !== undefined && { hoursAnswered: true }),
+      ...(closedDates && { closedDates: [...new Set(closedDates)].sort() }),
+    });
+    // PENDING: dispatch's function, when openingHours or closedDates are given.
+    return showSettings(tx.db);
+  });
+}
+
+export function addService(
+  runtime: Runtime,
+  service: NewServiceType,
+): Promise<ServiceType> {
+  return changeFirm(runtime, async (tx) => {
+    const firm = await readFirmSettings(tx.db);
+    const currency = firm.currency ?? service.currency;
+    if (!currency)
+      throw invalidField("currency", "is needed until the firm has chosen one");
+    if (service.currency && service.currency !== currency)
+      throw invalidField(
+        "currency",
+        `must be ${currency}, the firm's currency`,
+      );
+    await setCurrency(tx, currency);
+    return insertServiceType(tx, { ...service, currency });
+  });
+}
+
+export function editService(
+  runtime: Runtime,
+  id: string,
+  {
+    previous,
+    ...changes
+  }: ParsedInput<"PATCH /operator/service-types/:id">["body"],
+): Promise<ServiceType> {
+  return changeFirm(runtime, async (tx) => {
+    refuseStaleEdit(found(await findService(tx.db, id)), changes, previous);
+    if (changes.currency) await setCurrency(tx, changes.currency);
+    return updateServiceType(tx, id, changes);
+  });
+}
+
+export function addCoupon(
+  runtime: Runtime,
+  coupon: NewCoupon,
+): Promise<Coupon> {
+  return changeFirm(runtime, (tx) => insertCoupon(tx, coupon));
+}
+
+export function editCoupon(
+  runtime: Runtime,
+  code: string,
+  {
+    previous,
+    ...changes
+  }: ParsedInput<"PATCH /operator/coupons/:code">["body"],
+): Promise<Coupon> {
+  return changeFirm(runtime, async (tx) => {
+    const coupon = await readCoupon(tx, code);
+    refuseStaleEdit(coupon, changes, previous);
+    return updateCoupon(tx, coupon, changes);
+  });
+}
+
+export function editEmergencyContacts(
+  runtime: Runtime,
+  country: string,
+  {
+    contacts,
+    previous,
+  }: ParsedInput<"PUT /operator/emergency/:country">["body"],
+): Promise<EmergencyContact[]> {
+  return changeFirm(runtime, async (tx) => {
+    const stored = await listEmergencyContacts(tx.db, country);
+    refuseStaleEdit(
+      { contacts: stored.map(({ label, number }) => ({ label, number })) },
+      { contacts },
+      { contacts: previous },
+    );
+    return replaceEmergencyContacts(tx, country, contacts);
   });
 }

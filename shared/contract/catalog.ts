@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { ROLES } from "../vocabulary";
+import { previousField } from "./edits";
 import {
   amountField,
   currencyField,
@@ -50,17 +51,22 @@ export const catalogRoutes = {
     reply: listOf(serviceTypeSchema),
   },
   "POST /operator/service-types": {
-    summary: "Add a service type, in the installation's one currency",
+    summary:
+      "Add a service type, priced in the firm's currency. A firm that has none takes this one's",
     access: ["operator"],
-    body: serviceTypeFields.partial({ active: true, durationMinutes: true }),
+    body: serviceTypeFields.partial({
+      active: true,
+      currency: true,
+      durationMinutes: true,
+    }),
     reply: serviceTypeSchema,
   },
   "PATCH /operator/service-types/:id": {
     summary:
-      "Edit a service type. Until the first booking, a new currency applies to all of them",
+      "Edit a service type. Until the first booking, a new currency becomes the firm's",
     access: ["operator"],
     params: idParams,
-    body: serviceTypeFields.partial(),
+    body: serviceTypeFields.partial().extend({ previous: previousField }),
     reply: serviceTypeSchema,
   },
 } as const satisfies RouteTable;

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { priceSchema } from "./bookings";
+import { previousField } from "./edits";
 import {
   amountField,
   codeField,
@@ -40,7 +41,11 @@ export const newCouponSchema = couponTerms
   );
 
 const couponSchema = couponTerms
-  .extend({ code: z.string(), usedCount: z.int() })
+  .extend({
+    code: z.string(),
+    usedCount: z.int().describe("Completed bookings."),
+    heldCount: z.int().describe("Open bookings, each of which holds a use."),
+  })
   .meta({ id: "Coupon" });
 export type Coupon = z.infer<typeof couponSchema>;
 
@@ -67,7 +72,7 @@ export const couponRoutes = {
     summary: "Edit a coupon's terms; null clears percentOff or amountOffMinor",
     access: ["operator"],
     params: z.object({ code: codeField }),
-    body: couponTerms.partial(),
+    body: couponTerms.partial().extend({ previous: previousField }),
     reply: couponSchema,
   },
 } as const satisfies RouteTable;

@@ -3,6 +3,11 @@ import { toPlainText } from "../digits";
 import { countryField, listOf, nameField } from "./fields";
 import type { RouteTable } from "./route";
 
+/** What people put between digits, the dashes of a word processor included. */
+const SEPARATORS = /[ ()./\u2010-\u2015-]/g;
+/** A whole number, or a short code such as *77 or #999. */
+const DIALLABLE = /^(?:\+|[*#]{0,2})\d[\d*#]{0,20}\d#?$/;
+
 export const emergencyContactSchema = z
   .object({
     countryCode: countryField,
@@ -10,8 +15,9 @@ export const emergencyContactSchema = z
     number: z
       .string()
       .overwrite(toPlainText)
-      .regex(
-        /^\+?\d[\d ()-]{0,22}\d$/,
+      .max(32)
+      .refine(
+        (number) => DIALLABLE.test(number.replace(SEPARATORS, "")),
         "must be a number that a phone can dial",
       ),
     order: z.int(),
@@ -34,6 +40,12 @@ export const emergencyRoutes = {
       contacts: z
         .array(emergencyContactSchema.pick({ label: true, number: true }))
         .max(30),
+      previous: z
+        .array(z.object({ label: z.string(), number: z.string() }))
+        .optional()
+        .describe(
+          "The list that the editor saw. If it has changed since, the reply is edit_conflict.",
+        ),
     }),
     reply: listOf(emergencyContactSchema),
   },

@@ -2,7 +2,11 @@ import type { Area } from "../types";
 
 export const operator: Area<"operator"> = {
   sections: {
-    OpenBookings: "الحجوزات المفتوحة",
+    Attention: "يحتاج إلى متابعة",
+    Diary: "المواعيد",
+    FindBookings: "البحث عن حجز",
+    People: "الأشخاص",
+    Takings: "الإيرادات",
     ServiceTypes: "الخدمات",
     Providers: "مقدّمو الخدمة",
     Coupons: "القسائم",
@@ -162,6 +166,8 @@ export const operator: Area<"operator"> = {
     ask: "هل دُفع %{amount} بطريقة أخرى؟",
   },
   firm: {
+    call: "اتصل بـ %{firm}",
+    callUs: "اتصل بنا",
     referral: "مكافأة الإحالة",
     referralHint: "رصيد لصاحب الإحالة عند اكتمال أول حجز لصديقه.",
     amount: "المبلغ",

@@ -1,6 +1,10 @@
 export const operator = {
   sections: {
-    OpenBookings: "Open bookings",
+    Attention: "Needs attention",
+    Diary: "Diary",
+    FindBookings: "Find a booking",
+    People: "People",
+    Takings: "Takings",
     ServiceTypes: "Services",
     Providers: "Providers",
     Coupons: "Coupons",
@@ -164,6 +168,8 @@ export const operator = {
     ask: "Was %{amount} paid another way?",
   },
   firm: {
+    call: "Call %{firm}",
+    callUs: "Call us",
     referral: "Referral reward",
     referralHint:
       "Credit for the referrer when their friend's first booking is completed.",

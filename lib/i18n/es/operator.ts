@@ -2,7 +2,11 @@ import type { Area } from "../types";
 
 export const operator: Area<"operator"> = {
   sections: {
-    OpenBookings: "Reservas abiertas",
+    Attention: "Requiere atención",
+    Diary: "Agenda",
+    FindBookings: "Buscar reserva",
+    People: "Personas",
+    Takings: "Ingresos",
     ServiceTypes: "Servicios",
     Providers: "Profesionales",
     Coupons: "Cupones",
@@ -170,6 +174,8 @@ export const operator: Area<"operator"> = {
     ask: "¿Se pagó %{amount} de otra forma?",
   },
   firm: {
+    call: "Llamar a %{firm}",
+    callUs: "Llámanos",
     referral: "Premio por invitación",
     referralHint:
       "Saldo para quien invita al completarse la primera reserva de su amigo.",

@@ -2,7 +2,11 @@ import type { Area } from "../types";
 
 export const operator: Area<"operator"> = {
   sections: {
-    OpenBookings: "Réservations en cours",
+    Attention: "À traiter",
+    Diary: "Planning",
+    FindBookings: "Rechercher",
+    People: "Personnes",
+    Takings: "Recettes",
     ServiceTypes: "Services",
     Providers: "Prestataires",
     Coupons: "Coupons",
@@ -168,6 +172,8 @@ export const operator: Area<"operator"> = {
     ask: "%{amount} a-t-il été payé autrement ?",
   },
   firm: {
+    call: "Appeler %{firm}",
+    callUs: "Nous appeler",
     referral: "Prime de parrainage",
     referralHint:
       "Crédit du parrain quand la première réservation du filleul est terminée.",

@@ -2,7 +2,11 @@ import type { Area } from "../types";
 
 export const operator: Area<"operator"> = {
   sections: {
-    OpenBookings: "चालू बुकिंग",
+    Attention: "ध्यान देना है",
+    Diary: "डायरी",
+    FindBookings: "बुकिंग खोजें",
+    People: "लोग",
+    Takings: "आमदनी",
     ServiceTypes: "सेवाएँ",
     Providers: "सेवा प्रदाता",
     Coupons: "कूपन",
@@ -163,6 +167,8 @@ export const operator: Area<"operator"> = {
     ask: "क्या %{amount} किसी और तरीके से मिला?",
   },
   firm: {
+    call: "%{firm} को कॉल करें",
+    callUs: "हमें कॉल करें",
     referral: "रेफ़रल इनाम",
     referralHint: "दोस्त की पहली बुकिंग पूरी होने पर रेफ़र करने वाले का क्रेडिट।",
     amount: "रकम",

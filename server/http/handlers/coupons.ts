@@ -1,18 +1,15 @@
 import type { couponRoutes } from "@/shared/contract/coupons";
-import {
-  insertCoupon,
-  listCoupons,
-  updateCoupon,
-} from "../../coupons/coupon-list";
-import { changeFirm } from "../../workflows/firm-changes";
+import { listCoupons } from "../../coupons/coupon-list";
+import { addCoupon, editCoupon } from "../../workflows/firm-changes";
 import { checkCoupon } from "../../workflows/quote";
 import type { Handlers } from "../handler-types";
 
 export const couponHandlers: Handlers<typeof couponRoutes> = {
   "POST /coupons/check": (runtime, { caller, body }) =>
     checkCoupon(runtime, caller, body.serviceTypeId, body.code),
-  "GET /operator/coupons": ({ db }, { query }) => listCoupons(db, query),
-  "POST /operator/coupons": ({ db }, { body }) => insertCoupon(db, body),
+  "GET /operator/coupons": ({ db, clock }, { query }) =>
+    listCoupons(db, query, clock.now()),
+  "POST /operator/coupons": (runtime, { body }) => addCoupon(runtime, body),
   "PATCH /operator/coupons/:code": (runtime, { params, body }) =>
-    changeFirm(runtime, (tx) => updateCoupon(tx, params.code, body)),
+    editCoupon(runtime, params.code, body),
 };
