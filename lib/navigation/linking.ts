@@ -56,6 +56,8 @@ const PATHS: Record<Role | "signedOut", Paths> = {
         },
       },
       Job: "bookings/:bookingId",
+      WorkingHours: "profile/hours",
+      AlertCheck: "profile/alerts",
       Chat: "bookings/:bookingId/chat",
     },
   },

@@ -52,6 +52,8 @@ export type StackParams = {
 
   ProviderTabs: NavigatorScreenParams<ProviderTabParams> | undefined;
   Job: { bookingId: string };
+  WorkingHours: undefined;
+  AlertCheck: undefined;
 
   OperatorDrawer: NavigatorScreenParams<OperatorDrawerParams> | undefined;
   BookingDetails: { bookingId: string };
