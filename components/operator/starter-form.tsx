@@ -65,7 +65,7 @@ export function StarterForm(): ReactElement {
         ]),
       ),
     messages: { currency: t("operator.services.badCurrency") },
-    onSubmit: async ({ currency }, values) => {
+    onSubmit: async ({ currency = "" }, values) => {
       // An earlier attempt may have got part of the way.
       const { items } = await api("GET /operator/service-types");
       for (const body of servicesAt(values, currency)) {
