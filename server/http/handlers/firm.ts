@@ -16,14 +16,14 @@ import { asList, type Handlers } from "../handler-types";
 export const firmHandlers: Handlers<
   typeof installationRoutes & typeof catalogRoutes & typeof emergencyRoutes
 > = {
-  "GET /installation": async ({ db, gateway, mapboxToken }) => {
+  "GET /installation": async ({ db, gateway }) => {
     const { name, phone, currency, hoursAnswered } = await readFirmSettings(db);
     return {
       firm: { name: name ?? undefined, phone: phone ?? undefined },
       currency,
       hoursAnswered,
       cardPayments: gateway.mode,
-      mapboxToken,
+      // PENDING: mapboxToken
       demo: false,
     };
   },
