@@ -9,9 +9,12 @@ export function toLatinDigits(text: string): string {
   }).join("");
 }
 
-/** Soft hyphens, zero-width characters and direction marks, which come along with copied text. */
-const INVISIBLE =
-  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Direction marks, joiners, variation selectors, the blank Braille cell and their like, which come along with copied text. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc]/gu;
+
+/** Whether a text would show nothing. */
+export const isBlank = (text: string): boolean =>
+  text.replace(INVISIBLE, "").trim() === "";
 
 /** A number or code as it looks: Latin digits, ordinary spaces, no full-width forms, nothing unseen. */
 export function toPlainText(typed: string): string {

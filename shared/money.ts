@@ -1,4 +1,4 @@
-import { toLatinDigits } from "./digits";
+import { toPlainText } from "./digits";
 import { LIMITS } from "./limits";
 
 /** ISO 4217's exceptions to two decimals. `Intl` is not asked, since its answer differs between devices. */
@@ -42,8 +42,7 @@ function splitAtPoint(text: string): [whole: string, fraction: string] {
 
 /** Reads "19.99", "19,99", "1 234,50" or "١٩٫٩٩". "1,234" could be either of two amounts, so it is refused. */
 export function parseAmount(typed: string, currency: string): TypedAmount {
-  const text = toLatinDigits(typed)
-    .trim()
+  const text = toPlainText(typed)
     .replace(GROUP_MARKS, " ")
     .replace(/\u060c/g, ",");
   const decimals = decimalsOf(currency);

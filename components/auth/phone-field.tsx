@@ -14,13 +14,17 @@ import { useLanguage, useT } from "@/hooks/use-language";
 import { countryName } from "@/lib/format/country-name";
 import type { TypedPhone } from "@/lib/forms/typed-phone";
 
-type Props<Values> = Partial<TextFieldProps> & { form: FormState<Values> };
+type InputProps = Partial<TextFieldProps> & {
+  typed: TypedPhone;
+  onType: (typed: TypedPhone) => void;
+};
 
-/** Edits a form's `phone` and `country`. Start it with `emptyPhone`, and send `phoneToSend`. */
-export function PhoneField<Values extends TypedPhone>({
-  form,
+/** A number and its country. Start it with `emptyPhone`, and read it with `phoneToSend`. */
+export function PhoneInput({
+  typed,
+  onType,
   ...input
-}: Props<Values>): ReactElement {
+}: InputProps): ReactElement {
   const t = useT();
   const language = useLanguage();
   const formats = useFormats();
@@ -30,14 +34,12 @@ export function PhoneField<Values extends TypedPhone>({
 
   const countries = rules?.CALLING_CODES ?? [];
   // A number typed with its own calling code overrules the choice.
-  const country =
-    rules?.countryOfPhone(form.values.phone) ?? form.values.country;
+  const country = rules?.countryOfPhone(typed.phone) ?? typed.country;
   const callingCode =
     countries.find(({ code }) => code === country)?.detail ?? "";
 
   function pick(code: string): void {
-    form.set("country", code as Values["country"]);
-    form.set("phone", form.values.phone);
+    onType({ phone: typed.phone, country: code });
     setPicking(false);
   }
 
@@ -48,8 +50,9 @@ export function PhoneField<Values extends TypedPhone>({
         ltr
         inputMode="tel"
         autoComplete="tel"
-        {...form.field("phone")}
         {...input}
+        value={typed.phone}
+        onChangeText={(phone) => onType({ phone, country: typed.country })}
         leading={
           <Touchable
             aria-label={t("auth.countryCode", {
@@ -61,7 +64,7 @@ export function PhoneField<Values extends TypedPhone>({
           >
             <AppText variant="row" maxFontSizeMultiplier={1.3}>
               {formats.ltr(
-                form.values.phone.includes("+")
+                typed.phone.includes("+")
                   ? country
                   : `${country} ${callingCode}`,
               )}
@@ -79,6 +82,24 @@ export function PhoneField<Values extends TypedPhone>({
         />
       )}
     </>
+  );
+}
+
+/** The same for a form's `phone` and `country`. */
+export function PhoneField<Values extends TypedPhone>({
+  form,
+  ...input
+}: Partial<TextFieldProps> & { form: FormState<Values> }): ReactElement {
+  return (
+    <PhoneInput
+      {...form.field("phone")}
+      {...input}
+      typed={form.values}
+      onType={({ phone, country }) => {
+        form.set("phone", phone as Values["phone"]);
+        form.set("country", country as Values["country"]);
+      }}
+    />
   );
 }
 

@@ -1,14 +1,20 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
+  jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from "drizzle-orm/pg-core";
 import type { Language, Role } from "../../shared/vocabulary";
 import { instant, minorUnits } from "./columns";
+
+/** How often each code was used. */
+export type CouponUses = Record<string, number>;
 
 export const users = pgTable(
   "users",
@@ -25,6 +31,13 @@ export const users = pgTable(
     rewardBalanceMinor: minorUnits("reward_balance_minor").notNull().default(0),
     createdAt: instant("created_at").notNull(),
     deletionRequestedAt: instant("deletion_requested_at"),
+    blockedAt: instant("blocked_at"),
+    // What this phone number used up under an earlier account.
+    earlierCouponUses: jsonb("earlier_coupon_uses")
+      .$type<CouponUses>()
+      .notNull()
+      .default({}),
+    referredEarlier: boolean("referred_earlier").notNull().default(false),
   },
   (table) => [
     check("users_balance_not_negative", sql`${table.rewardBalanceMinor} >= 0`),
@@ -43,8 +56,24 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
     createdAt: instant("created_at").notNull(),
+    // To the hour. Null for a token from before use was recorded.
+    lastUsedAt: instant("last_used_at"),
   },
   (table) => [index("sessions_user").on(table.userId)],
+);
+
+export const idempotencyKeys = pgTable(
+  "idempotency_keys",
+  {
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id),
+    keyHash: text("key_hash").notNull(),
+    requestHash: text("request_hash").notNull(),
+    reply: jsonb("reply"),
+    createdAt: instant("created_at").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.keyHash] })],
 );
 
 export const referrals = pgTable(

@@ -1,25 +1,26 @@
 import type { Express, Request, Response } from "express";
 import type { RouteSpec, RouteTable } from "@/shared/contract/route";
 import { toIso } from "@/shared/durations";
-import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
+import { bearerToken, type Caller } from "../accounts/sessions";
 import { Failure, parseOrRefuse } from "../failure";
+import { createOnce } from "../workflows/create-once";
 import type { Runtime } from "../workflows/runtime";
+import { admitToken } from "../workflows/sign-in";
 import type { Handlers } from "./handler-types";
 import { readImage, readJson } from "./read-body";
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
 
 async function admit(
-  { db, limits }: Runtime,
+  runtime: Runtime,
   { access }: RouteSpec,
   request: Request,
 ): Promise<Caller | undefined> {
   if (access === "anyone") return undefined;
-  const caller = await authenticate(
-    db,
+  const caller = await admitToken(
+    runtime,
     bearerToken(request.headers.authorization),
   );
-  await limits.countRequest(caller.id);
   if (!access.includes(caller.role)) throw new Failure("forbidden");
   return caller;
 }
@@ -56,11 +57,17 @@ export function mountRoutes<Table extends RouteTable>(
 
     app[method.toLowerCase() as Method](path, async (request, response) => {
       const caller = await admit(runtime, spec, request);
-      const reply = await handle(runtime, {
-        caller,
-        request,
-        ...(await parse(spec, request, response)),
-      });
+      const input = await parse(spec, request, response);
+      const run = (within: Runtime) =>
+        handle(within, { caller, request, ...input });
+      const key = spec.once && request.get("idempotency-key");
+      const reply = await (caller && key
+        ? createOnce(
+            runtime,
+            { userId: caller.id, route: name, key, input },
+            run,
+          )
+        : run(runtime));
       stampTime(response, runtime);
       if (spec.image === "reply")
         response

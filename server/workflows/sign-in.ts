@@ -2,6 +2,7 @@ import type { UserRow } from "@/drizzle/schema";
 import type { ParsedInput, SignedIn } from "@/shared/contract";
 import { hashPassword, passwordMatches } from "../accounts/passwords";
 import {
+  authenticate,
   digest,
   openSession,
   revokeSessions,
@@ -28,6 +29,16 @@ export const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
   token: await openSession(tx, user.id),
   user: presentAccount(user),
 });
+
+/** Who a request or a socket comes from, counted against their limit. */
+export async function admitToken(
+  { db, limits }: Runtime,
+  token: string | undefined,
+): Promise<Caller> {
+  const caller = await authenticate(db, token);
+  await limits.countRequest(caller.id);
+  return caller;
+}
 
 async function requireSetupCode(
   tx: Tx,

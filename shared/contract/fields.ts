@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { toPlainText } from "../digits";
+import { isBlank, toPlainText } from "../digits";
 import { codePointCount, LIMITS } from "../limits";
 import { toE164 } from "../phone";
 import { LANGUAGES } from "../vocabulary";
@@ -23,10 +23,16 @@ function withLength(text: z.ZodString, min: number, max: number): z.ZodString {
     );
 }
 
+/** Invisible characters stay among visible ones, since emoji and Persian need them. */
+const visibleText = z
+  .string()
+  .trim()
+  .overwrite((text) => (isBlank(text) ? "" : text));
+
 export const optionalText = (max: number): z.ZodString =>
-  withLength(z.string().trim(), 0, max);
+  withLength(visibleText, 0, max);
 export const requiredText = (max: number): z.ZodString =>
-  withLength(z.string().trim(), 1, max);
+  withLength(visibleText, 1, max);
 
 export const idField = z.guid().toLowerCase();
 const INSTANT_RULE =
@@ -78,6 +84,20 @@ export const phoneField = z
     "must be a phone number with its country code, such as +442079460958",
   );
 
+export const phoneConfirmedField = z
+  .boolean()
+  .optional()
+  .describe("True keeps a number that would get phone_doubtful.");
+
+/** Kept as written: a short code, a star code, or a whole number with any punctuation. */
+export const dialledNumberField = z
+  .string()
+  .overwrite(toPlainText)
+  .regex(
+    /^(?=(?:\D*\d){2})\(?\+?[\d*# ()./\u2010-\u2015-]{2,24}$/,
+    "must be a number that a phone can dial",
+  );
+
 /** Under a millimetre from zero is zero: PostgreSQL fails a distance whose square underflows. */
 const degreesField = (limit: number) =>
   z
@@ -105,6 +125,19 @@ export const pageQuery = z.object({
   cursor: z.string().max(1000).optional(),
   limit: queryNumber(z.int().min(1).max(200)).optional(),
 });
+
+/** Spread into a route that creates something. Its handler must reply with the result of its one transaction. */
+export const createsOnce = {
+  once: true,
+  headers: z.object({
+    "idempotency-key": z
+      .string()
+      .min(1)
+      .max(200)
+      .optional()
+      .describe("Repeating it within a day gives the first reply again."),
+  }),
+} as const;
 
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().optional() });

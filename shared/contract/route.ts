@@ -20,4 +20,8 @@ export type RouteSpec = {
   reply?: z.ZodType;
   /** Which side of the exchange is an image's bytes rather than JSON. */
   image?: "body" | "reply";
+  /** The reply is a CSV file, sent as it is read. */
+  csv?: true;
+  /** A repeated Idempotency-Key creates nothing more. Set by `createsOnce`. */
+  once?: true;
 };

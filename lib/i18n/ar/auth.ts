@@ -10,6 +10,13 @@ export const auth: Area<"auth"> = {
   forgot: "نسيت كلمة المرور؟ يمكن للشركة منحك كلمة مؤقتة.",
   phone: "رقم الهاتف",
   phoneRule: "أدخل الرقم كاملًا وتحقّق من الدولة.",
+  doubtful: {
+    title: "هل هذا الرقم صحيح؟",
+    explained:
+      "الرقم %{number} يبدو غير مألوف. تحقّق من الدولة ومن كل رقم، وإلا فلن تصل المكالمات.",
+    confirm: "نعم، إنه صحيح",
+    change: "تصحيحه",
+  },
   countryCode: "الدولة: %{country} %{code}",
   password: "كلمة المرور",
   passwordRule: "استخدم من 8 إلى 128 حرفًا.",

@@ -8,6 +8,13 @@ export const auth = {
   forgot: "Forgot your password? The firm can give you a temporary one.",
   phone: "Phone number",
   phoneRule: "Enter the whole number, and check the country.",
+  doubtful: {
+    title: "Is this number right?",
+    explained:
+      "%{number} looks unusual. Check the country and every digit, or calls won't get through.",
+    confirm: "Yes, it's right",
+    change: "Correct it",
+  },
   countryCode: "Country: %{country} %{code}",
   password: "Password",
   passwordRule: "Use 8 to 128 characters.",

@@ -10,6 +10,13 @@ export const auth: Area<"auth"> = {
   forgot: "¿Olvidaste la contraseña? La empresa puede darte una temporal.",
   phone: "Número de teléfono",
   phoneRule: "Escribe el número completo y revisa el país.",
+  doubtful: {
+    title: "¿Es correcto este número?",
+    explained:
+      "%{number} parece inusual. Revisa el país y cada dígito, o las llamadas no llegarán.",
+    confirm: "Sí, es correcto",
+    change: "Corregirlo",
+  },
   countryCode: "País: %{country} %{code}",
   password: "Contraseña",
   passwordRule: "Usa de 8 a 128 caracteres.",

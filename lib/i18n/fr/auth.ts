@@ -11,6 +11,13 @@ export const auth: Area<"auth"> = {
     "Mot de passe oublié ? L'entreprise peut vous en donner un temporaire.",
   phone: "Numéro de téléphone",
   phoneRule: "Saisissez le numéro complet et vérifiez le pays.",
+  doubtful: {
+    title: "Ce numéro est-il le bon ?",
+    explained:
+      "%{number} semble inhabituel. Vérifiez le pays et chaque chiffre, sinon les appels n'aboutiront pas.",
+    confirm: "Oui, c'est le bon",
+    change: "Le corriger",
+  },
   countryCode: "Pays : %{country} %{code}",
   password: "Mot de passe",
   passwordRule: "De 8 à 128 caractères.",

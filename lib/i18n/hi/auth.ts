@@ -10,6 +10,13 @@ export const auth: Area<"auth"> = {
   forgot: "पासवर्ड भूल गए? कंपनी आपको अस्थायी पासवर्ड दे सकती है।",
   phone: "फ़ोन नंबर",
   phoneRule: "पूरा नंबर लिखें और देश जाँचें।",
+  doubtful: {
+    title: "क्या यह नंबर सही है?",
+    explained:
+      "%{number} कुछ अलग लग रहा है। देश और हर अंक जाँच लें, वरना कॉल नहीं लगेगी।",
+    confirm: "हाँ, सही है",
+    change: "इसे सुधारें",
+  },
   countryCode: "देश: %{country} %{code}",
   password: "पासवर्ड",
   passwordRule: "8 से 128 अक्षर रखें।",

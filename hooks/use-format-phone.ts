@@ -1,0 +1,7 @@
+import { useFormats } from "./use-formats";
+
+/** Groups a number's digits, and keeps it left to right. In a browser the grouping follows a download. */
+export function useFormatPhone(): (phone: string) => string {
+  const { ltr } = useFormats();
+  return ltr; // PENDING
+}
