@@ -44,9 +44,9 @@ export type StackParams = {
   Chat: { bookingId: string };
 
   CustomerTabs: NavigatorScreenParams<CustomerTabParams> | undefined;
-  Booking: { serviceTypeId: string };
+  Booking: { serviceTypeId: string; againOf?: string };
   BookingStatus: { bookingId: string };
-  Reschedule: { bookingId: string };
+  Reschedule: { bookingId: string; at?: string };
   Rate: { bookingId: string };
   PaymentMethods: undefined;
 

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
 import type {
   Coupon,
   EmergencyContact,
@@ -32,8 +31,7 @@ import {
   updateFirmSettings,
 } from "../settings/settings";
 import type { Runtime } from "./runtime";
-
-type Fields = Record<string, unknown>;
+import { refuseStaleEdit } from "./stale-edit";
 
 /** Operators' changes run one at a time, so each sees the last one's result. */
 function changeFirm<Result>(
@@ -44,21 +42,6 @@ function changeFirm<Result>(
     await lockInstallation(tx);
     return change(tx);
   });
-}
-
-/** A field that has the wanted value already is no conflict, so an edit can be repeated after a lost reply. */
-function refuseStaleEdit(
-  current: Fields,
-  changes: Fields,
-  previous: Fields = {},
-): void {
-  const overwritten = Object.keys(changes).find(
-    (field) =>
-      previous[field] !== undefined &&
-      !isDeepStrictEqual(current[field], previous[field]) &&
-      !isDeepStrictEqual(current[field], changes[field]),
-  );
-  if (overwritten) throw new Failure("edit_conflict", undefined, overwritten);
 }
 
 export async function showSettings(db: Db): Promise<FirmSettings> {
