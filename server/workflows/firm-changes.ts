@@ -23,7 +23,7 @@ import {
   listEmergencyContacts,
   replaceEmergencyContacts,
 } from "../emergency/contacts";
-import { Failure, found, invalidField } from "../failure";
+import { found, invalidField } from "../failure";
 import { isCurrencyFixed, setCurrency } from "../settings/currency";
 import {
   lockInstallation,
