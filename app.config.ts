@@ -14,6 +14,8 @@ const usageDescriptions = (texts: typeof permissionTexts.en) => ({
   NSLocationWhenInUseUsageDescription: texts.whileUsing,
   NSLocationAlwaysAndWhenInUseUsageDescription: texts.always,
   NSPhotoLibraryUsageDescription: texts.photos,
+  // expo-location links CoreMotion, and the App Store refuses a build that does so without a text.
+  NSMotionUsageDescription: texts.motion,
 });
 
 const config: ExpoConfig = {
@@ -34,6 +36,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: usageDescriptions(permissionTexts.en),
+    // Lets an offer and Leave-by through a Focus.
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
   },
   android: {
     package: APP_ID,
@@ -65,6 +71,16 @@ const config: ExpoConfig = {
     "@rnmapbox/maps",
     "@react-native-community/datetimepicker",
     [
+      "expo-audio",
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    [
       "expo-image-picker",
       { cameraPermission: false, microphonePermission: false },
     ],
@@ -77,7 +93,6 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -86,7 +101,11 @@ const config: ExpoConfig = {
     ],
     [
       "expo-notifications",
-      { icon: "./assets/notification-icon.png", color: BRAND },
+      {
+        icon: "./assets/notification-icon.png",
+        color: BRAND,
+        sounds: ["./assets/offer_ring.wav"],
+      },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -24,6 +24,8 @@ export type LocalAlert = {
   title: string;
   body: string;
   target: AlertTarget;
+  /** `timely` gets through iOS's Focus. So does `ringing`, which also sounds like a call. */
+  urgency?: "timely" | "ringing";
 };
 
 export type WallTimePickerProps = {
@@ -31,5 +33,13 @@ export type WallTimePickerProps = {
   value: number;
   onChange: (wallTime: number) => void;
   labels: { date: string; time: string };
+  theme: AppTheme;
+};
+
+export type TimeOfDayPickerProps = {
+  /** Such as "08:30". */
+  value: string;
+  onChange: (time: string) => void;
+  label: string;
   theme: AppTheme;
 };
