@@ -181,5 +181,7 @@ export const SIZE = {
   tabBar: 60,
   /** From this window width, grids go from two columns to four. */
   wide: 768,
+  /** From this window width, the operator's menu stays open. */
+  desktop: 1100,
   column: 640,
 } as const;

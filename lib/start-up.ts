@@ -9,7 +9,7 @@ import {
   keepOfflineCache,
   restoreOfflineCache,
 } from "@/lib/query/offline-cache";
-import { liveSocket, stopSocket } from "@/lib/socket";
+import { liveSocket, reviveSocket, stopSocket } from "@/lib/socket";
 import { restoreLanguage } from "@/lib/stores/language";
 import { restoreSession, useSessionStore } from "@/lib/stores/session";
 import { keepSendingOutbox, startOutbox } from "@/lib/writes/outbox";
@@ -48,7 +48,7 @@ function followAccount(): () => void {
 export function startServices(): () => void {
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
-    if (state === "active") liveSocket.nudge();
+    if (state === "active") reviveSocket();
   });
   const stops = [
     () => appState.remove(),
@@ -57,7 +57,7 @@ export function startServices(): () => void {
     followAccount(),
     keepSendingOutbox(),
     watchConnection(() => {
-      liveSocket.nudge();
+      reviveSocket();
       void refresh();
     }),
   ];

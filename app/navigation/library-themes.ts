@@ -25,6 +25,7 @@ export function toPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
       onBackground: colors.text,
       surface: colors.card,
       onSurface: colors.text,
+      onSurfaceDisabled: colors.outline,
       surfaceVariant: colors.line,
       onSurfaceVariant: colors.muted,
       outline: colors.outline,

@@ -5,21 +5,27 @@ import type {
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { t } from "@/lib/i18n";
 
-/** A tab's options. A count of 0 shows no badge. */
+/** A tab's options. A count of 0 shows no badge. Unread messages take the count's place, in red. */
 export const tabOptions = (
   title: string,
   icon: IconName,
   count?: number,
+  unreadMessages = 0,
 ): BottomTabNavigationOptions => ({
   title,
   headerShown: false,
   tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
-  tabBarBadge: count || undefined,
+  tabBarBadge: unreadMessages || count || undefined,
+  tabBarAccessibilityLabel: unreadMessages
+    ? `${title}, ${t("chat.unread", { count: unreadMessages })}`
+    : undefined,
 });
 
 function TabBar({
@@ -42,7 +48,7 @@ function TabBar({
     >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const { title, tabBarIcon, tabBarBadge } =
+          const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } =
             descriptors[route.key]?.options ?? {};
           const focused = index === state.index;
           const color = focused ? tones.brand.ink : colors.muted;
@@ -51,7 +57,10 @@ function TabBar({
               key={route.key}
               role="tab"
               aria-selected={focused}
-              aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+              aria-label={
+                tabBarAccessibilityLabel ??
+                (tabBarBadge ? `${title}, ${tabBarBadge}` : title)
+              }
               onPress={() => navigation.navigate(route.name, route.params)}
               style={styles.tab}
             >
@@ -63,18 +72,12 @@ function TabBar({
               >
                 {tabBarIcon?.({ focused, color, size: 22 })}
                 {tabBarBadge !== undefined && (
-                  <View
-                    style={[styles.badge, { backgroundColor: colors.brand }]}
-                  >
-                    <AppText
-                      color={colors.onBrand}
-                      align="center"
-                      allowFontScaling={false}
-                      style={styles.label}
-                    >
-                      {tabBarBadge}
-                    </AppText>
-                  </View>
+                  <CountBadge
+                    count={Number(tabBarBadge)}
+                    tone={tabBarAccessibilityLabel ? "bad" : "brand"}
+                    size={18}
+                    style={styles.badge}
+                  />
                 )}
               </View>
               <AppText
@@ -109,13 +112,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.tabBar,
   },
   pill: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 14 },
-  badge: {
-    position: "absolute",
-    top: -3,
-    end: 4,
-    minWidth: 16,
-    paddingHorizontal: 4,
-    borderRadius: 8,
-  },
+  badge: { position: "absolute", top: -3, end: 2 },
   label: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
 });

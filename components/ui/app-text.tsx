@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { useContext, type ReactElement, type ReactNode } from "react";
 import { Platform, type TextProps, type TextStyle } from "react-native";
 import { Text } from "react-native-paper";
 import { TYPE, type Tone, type TypeVariant } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useDirection } from "@/hooks/use-language";
 import type { Direction } from "@/lib/i18n/languages";
+import { announcedAs, Announcement, LiveRegion } from "./live-region";
 
 type Props = TextProps & {
   children: ReactNode;
@@ -43,7 +44,9 @@ export function AppText({
   const { colors, tones } = useAppTheme();
   const direction = useDirection();
   const plain = muted ? colors.muted : colors.text;
-  return (
+  const region = useContext(LiveRegion);
+  const urgency = announcedAs(props) ?? region;
+  const text = (
     <Text
       role={heading ? "heading" : undefined}
       aria-level={
@@ -64,5 +67,12 @@ export function AppText({
         style,
       ]}
     />
+  );
+  if (!urgency) return text;
+  return (
+    <>
+      {text}
+      <Announcement urgency={urgency} words={props.children} />
+    </>
   );
 }

@@ -1,46 +1,38 @@
 import type { ReactElement } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Avatar as PaperAvatar } from "react-native-paper";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { serverUrl } from "@/lib/api/server-url";
-import { AppText } from "./app-text";
-import { Icon } from "./icon";
+import { IconTile } from "./icon-tile";
 
 type Props = { name: string; photoUrl?: string; size?: number };
 
 /** Decorative: the name is always written beside it. The initial shows until the photo has loaded. */
 export function Avatar({ name, photoUrl, size = 48 }: Props): ReactElement {
-  const { tones } = useAppTheme();
+  const { ink, tint } = useAppTheme().tones.brand;
   const initial = /\p{L}/u.exec(name)?.[0].toUpperCase();
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.disc,
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: tones.brand.tint,
-        },
-      ]}
-    >
+    <View aria-hidden style={{ width: size }}>
       {initial ? (
-        <AppText
-          variant="title"
-          tone="brand"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
-        >
-          {initial}
-        </AppText>
+        <PaperAvatar.Text
+          label={initial}
+          size={size}
+          color={ink}
+          maxFontSizeMultiplier={1}
+          style={{ backgroundColor: tint }}
+          labelStyle={[
+            styles.initial,
+            { fontSize: size * 0.42, lineHeight: size * 0.6 },
+          ]}
+        />
       ) : (
-        <Icon name="account" size={size * 0.55} tone="brand" />
+        <IconTile icon="account" size={size} round />
       )}
       {photoUrl ? (
-        <Image
-          alt=""
+        <PaperAvatar.Image
           source={{ uri: serverUrl(photoUrl) }}
-          style={StyleSheet.absoluteFill}
+          size={size}
+          style={styles.photo}
         />
       ) : null}
     </View>
@@ -48,5 +40,6 @@ export function Avatar({ name, photoUrl, size = 48 }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  initial: { fontWeight: "700" },
+  photo: { position: "absolute", backgroundColor: "transparent" },
 });

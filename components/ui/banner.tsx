@@ -5,6 +5,7 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Column, Row } from "./layout";
+import { announcedAs, Announcement } from "./live-region";
 
 type Props = {
   message: string;
@@ -30,12 +31,20 @@ export function Banner({
   children,
 }: Props): ReactElement {
   const { tint, edge } = useAppTheme().tones[tone];
+  const role = tone === "bad" ? "alert" : "status";
+  const urgency = announcedAs({ role });
   return (
     <View
-      role={tone === "bad" ? "alert" : "status"}
+      role={role}
       aria-live={tone === "bad" ? "assertive" : "polite"}
       style={[styles.banner, { backgroundColor: tint, borderColor: edge }]}
     >
+      {urgency && (
+        <Announcement
+          urgency={urgency}
+          words={title ? `${title}. ${message}` : message}
+        />
+      )}
       <Icon
         name={icon ?? ICONS[tone] ?? "information-outline"}
         size={20}

@@ -9,6 +9,7 @@ import {
 } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { AppText } from "./app-text";
+import { CountBadge } from "./count-badge";
 import { Icon, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Touchable } from "./touchable";
@@ -21,6 +22,8 @@ type Props = {
   variant?: Variant;
   tone?: Tone;
   icon?: IconName;
+  /** Of unread things. Say so in `accessibilityLabel` too. */
+  count?: number;
   /** 44 high rather than 52. */
   compact?: boolean;
   /** Shares a wrapping row with another button. */
@@ -59,6 +62,7 @@ export function Button({
   variant = "solid",
   tone = "brand",
   icon,
+  count = 0,
   compact,
   half,
   loading = false,
@@ -96,6 +100,7 @@ export function Button({
       >
         {label}
       </AppText>
+      {count > 0 && <CountBadge count={count} tone="bad" />}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Surface } from "react-native-paper";
 import { RADIUS, SPACE, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { Touchable } from "./touchable";
@@ -27,7 +28,7 @@ export function Card({
   testID,
 }: Props): ReactElement {
   const { colors, tones } = useAppTheme();
-  const look = [
+  const box = [
     styles.card,
     tone
       ? { backgroundColor: tones[tone].tint, borderColor: tones[tone].edge }
@@ -46,20 +47,22 @@ export function Card({
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={look}
+      style={box}
       testID={testID}
     >
       {content}
     </Touchable>
   ) : (
-    <View
+    <Surface
+      mode="flat"
+      elevation={0}
       role={accessibilityLabel ? "group" : undefined}
       aria-label={accessibilityLabel}
-      style={look}
+      style={box}
       testID={testID}
     >
       {content}
-    </View>
+    </Surface>
   );
 }
 

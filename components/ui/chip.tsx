@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { AppText } from "./app-text";
+import { CountBadge } from "./count-badge";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
@@ -54,20 +55,16 @@ export function Chip({
           {label}
         </AppText>
         {count !== undefined && (
-          <View
-            style={[
-              styles.count,
-              { backgroundColor: selected ? ink : colors.panel },
-            ]}
-          >
-            <AppText
-              variant="group"
-              align="center"
-              color={selected ? colors.onBrand : colors.muted}
-            >
-              {count}
-            </AppText>
-          </View>
+          <CountBadge
+            count={count}
+            tone={tone}
+            style={
+              !selected && {
+                backgroundColor: colors.panel,
+                color: colors.muted,
+              }
+            }
+          />
         )}
       </View>
     </Touchable>
@@ -75,7 +72,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", maxWidth: "100%" },
+  target: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    borderRadius: RADIUS.chip,
+  },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -87,5 +88,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   label: { flexShrink: 1 },
-  count: { minWidth: 20, paddingHorizontal: 6, borderRadius: 10 },
 });

@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { SPACE } from "@/constants/theme";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SIZE, SPACE } from "@/constants/theme";
 import { useT } from "@/hooks/use-language";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
@@ -20,14 +20,13 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const kind = navigation.getState()?.type;
   const hasBack = kind === "stack" && navigation.canGoBack();
+  const { width } = useWindowDimensions();
+  const hasMenu = kind === "drawer" && width < SIZE.desktop;
 
   return (
     <Row
       gap={SPACE.xs}
-      style={[
-        styles.header,
-        (hasBack || kind === "drawer") && styles.withButton,
-      ]}
+      style={[styles.header, (hasBack || hasMenu) && styles.withButton]}
     >
       {hasBack && (
         <IconButton
@@ -36,7 +35,7 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactElement {
           onPress={navigation.goBack}
         />
       )}
-      {kind === "drawer" && (
+      {hasMenu && (
         <IconButton
           icon="menu"
           label={t("common.menu")}

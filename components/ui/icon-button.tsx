@@ -1,52 +1,41 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 import { SIZE, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { Icon, type IconName } from "./icon";
-import { Touchable } from "./touchable";
+import { oncePerGesture, type TapProps } from "./touchable";
 
-type Props = {
+type Props = TapProps & {
   icon: IconName;
   label: string;
-  onPress: () => unknown;
   /** Gives it a tinted disc. */
   tone?: Tone;
-  disabled?: boolean;
 };
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  tone,
-  disabled,
-}: Props): ReactElement {
+export function IconButton({ icon, label, tone, ...tap }: Props): ReactElement {
   const { colors, tones } = useAppTheme();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[
-        styles.button,
-        tone && { backgroundColor: tones[tone].tint },
-        disabled && styles.disabled,
-      ]}
-    >
-      <Icon
-        name={icon}
-        size={24}
-        color={tone ? tones[tone].ink : colors.text}
-      />
-    </Touchable>
+    <PaperIconButton
+      icon={({ size, color }) => <Icon name={icon} size={size} color={color} />}
+      iconColor={tone ? tones[tone].ink : colors.text}
+      containerColor={tone && tones[tone].tint}
+      accessibilityLabel={label}
+      disabled={tap.disabled}
+      onPress={oncePerGesture(tap)}
+      hitSlop={0}
+      style={[styles.disc, styles.frame]}
+      contentStyle={styles.disc}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: "center",
-    justifyContent: "center",
+  disc: {
+    width: SIZE.target,
+    height: SIZE.target,
     borderRadius: SIZE.target / 2,
   },
-  disabled: { opacity: 0.3 },
+  // Clipping would hide a keyboard's focus ring.
+  frame: { margin: 0, overflow: "visible" },
 });

@@ -1,31 +1,29 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Avatar } from "react-native-paper";
 import { serviceTone, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { Icon, serviceIcon, type IconName } from "./icon";
 
-type Props = { icon: IconName; tone?: Tone; size?: number };
+type Props = { icon: IconName; tone?: Tone; size?: number; round?: boolean };
 
 export function IconTile({
   icon,
   tone = "brand",
   size = 44,
+  round,
 }: Props): ReactElement {
-  const { tones } = useAppTheme();
+  const { tint } = useAppTheme().tones[tone];
   return (
-    <View
+    <Avatar.Icon
+      size={size}
+      icon={() => (
+        <Icon name={icon} size={Math.round(size * 0.54)} tone={tone} />
+      )}
       style={[
-        styles.tile,
-        {
-          width: size,
-          height: size,
-          borderRadius: size * 0.28,
-          backgroundColor: tones[tone].tint,
-        },
+        { backgroundColor: tint },
+        !round && { borderRadius: size * 0.28 },
       ]}
-    >
-      <Icon name={icon} size={Math.round(size * 0.54)} tone={tone} />
-    </View>
+    />
   );
 }
 
@@ -44,7 +42,3 @@ export function ServiceTile({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center" },
-});

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE } from "@/constants/theme";
+import { announcedAs, LiveRegion } from "./live-region";
 
 type Props = ViewProps & {
   gap?: number;
@@ -32,13 +33,18 @@ export function Row({
   );
 }
 
+/** With `aria-live`, screen readers hear its text change, on iOS too. */
 export function Column({
   gap = SPACE.row,
   grow,
   style,
   ...props
 }: Props): ReactElement {
-  return <View {...props} style={[{ gap }, grow && styles.grow, style]} />;
+  const urgency = announcedAs(props);
+  const column = (
+    <View {...props} style={[{ gap }, grow && styles.grow, style]} />
+  );
+  return urgency ? <LiveRegion value={urgency}>{column}</LiveRegion> : column;
 }
 
 const styles = StyleSheet.create({

@@ -15,6 +15,8 @@ type Props<Item> = {
   empty: ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** Uses the whole width of the window. */
+  wide?: boolean;
 };
 
 /** A virtualised list with its loading, error and empty states. Put it in `<Screen scroll={false}>`. */
@@ -24,6 +26,7 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  wide,
 }: Props<Item>): ReactElement {
   const t = useT();
   const { items, error, hasMore, loadingMore, loadMore, refetch } = pages;
@@ -51,7 +54,7 @@ export function PagedList<Item>({
       windowSize={9}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !wide && styles.column]}
     />
   );
 }
@@ -60,13 +63,8 @@ export function PagedList<Item>({
 const Gap = () => <Column style={styles.gap} />;
 
 const styles = StyleSheet.create({
-  content: {
-    width: "100%",
-    maxWidth: SIZE.column,
-    alignSelf: "center",
-    padding: SPACE.gutter,
-    paddingTop: SPACE.xs,
-  },
+  column: { width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
+  content: { padding: SPACE.gutter, paddingTop: SPACE.xs },
   header: { marginBottom: SPACE.row },
   gap: { height: SPACE.row },
 });

@@ -22,7 +22,8 @@ type Props = HeaderProps & {
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a list does. */
   scroll?: boolean;
-
+  /** Uses the whole width of the window. */
+  wide?: boolean;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
 };
@@ -55,6 +56,7 @@ export function Screen({
   children,
   footer,
   scroll = true,
+  wide,
   onRefresh,
   scrollRef,
   ...header
@@ -64,6 +66,7 @@ export function Screen({
   const focused = useIsFocused();
   const online = useConnection() === "online";
   const refreshControl = usePullToRefresh(onRefresh);
+  const column = !wide && styles.column;
   // A tab bar already clears the home bar.
   const bottom = useNavigation().getState()?.type === "tab" ? 0 : insets.bottom;
 
@@ -82,7 +85,7 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {focused && <DemoBar />}
-        <View style={styles.column}>
+        <View style={column}>
           <Header {...header} />
           {focused && !online && (
             <View style={styles.notice}>
@@ -97,7 +100,7 @@ export function Screen({
             tabIndex={Platform.OS === "web" ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.column, styles.content]}
+            contentContainerStyle={[column, styles.content]}
           >
             {children}
           </ScrollView>

@@ -1,4 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -17,23 +22,43 @@ import { AppText } from "./app-text";
 import { DirectionView } from "./direction-view";
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
+import { oncePerGesture } from "./touchable";
 
 type Props = {
   title: string;
   onClose: () => unknown;
   children?: ReactNode;
-
   footer?: ReactNode;
   /** False gives a full-height sheet, for a child that scrolls by itself. */
   scroll?: boolean;
 };
 
-/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. Mount it only while it is open. */
+const IOS_DISMISSAL_MS = 600;
+let lastClosedAt = -Infinity;
+
+/** iOS never presents a Modal that opens while another is being dismissed, so a sheet waits its turn there. */
+function useMayPresent(): boolean {
+  const [ready, setReady] = useState(Platform.OS !== "ios");
+  useLayoutEffect(() => {
+    if (Platform.OS !== "ios") return;
+    const wait = lastClosedAt + IOS_DISMISSAL_MS - performance.now();
+    const timer = setTimeout(() => setReady(true), Math.max(0, wait));
+    return () => {
+      clearTimeout(timer);
+      lastClosedAt = performance.now();
+    };
+  }, []);
+  return ready;
+}
+
+/**
+ * Rises from the bottom on a phone, and is a centred dialog on a wide screen. Mount it only while it
+ * is open. For a second step keep it mounted and change its content; open another sheet inside it.
+ */
 export function Sheet({
   title,
   onClose,
   children,
-
   footer,
   scroll = true,
 }: Props): ReactElement {
@@ -41,9 +66,12 @@ export function Sheet({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= SIZE.wide;
+  const mayPresent = useMayPresent();
 
   return (
     <Modal
+      visible={mayPresent}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -61,7 +89,10 @@ export function Sheet({
             styles.fill,
             styles.stage,
             centred && styles.centredStage,
-            { paddingTop: insets.top + SPACE.lg },
+            {
+              paddingTop: insets.top + SPACE.lg,
+              paddingHorizontal: Math.max(insets.left, insets.right),
+            },
           ]}
         >
           <View
@@ -105,7 +136,7 @@ export function Sheet({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={oncePerGesture({ onPress: onClose })}
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>

@@ -1,18 +1,35 @@
-import type { KeyboardEvent, ReactElement } from "react";
+import type { KeyboardEvent, ReactElement, ReactNode } from "react";
 import {
   Platform,
-  Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import { SIZE } from "@/constants/theme";
+import { beginsGesture } from "@/lib/device/double-tap";
 
-type Props = Omit<PressableProps, "style" | "onPress"> & {
+export type TapProps = {
   onPress: () => unknown;
-  style?: StyleProp<ViewStyle>;
+  /** For steppers and month arrows, where each of several quick taps is meant. */
+  repeatable?: boolean;
+  disabled?: boolean;
 };
+
+type Props = TapProps &
+  Omit<
+    PressableProps,
+    "style" | "children" | "disabled" | `on${string}Press${string}`
+  > & { style?: StyleProp<ViewStyle>; children?: ReactNode };
+
+/** The press handler below every control: one gesture, one action. */
+export const oncePerGesture =
+  ({ onPress, repeatable }: TapProps) =>
+  (event: GestureResponderEvent): void => {
+    if (repeatable || beginsGesture(event)) onPress();
+  };
 
 /** react-native-web presses buttons alone with Space, where radios, switches and tabs expect it too. */
 function spaceKey({
@@ -31,18 +48,31 @@ function spaceKey({
 }
 
 /** The base of everything that can be tapped: a role, a thumb-sized target and a pressed state. */
-export function Touchable({ style, ...props }: Props): ReactElement {
+export function Touchable({
+  style,
+  children,
+  repeatable,
+  ...props
+}: Props): ReactElement {
   return (
-    <Pressable
+    <TouchableRipple
       role="button"
+      borderless
       {...props}
       {...spaceKey(props)}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    />
+      onPress={oncePerGesture({ onPress: props.onPress, repeatable })}
+      style={[styles.target, style]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.target, minWidth: SIZE.target },
-  pressed: { opacity: 0.65 },
+  target: {
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    // Paper fades the fill but not the text on it, which is unreadable meanwhile.
+    ...(Platform.OS === "web" && { transition: "none" }),
+  },
 });

@@ -3,8 +3,13 @@ import type * as rules from "./rules";
 
 export type FormRules = typeof rules;
 
+let loaded: FormRules | undefined;
+
+export const loadedFormRules = (): FormRules | undefined => loaded;
+
 /** A browser downloads these on first use. */
-export const loadFormRules = (): Promise<FormRules> =>
-  import("./rules").catch(() => {
+export async function loadFormRules(): Promise<FormRules> {
+  return (loaded ??= await import("./rules").catch(() => {
     throw new ApiFailure("unreachable");
-  });
+  }));
+}

@@ -7,7 +7,11 @@ import {
   refreshResources,
 } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
-import { noteTokenRefused, sessionToken } from "@/lib/stores/session";
+import {
+  noteTokenRefused,
+  sessionToken,
+  useSessionStore,
+} from "@/lib/stores/session";
 import type { ServerEvent } from "@/shared/contract";
 import { createLiveSocket } from "./live-socket";
 import { openSocket } from "./open-socket";
@@ -52,6 +56,13 @@ export const liveSocket = createLiveSocket({
   },
   onRevoked: noteTokenRefused,
 });
+
+/** Also for the background task, since swiping the app away stops the socket. */
+export function reviveSocket(): void {
+  if (useSessionStore.getState().user) liveSocket.revive();
+}
+
+export const socketHeardAt = (): number => liveSocket.heardAt();
 
 export function stopSocket(): void {
   liveSocket.stop();

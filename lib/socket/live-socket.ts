@@ -21,11 +21,20 @@ type LiveSocketOptions = {
 type LiveSocket = {
   start: () => void;
   stop: () => void;
-  /** Reconnects without waiting, or checks that an open connection still works. */
-  nudge: () => void;
+  /** Connects without waiting, or checks that the connection still works. Needs no timer, since Android pauses them in the background. */
+  revive: () => void;
+  /** When the server was last heard, on the phone's clock. 0 without a connection. */
+  heardAt: () => number;
   /** False, with nothing queued, while there is no connection. */
   send: (event: ClientEvent) => boolean;
 };
+
+function discard(socket: WebSocket): void {
+  socket.onmessage = socket.onclose = null;
+  // Android ignores `close` on a socket that is still connecting.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
 
 /** A WebSocket that reconnects with backoff, and finds a dead connection by heartbeat. */
 export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
@@ -34,6 +43,9 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let attempt = 0;
+  let heardAt = 0;
+  /** Of the handshake or heartbeat that is still unanswered. */
+  let askedAt: number | undefined;
 
   function after(delay: number, action: () => void): void {
     clearTimeout(timer);
@@ -44,10 +56,21 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
     state = next;
     attempt += 1;
     clearTimeout(timer);
-    if (!socket) return;
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
+    heardAt = 0;
+    askedAt = undefined;
+    if (socket) discard(socket);
     socket = undefined;
+  }
+
+  function awaitAnswer(): void {
+    askedAt = Date.now();
+    after(ANSWER_WITHIN, drop);
+  }
+
+  function noteHeard(): void {
+    heardAt = Date.now();
+    askedAt = undefined;
+    after(HEARTBEAT_INTERVAL, beat);
   }
 
   function drop(): void {
@@ -64,14 +87,14 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
   }
 
   function beat(): void {
-    after(ANSWER_WITHIN, drop);
+    awaitAnswer();
     send({ type: "heartbeat" });
   }
 
   async function connect(): Promise<void> {
     release("connecting");
     const mine = attempt;
-    after(ANSWER_WITHIN, drop);
+    awaitAnswer();
     const token = await options.getToken().catch(() => null);
     if (mine !== attempt) return;
     if (!token) return drop();
@@ -81,11 +104,11 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
       state = "open";
       const atFirstTry = failures === 0;
       failures = 0;
-      after(HEARTBEAT_INTERVAL, beat);
+      noteHeard();
       options.onOpen(atFirstTry);
     };
     socket.onmessage = ({ data }) => {
-      after(HEARTBEAT_INTERVAL, beat);
+      noteHeard();
       options.onEvent(JSON.parse(data));
     };
     socket.onclose = ({ code }) => {
@@ -101,9 +124,15 @@ export function createLiveSocket(options: LiveSocketOptions): LiveSocket {
       void connect();
     },
     stop: () => release("stopped"),
-    nudge: () => {
-      if (state === "open") beat();
-      if (state === "waiting") void connect();
+    revive: () => {
+      if (
+        askedAt !== undefined &&
+        Math.abs(Date.now() - askedAt) > ANSWER_WITHIN
+      )
+        drop();
+      if (state === "waiting" || state === "stopped") void connect();
+      else if (askedAt === undefined) beat();
     },
+    heardAt: () => heardAt,
   };
 }

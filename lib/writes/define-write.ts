@@ -1,5 +1,4 @@
 import { notifyManager } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { api } from "@/lib/api";
 import type { AnyCall, ApiClient } from "@/lib/api/client";
 import {
@@ -10,6 +9,7 @@ import {
   UnansweredWrite,
   wasRefused,
 } from "@/lib/api/failure";
+import { randomKey } from "@/lib/device/random-key";
 import { refreshResources } from "@/lib/query/client";
 import { useConnectionStore } from "@/lib/stores/connection";
 import { useSessionStore } from "@/lib/stores/session";
@@ -95,7 +95,7 @@ export function defineWrite<Input = void, Result = void>(
       input,
     ]);
     const earlier = openTries.get(fingerprint) ?? tries.open;
-    const thisTry = earlier ?? { key: randomUUID(), fingerprint };
+    const thisTry = earlier ?? { key: randomKey(), fingerprint };
     const mayLeave = useConnectionStore.getState().networkUp;
     let replayed = false;
     const client = keyedClient(thisTry.key, () => (replayed = true));

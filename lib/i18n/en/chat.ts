@@ -5,6 +5,7 @@ export const chat = {
   sending: "Sending…",
   waiting: "Waiting for a connection",
   failed: "Not sent",
+  unread: { one: "%{count} unread message", other: "%{count} unread messages" },
   none: "No messages yet",
   noneHint: "Write about the job, such as parking or which door.",
   closed: "This chat is closed. You can still read it.",

@@ -7,6 +7,10 @@ export const chat: Area<"chat"> = {
   sending: "Enviando…",
   waiting: "Esperando conexión",
   failed: "No enviado",
+  unread: {
+    one: "%{count} mensaje sin leer",
+    other: "%{count} mensajes sin leer",
+  },
   none: "Aún no hay mensajes",
   noneHint: "Escribe sobre el trabajo: dónde aparcar, qué puerta…",
   closed: "Este chat está cerrado. Aún puedes leerlo.",

@@ -7,6 +7,10 @@ export const chat: Area<"chat"> = {
   sending: "Envoi…",
   waiting: "En attente de connexion",
   failed: "Non envoyé",
+  unread: {
+    one: "%{count} message non lu",
+    other: "%{count} messages non lus",
+  },
   none: "Aucun message",
   noneHint: "Écrivez au sujet de l'intervention : stationnement, porte…",
   closed: "Cette discussion est fermée. Vous pouvez encore la lire.",

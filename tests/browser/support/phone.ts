@@ -21,6 +21,8 @@ export type Phone = {
   language?: Language;
   scheme?: "light" | "dark";
   viewport?: { width: number; height: number };
+  /** Blocked by default, since a worker's requests get past `page.route`. */
+  serviceWorkers?: "allow";
   /** Runs before the app loads, to install routes or a wrong clock. */
   prepare?: (page: Page) => Promise<unknown>;
 };
@@ -83,6 +85,7 @@ export async function openPhone(
     timezoneId: phone.timezone ?? "Europe/London",
     locale: phone.locale ?? "en-GB",
     colorScheme: phone.scheme ?? "light",
+    serviceWorkers: phone.serviceWorkers ?? "block",
     reducedMotion: "reduce",
     permissions: phone.at ? ["geolocation"] : [],
     geolocation: phone.at && {
