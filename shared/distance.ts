@@ -24,3 +24,9 @@ export function greatCircleKm(from: Point, to: Point): number {
 
 export const travelMinutes = (km: number): number =>
   Math.ceil(km * (60 / TRAVEL_SPEED_KMH));
+
+/** To about a kilometre, so that probing with pins or positions locates nobody. */
+export const roundPin = ({ lat, lng }: Point): Point => ({
+  lat: Math.round(lat * 100) / 100,
+  lng: Math.round(lng * 100) / 100,
+});

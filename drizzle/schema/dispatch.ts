@@ -9,7 +9,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import type { OfferOutcome } from "../../shared/vocabulary";
+import { bookings } from "./bookings";
 import { instant, sequence } from "./columns";
+import { providerProfiles } from "./providers";
 
 /**
  * Three ways to say that an offer is open, one for each partial index. Statistics taken at a quiet
@@ -65,4 +67,28 @@ export const nudges = pgTable(
     movedKm: doublePrecision("moved_km"),
   },
   (table) => [index("nudges_due").on(table.dueAt)],
+);
+
+/**
+ * The provider whose time is held for a scheduled booking while it is `requested`. A hand-written
+ * migration adds `reservations_apart`, the exclusion constraint on a provider's spans.
+ */
+export const reservations = pgTable(
+  "reservations",
+  {
+    bookingId: uuid("booking_id")
+      .primaryKey()
+      .references(() => bookings.id),
+    providerId: uuid("provider_id")
+      .notNull()
+      .references(() => providerProfiles.userId),
+    busyFrom: instant("busy_from").notNull(),
+    busyUntil: instant("busy_until").notNull(),
+    // The rounded pin, so that a diary is read without its bookings.
+    lat: doublePrecision("lat").notNull(),
+    lng: doublePrecision("lng").notNull(),
+  },
+  (table) => [
+    index("reservations_of_provider").on(table.providerId, table.busyUntil),
+  ],
 );

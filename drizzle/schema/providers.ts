@@ -4,10 +4,12 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { Hours } from "../../shared/contract/hours";
 import { users } from "./accounts";
 import { instant, sequence } from "./columns";
 
@@ -24,7 +26,15 @@ export const providerProfiles = pgTable(
     serviceTypeIds: uuid("service_type_ids").array().notNull(),
     radiusKm: integer("radius_km").notNull(),
     approved: boolean("approved").notNull().default(false),
+    // Neither approved nor withdrawn is pending.
+    withdrawn: boolean("withdrawn").notNull().default(false),
     online: boolean("online").notNull().default(false),
+    // When they were approved, went offline or left a job. Their position tells the rest.
+    activeAt: instant("active_at").notNull().default(0),
+    workingHours: jsonb("working_hours").$type<Hours>(),
+    daysOff: jsonb("days_off").$type<string[]>().notNull().default([]),
+    baseLat: doublePrecision("base_lat"),
+    baseLng: doublePrecision("base_lng"),
     starsTotal: integer("stars_total").notNull().default(0),
     ratingCount: integer("rating_count").notNull().default(0),
     // Rises whenever the row is locked, so that a search can tell that what it read is out of date.

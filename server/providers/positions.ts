@@ -1,6 +1,5 @@
 import { eq, sql } from "drizzle-orm";
 import { providerPositions, type PositionRow } from "@/drizzle/schema";
-import { pipelined } from "../db/database";
 import { arg, argsFor, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 
@@ -54,11 +53,9 @@ export async function storePosition(
   tx: Tx,
   position: PositionRow,
 ): Promise<PositionRow | undefined> {
-  const [[previous]] = await pipelined(tx.db, () => [
-    selectPosition(tx.db, position),
-    upsertPosition(tx.db, position),
-    refreshSpots(tx, position.providerId),
-  ]);
+  const [previous] = await selectPosition(tx.db, position);
+  await upsertPosition(tx.db, position);
+  await refreshSpots(tx, position.providerId);
   return previous;
 }
 

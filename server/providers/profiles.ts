@@ -9,6 +9,7 @@ import {
   type ProviderRow,
 } from "@/drizzle/schema";
 import type { ProviderProfile } from "@/shared/contract";
+import type { Point } from "@/shared/distance";
 import type { Db } from "../db/database";
 import {
   cursorParts,
@@ -43,6 +44,12 @@ export function presentReputation({
   };
 }
 
+export const baseOf = ({
+  baseLat: lat,
+  baseLng: lng,
+}: Pick<ProviderRow, "baseLat" | "baseLng">): Point | null =>
+  lat === null || lng === null ? null : { lat, lng };
+
 export function presentProfile(row: ProviderRow): ProviderProfile {
   const { userId, serviceTypeIds, radiusKm, approved, online } = row;
   return {
@@ -50,7 +57,11 @@ export function presentProfile(row: ProviderRow): ProviderProfile {
     serviceTypeIds,
     radiusKm,
     approved,
+    approval: approved ? "approved" : row.withdrawn ? "withdrawn" : "pending",
     online,
+    workingHours: row.workingHours,
+    daysOff: row.daysOff,
+    base: baseOf(row),
     ...presentReputation(row),
   };
 }

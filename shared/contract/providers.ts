@@ -5,6 +5,7 @@ import { BOOKING_STATUSES } from "../statuses";
 import { PAYMENT_METHODS } from "../vocabulary";
 import { bookingSchema } from "./bookings";
 import { serviceLabelSchema } from "./catalog";
+import { previousField } from "./edits";
 import {
   amountField,
   idField,
@@ -15,8 +16,14 @@ import {
   lngField,
   pageQuery,
 } from "./fields";
+import { datesSchema, hoursSchema } from "./hours";
 import { offsetsSchema } from "./places";
 import type { RouteTable } from "./route";
+import { affectedTimeSchema } from "./slots";
+
+const baseSchema = z
+  .object({ lat: latField, lng: lngField })
+  .describe("Where their day starts: their first position, until it is set.");
 
 const providerProfileSchema = z
   .object({
@@ -25,12 +32,34 @@ const providerProfileSchema = z
     serviceTypeIds: z.array(idField).max(200),
     radiusKm: z.int().min(LIMITS.minRadiusKm).max(LIMITS.maxRadiusKm),
     approved: z.boolean(),
+    approval: z.enum(["pending", "approved", "withdrawn"]),
     online: z.boolean(),
+    workingHours: hoursSchema,
+    daysOff: datesSchema,
+    base: baseSchema.nullable(),
     ratingAvg: z.number(),
     ratingCount: z.int(),
   })
   .meta({ id: "ProviderProfile" });
 export type ProviderProfile = z.infer<typeof providerProfileSchema>;
+
+const namedProviderSchema = providerProfileSchema.extend({
+  name: z.string(),
+  phone: z.string(),
+});
+export type NamedProvider = z.infer<typeof namedProviderSchema>;
+
+const profileEditSchema = providerProfileSchema
+  .pick({
+    serviceTypeIds: true,
+    radiusKm: true,
+    workingHours: true,
+    daysOff: true,
+  })
+  .extend({ base: baseSchema, previous: previousField })
+  .partial();
+
+const providerParams = z.object({ userId: idField });
 
 const offerSchema = z
   .object({
@@ -39,6 +68,11 @@ const offerSchema = z
     service: serviceLabelSchema,
     durationMinutes: z.int(),
     distanceKm: z.number(),
+    neighbourhood: z.string().optional(),
+    approximate: z
+      .boolean()
+      .optional()
+      .describe("The pin is not the door, so the distance is rough."),
     scheduledFor: instantField.nullable(),
     offsets: offsetsSchema,
     note: z.string(),
@@ -69,11 +103,9 @@ export const providerRoutes = {
     reply: providerProfileSchema,
   },
   "PATCH /provider/profile": {
-    summary: "Set the services offered and the radius",
+    summary: "Set the services offered, radius, hours, days off and base",
     access: ["provider"],
-    body: providerProfileSchema
-      .pick({ serviceTypeIds: true, radiusKm: true })
-      .partial(),
+    body: profileEditSchema,
     reply: providerProfileSchema,
   },
   "PUT /provider/photo": {
@@ -109,12 +141,24 @@ export const providerRoutes = {
     reply: z.object({ online: z.boolean(), offers: z.array(offerSchema) }),
   },
   "GET /provider/offers": {
-    summary: "The caller's open job cards",
+    summary: "The caller's open offers",
     access: ["provider"],
     reply: listOf(offerSchema),
   },
   "POST /bookings/:id/accept": {
     summary: "Accept an offer",
+    access: ["provider"],
+    params: idParams,
+    reply: bookingSchema,
+  },
+  "GET /provider/missed": {
+    summary:
+      "The jobs whose offer lapsed for the caller, and that they could still take; `expiresAt` is the booking's",
+    access: ["provider"],
+    reply: listOf(offerSchema),
+  },
+  "POST /bookings/:id/claim": {
+    summary: "Take a missed job, unless a colleague holds its offer",
     access: ["provider"],
     params: idParams,
     reply: bookingSchema,
@@ -131,6 +175,10 @@ export const providerRoutes = {
     body: z.object({
       status: z.enum(BOOKING_STATUSES),
       cashReceived: z.boolean().nullish(),
+      unpaid: z
+        .boolean()
+        .nullish()
+        .describe("Completes a cash job whose customer has not paid."),
     }),
     reply: bookingSchema,
   },
@@ -141,18 +189,38 @@ export const providerRoutes = {
     body: pingSchema,
   },
   "GET /operator/providers": {
-    summary: "Providers, those not approved first, then newest first",
+    summary: "Providers: pending, approved, then withdrawn, each newest first",
     access: ["operator"],
     query: pageQuery,
+    reply: listOf(namedProviderSchema),
+  },
+  "GET /operator/providers/:userId": {
+    summary: "One provider",
+    access: ["operator"],
+    params: providerParams,
+    reply: namedProviderSchema,
+  },
+  "PATCH /operator/providers/:userId": {
+    summary: "Edit a provider's profile, as they can themselves",
+    access: ["operator"],
+    params: providerParams,
+    body: profileEditSchema,
+    reply: providerProfileSchema,
+  },
+  "POST /operator/providers/:userId/off-today": {
+    summary:
+      "Make today a provider's day off, take them offline, and hand back today's jobs and reservations",
+    access: ["operator"],
+    params: providerParams,
     reply: listOf(
-      providerProfileSchema.extend({ name: z.string(), phone: z.string() }),
+      z.object({ ...affectedTimeSchema.shape, booking: bookingSchema }),
     ),
   },
   "POST /operator/providers/:userId/approval": {
     summary:
       "Approve a provider, or withdraw approval, which hands back the jobs not yet reached",
     access: ["operator"],
-    params: z.object({ userId: idField }),
+    params: providerParams,
     body: z.object({ approved: z.boolean() }),
     reply: providerProfileSchema,
   },

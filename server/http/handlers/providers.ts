@@ -37,6 +37,13 @@ export const providerHandlers: Handlers<typeof providerRoutes> = {
     progressJob(runtime, caller, params.id, body),
   "POST /bookings/:id/location": (runtime, { caller, params, body }) =>
     relayPing(runtime, caller, params.id, body),
+  // PENDING, these five.
+  "GET /provider/missed": async () => ({ items: [] }),
+  "POST /bookings/:id/claim": () => Promise.reject(new Error("PENDING")),
+  "GET /operator/providers/:userId": () => Promise.reject(new Error("PENDING")),
+  "PATCH /operator/providers/:userId": () =>
+    Promise.reject(new Error("PENDING")),
+  "POST /operator/providers/:userId/off-today": async () => ({ items: [] }),
   "GET /operator/providers": ({ db }, { query }) => listProviders(db, query),
   "POST /operator/providers/:userId/approval": (
     runtime,
