@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { CouponSheet } from "@/components/operator/coupon-sheet";
-import { NeedsCurrency } from "@/components/operator/needs-currency";
+import { CouponSheet } from "@/components/firm/coupon-sheet";
+import { CurrencyRow } from "@/components/firm/currency-row";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
@@ -12,31 +12,28 @@ import { RowContent } from "@/components/ui/row-content";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys } from "@/hooks/operator/use-operator-data";
-import { pagesQuery, usePages } from "@/lib/query/pages";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";
-import { api } from "@/lib/api";
+import { useCoupons } from "@/lib/data/coupons";
+import { useInstallation } from "@/lib/data/installation";
 import { phoneZoneAt } from "@/lib/format/time";
 import type { Coupon } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
 
-const STANDING_TONES = {
+const STATE_TONES = {
   upcoming: "info",
   expired: "neutral",
   usedUp: "neutral",
   live: "good",
 } as const;
 
-function standingOf(
-  { validFrom, validTo, usedCount, maxUses }: Coupon,
+function stateOf(
+  { validFrom, validTo, usedCount, heldCount, maxUses }: Coupon,
   now: number,
-): keyof typeof STANDING_TONES {
+): keyof typeof STATE_TONES {
   if (now < Date.parse(validFrom)) return "upcoming";
   if (now > Date.parse(validTo)) return "expired";
-  return usedCount >= maxUses ? "usedUp" : "live";
+  return usedCount + heldCount >= maxUses ? "usedUp" : "live";
 }
 
 function CouponCard({
@@ -50,8 +47,8 @@ function CouponCard({
 }): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const standing = standingOf(coupon, useServerNow(SECOND * 10));
-  const { percentOff, amountOffMinor, usedCount: used, maxUses: max } = coupon;
+  const state = stateOf(coupon, useServerNow(SECOND * 10));
+  const { percentOff, amountOffMinor, usedCount, heldCount, maxUses } = coupon;
   const date = (instant: string) =>
     formats.at(instant, phoneZoneAt(instant), "date");
 
@@ -59,7 +56,7 @@ function CouponCard({
     <Card onPress={onPress}>
       <RowContent
         icon={OPERATOR_ICONS.Coupons}
-        tone={STANDING_TONES[standing]}
+        tone={STATE_TONES[state]}
         title={formats.userText(coupon.code)}
         caption={`${date(coupon.validFrom)} – ${date(coupon.validTo)}`}
         trailing={
@@ -72,11 +69,16 @@ function CouponCard({
       />
       <Row wrap spread>
         <Badge
-          label={t(`operator.coupons.standing.${standing}`)}
-          tone={STANDING_TONES[standing]}
+          label={t(`operator.coupons.state.${state}`)}
+          tone={STATE_TONES[state]}
         />
         <AppText variant="caption" muted>
-          {t("operator.coupons.used", { used, max })}
+          {t("operator.coupons.used", {
+            used: usedCount + heldCount,
+            max: maxUses,
+          })}
+          {heldCount > 0 &&
+            ` · ${t("operator.coupons.held", { held: heldCount })}`}
         </AppText>
       </Row>
     </Card>
@@ -87,18 +89,15 @@ export function CouponsScreen(): ReactElement {
   const t = useT();
   const installation = useInstallation();
   const currency = installation.data?.currency;
-  const pages = usePages(
-    pagesQuery(operatorKeys.coupons, (cursor) =>
-      api("GET /operator/coupons", { query: { cursor } }),
-    ),
-  );
-  const [editing, setEditing] = useState<{ coupon?: Coupon }>();
-  useRefetchOnFocus(operatorKeys.coupons);
+  const pages = useCoupons();
+  const [editing, setEditing] = useState<{ code?: string }>();
 
   if (!currency)
     return (
       <Screen title={t("operator.sections.Coupons")}>
-        <Loaded query={installation}>{() => <NeedsCurrency />}</Loaded>
+        <Loaded query={installation}>
+          {() => <CurrencyRow currency={null} />}
+        </Loaded>
       </Screen>
     );
 
@@ -121,7 +120,7 @@ export function CouponsScreen(): ReactElement {
           <CouponCard
             coupon={coupon}
             currency={currency}
-            onPress={() => setEditing({ coupon })}
+            onPress={() => setEditing(coupon)}
           />
         )}
         empty={
@@ -134,7 +133,7 @@ export function CouponsScreen(): ReactElement {
       />
       {editing && (
         <CouponSheet
-          {...editing}
+          coupon={pages.items?.find(({ code }) => code === editing.code)}
           currency={currency}
           onClose={() => setEditing(undefined)}
         />

@@ -1,8 +1,7 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { EmergencyCountryRow } from "@/components/emergency/country-row";
-import { EmergencyContactSheet } from "@/components/operator/contact-sheet";
+import { EmergencyContactSheet } from "@/components/firm/contact-sheet";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
 import { Button } from "@/components/ui/button";
 import { FailureBanner } from "@/components/ui/failure-banner";
@@ -11,17 +10,13 @@ import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
-import { useDeviceCountry, useEmergencyContacts } from "@/lib/data/emergency";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { api } from "@/lib/api";
+import { useDeviceCountry, useEmergencyContacts } from "@/lib/data/emergency";
+import { changeEmergencyContact } from "@/lib/data/emergency-edits";
 import { askToConfirm } from "@/lib/device/ask";
-import { refresh } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
-import type { EmergencyContact } from "@/shared/contract";
-
-type Entry = Pick<EmergencyContact, "label" | "number">;
+import type { Contact } from "@/lib/operator/contact-changes";
+import { useWrite } from "@/lib/writes";
 
 export function EmergencyContactsScreen(): ReactElement {
   const t = useT();
@@ -29,46 +24,22 @@ export function EmergencyContactsScreen(): ReactElement {
   const everyCountry = useEmergencyContacts();
   const detected = useDeviceCountry()?.code;
   const [chosen, setChosen] = useState<string>();
-  const [editing, setEditing] = useState<{
-    index: number;
-    contact?: EmergencyContact;
-  }>();
-  useRefetchOnFocus(queryKeys.emergency);
+  const [editing, setEditing] = useState<{ contact?: Contact }>();
+  const { mutate, isPending, error } = useWrite(changeEmergencyContact);
   const country = chosen ?? detected ?? "";
   const contacts =
     everyCountry.data?.filter(({ countryCode }) => countryCode === country) ??
     [];
 
-  /** Replaces `count` contacts from `index` on. The server takes a country's list whole. */
-  async function splice(
-    index: number,
-    count: number,
-    ...entries: Entry[]
-  ): Promise<void> {
-    const list = [
-      ...contacts.slice(0, index),
-      ...entries,
-      ...contacts.slice(index + count),
-    ];
-    await api("PUT /operator/emergency/:country", {
-      params: { country },
-      body: { contacts: list },
-    });
-    await refresh(queryKeys.emergency);
-  }
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (change: Parameters<typeof splice>) => splice(...change),
-  });
-
-  function edit(index: number): void {
+  function edit(contact?: Contact): void {
     // A position that arrives late must not move the edit to another country.
     setChosen(country);
-    setEditing({ index, contact: contacts[index] });
+    setEditing({ contact });
   }
 
-  async function remove({ label }: Entry, index: number): Promise<void> {
+  async function remove(contact: Contact): Promise<void> {
     setChosen(country);
-    const title = t("operator.contacts.askDelete", { label });
+    const title = t("operator.contacts.askDelete", { label: contact.label });
     if (
       await askToConfirm({
         title,
@@ -76,7 +47,7 @@ export function EmergencyContactsScreen(): ReactElement {
         destructive: true,
       })
     )
-      mutate([index, 1]);
+      mutate({ country, change: { kind: "remove", contact } });
   }
 
   return (
@@ -88,7 +59,7 @@ export function EmergencyContactsScreen(): ReactElement {
           <Button
             label={t("operator.contacts.add")}
             icon="plus"
-            onPress={() => edit(contacts.length)}
+            onPress={() => edit()}
           />
         )
       }
@@ -119,18 +90,23 @@ export function EmergencyContactsScreen(): ReactElement {
                         <IconButton
                           icon="arrow-up"
                           label={t("operator.contacts.moveUp", { label })}
-                          onPress={() => mutate([index - 1, 2, contact, above])}
+                          onPress={() =>
+                            mutate({
+                              country,
+                              change: { kind: "move", contact, before: above },
+                            })
+                          }
                         />
                       )}
                       <IconButton
                         icon="pencil-outline"
                         label={t("operator.contacts.editOne", { label })}
-                        onPress={() => edit(index)}
+                        onPress={() => edit(contact)}
                       />
                       <IconButton
                         icon="trash-can-outline"
                         label={t("operator.contacts.delete", { label })}
-                        onPress={() => remove(contact, index)}
+                        onPress={() => remove(contact)}
                       />
                     </Row>
                   }
@@ -143,7 +119,7 @@ export function EmergencyContactsScreen(): ReactElement {
       {editing && (
         <EmergencyContactSheet
           contact={editing.contact}
-          onSave={(entry) => splice(editing.index, 1, entry)}
+          country={country}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -1,62 +1,58 @@
 import { useState, type ReactElement } from "react";
-import { NeedsCurrency } from "@/components/operator/needs-currency";
-import { ReferralSheet } from "@/components/operator/referral-sheet";
-import { TemporaryPasswordSheet } from "@/components/operator/temporary-password-sheet";
+import { CurrencyRow } from "@/components/firm/currency-row";
+import { FirmDetailsRow } from "@/components/firm/firm-details-row";
+import { OpeningHoursRow } from "@/components/firm/opening-hours-row";
+import { ReferralSheet } from "@/components/firm/referral-sheet";
+import { OPERATOR_ICONS } from "@/components/operator/sections";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Loaded } from "@/components/ui/states";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
-import {
-  operatorKeys,
-  useFirmSettings,
-} from "@/hooks/operator/use-operator-data";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useFirmSettings } from "@/lib/data/settings";
 
 export function FirmSettingsScreen(): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const settings = useFirmSettings();
-  const currency = useInstallation().data?.currency;
-  const [sheet, setSheet] = useState<"referral" | "password">();
-  const close = () => setSheet(undefined);
-  useRefetchOnFocus(operatorKeys.settings);
+  const [editingReward, setEditingReward] = useState(false);
 
   return (
     <Screen title={t("operator.sections.FirmSettings")}>
-      <Loaded query={settings}>
-        {({ referralRewardMinor }) =>
-          currency ? (
+      <Loaded query={useFirmSettings()}>
+        {(settings) => {
+          const { currency, currencyFixed, referralRewardMinor } = settings;
+          return (
             <>
-              <SettingsRow
-                icon="gift-outline"
-                tone="violet"
-                title={t("operator.firm.referral")}
-                caption={formats.money(referralRewardMinor, currency)}
-                onPress={() => setSheet("referral")}
+              <FirmDetailsRow
+                settings={settings}
+                icon={OPERATOR_ICONS.FirmSettings}
               />
-              {sheet === "referral" && (
+              <OpeningHoursRow
+                settings={settings}
+                icon="clock-outline"
+                tone="info"
+              />
+              <CurrencyRow currency={currency} fixed={currencyFixed} />
+              {currency && (
+                <SettingsRow
+                  icon="gift-outline"
+                  tone="violet"
+                  title={t("operator.firm.referral")}
+                  caption={formats.money(referralRewardMinor, currency)}
+                  onPress={() => setEditingReward(true)}
+                />
+              )}
+              {currency && editingReward && (
                 <ReferralSheet
                   rewardMinor={referralRewardMinor}
                   currency={currency}
-                  onClose={close}
+                  onClose={() => setEditingReward(false)}
                 />
               )}
             </>
-          ) : (
-            <NeedsCurrency />
-          )
-        }
+          );
+        }}
       </Loaded>
-      <SettingsRow
-        icon="lock-reset"
-        tone="orange"
-        title={t("operator.firm.password")}
-        caption={t("operator.firm.passwordHint")}
-        onPress={() => setSheet("password")}
-      />
-      {sheet === "password" && <TemporaryPasswordSheet onClose={close} />}
     </Screen>
   );
 }

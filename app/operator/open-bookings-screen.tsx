@@ -18,7 +18,7 @@ import {
   useAllServices,
   useSetupStep,
 } from "@/hooks/operator/use-operator-data";
-import { useOpenSection } from "@/hooks/operator/use-operator-sections";
+import { useOpenSection } from "@/hooks/operator/use-open-section";
 import { pagesQuery, usePages } from "@/lib/query/pages";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useServerNow } from "@/hooks/use-server-now";

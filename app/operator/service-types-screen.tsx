@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { CurrencyRow } from "@/components/firm/currency-row";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
-import { ServiceSheet } from "@/components/operator/service-sheet";
+import { ServiceSheet } from "@/components/firm/service-sheet";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -13,26 +14,25 @@ import { EmptyCard, Loaded } from "@/components/ui/states";
 import { serviceTone } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import {
-  operatorKeys,
-  useAllServices,
-} from "@/hooks/operator/use-operator-data";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import type { ServiceType } from "@/shared/contract";
+import { useInstallation } from "@/lib/data/installation";
+import { useStaffing } from "@/lib/data/providers";
+import { useAllServices } from "@/lib/data/service-types";
 
 export function ServiceTypesScreen(): ReactElement {
   const t = useT();
   const formats = useFormats();
   const services = useAllServices();
-  const [editing, setEditing] = useState<{ service?: ServiceType }>();
-  useRefetchOnFocus(operatorKeys.services);
+  const [editing, setEditing] = useState<{ id?: string }>();
+  const currency = useInstallation().data?.currency;
+  const staffed = useStaffing().data?.serviceTypeIds;
 
   return (
     <Screen
       title={t("operator.sections.ServiceTypes")}
       onRefresh={services.refetch}
       footer={
-        services.data && (
+        services.data &&
+        currency && (
           <Button
             label={t("operator.services.add")}
             icon="plus"
@@ -41,6 +41,7 @@ export function ServiceTypesScreen(): ReactElement {
         )
       }
     >
+      {currency === null && <CurrencyRow currency={null} />}
       <Loaded query={services}>
         {(all) =>
           all.length ? (
@@ -48,7 +49,7 @@ export function ServiceTypesScreen(): ReactElement {
               <Card
                 key={service.id}
                 stripe={service.active ? serviceTone(service) : "neutral"}
-                onPress={() => setEditing({ service })}
+                onPress={() => setEditing(service)}
               >
                 <RowContent
                   leading={<ServiceTile service={service} />}
@@ -62,6 +63,13 @@ export function ServiceTypesScreen(): ReactElement {
                           tone="neutral"
                         />
                       )}
+                      {service.active &&
+                        staffed?.includes(service.id) === false && (
+                          <Badge
+                            label={t("operator.services.unstaffed")}
+                            tone="caution"
+                          />
+                        )}
                       <Icon name="chevron-right" />
                     </Row>
                   }
@@ -77,8 +85,12 @@ export function ServiceTypesScreen(): ReactElement {
           )
         }
       </Loaded>
-      {editing && (
-        <ServiceSheet {...editing} onClose={() => setEditing(undefined)} />
+      {editing && currency && (
+        <ServiceSheet
+          service={services.data?.find(({ id }) => id === editing.id)}
+          currency={currency}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Screen>
   );

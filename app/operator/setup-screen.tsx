@@ -1,62 +1,77 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { FirmDetailsRow } from "@/components/firm/firm-details-row";
+import { HoursQuestion } from "@/components/firm/hours-question";
+import { OpeningHoursRow } from "@/components/firm/opening-hours-row";
+import { StarterForm } from "@/components/firm/starter-form";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
-import { StarterForm } from "@/components/operator/starter-form";
 import { Banner } from "@/components/ui/banner";
 import { GroupLabel } from "@/components/ui/group-label";
 import type { IconName } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Loaded } from "@/components/ui/states";
+import { useOpenSection } from "@/hooks/operator/use-open-section";
+import { useSetup, type Setup } from "@/hooks/operator/use-setup";
+import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import {
-  OPERATOR_POLL,
-  operatorKeys,
-  useAllServices,
-  useSetupStep,
-} from "@/hooks/operator/use-operator-data";
-import { useOpenSection } from "@/hooks/operator/use-operator-sections";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 
-function NextSteps({
-  step,
-}: {
-  step: "services" | "provider" | "done";
-}): ReactElement {
+const mark = (done: unknown, icon: IconName) =>
+  done
+    ? ({ icon: "check-circle", tone: "good" } as const)
+    : ({ icon, tone: "caution" } as const);
+
+function Steps({ settings, done, nextStep, unstaffed }: Setup): ReactElement {
   const t = useT();
+  const formats = useFormats();
   const openSection = useOpenSection();
-  const hasServices = step !== "services";
-  const mark = (done: boolean, icon: IconName) =>
-    done
-      ? ({ icon: "check-circle", tone: "good" } as const)
-      : ({ icon, tone: "caution" } as const);
 
   return (
     <>
-      {step === "done" && (
+      {!nextStep && (
         <Banner
           tone="good"
           title={t("operator.setup.ready")}
           message={t("operator.setup.readyHint")}
         />
       )}
+      {done.hours ? (
+        <OpeningHoursRow settings={settings} {...mark(true, "clock-outline")} />
+      ) : (
+        <HoursQuestion settings={settings} />
+      )}
+      <FirmDetailsRow
+        settings={settings}
+        {...mark(settings.name && settings.phone, OPERATOR_ICONS.FirmSettings)}
+      />
       <SettingsRow
-        {...mark(hasServices, OPERATOR_ICONS.ServiceTypes)}
+        {...mark(done.services, OPERATOR_ICONS.ServiceTypes)}
         title={t(
-          hasServices ? "operator.setup.servicesDone" : "operator.setup.allOff",
+          done.services
+            ? "operator.setup.servicesDone"
+            : "operator.setup.allOff",
         )}
         caption={t("operator.setup.editServices")}
         onPress={() => openSection("ServiceTypes")}
       />
       <SettingsRow
-        {...mark(step === "done", OPERATOR_ICONS.Providers)}
+        {...mark(done.provider, OPERATOR_ICONS.Providers)}
         title={t(
-          step === "done"
+          done.provider
             ? "operator.setup.providerDone"
             : "operator.setup.provider",
         )}
         caption={t("operator.providers.noneHint")}
         onPress={() => openSection("Providers")}
       />
+      {done.provider && unstaffed.length > 0 && (
+        <Banner
+          tone="caution"
+          title={t("operator.setup.unstaffed", {
+            services: unstaffed.map(formats.serviceName).join(" · "),
+          })}
+          message={t("operator.setup.unstaffedHint")}
+        />
+      )}
       <GroupLabel label={t("operator.setup.optional")} />
       <SettingsRow
         icon="gift-outline"
@@ -78,18 +93,19 @@ function NextSteps({
 
 export function SetupScreen(): ReactElement {
   const t = useT();
-  const services = useAllServices();
-  const step = useSetupStep();
-  useRefetchOnFocus(operatorKeys.providers, OPERATOR_POLL);
-
+  // The form adds several services, and must outlast the first one's arrival.
+  const [starting, setStarting] = useState(false);
   return (
     <Screen title={t("operator.sections.Setup")}>
-      <Loaded query={services}>
-        {({ length }) =>
-          length === 0 ? (
-            <StarterForm />
+      <Loaded query={useSetup()}>
+        {(setup) =>
+          setup.isNew || starting ? (
+            <StarterForm
+              firmCurrency={setup.settings.currency}
+              onUnderWay={setStarting}
+            />
           ) : (
-            <NextSteps step={step ?? "provider"} />
+            <Steps {...setup} />
           )
         }
       </Loaded>

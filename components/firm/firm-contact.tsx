@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { useFormatPhone } from "@/hooks/use-format-phone";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useFirm } from "@/lib/data/installation";
@@ -9,6 +10,7 @@ import { handOver, openDialler } from "@/lib/device/links";
 export function FirmContact(): ReactElement | null {
   const t = useT();
   const formats = useFormats();
+  const formatPhone = useFormatPhone();
   const { name, phone } = useFirm();
   if (!phone) return null;
   return (
@@ -19,7 +21,7 @@ export function FirmContact(): ReactElement | null {
           ? t("operator.firm.call", { firm: formats.userText(name) })
           : t("operator.firm.callUs")
       }
-      caption={formats.ltr(phone)}
+      caption={formatPhone(phone)}
       onPress={() => handOver(openDialler(phone))}
     />
   );

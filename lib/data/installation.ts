@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { KEPT_OFFLINE } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
 import type { RouteReply } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 
@@ -10,7 +9,7 @@ export function useInstallation(): UseQueryResult<
 > {
   return useQuery({
     ...KEPT_OFFLINE,
-    queryKey: queryKeys.installation,
+    queryKey: ["installation"],
     queryFn: () => api("GET /installation"),
     staleTime: MINUTE,
   });

@@ -5,6 +5,7 @@ import type {
   ParsedInput,
   ServiceType,
 } from "@/shared/contract";
+import { requireLikelyPhone } from "../accounts/phones";
 import {
   findService,
   insertServiceType,
@@ -53,11 +54,18 @@ export async function showSettings(db: Db): Promise<FirmSettings> {
 
 export function editSettings(
   runtime: Runtime,
-  { previous, ...changes }: ParsedInput<"PATCH /operator/settings">["body"],
+  {
+    previous,
+    phoneConfirmed,
+    ...changes
+  }: ParsedInput<"PATCH /operator/settings">["body"],
 ): Promise<FirmSettings> {
   return changeFirm(runtime, async (tx) => {
-    refuseStaleEdit(await readFirmSettings(tx.db), changes, previous);
-    const { currency, openingHours, closedDates } = changes;
+    const stored = await readFirmSettings(tx.db);
+    refuseStaleEdit(stored, changes, previous);
+    const { phone, currency, openingHours, closedDates } = changes;
+    if (phone && phone !== stored.phone)
+      requireLikelyPhone(phone, phoneConfirmed);
     if (currency) await setCurrency(tx, currency);
     await updateFirmSettings(tx, {
       ...changes,

@@ -9,11 +9,11 @@ export function refuseStaleEdit(
   changes: Fields,
   previous: Fields = {},
 ): void {
-  const overwritten = Object.keys(changes).find(
+  const overwrites = Object.keys(changes).some(
     (field) =>
       previous[field] !== undefined &&
       !isDeepStrictEqual(current[field], previous[field]) &&
       !isDeepStrictEqual(current[field], changes[field]),
   );
-  if (overwritten) throw new Failure("edit_conflict", undefined, overwritten);
+  if (overwrites) throw new Failure("edit_conflict");
 }

@@ -3,6 +3,7 @@ import { ROLES } from "../vocabulary";
 import { previousField } from "./edits";
 import {
   amountField,
+  createsOnce,
   currencyField,
   idField,
   idParams,
@@ -50,10 +51,20 @@ export const catalogRoutes = {
     access: ["operator"],
     reply: listOf(serviceTypeSchema),
   },
+  "GET /operator/staffing": {
+    summary:
+      "How many providers are approved, and the services that they offer between them",
+    access: ["operator"],
+    reply: z.object({
+      approvedProviders: z.int(),
+      serviceTypeIds: z.array(idField),
+    }),
+  },
   "POST /operator/service-types": {
     summary:
       "Add a service type, priced in the firm's currency. A firm that has none takes this one's",
     access: ["operator"],
+    ...createsOnce,
     body: serviceTypeFields.partial({
       active: true,
       currency: true,

@@ -4,6 +4,7 @@ import { previousField } from "./edits";
 import {
   amountField,
   codeField,
+  createsOnce,
   idField,
   instantField,
   listOf,
@@ -65,6 +66,7 @@ export const couponRoutes = {
   "POST /operator/coupons": {
     summary: "Add a coupon",
     access: ["operator"],
+    ...createsOnce,
     body: newCouponSchema,
     reply: couponSchema,
   },

@@ -1,25 +1,12 @@
 import * as z from "zod";
-import { toPlainText } from "../digits";
-import { countryField, listOf, nameField } from "./fields";
+import { countryField, dialledNumberField, listOf, nameField } from "./fields";
 import type { RouteTable } from "./route";
-
-/** What people put between digits, the dashes of a word processor included. */
-const SEPARATORS = /[ ()./\u2010-\u2015-]/g;
-/** A whole number, or a short code such as *77 or #999. */
-const DIALLABLE = /^(?:\+|[*#]{0,2})\d[\d*#]{0,20}\d#?$/;
 
 export const emergencyContactSchema = z
   .object({
     countryCode: countryField,
     label: nameField,
-    number: z
-      .string()
-      .overwrite(toPlainText)
-      .max(32)
-      .refine(
-        (number) => DIALLABLE.test(number.replace(SEPARATORS, "")),
-        "must be a number that a phone can dial",
-      ),
+    number: dialledNumberField,
     order: z.int(),
   })
   .meta({ id: "EmergencyContact" });

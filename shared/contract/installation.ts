@@ -1,6 +1,12 @@
 import * as z from "zod";
 import { previousField } from "./edits";
-import { amountField, currencyField, nameField, phoneField } from "./fields";
+import {
+  amountField,
+  currencyField,
+  nameField,
+  phoneConfirmedField,
+  phoneField,
+} from "./fields";
 import { datesSchema, hoursSchema } from "./hours";
 import type { RouteTable } from "./route";
 
@@ -58,7 +64,9 @@ export const installationRoutes = {
   "PATCH /operator/settings": {
     summary: "Edit the firm's settings",
     access: ["operator"],
-    body: editableSettings.partial().extend({ previous: previousField }),
+    body: editableSettings
+      .partial()
+      .extend({ phoneConfirmed: phoneConfirmedField, previous: previousField }),
     reply: firmSettingsSchema,
   },
 } as const satisfies RouteTable;

@@ -10,12 +10,12 @@ export const operator = {
     Coupons: "Coupons",
     EmergencyContacts: "Emergency contacts",
     Unpaid: "Unpaid jobs",
-    FirmSettings: "Referrals and passwords",
+    FirmSettings: "Your firm",
     Setup: "Set-up",
   },
   setup: {
     currency: "1. Choose your currency",
-    currencyHint: "Any three-letter code. The first booking fixes it.",
+    currencyHint: "You can change it until the first booking.",
     services: "2. Price your first services",
     servicesHint:
       "Check each price. You can change it, or switch a service off, at any time.",
@@ -31,10 +31,19 @@ export const operator = {
       "Jobs go to approved providers who are online, nearby and offer the service.",
     optional: "Optional",
     checkContacts: "Check the numbers for your country.",
-    noServices: "Customers can't book until a service is on.",
-    noProvider: "Nobody can take a job until you approve a provider.",
-    needsCurrency: "Choose a currency and add a service first",
     resume: "Continue set-up",
+    missing: {
+      services: "Customers can't book until a service is on.",
+      provider: "Nobody can take a job until you approve a provider.",
+      hours:
+        "Customers are promised no time until you give your opening hours.",
+      staffing: "No approved provider offers any of your services yet.",
+    },
+    hours: "When are you open?",
+    otherHours: "Other hours",
+    unstaffed: "Nobody offers: %{services}",
+    unstaffedHint:
+      "Ask a provider to tick these in their profile, or switch them off.",
   },
   bookings: {
     title: "Booking",
@@ -77,10 +86,6 @@ export const operator = {
     price: "Price",
     duration: "Duration (min)",
     badDuration: "Enter 5 to 1440 minutes.",
-    currency: "Currency code",
-    currencyHint: "A change applies to every service and converts no prices.",
-    badCurrency:
-      "Enter three letters, such as EUR. After the first booking it can't change.",
     active: "Open for booking",
     activeHint: "Changes leave existing bookings alone.",
     off: "Off",
@@ -97,6 +102,7 @@ export const operator = {
       garden: "Garden",
       general: "General",
     },
+    unstaffed: "No provider",
   },
   providers: {
     none: "No providers yet",
@@ -139,12 +145,13 @@ export const operator = {
     badCount: "Enter 1 or more, in digits only.",
     badDates: "The end can't be before the start.",
     used: "Used %{used} of %{max}",
-    standing: {
+    state: {
       upcoming: "Not started",
       live: "Active",
       expired: "Expired",
       usedUp: "Used up",
     },
+    held: "%{held} on open bookings",
   },
   contacts: {
     add: "Add a contact",
@@ -174,14 +181,22 @@ export const operator = {
     referralHint:
       "Credit for the referrer when their friend's first booking is completed.",
     amount: "Amount",
-    password: "Temporary password",
-    passwordHint: "For a customer or provider who forgot theirs",
-    passwordWarning:
-      "Be sure who is asking. This replaces their password and signs them out everywhere.",
-    issue: "Replace their password",
-    noAccount:
-      "No customer or provider has that number. Check it and its country.",
-    issued:
-      "Give this to %{name}, who should change it in Settings. It won't be shown again.",
+    details: "Name and phone",
+    detailsHint:
+      "Customers see these at sign-in, on receipts and whenever they need help.",
+    name: "Firm's name",
+    hours: "Opening hours and closed dates",
+  },
+  currency: {
+    title: "Currency",
+    choose: "Choose your currency first",
+    other: "Another",
+    hint: "Nothing is converted: a price of 80 stays 80.",
+    noMatch: "No currency matches. Check the spelling.",
+    fixed: "Fixed by the first booking",
+    ask: "Change the currency to %{currency}?",
+    rounds:
+      "It has fewer decimals, so prices, coupons and the reward are rounded to fit.",
+    change: "Change currency",
   },
 } as const;

@@ -12,13 +12,12 @@ export const operator: Area<"operator"> = {
     Coupons: "Cupones",
     EmergencyContacts: "Contactos de emergencia",
     Unpaid: "Trabajos sin pagar",
-    FirmSettings: "Invitaciones y contraseñas",
+    FirmSettings: "Tu empresa",
     Setup: "Puesta en marcha",
   },
   setup: {
     currency: "1. Elige tu moneda",
-    currencyHint:
-      "Cualquier código de tres letras. La primera reserva lo fija.",
+    currencyHint: "Puedes cambiarla hasta la primera reserva.",
     services: "2. Pon precio a tus servicios",
     servicesHint:
       "Revisa cada precio. Puedes cambiarlo o desactivar un servicio cuando quieras.",
@@ -34,11 +33,20 @@ export const operator: Area<"operator"> = {
       "Los trabajos van a profesionales aprobados, conectados, cercanos y que ofrecen el servicio.",
     optional: "Opcional",
     checkContacts: "Revisa los números de tu país.",
-    noServices: "Nadie puede reservar sin un servicio activo.",
-    noProvider:
-      "Nadie puede aceptar trabajos hasta que apruebes a un profesional.",
-    needsCurrency: "Primero elige moneda y añade un servicio",
     resume: "Continuar",
+    missing: {
+      services: "Nadie puede reservar sin un servicio activo.",
+      provider:
+        "Nadie puede aceptar trabajos hasta que apruebes a un profesional.",
+      hours:
+        "No se garantiza ninguna hora a los clientes hasta que indiques tu horario.",
+      staffing: "Ningún profesional aprobado ofrece aún tus servicios.",
+    },
+    hours: "¿Cuándo abres?",
+    otherHours: "Otro horario",
+    unstaffed: "Nadie ofrece: %{services}",
+    unstaffedHint:
+      "Pide a un profesional que los marque en su perfil, o desactívalos.",
   },
   bookings: {
     title: "Reserva",
@@ -81,11 +89,6 @@ export const operator: Area<"operator"> = {
     price: "Precio",
     duration: "Duración (min)",
     badDuration: "Escribe de 5 a 1440 minutos.",
-    currency: "Código de moneda",
-    currencyHint:
-      "El cambio afecta a todos los servicios y no convierte precios.",
-    badCurrency:
-      "Escribe tres letras, como EUR. No cambia tras la primera reserva.",
     active: "Se puede reservar",
     activeHint: "Los cambios no afectan a reservas hechas.",
     off: "Inactivo",
@@ -102,6 +105,7 @@ export const operator: Area<"operator"> = {
       garden: "Jardín",
       general: "General",
     },
+    unstaffed: "Sin profesional",
   },
   providers: {
     none: "Aún no hay profesionales",
@@ -145,12 +149,13 @@ export const operator: Area<"operator"> = {
     badCount: "Escribe 1 o más, solo cifras.",
     badDates: "El fin no puede ser anterior al inicio.",
     used: "Usos: %{used} de %{max}",
-    standing: {
+    state: {
       upcoming: "Sin empezar",
       live: "Activo",
       expired: "Caducado",
       usedUp: "Agotado",
     },
+    held: "%{held} en reservas abiertas",
   },
   contacts: {
     add: "Añadir contacto",
@@ -180,14 +185,22 @@ export const operator: Area<"operator"> = {
     referralHint:
       "Saldo para quien invita al completarse la primera reserva de su amigo.",
     amount: "Importe",
-    password: "Contraseña temporal",
-    passwordHint: "Para quien haya olvidado la suya",
-    passwordWarning:
-      "Comprueba quién lo pide. Sustituye su contraseña y cierra todas sus sesiones.",
-    issue: "Sustituir su contraseña",
-    noAccount:
-      "Ningún cliente ni profesional tiene ese número. Revisa también el país.",
-    issued:
-      "Dásela a %{name}, que debería cambiarla en Ajustes. No se mostrará otra vez.",
+    details: "Nombre y teléfono",
+    detailsHint:
+      "Los clientes los ven al entrar, en los recibos y cuando necesitan ayuda.",
+    name: "Nombre de la empresa",
+    hours: "Horario y días de cierre",
+  },
+  currency: {
+    title: "Moneda",
+    choose: "Primero elige tu moneda",
+    other: "Otra",
+    hint: "No se convierte nada: un precio de 80 sigue siendo 80.",
+    noMatch: "Ninguna moneda coincide. Revisa lo escrito.",
+    fixed: "Fijada por la primera reserva",
+    ask: "¿Cambiar la moneda a %{currency}?",
+    rounds:
+      "Tiene menos decimales, así que se redondean precios, cupones y premio.",
+    change: "Cambiar moneda",
   },
 };

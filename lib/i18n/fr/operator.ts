@@ -12,13 +12,12 @@ export const operator: Area<"operator"> = {
     Coupons: "Coupons",
     EmergencyContacts: "Numéros d'urgence",
     Unpaid: "Impayés",
-    FirmSettings: "Parrainage et mots de passe",
+    FirmSettings: "Votre entreprise",
     Setup: "Mise en route",
   },
   setup: {
     currency: "1. Choisissez votre devise",
-    currencyHint:
-      "Tout code de trois lettres. La première réservation le fixe.",
+    currencyHint: "Vous pouvez la changer jusqu'à la première réservation.",
     services: "2. Fixez vos premiers prix",
     servicesHint:
       "Vérifiez chaque prix. Vous pourrez le changer ou désactiver un service.",
@@ -34,10 +33,19 @@ export const operator: Area<"operator"> = {
       "Les demandes vont aux prestataires approuvés, en ligne, proches et proposant le service.",
     optional: "Facultatif",
     checkContacts: "Vérifiez les numéros de votre pays.",
-    noServices: "Aucune réservation n'est possible sans service actif.",
-    noProvider: "Personne ne peut intervenir sans prestataire approuvé.",
-    needsCurrency: "Choisissez d'abord une devise et un service",
     resume: "Continuer la mise en route",
+    missing: {
+      services: "Aucune réservation n'est possible sans service actif.",
+      provider: "Personne ne peut intervenir sans prestataire approuvé.",
+      hours:
+        "Aucun créneau n'est garanti aux clients tant que vos horaires manquent.",
+      staffing: "Aucun prestataire approuvé ne propose encore vos services.",
+    },
+    hours: "Quand êtes-vous ouvert ?",
+    otherHours: "Autres horaires",
+    unstaffed: "Personne ne propose : %{services}",
+    unstaffedHint:
+      "Demandez à un prestataire de les cocher dans son profil, ou désactivez-les.",
   },
   bookings: {
     title: "Réservation",
@@ -79,11 +87,6 @@ export const operator: Area<"operator"> = {
     price: "Prix",
     duration: "Durée (min)",
     badDuration: "Entrez de 5 à 1440 minutes.",
-    currency: "Code de la devise",
-    currencyHint:
-      "Un changement vaut pour tous les services, sans convertir les prix.",
-    badCurrency:
-      "Entrez trois lettres, comme EUR. Elle est fixe après la première réservation.",
     active: "Ouvert à la réservation",
     activeHint: "Les réservations existantes ne changent pas.",
     off: "Désactivé",
@@ -100,6 +103,7 @@ export const operator: Area<"operator"> = {
       garden: "Jardin",
       general: "Général",
     },
+    unstaffed: "Sans prestataire",
   },
   providers: {
     none: "Aucun prestataire",
@@ -143,12 +147,13 @@ export const operator: Area<"operator"> = {
     badCount: "Entrez 1 ou plus, en chiffres seuls.",
     badDates: "La fin ne peut précéder le début.",
     used: "Utilisé %{used} sur %{max}",
-    standing: {
+    state: {
       upcoming: "À venir",
       live: "Actif",
       expired: "Expiré",
       usedUp: "Épuisé",
     },
+    held: "dont %{held} sur des réservations en cours",
   },
   contacts: {
     add: "Ajouter un numéro",
@@ -178,14 +183,22 @@ export const operator: Area<"operator"> = {
     referralHint:
       "Crédit du parrain quand la première réservation du filleul est terminée.",
     amount: "Montant",
-    password: "Mot de passe temporaire",
-    passwordHint: "Pour qui a oublié le sien",
-    passwordWarning:
-      "Vérifiez qui le demande. Son mot de passe est remplacé et ses sessions fermées.",
-    issue: "Remplacer son mot de passe",
-    noAccount:
-      "Aucun client ni prestataire n'a ce numéro. Vérifiez aussi le pays.",
-    issued:
-      "Donnez-le à %{name}, qui devra le changer dans les réglages. Il ne sera plus affiché.",
+    details: "Nom et téléphone",
+    detailsHint:
+      "Les clients les voient à la connexion, sur les reçus et en cas de besoin.",
+    name: "Nom de l'entreprise",
+    hours: "Horaires et jours de fermeture",
+  },
+  currency: {
+    title: "Devise",
+    choose: "Choisissez d'abord votre devise",
+    other: "Autre",
+    hint: "Rien n'est converti : un prix de 80 reste 80.",
+    noMatch: "Aucune devise ne correspond. Vérifiez l'orthographe.",
+    fixed: "Fixée par la première réservation",
+    ask: "Passer à la devise %{currency} ?",
+    rounds:
+      "Elle a moins de décimales : prix, coupons et prime seront arrondis.",
+    change: "Changer de devise",
   },
 };

@@ -2,6 +2,7 @@ import type { catalogRoutes } from "@/shared/contract/catalog";
 import type { emergencyRoutes } from "@/shared/contract/emergency";
 import type { installationRoutes } from "@/shared/contract/installation";
 import { listServiceTypes } from "../../catalog/service-types";
+import { readStaffing } from "../../catalog/staffing";
 import { listEmergencyContacts } from "../../emergency/contacts";
 import { readFirmSettings } from "../../settings/settings";
 import {
@@ -33,6 +34,7 @@ export const firmHandlers: Handlers<
   "GET /service-types": async ({ db }) =>
     asList((await listServiceTypes(db)).filter(({ active }) => active)),
   "GET /operator/service-types": ({ db }) => asList(listServiceTypes(db)),
+  "GET /operator/staffing": ({ db }) => readStaffing(db),
   "POST /operator/service-types": (runtime, { body }) =>
     addService(runtime, body),
   "PATCH /operator/service-types/:id": (runtime, { params, body }) =>

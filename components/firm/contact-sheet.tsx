@@ -4,23 +4,23 @@ import { TextField } from "@/components/ui/text-field";
 import { useForm } from "@/hooks/use-form";
 import { useFormRules } from "@/hooks/use-form-rules";
 import { useT } from "@/hooks/use-language";
-import type { EmergencyContact } from "@/shared/contract";
+import { failureCode } from "@/lib/api/failure";
+import { changeEmergencyContact } from "@/lib/data/emergency-edits";
+import type { Contact } from "@/lib/operator/contact-changes";
+import { useWrite } from "@/lib/writes";
 import { LIMITS } from "@/shared/limits";
 
-type Props = {
-  contact?: EmergencyContact;
-  onSave: (
-    contact: Pick<EmergencyContact, "label" | "number">,
-  ) => Promise<unknown>;
-  onClose: () => void;
-};
+type Props = { country: string; contact?: Contact; onClose: () => void };
 
 export function EmergencyContactSheet({
+  country,
   contact,
-  onSave,
   onClose,
 }: Props): ReactElement {
   const t = useT();
+  const { mutateAsync, error } = useWrite(changeEmergencyContact);
+  // Someone else changed or deleted it. Saving again keeps their version and adds this one.
+  const replaced = failureCode(error) === "edit_conflict" ? undefined : contact;
   const schema =
     useFormRules()?.routes["PUT /operator/emergency/:country"].body.shape
       .contacts.element.shape;
@@ -38,7 +38,13 @@ export function EmergencyContactSheet({
         t("operator.contacts.badNumber"),
     }),
     onSubmit: async ({ contacts: [entry] }) => {
-      if (entry) await onSave(entry);
+      if (entry)
+        await mutateAsync({
+          country,
+          change: replaced
+            ? { kind: "replace", contact: replaced, by: entry }
+            : { kind: "add", contact: entry },
+        });
       onClose();
     },
   });

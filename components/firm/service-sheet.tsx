@@ -9,21 +9,11 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { TextField } from "@/components/ui/text-field";
 import { useForm } from "@/hooks/use-form";
 import { useLanguage, useT } from "@/hooks/use-language";
-import {
-  refreshServices,
-  useAllServices,
-  useFirmSettings,
-} from "@/hooks/operator/use-operator-data";
-import { api } from "@/lib/api";
-import { deviceRegion } from "@/lib/device/locale";
-import {
-  amountError,
-  currencyOf,
-  minorOf,
-  wholeNumberOf,
-} from "@/lib/forms/typed-number";
+import { useSharedEdit } from "@/hooks/operator/use-shared-edit";
+import { addService, editService } from "@/lib/data/service-types";
+import { amountError, minorOf, wholeNumberOf } from "@/lib/forms/typed-number";
 import { LANGUAGE_NAMES } from "@/lib/i18n/languages";
-import { currencyOfRegion } from "@/lib/operator/starter-prices";
+import { useWrite } from "@/lib/writes";
 import type { ServiceType } from "@/shared/contract";
 import { codePointCount, LIMITS } from "@/shared/limits";
 import { toDecimalText } from "@/shared/money";
@@ -43,13 +33,18 @@ const TRADE_ICONS = {
   general: "tools",
 } as const satisfies Record<string, IconName>;
 
-type Props = { service?: ServiceType; onClose: () => void };
+type Props = { service?: ServiceType; currency: string; onClose: () => void };
 
-export function ServiceSheet({ service, onClose }: Props): ReactElement {
+export function ServiceSheet({
+  service,
+  currency,
+  onClose,
+}: Props): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const firmCurrency = useAllServices().data?.[0]?.currency;
-  const currencyFixed = useFirmSettings().data?.currencyFixed ?? true;
+  const add = useWrite(addService);
+  const edit = useWrite(editService);
+  const saveEdit = useSharedEdit(service);
   const languages = [
     language,
     ...LANGUAGES.filter((other) => other !== language),
@@ -62,7 +57,6 @@ export function ServiceSheet({ service, onClose }: Props): ReactElement {
     route: "POST /operator/service-types",
     initial: {
       ...names,
-      currency: firmCurrency ?? currencyOfRegion(deviceRegion()),
       price: service
         ? toDecimalText(service.basePriceMinor, service.currency)
         : "",
@@ -78,8 +72,7 @@ export function ServiceSheet({ service, onClose }: Props): ReactElement {
       ),
       icon: values.icon,
       active: values.active,
-      currency: values.currency,
-      basePriceMinor: minorOf(values.price, currencyOf(values.currency)),
+      basePriceMinor: minorOf(values.price, currency),
       durationMinutes: wholeNumberOf(values.durationMinutes),
     }),
     check: (values) => {
@@ -94,21 +87,18 @@ export function ServiceSheet({ service, onClose }: Props): ReactElement {
         ...(languages.every((each) => !values[each].trim()) && {
           [language]: t("operator.services.needsName"),
         }),
-        price: amountError(values.price, currencyOf(values.currency), t),
+        price: amountError(values.price, currency, t),
       };
     },
     messages: {
-      currency: t("operator.services.badCurrency"),
       durationMinutes: t("operator.services.badDuration"),
     },
-    onSubmit: async (body) => {
+    onSubmit: async (fields) => {
       await (service
-        ? api("PATCH /operator/service-types/:id", {
-            params: { id: service.id },
-            body,
-          })
-        : api("POST /operator/service-types", { body }));
-      await refreshServices();
+        ? saveEdit(fields, (body) =>
+            edit.mutateAsync({ params: { id: service.id }, body }),
+          )
+        : add.mutateAsync({ ...fields, currency }));
       onClose();
     },
   });
@@ -130,7 +120,7 @@ export function ServiceSheet({ service, onClose }: Props): ReactElement {
       <FieldPair>
         <AmountField
           label={t("operator.services.price")}
-          currency={currencyOf(form.values.currency)}
+          currency={currency}
           {...form.field("price")}
         />
         <TextField
@@ -140,20 +130,6 @@ export function ServiceSheet({ service, onClose }: Props): ReactElement {
           {...form.field("durationMinutes")}
         />
       </FieldPair>
-      {(!firmCurrency || (service && !currencyFixed)) && (
-        <TextField
-          label={t("operator.services.currency")}
-          hint={t(
-            firmCurrency
-              ? "operator.services.currencyHint"
-              : "operator.setup.currencyHint",
-          )}
-          ltr
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.field("currency")}
-        />
-      )}
       <SwitchRow
         title={t("operator.services.active")}
         caption={t("operator.services.activeHint")}

@@ -9,13 +9,13 @@ import { TextField } from "@/components/ui/text-field";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys } from "@/hooks/operator/use-operator-data";
-import { api } from "@/lib/api";
+import { useSharedEdit } from "@/hooks/operator/use-shared-edit";
 import { serverNow } from "@/lib/clock/server-clock";
+import { addCoupon, editCoupon } from "@/lib/data/coupons";
 import { WallTimePicker } from "@/lib/device/date-time-picker";
 import { phoneZoneAt } from "@/lib/format/time";
 import { amountError, minorOf, wholeNumberOf } from "@/lib/forms/typed-number";
-import { refresh } from "@/lib/query/client";
+import { useWrite } from "@/lib/writes";
 import type { Coupon } from "@/shared/contract";
 import { DAY, MINUTE, toIso } from "@/shared/durations";
 import { toDecimalText } from "@/shared/money";
@@ -70,6 +70,9 @@ export function CouponSheet({
   onClose,
 }: Props): ReactElement {
   const t = useT();
+  const add = useWrite(addCoupon);
+  const edit = useWrite(editCoupon);
+  const saveEdit = useSharedEdit(coupon);
   const form = useForm({
     route: "POST /operator/coupons",
     initial: typedTerms(coupon, currency),
@@ -105,12 +108,10 @@ export function CouponSheet({
     failureFields: { coupon_taken: "code" },
     onSubmit: async ({ code, ...terms }) => {
       await (coupon
-        ? api("PATCH /operator/coupons/:code", {
-            params: { code },
-            body: terms,
-          })
-        : api("POST /operator/coupons", { body: { code, ...terms } }));
-      await refresh(operatorKeys.coupons);
+        ? saveEdit(terms, (body) =>
+            edit.mutateAsync({ params: { code }, body }),
+          )
+        : add.mutateAsync({ code, ...terms }));
       onClose();
     },
   });

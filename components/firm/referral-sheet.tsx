@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { operatorKeys } from "@/hooks/operator/use-operator-data";
-import { api } from "@/lib/api";
+import { useSharedEdit } from "@/hooks/operator/use-shared-edit";
+import { editSettings } from "@/lib/data/settings";
 import { amountError, minorOf } from "@/lib/forms/typed-number";
-import { refresh } from "@/lib/query/client";
+import { useWrite } from "@/lib/writes";
 import { toDecimalText } from "@/shared/money";
 import { AmountField } from "./amount-field";
 
@@ -17,6 +17,8 @@ export function ReferralSheet({
   onClose,
 }: Props): ReactElement {
   const t = useT();
+  const { mutateAsync } = useWrite(editSettings);
+  const saveEdit = useSharedEdit({ referralRewardMinor: rewardMinor });
   const form = useForm({
     route: "PATCH /operator/settings",
     initial: { amount: toDecimalText(rewardMinor, currency) },
@@ -24,11 +26,7 @@ export function ReferralSheet({
       referralRewardMinor: minorOf(amount, currency),
     }),
     check: ({ amount }) => ({ amount: amountError(amount, currency, t) }),
-    onSubmit: async (body) => {
-      await api("PATCH /operator/settings", { body });
-      await refresh(operatorKeys.settings);
-      onClose();
-    },
+    onSubmit: (body) => saveEdit(body, mutateAsync).then(onClose),
   });
   return (
     <FormSheet
