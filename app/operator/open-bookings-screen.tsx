@@ -61,8 +61,8 @@ export function OpenBookingsScreen(): ReactElement {
               tone="caution"
               message={t(
                 step === "services"
-                  ? "operator.setup.noServices"
-                  : "operator.setup.noProvider",
+                  ? "operator.setup.missing.services"
+                  : "operator.setup.missing.provider",
               )}
             >
               <Button

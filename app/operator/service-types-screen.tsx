@@ -80,7 +80,7 @@ export function ServiceTypesScreen(): ReactElement {
             <EmptyCard
               icon={OPERATOR_ICONS.ServiceTypes}
               title={t("operator.services.none")}
-              message={t("operator.setup.noServices")}
+              message={t("operator.setup.missing.services")}
             />
           )
         }
