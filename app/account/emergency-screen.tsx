@@ -3,20 +3,27 @@ import { EmergencyRow } from "@/components/emergency/contact-row";
 import { EmergencyCountryRow } from "@/components/emergency/country-row";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
+import { Chip } from "@/components/ui/chip";
+import { ChoiceGroup } from "@/components/ui/choice-row";
 import { Screen } from "@/components/ui/screen";
+import { useAddressCountry } from "@/hooks/places/use-address-country";
 import {
   useDeviceCountry,
-  useEmergencyContacts,
   type FoundCountry,
-} from "@/lib/data/emergency";
-import { useT } from "@/hooks/use-language";
+} from "@/hooks/places/use-device-country";
+import { useLanguage, useT } from "@/hooks/use-language";
+import { useEmergencyContacts } from "@/lib/data/emergency";
+import { countryName } from "@/lib/format/country-name";
 
 export function EmergencyScreen(): ReactElement {
   const t = useT();
   const { data: everyCountry, refetch } = useEmergencyContacts();
-  const detected = useDeviceCountry();
+  const language = useLanguage();
+  const detected = useDeviceCountry({ follow: true });
+  const ofAddress = useAddressCountry();
   const [chosen, setChosen] = useState<FoundCountry>();
-  const country = chosen ?? detected;
+  const country =
+    chosen ?? (detected === null ? (ofAddress ?? null) : detected);
   const contacts =
     everyCountry?.filter(({ countryCode }) => countryCode === country?.code) ??
     [];
@@ -26,6 +33,22 @@ export function EmergencyScreen(): ReactElement {
     <Screen title={t("common.emergency")} onRefresh={refetch}>
       {country !== undefined && (
         <>
+          {detected && ofAddress && detected.code !== ofAddress.code && (
+            <ChoiceGroup inline label={t("common.country.title")}>
+              <Chip
+                icon="cellphone"
+                label={countryName(detected.code, language)}
+                selected={country?.code === detected.code}
+                onPress={() => setChosen(undefined)}
+              />
+              <Chip
+                icon="map-marker-outline"
+                label={countryName(ofAddress.code, language)}
+                selected={country?.code === ofAddress.code}
+                onPress={() => setChosen(ofAddress)}
+              />
+            </ChoiceGroup>
+          )}
           <EmergencyCountryRow
             code={country?.code}
             caption={

@@ -1,8 +1,6 @@
 import { bookingsQuery } from "@/lib/data/bookings";
-import {
-  detectIfAllowed,
-  earlierAddressesQuery,
-} from "@/hooks/places/use-job-address";
+import { detectIfAllowed } from "@/hooks/places/use-job-address";
+import { earlierAddressesQuery } from "@/lib/data/places";
 import { serviceTypesQuery } from "@/lib/data/service-types";
 import { queryClient } from "@/lib/query/client";
 

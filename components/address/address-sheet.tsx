@@ -1,103 +1,106 @@
 import { useState, type ReactElement } from "react";
-import { PlaceMap } from "@/components/map/place-map";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { FailureBanner } from "@/components/ui/failure-banner";
+import { ChoiceGroup } from "@/components/ui/choice-row";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Row } from "@/components/ui/layout";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { Sheet } from "@/components/ui/sheet";
-import { useFormats } from "@/hooks/use-formats";
+import { useAddressForm } from "@/hooks/places/use-address-form";
 import type { JobAddress } from "@/hooks/places/use-job-address";
+import type { PlaceForm } from "@/hooks/places/use-place-form";
+import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { useTownAt } from "@/lib/data/places";
-import { addressLabel, streetOfLabel } from "@/lib/booking/address-label";
-import { chooseAddress, useDrafts } from "@/lib/booking/drafts";
+import { isSamePlace } from "@/lib/address/job-address";
 import { mayDiscard } from "@/lib/device/ask";
 import type { Address } from "@/shared/contract";
-import type { Point } from "@/shared/distance";
-import { AddressEditor, isStreetTooLong } from "./address-editor";
+import { DoorFields } from "./door-fields";
+import { PinField } from "./pin-field";
+import { PlaceFields } from "./place-fields";
 
 type Props = { place: JobAddress; onClose: () => void };
+
+/** A street typed over the device's position may be a relative's, across town. */
+function HereOrElsewhere({
+  form,
+  here,
+}: {
+  form: PlaceForm;
+  here: Address;
+}): ReactElement {
+  const t = useT();
+  const isHere = isSamePlace(form.pin, here);
+  return (
+    <ChoiceGroup inline label={t("address.where.label")}>
+      <Chip
+        icon="crosshairs-gps"
+        label={t("address.where.here")}
+        selected={isHere}
+        onPress={() => form.moveTo(here)}
+      />
+      <Chip
+        label={t("address.where.elsewhere")}
+        selected={!isHere}
+        onPress={() => isHere && form.askForTown()}
+      />
+    </ChoiceGroup>
+  );
+}
 
 export function AddressSheet({ place, onClose }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
-  // Held from opening, so that a position fix changes nothing under the customer's hands.
-  const [initial] = useState(place.address);
-  const [pin, setPin] = useState<Point | undefined>(initial);
-  const [typed, setTyped] = useState<string>();
-  const startedStreet = useDrafts(({ street }) => street);
-  const initialTown = useTownAt(initial).data?.label;
-  const town = useTownAt(pin);
-  const street =
-    typed ??
-    (initial && initialTown
-      ? streetOfLabel(initial.label, initialTown)
-      : startedStreet);
-  const ready = pin &&
-    town.data &&
-    (!initial || initialTown) &&
-    !isStreetTooLong(street) && {
-      lat: pin.lat,
-      lng: pin.lng,
-      label: addressLabel(street, town.data.label),
-      countryCode: town.data.countryCode,
-    };
+  const form = useAddressForm(place.address, place.startedStreet);
+  const { detected } = place;
+  const [openedHere] = useState(isSamePlace(place.address, detected));
+  const [finishing, setFinishing] = useState(false);
 
   function choose(address: Address | undefined): void {
-    chooseAddress(address);
+    place.choose(address);
     onClose();
+  }
+
+  async function finish(): Promise<void> {
+    setFinishing(true);
+    const address = await form.finish();
+    setFinishing(false);
+    if (address) choose(address);
   }
 
   return (
     <Sheet
-      title={t("home.address.title")}
-      onClose={async () =>
-        (await mayDiscard(typed !== undefined || pin !== initial)) && onClose()
-      }
+      title={t("address.title")}
+      onClose={async () => (await mayDiscard(form.edited)) && onClose()}
       footer={
-        <Button
-          label={t(pin ? "home.address.use" : "home.address.pickTown")}
-          disabled={!ready}
-          onPress={() => ready && choose(ready)}
-        />
+        <Button label={t("address.use")} loading={finishing} onPress={finish} />
       }
     >
-      {place.detected && place.address !== place.detected && (
+      {detected && place.source !== "detected" && (
         <Row>
           <Chip
             icon="crosshairs-gps"
-            label={t("home.address.useDetected")}
+            label={t("address.useDetected")}
             onPress={() => choose(undefined)}
           />
         </Row>
       )}
-      <AddressEditor
-        street={street}
-        onStreet={setTyped}
-        town={town.data?.label}
-        onTown={setPin}
-      />
-      <FailureBanner error={town.error} />
-      {pin && (
-        <>
-          <PlaceMap pin={pin} onMovePin={setPin} />
-          <AppText variant="caption" muted>
-            {t("home.address.movePin")}
-          </AppText>
-        </>
-      )}
-      {place.earlier.length > 0 && (
-        <GroupLabel label={t("home.address.earlier")} />
-      )}
+      <PlaceFields form={form.place}>
+        {detected && openedHere && form.place.street !== "" && (
+          <HereOrElsewhere form={form.place} here={detected} />
+        )}
+      </PlaceFields>
+      <PinField form={form.place} />
+      <DoorFields form={form.door} />
+      {place.earlier.length > 0 && <GroupLabel label={t("address.earlier")} />}
       {place.earlier.map((address) => (
         <SettingsRow
           key={`${address.lat},${address.lng},${address.label}`}
           icon="history"
           tone="neutral"
           title={formats.userText(address.label)}
+          caption={[address.personOnSite?.name, address.directions]
+            .flatMap((text) => (text ? formats.userText(text) : []))
+            .join(" · ")}
           onPress={() => choose(address)}
         />
       ))}

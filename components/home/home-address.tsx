@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { AddressEditor } from "@/components/address/address-editor";
 import { AddressRow } from "@/components/address/address-row";
 import { AddressSheet } from "@/components/address/address-sheet";
+import { PlaceFields } from "@/components/address/place-fields";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -9,19 +9,52 @@ import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { useConnection } from "@/hooks/use-connection";
 import { useFormats } from "@/hooks/use-formats";
-import { useJobAddress } from "@/hooks/places/use-job-address";
+import { useJobAddress, type JobAddress } from "@/hooks/places/use-job-address";
+import { usePlaceForm } from "@/hooks/places/use-place-form";
 import { useT } from "@/hooks/use-language";
-import { addressLabel } from "@/lib/booking/address-label";
-import { chooseAddress, useDrafts } from "@/lib/booking/drafts";
+import type { AddressDraft } from "@/lib/address/address-draft";
+import { keepStartedStreet } from "@/lib/address/chosen-address";
 import { openSystemSettings } from "@/lib/device/links";
 
 const EARLIER_SHOWN = 3;
+
+/** Picking a town is enough. The button is for a pasted pin, or a street typed after the town. */
+function FirstAddress({ place }: { place: JobAddress }): ReactElement {
+  const t = useT();
+  const form = usePlaceForm(undefined, { startedStreet: place.startedStreet });
+
+  async function finish(draft?: AddressDraft): Promise<void> {
+    const address = await form.finish(draft);
+    if (address) place.choose(address);
+  }
+
+  return (
+    <Card>
+      <PlaceFields
+        form={{
+          ...form,
+          setStreet(street) {
+            form.setStreet(street);
+            keepStartedStreet(street);
+          },
+          pickTown(town) {
+            const draft = form.pickTown(town);
+            void finish(draft);
+            return draft;
+          },
+        }}
+      />
+      {form.pin && (
+        <Button compact label={t("address.use")} onPress={() => finish()} />
+      )}
+    </Card>
+  );
+}
 
 export function HomeAddress(): ReactElement {
   const t = useT();
   const formats = useFormats();
   const place = useJobAddress();
-  const street = useDrafts((drafts) => drafts.street);
   const online = useConnection() === "online";
   const [editing, setEditing] = useState(false);
   const { address, denied, detected, locating, source } = place;
@@ -36,7 +69,9 @@ export function HomeAddress(): ReactElement {
         <Banner
           tone="caution"
           icon="map-marker-off-outline"
-          message={t(denied ? "home.locationDenied" : "home.locationUnknown")}
+          message={t(
+            denied ? "address.locationDenied" : "address.locationUnknown",
+          )}
         >
           {denied ? (
             openSystemSettings && (
@@ -44,7 +79,7 @@ export function HomeAddress(): ReactElement {
                 compact
                 variant="outlined"
                 tone="caution"
-                label={t("home.openSettings")}
+                label={t("address.openSettings")}
                 onPress={openSystemSettings}
               />
             )
@@ -59,21 +94,10 @@ export function HomeAddress(): ReactElement {
           )}
         </Banner>
       )}
-      {address || (locating && !street) ? (
+      {address || (locating && !place.startedStreet) ? (
         <AddressRow place={place} onPress={() => setEditing(true)} />
       ) : (
-        <Card>
-          <AddressEditor
-            street={street}
-            onStreet={(typed) => useDrafts.setState({ street: typed })}
-            onTown={(town) =>
-              chooseAddress({
-                ...town,
-                label: addressLabel(street, town.label),
-              })
-            }
-          />
-        </Card>
+        <FirstAddress place={place} />
       )}
       {unlocated && others.length > 0 && (
         <Row wrap>
@@ -82,7 +106,7 @@ export function HomeAddress(): ReactElement {
               key={index}
               icon="history"
               label={formats.userText(other.label)}
-              onPress={() => chooseAddress(other)}
+              onPress={() => place.choose(other)}
             />
           ))}
         </Row>

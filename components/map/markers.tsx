@@ -4,7 +4,7 @@ import { useAppTheme } from "@/hooks/use-app-theme";
 import type { Point } from "@/shared/distance";
 
 export type MapProps = {
-  pin: Point;
+  pin: Point & { approximate?: boolean };
   /** With it, a tap or a drag moves the pin. */
   onMovePin?: (pin: Point) => void;
   provider?: Point;

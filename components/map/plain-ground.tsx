@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from "react-native";
 import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useT } from "@/hooks/use-language";
-import { useNearbyTowns } from "@/hooks/places/use-nearby-towns";
+import { useNearbyTowns } from "@/lib/data/places";
 import {
   placeTownLabels,
   roundKmWithin,

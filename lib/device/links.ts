@@ -1,6 +1,7 @@
 import { openSettings, openURL } from "expo-linking";
 import { Platform } from "react-native";
 import { t } from "@/lib/i18n";
+import type { Address } from "@/shared/contract";
 import type { Point } from "@/shared/distance";
 import { showToast } from "./toast";
 
@@ -23,14 +24,25 @@ export const openDialler = (number: string): Promise<boolean> =>
 export const openSms = (number: string): Promise<boolean> =>
   tryToOpen(`sms:${dialable(number)}`);
 
-/** Goes by the pin, since the label may name no more than a town. */
-export async function openInMaps({ lat, lng }: Point): Promise<boolean> {
+/** Goes by the pin. An approximate one is not the door, so the maps app then looks up the typed address. */
+export async function openInMaps({
+  lat,
+  lng,
+  label,
+  approximate,
+}: Point & Partial<Address>): Promise<boolean> {
   const pin = `${lat.toFixed(6)},${lng.toFixed(6)}`;
-  if (Platform.OS === "ios") return tryToOpen(`maps://?daddr=${pin}`);
-  if (Platform.OS === "android") return tryToOpen(`geo:${pin}?q=${pin}`);
+  const typed = approximate && label ? encodeURIComponent(label) : undefined;
+  if (Platform.OS === "ios") return tryToOpen(`maps://?daddr=${typed ?? pin}`);
+  if (Platform.OS === "android")
+    return tryToOpen(`geo:${pin}?q=${typed ?? pin}`);
   // Browsers have no maps app. A new tab leaves this one reporting the trip.
-  const url = `https://www.openstreetmap.org/directions?to=${pin}`;
-  window.open(url, "_blank", "noopener,noreferrer");
+  const page = typed ? `search?query=${typed}` : `directions?to=${pin}`;
+  window.open(
+    `https://www.openstreetmap.org/${page}`,
+    "_blank",
+    "noopener,noreferrer",
+  );
   return true;
 }
 

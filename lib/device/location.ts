@@ -1,6 +1,7 @@
 import * as Location from "expo-location";
 import { MINUTE, SECOND } from "@/shared/durations";
 import { toPermissionState } from "./permission-state";
+import type { MeasuredFix } from "./measured-fix";
 import type { Fix, PermissionState } from "./types";
 
 const FIX_TIMEOUT = 4 * SECOND;
@@ -37,13 +38,14 @@ function freshPosition(): Promise<Location.LocationObject | null> {
 /** Answers within about 4 s and never throws: undefined without permission or a recent fix. */
 export async function findPosition(
   maxAgeMs = MINUTE,
-): Promise<Fix | undefined> {
+): Promise<MeasuredFix | undefined> {
   try {
     const position =
       (await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs })) ??
       (await freshPosition()) ??
       (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_FALLBACK }));
-    return position ? toFix(position) : undefined;
+    if (!position) return undefined;
+    return { ...toFix(position), accuracyMetres: position.coords.accuracy };
   } catch {
     return undefined;
   }

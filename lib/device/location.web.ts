@@ -1,23 +1,25 @@
 // expo-location's web side accepts cached fixes of any age and drops watch updates, so this uses the browser directly.
 import { MINUTE, SECOND } from "@/shared/durations";
+import type { MeasuredFix } from "./measured-fix";
 import type { Fix, PermissionState } from "./types";
 
 const FIX_TIMEOUT = 4 * SECOND;
 
 /** Browsers disagree on the epoch of a position's timestamp, and `maximumAge` already bounds its age. */
-const toFix = ({ coords }: GeolocationPosition): Fix => ({
+const toFix = ({ coords }: GeolocationPosition): MeasuredFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   takenAt: Date.now(),
+  accuracyMetres: coords.accuracy,
 });
 
 /** Safari keeps reporting "prompt" after the person has answered. */
 let answer: PermissionState = "undetermined";
 
 /** The latest fix of a running watch, during which Chrome lets other requests time out. */
-let watched: Fix | undefined;
+let watched: MeasuredFix | undefined;
 
-function locate(maximumAge: number): Promise<Fix | undefined> {
+function locate(maximumAge: number): Promise<MeasuredFix | undefined> {
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
       (position) => {
@@ -45,7 +47,7 @@ export async function askLocationPermission(): Promise<PermissionState> {
 
 export async function findPosition(
   maxAgeMs = MINUTE,
-): Promise<Fix | undefined> {
+): Promise<MeasuredFix | undefined> {
   if ((await locationPermission()) !== "granted") return undefined;
   if (!watched) return locate(maxAgeMs);
   // A watch is silent while nothing moves, but also while the page is hidden.

@@ -30,6 +30,21 @@ export const addressSchema = z
   .meta({ id: "Address" });
 export type Address = z.infer<typeof addressSchema>;
 
+const foundTownSchema = addressSchema
+  .pick({ lat: true, lng: true, label: true, countryCode: true })
+  .extend({
+    street: z
+      .string()
+      .optional()
+      .describe("What the search held besides the town, postcode included."),
+    wholeAddress: z
+      .literal(true)
+      .optional()
+      .describe("The search is plainly an address in this town."),
+  })
+  .meta({ id: "FoundTown" });
+export type FoundTown = z.infer<typeof foundTownSchema>;
+
 export const offsetsSchema = z
   .array(z.object({ from: instantField, minutes: z.int() }))
   .meta({ id: "Offsets" });
@@ -47,10 +62,13 @@ export const placeRoutes = {
   },
   "GET /geo/towns": {
     summary:
-      "Find towns by the start of their name; those in `country` come first. A search in another script than Latin that finds nothing is refused with that reason",
+      "Find towns by the start of their name, or in a whole address; those in `country` or near `lat` and `lng` are preferred. A search in another script than Latin that finds nothing is refused with that reason",
     access: ["customer", "provider", "operator"],
-    query: z.object({ q: optionalText(100), country: countryField.optional() }),
-    reply: listOf(addressSchema),
+    query: pointQuery.partial().extend({
+      q: optionalText(LIMITS.addressLength),
+      country: countryField.optional(),
+    }),
+    reply: listOf(foundTownSchema),
   },
   "GET /geo/nearby": {
     summary: "The towns around a point, by name alone, for the plain map",

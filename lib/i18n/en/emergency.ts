@@ -5,6 +5,7 @@ export const emergency = {
     here: "Where you are now",
     last: "Where you last were",
     region: "From your phone's region setting",
+    address: "Where your chosen address is",
     chosen: "Chosen by you",
   },
   hint: "A tap opens the dialler. Nothing is called until you press call.",

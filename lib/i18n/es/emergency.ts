@@ -7,6 +7,7 @@ export const emergency: Area<"emergency"> = {
     here: "Donde estás ahora",
     last: "Última ubicación conocida",
     region: "Según la región del teléfono",
+    address: "Donde está la dirección elegida",
     chosen: "Elegido por ti",
   },
   hint: "Al tocar se abre el marcador. No se llama hasta que pulses llamar.",

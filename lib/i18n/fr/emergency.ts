@@ -7,6 +7,7 @@ export const emergency: Area<"emergency"> = {
     here: "Là où vous êtes",
     last: "Dernière position connue",
     region: "D'après la région du téléphone",
+    address: "Pays de l’adresse choisie",
     chosen: "Choisi par vous",
   },
   hint: "Un appui ouvre le clavier. C'est vous qui lancez l'appel.",

@@ -1,0 +1,89 @@
+import type { ReactElement } from "react";
+import { Badge } from "@/components/ui/badge";
+import { IconButton } from "@/components/ui/icon-button";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/layout";
+import { Quote } from "@/components/ui/quote";
+import { RowContent } from "@/components/ui/row-content";
+import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
+import { useSessionUser } from "@/lib/data/account";
+import { handOver, openDialler, openInMaps } from "@/lib/device/links";
+import type { Booking } from "@/shared/contract";
+
+const TILE = 40;
+
+/** A booking's address, with what the viewer's role can do about it. It has no box of its own. */
+export function AddressDetails({
+  booking,
+}: {
+  booking: Booking;
+}): ReactElement | null {
+  const t = useT();
+  const formats = useFormats();
+  const role = useSessionUser()?.role;
+  const { address } = booking;
+  if (!address) return null;
+  const { personOnSite: person } = address;
+  const isStaff = role !== "customer";
+
+  return (
+    <>
+      <RowContent
+        leading={
+          <IconTile icon="map-marker-outline" tone="neutral" size={TILE} />
+        }
+        title={formats.userText(address.label)}
+        trailing={
+          isStaff && (
+            <IconButton
+              icon="directions"
+              tone="brand"
+              label={t("address.openInMaps")}
+              onPress={() => handOver(openInMaps(address))}
+            />
+          )
+        }
+      />
+      {address.approximate && (
+        <Row>
+          <Badge
+            tone="caution"
+            icon="map-marker-question-outline"
+            label={t("address.approximate")}
+          />
+        </Row>
+      )}
+      {address.directions ? (
+        <Quote
+          label={t("address.directions.title")}
+          text={address.directions}
+        />
+      ) : null}
+      {person && (
+        <RowContent
+          leading={
+            <IconTile icon="account-outline" tone="neutral" size={TILE} />
+          }
+          title={formats.userText(person.name)}
+          caption={[
+            t("address.person.title"),
+            person.phone && formats.ltr(person.phone),
+          ]
+            .filter(Boolean)
+            .join(" · ")}
+          trailing={
+            isStaff && person.phone ? (
+              <IconButton
+                icon="phone-outline"
+                tone="brand"
+                label={t("address.person.call", { name: person.name })}
+                onPress={() => handOver(openDialler(person.phone))}
+              />
+            ) : null
+          }
+        />
+      )}
+    </>
+  );
+}
