@@ -1,10 +1,8 @@
-/** Builds dist/server.js, then the blank database and dist/web unless they are up to date. */
+/** Builds dist/web, unless it is up to date. */
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, gzipSync } from "node:zlib";
-import { build } from "esbuild";
-import { BLANK_DATABASE, startEngine } from "@/server/db/embedded/engine";
 import { WEB_ROOT } from "@/server/package-root";
 import { runTool } from "./support/run";
 
@@ -27,19 +25,6 @@ const WEB_SOURCES = [
 const WEB_STAMP = "dist/web.stamp";
 const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
 
-await build({
-  entryPoints: ["server/cli/main.ts"],
-  outfile: "dist/server.js",
-  bundle: true,
-  packages: "external",
-  platform: "node",
-  format: "esm",
-  target: "node20",
-  logLevel: "warning",
-});
-
-if (!fs.existsSync(BLANK_DATABASE)) await buildBlankDatabase();
-
 const stamp = fingerprint(WEB_SOURCES.filter(fs.existsSync).flatMap(filesIn));
 const isCurrent =
   fs.existsSync(WEB_ROOT) &&
@@ -48,17 +33,6 @@ const isCurrent =
 if (!isCurrent) {
   await buildWebApp();
   fs.writeFileSync(WEB_STAMP, stamp);
-}
-
-async function buildBlankDatabase(): Promise<void> {
-  const engine = await startEngine();
-  const archive = await engine.dumpDataDir("gzip");
-  await engine.close();
-  fs.writeFileSync(
-    `${BLANK_DATABASE}.partial`,
-    Buffer.from(await archive.arrayBuffer()),
-  );
-  fs.renameSync(`${BLANK_DATABASE}.partial`, BLANK_DATABASE);
 }
 
 /** Built beside the old one, which a running server goes on serving until the new one is whole. */

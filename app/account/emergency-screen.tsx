@@ -7,12 +7,12 @@ import { Chip } from "@/components/ui/chip";
 import { ChoiceGroup } from "@/components/ui/choice-row";
 import { Screen } from "@/components/ui/screen";
 import { useAddressCountry } from "@/hooks/places/use-address-country";
+import { useLanguage, useT } from "@/hooks/use-language";
 import {
   useDeviceCountry,
+  useEmergencyContacts,
   type FoundCountry,
-} from "@/hooks/places/use-device-country";
-import { useLanguage, useT } from "@/hooks/use-language";
-import { useEmergencyContacts } from "@/lib/data/emergency";
+} from "@/lib/data/emergency";
 import { countryName } from "@/lib/format/country-name";
 
 export function EmergencyScreen(): ReactElement {

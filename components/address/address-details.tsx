@@ -5,6 +5,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/layout";
 import { Quote } from "@/components/ui/quote";
 import { RowContent } from "@/components/ui/row-content";
+import { useFormatPhone } from "@/hooks/use-format-phone";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useSessionUser } from "@/lib/data/account";
@@ -21,6 +22,7 @@ export function AddressDetails({
 }): ReactElement | null {
   const t = useT();
   const formats = useFormats();
+  const formatPhone = useFormatPhone();
   const role = useSessionUser()?.role;
   const { address } = booking;
   if (!address) return null;
@@ -68,7 +70,7 @@ export function AddressDetails({
           title={formats.userText(person.name)}
           caption={[
             t("address.person.title"),
-            person.phone && formats.ltr(person.phone),
+            person.phone && formatPhone(person.phone),
           ]
             .filter(Boolean)
             .join(" · ")}

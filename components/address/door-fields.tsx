@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { PhoneInput } from "@/components/auth/phone-field";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
@@ -36,13 +37,11 @@ export function DoorFields({ form }: { form: DoorForm }): ReactElement {
             autoComplete="off"
             {...form.field("name")}
           />
-          <TextField
+          <PhoneInput
             label={t("address.person.phone")}
             hint={t("address.person.hint")}
-            ltr
-            inputMode="tel"
             autoComplete="off"
-            {...form.field("phone")}
+            {...form.phoneField}
           />
         </>
       ) : (

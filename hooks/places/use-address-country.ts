@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useChosenAddress } from "@/lib/address/chosen-address";
+import type { FoundCountry } from "@/lib/data/emergency";
 import { earlierAddressesQuery } from "@/lib/data/places";
 import { NO_COUNTRY } from "@/lib/stores/last-country";
-import type { FoundCountry } from "./use-device-country";
 
 /** The country of the address that a customer chose or last booked for, from what the device already holds. */
 export function useAddressCountry(): FoundCountry | undefined {

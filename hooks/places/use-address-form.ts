@@ -16,14 +16,14 @@ export function useAddressForm(
   startedStreet?: string,
 ): AddressForm {
   const place = usePlaceForm(address, { startedStreet });
-  const door = useDoorForm(address);
+  const door = useDoorForm(address, place.countryCode);
   return {
     place,
     door,
     edited: place.edited || door.edited,
     async finish() {
       const where = await place.finish();
-      const atDoor = where && (await door.finish(where.countryCode));
+      const atDoor = where && (await door.finish());
       return atDoor && { ...where, ...atDoor };
     },
   };

@@ -1,31 +1,43 @@
 import { useState } from "react";
 import { useT } from "@/hooks/use-language";
 import { failureText } from "@/lib/api/failure";
-import { deviceRegion } from "@/lib/device/locale";
+import { mayKeepPhone } from "@/lib/forms/doubtful-phone";
 import { loadFormRules } from "@/lib/forms/load-rules";
+import { emptyPhone, type TypedPhone } from "@/lib/forms/typed-phone";
+import { NO_COUNTRY } from "@/lib/stores/last-country";
 import type { Address } from "@/shared/contract";
 import { codePointCount, LIMITS } from "@/shared/limits";
 
 type Door = Pick<Address, "directions" | "personOnSite">;
-type Field = "directions" | "name" | "phone";
+const FIELDS = ["directions", "name", "phone"] as const;
+type Field = (typeof FIELDS)[number];
+type Focusable = { focus: () => void };
+type FieldProps = { error?: string; ref: (input: Focusable | null) => void };
 
 export type DoorForm = {
   /** Props for a `TextField`. */
-  field: (name: Field) => {
+  field: (name: "directions" | "name") => FieldProps & {
     value: string;
-    error: string | undefined;
     onChangeText: (text: string) => void;
+  };
+  /** Props for a `PhoneInput`. */
+  phoneField: FieldProps & {
+    typed: TypedPhone;
+    onType: (typed: TypedPhone) => void;
   };
   hasPerson: boolean;
   addPerson: () => void;
   removePerson: () => void;
   edited: boolean;
-  /** A number without a calling code is read in `countryCode`. Undefined while a field is wrong, which the form then shows. */
-  finish: (countryCode: string) => Promise<Door | undefined>;
+  /** Undefined while a field is wrong, which the form then shows. */
+  finish: () => Promise<Door | undefined>;
 };
 
-/** The directions and the person on site of an address. */
-export function useDoorForm(address: Door | undefined): DoorForm {
+/** The directions and the person on site of an address. Their number is read in `countryCode` until another is picked. */
+export function useDoorForm(
+  address: Door | undefined,
+  countryCode = NO_COUNTRY,
+): DoorForm {
   const t = useT();
   const [opened] = useState<Record<Field, string>>({
     directions: address?.directions ?? "",
@@ -33,32 +45,44 @@ export function useDoorForm(address: Door | undefined): DoorForm {
     phone: address?.personOnSite?.phone ?? "",
   });
   const [values, setValues] = useState(opened);
+  const [pickedCountry, setPickedCountry] = useState<string>();
   const [hasPerson, setHasPerson] = useState(opened.name !== "");
   const [errors, setErrors] = useState<Partial<Record<Field, string>>>({});
+  const [inputs] = useState(() => new Map<Field, Focusable | null>());
+  const country =
+    pickedCountry ??
+    (countryCode === NO_COUNTRY ? emptyPhone().country : countryCode);
+
+  function set(name: Field, text: string): void {
+    setValues((before) => ({ ...before, [name]: text }));
+    setErrors((before) => ({ ...before, [name]: undefined }));
+  }
+
+  const propsOf = (name: Field): FieldProps => ({
+    error: errors[name],
+    ref: (input) => void inputs.set(name, input),
+  });
 
   const tooLong = (text: string, limit: number): string | undefined =>
     codePointCount(text) > limit ? t("errors.tooLong", { limit }) : undefined;
 
-  async function readPhone(
-    countryCode: string,
-  ): Promise<{ phone?: string; error?: string }> {
+  async function readPhone(): Promise<{ phone?: string; error?: string }> {
     if (opened.phone && values.phone === opened.phone) return opened;
     try {
-      const { toE164 } = await loadFormRules();
-      const phone =
-        toE164(values.phone, countryCode) ??
-        toE164(values.phone, deviceRegion());
-      return phone ? { phone } : { error: t("address.person.badPhone") };
+      const phone = (await loadFormRules()).toE164(values.phone, country);
+      return phone && (await mayKeepPhone(phone))
+        ? { phone }
+        : { error: t("auth.phoneRule") };
     } catch (failure) {
       return { error: failureText(failure, t) };
     }
   }
 
-  async function finish(countryCode: string): Promise<Door | undefined> {
+  async function finish(): Promise<Door | undefined> {
     const directions = values.directions.trim();
     const name = values.name.trim();
     const named = Boolean(name || values.phone.trim());
-    const { phone, error } = named ? await readPhone(countryCode) : {};
+    const { phone, error } = named ? await readPhone() : {};
     const found = {
       directions: tooLong(directions, LIMITS.directionsLength),
       name:
@@ -68,7 +92,9 @@ export function useDoorForm(address: Door | undefined): DoorForm {
       phone: error,
     };
     setErrors(found);
-    if (Object.values(found).some(Boolean)) return undefined;
+    const faulty = FIELDS.find((field) => found[field]);
+    // Focusing it scrolls it into view.
+    if (faulty) return void inputs.get(faulty)?.focus();
     return {
       ...(directions && { directions }),
       ...(phone && { personOnSite: { name, phone } }),
@@ -77,19 +103,24 @@ export function useDoorForm(address: Door | undefined): DoorForm {
 
   return {
     field: (name) => ({
+      ...propsOf(name),
       value: values[name],
-      error: errors[name],
-      onChangeText(text) {
-        setValues((before) => ({ ...before, [name]: text }));
-        setErrors((before) => ({ ...before, [name]: undefined }));
-      },
+      onChangeText: (text) => set(name, text),
     }),
+    phoneField: {
+      ...propsOf("phone"),
+      typed: { phone: values.phone, country },
+      onType(typed) {
+        set("phone", typed.phone);
+        setPickedCountry(typed.country);
+      },
+    },
     hasPerson,
     addPerson: () => setHasPerson(true),
     removePerson() {
       setHasPerson(false);
-      setValues((before) => ({ ...before, name: "", phone: "" }));
-      setErrors(({ directions }) => ({ directions }));
+      set("name", "");
+      set("phone", "");
     },
     edited: JSON.stringify(values) !== JSON.stringify(opened),
     finish,

@@ -48,6 +48,7 @@ export type PlaceForm = {
   /** It could not be finished, since no town was picked. */
   townMissing: boolean;
   pin?: Point;
+  countryCode?: string;
   approximate: boolean;
   edited: boolean;
   failure: unknown;
@@ -196,6 +197,7 @@ export function usePlaceForm(
     disputed: !searching && disputing.length > 0,
     townMissing: missing === "town",
     pin: draft.pin,
+    countryCode: atPin.data?.countryCode,
     approximate: isApproximate(draft),
     edited: draft !== untouched,
     failure: failure ?? (needsLatin(search.error) ? undefined : search.error),

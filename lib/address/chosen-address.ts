@@ -1,7 +1,7 @@
-import { create } from "zustand";
 import { serverNow } from "@/lib/clock/server-clock";
 import { lastDevicePosition } from "@/lib/data/places";
-import { onSessionEnd, personalStorage } from "@/lib/session/personal-data";
+import { personalStorage } from "@/lib/session/personal-data";
+import { createPersonalStore } from "@/lib/session/personal-store";
 import type { Address } from "@/shared/contract";
 import type { Choice } from "./job-address";
 
@@ -15,11 +15,19 @@ type ChosenAddress = {
   street: string;
 };
 
-export const useChosenAddress = create<ChosenAddress>(() => ({ street: "" }));
+export const useChosenAddress = createPersonalStore<ChosenAddress>(
+  KEY,
+  { street: "" },
+  {
+    partialize: ({ choice, street }) => ({
+      choice: choice && { ...choice, madeAt: undefined },
+      street,
+    }),
+  },
+);
 
 function store(state: ChosenAddress): void {
   useChosenAddress.setState(state, true);
-  personalStorage.setItem(KEY, JSON.stringify(state)).catch(console.warn);
 }
 
 /** Undefined goes back to where the device is. */
@@ -51,15 +59,9 @@ function fromDrafts(json: string): ChosenAddress {
 
 /** Call once, at start-up. */
 export async function restoreChosenAddress(): Promise<void> {
-  onSessionEnd(() => useChosenAddress.setState({ street: "" }, true));
   const [own, drafts] = await Promise.all(
     [KEY, DRAFTS_KEY].map(personalStorage.getItem),
   );
-  if (own) {
-    const { choice, street } = JSON.parse(own) as ChosenAddress;
-    useChosenAddress.setState({
-      choice: choice && { ...choice, madeAt: undefined },
-      street,
-    });
-  } else if (drafts) store(fromDrafts(drafts));
+  await useChosenAddress.start();
+  if (!own && drafts) store(fromDrafts(drafts));
 }

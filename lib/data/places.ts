@@ -100,6 +100,13 @@ export function useZoneAt(
   });
 }
 
+/** Names the device's own position, and remembers its country. */
+export async function placeOfDevice(fix: Point): Promise<Address> {
+  const { label, countryCode } = await fetchTownAt(fix);
+  await rememberCountry(countryCode);
+  return { ...pinOf(fix), label, countryCode };
+}
+
 /** Where the device is, by name, or null without a fix. Unless `allowed`, it asks for the permission first. */
 export const devicePlaceQuery = (allowed: boolean, maxAgeMs = MINUTE) =>
   queryOptions({
@@ -113,14 +120,8 @@ export const devicePlaceQuery = (allowed: boolean, maxAgeMs = MINUTE) =>
       const known = client.getQueryData<Address | null>(queryKey);
       const improves = known?.approximate && !isPoorFix(fix);
       if (known && !improves && isSamePlace(known, fix)) return known;
-      const { label, countryCode } = await fetchTownAt(fix);
-      await rememberCountry(countryCode);
-      return {
-        ...pinOf(fix),
-        label,
-        countryCode,
-        ...(isPoorFix(fix) && { approximate: true }),
-      };
+      const place = await placeOfDevice(fix);
+      return isPoorFix(fix) ? { ...place, approximate: true } : place;
     },
   });
 

@@ -63,8 +63,6 @@ export const address = {
     name: "Their name",
     phone: "Their phone number",
     hint: "The provider calls this number.",
-    badPhone:
-      "Check the number. One from abroad starts with + and its country code.",
     named: "On site: %{name}",
     call: "Call %{name}",
   },

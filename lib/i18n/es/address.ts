@@ -65,8 +65,6 @@ export const address: Area<"address"> = {
     name: "Su nombre",
     phone: "Su teléfono",
     hint: "El profesional llamará a este número.",
-    badPhone:
-      "Revisa el número. Si es de otro país, empieza por + y su prefijo.",
     named: "En el lugar: %{name}",
     call: "Llamar a %{name}",
   },

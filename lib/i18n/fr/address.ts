@@ -67,8 +67,6 @@ export const address: Area<"address"> = {
     name: "Son nom",
     phone: "Son numéro de téléphone",
     hint: "Le prestataire appellera ce numéro.",
-    badPhone:
-      "Vérifiez le numéro. S’il est étranger, commencez par + et l’indicatif.",
     named: "Sur place : %{name}",
     call: "Appeler %{name}",
   },
