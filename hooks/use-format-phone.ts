@@ -1,7 +1,9 @@
+import { useFormRules } from "./use-form-rules";
 import { useFormats } from "./use-formats";
 
 /** Groups a number's digits, and keeps it left to right. In a browser the grouping follows a download. */
 export function useFormatPhone(): (phone: string) => string {
   const { ltr } = useFormats();
-  return ltr; // PENDING
+  const rules = useFormRules();
+  return (phone) => ltr(rules?.formatPhone(phone) ?? phone);
 }

@@ -10,8 +10,9 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { AccountActionKind } from "../../shared/contract/people";
 import type { Language, Role } from "../../shared/vocabulary";
-import { instant, minorUnits } from "./columns";
+import { instant, minorUnits, sequence } from "./columns";
 
 /** How often each code was used. */
 export type CouponUses = Record<string, number>;
@@ -41,6 +42,7 @@ export const users = pgTable(
   },
   (table) => [
     check("users_balance_not_negative", sql`${table.rewardBalanceMinor} >= 0`),
+    index("users_newest").on(table.createdAt, table.id),
     index("users_operators")
       .on(table.id)
       .where(sql`${table.role} = 'operator'`),
@@ -62,6 +64,42 @@ export const sessions = pgTable(
   (table) => [index("sessions_user").on(table.userId)],
 );
 
+/** What operators did to accounts. */
+export const accountActions = pgTable(
+  "account_actions",
+  {
+    id: sequence("id").primaryKey(),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id),
+    kind: text("kind").$type<AccountActionKind>().notNull(),
+    // Null for the server's command line.
+    byUserId: uuid("by_user_id").references(() => users.id),
+    at: instant("at").notNull(),
+  },
+  (table) => [index("account_actions_of_user").on(table.userId, table.id)],
+);
+
+/** What a phone number had used up when its account was deleted or took another. */
+export const formerNumbers = pgTable("former_numbers", {
+  phoneHash: text("phone_hash").primaryKey(),
+  couponUses: jsonb("coupon_uses").$type<CouponUses>().notNull(),
+  referred: boolean("referred").notNull(),
+  // Null once that account is deleted.
+  leftBy: uuid("left_by").references(() => users.id),
+  leftAt: instant("left_at").notNull(),
+});
+
+/** One row at most. */
+export const phoneHashKey = pgTable(
+  "phone_hash_key",
+  {
+    id: boolean("id").primaryKey().default(true),
+    key: text("key").notNull(),
+  },
+  (table) => [check("phone_hash_key_one_row", sql`${table.id}`)],
+);
+
 export const idempotencyKeys = pgTable(
   "idempotency_keys",
   {
@@ -69,7 +107,6 @@ export const idempotencyKeys = pgTable(
       .notNull()
       .references(() => users.id),
     keyHash: text("key_hash").notNull(),
-    requestHash: text("request_hash").notNull(),
     reply: jsonb("reply"),
     createdAt: instant("created_at").notNull(),
   },

@@ -4,8 +4,8 @@ import { formatsFor } from "@/lib/format";
 import { countryName } from "@/lib/format/country-name";
 import { t } from "@/lib/i18n";
 import { useLanguageStore } from "@/lib/stores/language";
-
-const loadFormRules = () => import("./phone-rules"); // PENDING
+import { markFailureShown } from "@/lib/writes/unshown-failures";
+import { loadFormRules } from "./load-rules";
 
 /** Shows the number as it was read, with its country, since a wrong country is the commonest slip. */
 async function askIfRight(phone: string): Promise<boolean> {
@@ -33,8 +33,9 @@ export async function withPhoneCheck<Reply>(
   try {
     return await send();
   } catch (error) {
-    const doubted = phone && failureCode(error) === "phone_doubtful";
-    if (doubted && (await askIfRight(phone))) return send(true);
+    if (!phone || failureCode(error) !== "phone_doubtful") throw error;
+    markFailureShown(error);
+    if (await askIfRight(phone)) return send(true);
     throw error;
   }
 }

@@ -7,7 +7,7 @@ import type { Tx } from "../db/tx";
 const KEPT_FOR = DAY;
 
 type KeyRow = typeof idempotencyKeys.$inferSelect;
-export type KeyedRequest = Pick<KeyRow, "userId" | "keyHash" | "requestHash">;
+export type KeyedRequest = Pick<KeyRow, "userId" | "keyHash">;
 
 const isKey = ({ userId, keyHash }: KeyedRequest) =>
   and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.keyHash, keyHash));

@@ -1,4 +1,4 @@
-import ipaddr from "ipaddr.js";
+import { sql } from "drizzle-orm";
 import type { Pool } from "pg";
 import {
   RateLimiterMemory,
@@ -6,14 +6,22 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from "rate-limiter-flexible";
+import { rateLimits } from "@/drizzle/schema";
+import { SECOND } from "@/shared/durations";
+import { dbOn } from "../db/database";
 import { Failure } from "../failure";
 import { digest } from "./sessions";
+import { createTurns } from "./turns";
 
-/** Timed by the machine's clock, which the library reads itself. So the demo's skips lift no block. */
+/** Timed by the machine's clock, which the library reads itself. So the demo's skips lift no limit. */
 const RATE_LIMITS = {
-  failedPasswords: { points: 10, duration: 15 * 60 },
+  guessesFromNetwork: { points: 10, duration: 15 * 60 },
+  guessesAtPhone: { points: 100, duration: 15 * 60 },
+  guessesWithToken: { points: 10, duration: 15 * 60 },
   registrations: { points: 60, duration: 60 },
   requests: { points: 1200, duration: 60 },
+  visits: { points: 300, duration: 60 },
+  photos: { points: 1200, duration: 60 },
 };
 
 export class RateLimited extends Failure {
@@ -22,80 +30,98 @@ export class RateLimited extends Failure {
   }
 }
 
+type PasswordCheck = () => Promise<boolean>;
+type Count = [limiter: RateLimiterAbstract, key: string];
+
 export type RateLimits = {
   countRequest(userId: string): Promise<void>;
-  countRegistration(ipAddress: string): Promise<void>;
-  /** Runs a password check, and counts it against the phone unless it passes. */
-  guardPassword(phone: string, check: () => Promise<boolean>): Promise<boolean>;
-  forgetFailedPasswords(phone: string): Promise<void>;
+  /** A request without a token. Photos have their own count, since an image is always fetched without one. */
+  countAnonymous(network: string, kind: "visits" | "photos"): Promise<void>;
+  countRegistration(network: string): Promise<void>;
+  /** Runs the check, and counts it against the phone and the network unless it passes. */
+  guardSignIn(
+    phone: string,
+    network: string,
+    check: PasswordCheck,
+  ): Promise<boolean>;
+  /** The same for someone signed in, whom nobody else's guesses can hold up. */
+  guardOwnPassword(tokenHash: string, check: PasswordCheck): Promise<boolean>;
+  forgetFailedSignIns(phone: string): Promise<void>;
 };
-
-export function createRateLimits(pool: Pool): RateLimits {
-  const store = {
-    storeClient: pool,
-    storeType: "pool",
-    tableName: "rate_limits",
-    tableCreated: true,
-  };
-  const passwords = new RateLimiterPostgres({
-    ...store,
-    ...RATE_LIMITS.failedPasswords,
-    keyPrefix: "password",
-  });
-  const registrations = new RateLimiterPostgres({
-    ...store,
-    ...RATE_LIMITS.registrations,
-    keyPrefix: "registration",
-  });
-  // Counted by each server alone: a shared count would add a write to every request.
-  const requests = new RateLimiterMemory(RATE_LIMITS.requests);
-
-  const lastChecks = new Map<string, Promise<unknown>>();
-
-  // Counted first and cleared on success, so that guesses sent to several servers cannot all get in.
-  async function countedCheck(key: string, check: () => Promise<boolean>) {
-    await consume(passwords, key);
-    const passed = await check();
-    if (passed) await passwords.delete(key);
-    return passed;
-  }
-
-  return {
-    countRequest: (userId) => consume(requests, userId),
-    countRegistration: (ipAddress) =>
-      consume(registrations, digest(subscriberOf(ipAddress))),
-    guardPassword(phone, check) {
-      // One at a time, or right passwords sent together would count as failures while they waited.
-      const key = digest(phone);
-      const run = () => countedCheck(key, check);
-      const turn = lastChecks.get(key)?.then(run, run) ?? run();
-      lastChecks.set(key, turn);
-      return turn.finally(() => {
-        if (lastChecks.get(key) === turn) lastChecks.delete(key);
-      });
-    },
-    forgetFailedPasswords: async (phone) =>
-      void (await passwords.delete(digest(phone))),
-  };
-}
-
-/** One IPv6 subscriber has a whole /64, and some proxies add the client's port to its address. */
-function subscriberOf(ipAddress: string): string {
-  const host = ipAddress.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, "$1$2");
-  if (!ipaddr.isValid(host)) return host;
-  const address = ipaddr.process(host);
-  return address.toByteArray().slice(0, 8).join(".");
-}
 
 async function consume(
   limiter: RateLimiterAbstract,
   key: string,
 ): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (refusal) {
-    throw refusal instanceof RateLimiterRes
-      ? new RateLimited(Math.ceil(refusal.msBeforeNext / 1000))
-      : refusal;
+  const count = () =>
+    limiter.consume(key).catch((refusal: unknown) => {
+      if (refusal instanceof RateLimiterRes) return refusal;
+      throw refusal;
+    });
+  let counted = await count();
+  // A count that ends later than its whole length began before the clock was set back.
+  if (counted.msBeforeNext > limiter.duration * SECOND) {
+    await limiter.delete(key);
+    counted = await count();
   }
+  if (counted.consumedPoints > limiter.points)
+    throw new RateLimited(Math.ceil(counted.msBeforeNext / SECOND));
+}
+
+/** Counted first and cleared on success, so that guesses sent to several servers cannot all get in. */
+async function countedCheck(
+  counts: Count[],
+  check: PasswordCheck,
+): Promise<boolean> {
+  for (const [limiter, key] of counts) await consume(limiter, key);
+  const passed = await check();
+  if (passed) for (const [limiter, key] of counts) await limiter.delete(key);
+  return passed;
+}
+
+export function createRateLimits(pool: Pool): RateLimits {
+  const stored = (name: keyof typeof RATE_LIMITS) =>
+    new RateLimiterPostgres({
+      ...RATE_LIMITS[name],
+      keyPrefix: name,
+      storeClient: pool,
+      storeType: "pool",
+      tableName: "rate_limits",
+      tableCreated: true,
+    });
+  const fromNetwork = stored("guessesFromNetwork");
+  const atPhone = stored("guessesAtPhone");
+  const withToken = stored("guessesWithToken");
+  const registrations = stored("registrations");
+  // Counted by each server alone: a shared count would add a write to every request.
+  const requests = new RateLimiterMemory(RATE_LIMITS.requests);
+  const anonymous = {
+    visits: new RateLimiterMemory(RATE_LIMITS.visits),
+    photos: new RateLimiterMemory(RATE_LIMITS.photos),
+  };
+  // One check at a time, or right passwords sent together would count as failures while they waited.
+  const inTurn = createTurns();
+
+  return {
+    countRequest: (userId) => consume(requests, userId),
+    countAnonymous: (network, kind) => consume(anonymous[kind], network),
+    countRegistration: (network) => consume(registrations, digest(network)),
+    guardSignIn(phone, network, check) {
+      // In this order, a network that is being refused uses up nothing of the phone's count.
+      const counts: Count[] = [
+        [fromNetwork, `${digest(phone)} ${digest(network)}`],
+        [atPhone, digest(phone)],
+      ];
+      return inTurn(phone, () => countedCheck(counts, check));
+    },
+    guardOwnPassword: (tokenHash, check) =>
+      inTurn(tokenHash, () =>
+        countedCheck([[withToken, digest(tokenHash)]], check),
+      ),
+    async forgetFailedSignIns(phone) {
+      await dbOn(pool)
+        .delete(rateLimits)
+        .where(sql`strpos(${rateLimits.key}, ${digest(phone)}) > 0`);
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { sessions, users } from "@/drizzle/schema";
+import { DAY, HOUR } from "@/shared/durations";
 import type { Role } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
 import { arg, isAnyOf, prepared } from "../db/prepared";
@@ -10,13 +11,18 @@ import { Failure } from "../failure";
 export type Person = { id: string; role: Role };
 export type Caller = Person & { tokenHash: string };
 
+/** Staff see other people's addresses, so a phone left in a drawer must not stay signed in. */
+const STAFF_TOKEN_LAPSE = 90 * DAY;
+/** Recording every use would add a write to every request. */
+const RECORD_USE_EVERY = HOUR;
+
 /** For secrets with too much entropy to guess, which need no slow hash. */
 export const digest = (secret: string): string =>
   createHash("sha256").update(secret).digest("base64url");
 
 const selectCaller = prepared((db) =>
   db
-    .select({ id: users.id, role: users.role })
+    .select({ id: users.id, role: users.role, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, arg("tokenHash"))),
@@ -36,12 +42,40 @@ export const bearerToken = (
 export async function authenticate(
   db: Db,
   token: string | undefined,
+  now = Date.now(), // PENDING
 ): Promise<Caller> {
   if (!token) throw new Failure("unauthenticated");
   const tokenHash = digest(token);
-  const [person] = await selectCaller(db, { tokenHash });
-  if (!person) throw new Failure("unauthenticated");
-  return { ...person, tokenHash };
+  const [session] = await selectCaller(db, { tokenHash });
+  if (!session) throw new Failure("unauthenticated");
+  const { id, role, lastUsedAt } = session;
+  const unusedFor = now - (lastUsedAt ?? now);
+  if (role !== "customer" && unusedFor >= STAFF_TOKEN_LAPSE)
+    throw new Failure("unauthenticated");
+  if (Math.abs(unusedFor) >= RECORD_USE_EVERY)
+    await recordUse(db, tokenHash, now);
+  return { id, role, tokenHash };
+}
+
+/** A database that cannot be written to must still answer reads, and the next request tries again. */
+async function recordUse(
+  db: Db,
+  tokenHash: string,
+  now: number,
+): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ lastUsedAt: now })
+    .where(eq(sessions.tokenHash, tokenHash))
+    .catch(() => undefined);
+}
+
+/** Tokens from before use was recorded count as used now, so that an upgrade signs nobody out. */
+export async function dateOlderSessions(db: Db, now: number): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ lastUsedAt: now })
+    .where(isNull(sessions.lastUsedAt));
 }
 
 export async function liveTokenHashes(
@@ -57,7 +91,12 @@ export async function openSession(tx: Tx, userId: string): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   await tx.db
     .insert(sessions)
-    .values({ tokenHash: digest(token), userId, createdAt: tx.now() });
+    .values({
+      tokenHash: digest(token),
+      userId,
+      createdAt: tx.now(),
+      lastUsedAt: tx.now(),
+    });
   return token;
 }
 

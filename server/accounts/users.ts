@@ -55,11 +55,20 @@ const selectForUpdate = prepared((db) =>
     .for("no key update"),
 );
 
-/** Lines up everything that spends a user's credit, counts their bookings or changes their credentials. */
+/**
+ * For a user's own request. Lines up everything that spends their credit, counts their bookings or
+ * changes their credentials, and refuses a request that a deletion or a block has overtaken.
+ */
 export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
   const [user] = await selectForUpdate(tx.db, { id });
-  if (!user) throw new Failure("unauthenticated");
+  if (!user || user.blockedAt !== null) throw new Failure("unauthenticated");
   return user;
+}
+
+/** The same lock on somebody else's account, which may be blocked. */
+export async function lockAccount(tx: Tx, id: string): Promise<UserRow> {
+  const [user] = await selectForUpdate(tx.db, { id });
+  return found(user);
 }
 
 type NewUser = Pick<
@@ -110,14 +119,18 @@ export async function eraseUser(tx: Tx, id: string): Promise<void> {
     phone: null,
     passwordHash: null,
     referralCode: null,
+    earlierCouponUses: {},
     deletionRequestedAt: tx.now(),
   });
 }
 
+/** Those who can sign in. */
 export async function countOperators(db: Db): Promise<number> {
   const [row] = await db
     .select({ operators: count() })
     .from(users)
-    .where(and(sql`${users.role} = 'operator'`, isLive));
+    .where(
+      and(sql`${users.role} = 'operator'`, isLive, isNull(users.blockedAt)),
+    );
   return row?.operators ?? 0;
 }

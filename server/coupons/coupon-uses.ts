@@ -1,5 +1,14 @@
-import { and, eq, sql } from "drizzle-orm";
-import { bookings, coupons, type CouponRow } from "@/drizzle/schema";
+import { and, count, eq, isNotNull, or, sql } from "drizzle-orm";
+import {
+  bookings,
+  coupons,
+  users,
+  type CouponRow,
+  type CouponUses,
+  type UserRow,
+} from "@/drizzle/schema";
+import { toIso } from "@/shared/durations";
+import type { FailureCode, FailureDetails } from "@/shared/failures";
 import { isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import { arg, prepared } from "../db/prepared";
@@ -8,6 +17,7 @@ import { Failure } from "../failure";
 
 const withCode = eq(bookings.couponCode, arg("code"));
 const ofCustomer = eq(bookings.customerId, arg("customerId"));
+const isCompleted = sql`${bookings.status} = 'completed'`;
 
 // One statement, so that a booking completing meanwhile is counted exactly once.
 const selectUses = prepared((db) =>
@@ -15,18 +25,23 @@ const selectUses = prepared((db) =>
     .select({
       coupon: coupons,
       held: db.$count(bookings, and(withCode, isOpenAt(arg("now")))),
-      byCustomer: db.$count(
+      heldByCustomer: db.$count(
         bookings,
-        and(
-          withCode,
-          ofCustomer,
-          sql`(${bookings.status} = 'completed' or ${isOpenAt(arg("now"))})`,
-        ),
+        and(withCode, ofCustomer, isOpenAt(arg("now"))),
       ),
+      usedByCustomer: db.$count(
+        bookings,
+        and(withCode, ofCustomer, isCompleted),
+      ),
+      earlierUses: users.earlierCouponUses,
     })
     .from(coupons)
+    .leftJoin(users, eq(users.id, arg("customerId")))
     .where(eq(coupons.code, arg("code"))),
 );
+
+const refusal = (code: FailureCode, details: FailureDetails): Failure =>
+  new Failure(code, undefined, undefined, details);
 
 /** Held until the booking that uses it is stored, so that its limits hold. */
 export async function lockCoupon(tx: Tx, code: string): Promise<void> {
@@ -46,17 +61,44 @@ export async function judgeCoupon(
   now: number,
 ): Promise<CouponRow> {
   const [uses] = await selectUses(db, { code, customerId, now });
-  if (!uses || now < uses.coupon.validFrom) throw new Failure("coupon_unknown");
-  const { coupon, held, byCustomer } = uses;
-  if (now > coupon.validTo) throw new Failure("coupon_expired");
-  if (
-    coupon.usedCount + held >= coupon.maxUses ||
-    byCustomer >= coupon.perUserLimit
-  )
-    throw new Failure("coupon_used_up");
-  if (priceMinor < coupon.minOrderMinor)
-    throw new Failure("coupon_minimum_not_met");
+  if (!uses) throw new Failure("coupon_unknown");
+  const { coupon, held, heldByCustomer, usedByCustomer, earlierUses } = uses;
+  const { validFrom, validTo, minOrderMinor } = coupon;
+  if (now < validFrom)
+    throw refusal("coupon_not_started", { validFrom: toIso(validFrom) });
+  if (now > validTo) throw new Failure("coupon_expired");
+
+  const leftButForOwnBookings = Math.min(
+    coupon.maxUses - coupon.usedCount - (held - heldByCustomer),
+    coupon.perUserLimit - usedByCustomer - (earlierUses?.[code] ?? 0),
+  );
+  if (leftButForOwnBookings <= 0) throw new Failure("coupon_used_up");
+  if (leftButForOwnBookings <= heldByCustomer) throw new Failure("coupon_held");
+  if (priceMinor < minOrderMinor)
+    throw refusal("coupon_minimum_not_met", { minOrderMinor });
   return coupon;
+}
+
+/** What counts against a customer's own limits: used, held, or used under an earlier account. */
+export async function couponUsesOf(
+  db: Db,
+  customer: UserRow,
+  now: number,
+): Promise<CouponUses> {
+  const own = await db
+    .select({ code: sql<string>`${bookings.couponCode}`, uses: count() })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.customerId, customer.id),
+        isNotNull(bookings.couponCode),
+        or(isCompleted, isOpenAt(now)),
+      ),
+    )
+    .groupBy(bookings.couponCode);
+  const all = { ...customer.earlierCouponUses };
+  for (const { code, uses } of own) all[code] = uses + (all[code] ?? 0);
+  return all;
 }
 
 export async function countCouponUse(tx: Tx, code: string): Promise<void> {

@@ -1,29 +1,21 @@
 import type { Express, Request, Response } from "express";
 import type { RouteSpec, RouteTable } from "@/shared/contract/route";
 import { toIso } from "@/shared/durations";
-import { bearerToken, type Caller } from "../accounts/sessions";
 import { Failure, parseOrRefuse } from "../failure";
 import { createOnce } from "../workflows/create-once";
 import type { Runtime } from "../workflows/runtime";
-import { admitToken } from "../workflows/sign-in";
+import { admit } from "./admit";
 import type { Handlers } from "./handler-types";
 import { readImage, readJson } from "./read-body";
+import { sendCsv, type CsvFile } from "./send-csv";
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
 
-async function admit(
-  runtime: Runtime,
-  { access }: RouteSpec,
-  request: Request,
-): Promise<Caller | undefined> {
-  if (access === "anyone") return undefined;
-  const caller = await admitToken(
-    runtime,
-    bearerToken(request.headers.authorization),
-  );
-  if (!access.includes(caller.role)) throw new Failure("forbidden");
-  return caller;
-}
+type Route = {
+  name: string;
+  spec: RouteSpec;
+  handle(runtime: Runtime, call: unknown): unknown;
+};
 
 async function parse(spec: RouteSpec, request: Request, response: Response) {
   const params = spec.params?.safeParse(request.params);
@@ -35,6 +27,41 @@ async function parse(spec: RouteSpec, request: Request, response: Response) {
     headers: spec.headers && parseOrRefuse(spec.headers, request.headers),
     body: spec.body && parseOrRefuse(spec.body, request.body ?? {}),
   };
+}
+
+async function answer(
+  runtime: Runtime,
+  { name, spec, handle }: Route,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const { caller, inTurn } = await admit(runtime, name, spec, request);
+  const call = { caller, request, ...(await parse(spec, request, response)) };
+  const key = spec.once && request.get("idempotency-key");
+  if (!caller || !key) return inTurn(() => handle(runtime, call));
+
+  const { reply, replayed } = await createOnce(
+    runtime,
+    { userId: caller.id, route: name, key },
+    (once) => handle(once, call),
+  );
+  if (replayed) response.setHeader("Idempotent-Replayed", "true");
+  return reply;
+}
+
+async function send(
+  spec: RouteSpec,
+  reply: unknown,
+  response: Response,
+): Promise<void> {
+  if (spec.csv) await sendCsv(response, reply as CsvFile);
+  else if (spec.image === "reply")
+    response
+      .type("jpeg")
+      .setHeader("Cache-Control", "private, max-age=86400")
+      .send(reply);
+  else if (spec.reply) response.json(reply);
+  else response.status(204).end();
 }
 
 export function stampTime(response: Response, { clock }: Runtime): Response {
@@ -50,32 +77,12 @@ export function mountRoutes<Table extends RouteTable>(
 ): void {
   for (const [name, spec] of Object.entries(table)) {
     const [method = "", path = ""] = name.split(" ");
-    const handle = handlers[name as keyof Handlers<Table>] as (
-      runtime: Runtime,
-      call: unknown,
-    ) => unknown;
+    const handle = handlers[name as keyof Handlers<Table>] as Route["handle"];
+    const route = { name, spec, handle };
 
     app[method.toLowerCase() as Method](path, async (request, response) => {
-      const caller = await admit(runtime, spec, request);
-      const input = await parse(spec, request, response);
-      const run = (within: Runtime) =>
-        handle(within, { caller, request, ...input });
-      const key = spec.once && request.get("idempotency-key");
-      const reply = await (caller && key
-        ? createOnce(
-            runtime,
-            { userId: caller.id, route: name, key, input },
-            run,
-          )
-        : run(runtime));
-      stampTime(response, runtime);
-      if (spec.image === "reply")
-        response
-          .type("jpeg")
-          .setHeader("Cache-Control", "private, max-age=86400")
-          .send(reply);
-      else if (spec.reply) response.json(reply);
-      else response.status(204).end();
+      const reply = await answer(runtime, route, request, response);
+      await send(spec, reply, stampTime(response, runtime));
     });
   }
 }

@@ -47,6 +47,7 @@ function requireDecodable(header: Metadata): void {
     throw new Failure(
       "too_large",
       `A photo of this kind can have ${maxPixels / 1e6} megapixels, and ${MAX_INPUT_SIDE} pixels a side.`,
+      "photo",
     );
 }
 
@@ -58,13 +59,21 @@ async function reencode(upload: Buffer): Promise<Buffer> {
     autoOrient: true,
     failOn: "error",
   });
-  requireDecodable(await photo.metadata().catch(refuseAsUnreadable));
-  return photo
-    .resize(SIDE_PIXELS, SIDE_PIXELS)
+  const header = await photo.metadata().catch(refuseAsUnreadable);
+  requireDecodable(header);
+  // Crop before enlarging: sharp scales and turns the whole picture first, and a thin one would fill gigabytes.
+  const side = Math.min(SIDE_PIXELS, header.width, header.height);
+  const { data, info } = await photo
+    .resize(side, side)
     .flatten({ background: "white" })
-    .jpeg()
-    .toBuffer()
+    .raw()
+    .toBuffer({ resolveWithObject: true })
     .catch(refuseAsUnreadable);
+  const { width, height, channels } = info;
+  return sharp(data, { raw: { width, height, channels } })
+    .resize(SIDE_PIXELS, SIDE_PIXELS)
+    .jpeg()
+    .toBuffer();
 }
 
 /**

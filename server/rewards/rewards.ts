@@ -32,6 +32,23 @@ export async function recordReferral(
     .values({ referrerId, refereeId, status: "pending" });
 }
 
+const isReferralOf = (refereeId: string, status: "pending" | "rewarded") =>
+  and(eq(referrals.refereeId, refereeId), eq(referrals.status, status));
+
+export async function referralHasPaid(
+  db: Db,
+  refereeId: string,
+): Promise<boolean> {
+  return (await db.$count(referrals, isReferralOf(refereeId, "rewarded"))) > 0;
+}
+
+export async function dropPendingReferral(
+  tx: Tx,
+  refereeId: string,
+): Promise<void> {
+  await tx.db.delete(referrals).where(isReferralOf(refereeId, "pending"));
+}
+
 /** Pays whoever referred these users, unless that referral has paid already. */
 export async function rewardReferrers(
   tx: Tx,
@@ -71,8 +88,10 @@ export async function readRewards(
     .where(earned)
     .orderBy(desc(referrals.rewardedAt))
     .limit(LISTED_CREDITS);
+  const [firm] = await db.select().from(settings);
   return {
     referralCode: user.referralCode ?? "",
+    referralRewardMinor: firm?.referralRewardMinor ?? 0,
     successfulReferrals: await db.$count(referrals, earned),
     rewardBalanceMinor: user.rewardBalanceMinor,
     credits: latest.map(({ rewardMinor, rewardedAt }) => ({

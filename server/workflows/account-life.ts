@@ -47,7 +47,7 @@ export async function deleteAccount(
     return phone;
   });
   // The count is kept under the phone's hash, which is little work to reverse.
-  if (phone) await limits.forgetFailedPasswords(phone);
+  if (phone) await limits.forgetFailedSignIns(phone);
 }
 
 export function grantOperatorRole(

@@ -1,4 +1,3 @@
-import { createHmac } from "node:crypto";
 import {
   findUsedKey,
   storeReply,
@@ -9,22 +8,6 @@ import { digest } from "../accounts/sessions";
 import type { Transact } from "../db/tx";
 import { Failure } from "../failure";
 import type { Runtime } from "./runtime";
-
-type Attempt = { userId: string; route: string; key: string; input: unknown };
-
-const keyedRequest = ({
-  userId,
-  route,
-  key,
-  input,
-}: Attempt): KeyedRequest => ({
-  userId,
-  keyHash: digest(`${route} ${key}`),
-  // The input may be a card's number. The key is not stored, so this hash gives nothing away.
-  requestHash: createHmac("sha256", key)
-    .update(JSON.stringify(input))
-    .digest("base64url"),
-});
 
 const storingReply =
   (transact: Transact, request: KeyedRequest): Transact =>
@@ -42,15 +25,15 @@ const storingReply =
  */
 export async function createOnce(
   runtime: Runtime,
-  attempt: Attempt,
+  { userId, route, key }: { userId: string; route: string; key: string },
   create: (runtime: Runtime) => unknown,
-): Promise<unknown> {
-  const request = keyedRequest(attempt);
+): Promise<{ reply: unknown; replayed: boolean }> {
+  const request = { userId, keyHash: digest(`${route} ${key}`) };
   let used = await findUsedKey(runtime.db, request);
   if (!used) {
     try {
       const transact = storingReply(runtime.transact, request);
-      return await create({ ...runtime, transact });
+      return { reply: await create({ ...runtime, transact }), replayed: false };
     } catch (error) {
       // A copy of this request may have just committed, and caused the refusal.
       if (error instanceof Failure)
@@ -58,7 +41,5 @@ export async function createOnce(
       if (!used) throw error;
     }
   }
-  if (used.requestHash !== request.requestHash)
-    throw new Failure("edit_conflict");
-  return used.reply;
+  return { reply: used.reply, replayed: true };
 }

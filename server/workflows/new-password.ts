@@ -23,24 +23,38 @@ async function setPassword(
   return user;
 }
 
+/**
+ * Checks a signed-in person's password, which is too slow to do under a lock. Gives the way to lock
+ * their account for the change, which refuses if the password has been changed or reset in between.
+ */
+export async function provePassword(
+  { db, limits }: Runtime,
+  { id, tokenHash }: Caller,
+  password: string,
+): Promise<(tx: Tx) => Promise<UserRow>> {
+  const { passwordHash } = found(await findUser(db, "id", id));
+  const matches = await limits.guardOwnPassword(tokenHash, () =>
+    passwordMatches(passwordHash, password),
+  );
+  if (!matches) throw new Failure("wrong_password");
+  return async (tx) => {
+    const user = await lockUser(tx, id);
+    if (user.passwordHash !== passwordHash)
+      throw new Failure("unauthenticated");
+    return user;
+  };
+}
+
 export async function changePassword(
-  { db, limits, transact }: Runtime,
-  { id }: Caller,
+  runtime: Runtime,
+  caller: Caller,
   currentPassword: string,
   newPassword: string,
 ): Promise<SignedIn> {
-  const { phone, passwordHash } = found(await findUser(db, "id", id));
-  if (
-    !(await limits.guardPassword(phone ?? id, () =>
-      passwordMatches(passwordHash, currentPassword),
-    ))
-  )
-    throw new Failure("wrong_password");
+  const lockProven = await provePassword(runtime, caller, currentPassword);
   const newHash = await hashPassword(newPassword);
-  return transact(async (tx) => {
-    // A change or reset since the check has revoked the caller's token, and must stand.
-    if ((await lockUser(tx, id)).passwordHash !== passwordHash)
-      throw new Failure("unauthenticated");
+  return runtime.transact(async (tx) => {
+    const { id } = await lockProven(tx);
     return signedIn(tx, await setPassword(tx, id, newHash));
   });
 }
@@ -56,7 +70,7 @@ export async function resetPassword(
     await setPassword(tx, user.id, passwordHash);
     if (user.role === "provider") await goOffline(tx, user.id);
   });
-  if (user.phone) await limits.forgetFailedPasswords(user.phone);
+  if (user.phone) await limits.forgetFailedSignIns(user.phone);
   return password;
 }
 

@@ -1,6 +1,7 @@
 import type { UserRow } from "@/drizzle/schema";
 import type { ParsedInput, SignedIn } from "@/shared/contract";
 import { hashPassword, passwordMatches } from "../accounts/passwords";
+import { requireLikelyPhone } from "../accounts/phones";
 import {
   authenticate,
   digest,
@@ -20,6 +21,7 @@ import { Failure } from "../failure";
 import { insertProfile } from "../providers/profiles";
 import { recordReferral } from "../rewards/rewards";
 import { lockInstallation } from "../settings/settings";
+import { takeOverNumber } from "./once-a-number";
 import { goOffline } from "./provider-state";
 import type { Runtime } from "./runtime";
 
@@ -32,10 +34,10 @@ export const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
 
 /** Who a request or a socket comes from, counted against their limit. */
 export async function admitToken(
-  { db, limits }: Runtime,
+  { db, clock, limits }: Runtime,
   token: string | undefined,
 ): Promise<Caller> {
-  const caller = await authenticate(db, token);
+  const caller = await authenticate(db, token, clock.now());
   await limits.countRequest(caller.id);
   return caller;
 }
@@ -62,9 +64,10 @@ async function requireSetupCode(
 export async function register(
   runtime: Runtime,
   form: Registration,
-  ipAddress: string,
+  network: string,
 ): Promise<SignedIn> {
-  await runtime.limits.countRegistration(ipAddress);
+  await runtime.limits.countRegistration(network);
+  requireLikelyPhone(form.phone, form.phoneConfirmed);
   const passwordHash = await hashPassword(form.password);
   return runtime.transact(async (tx) => {
     const { role, name, phone, language = "en", referralCode } = form;
@@ -84,6 +87,7 @@ export async function register(
       referredBy: referrer?.id ?? null,
     });
     if (referrer) await recordReferral(tx, referrer.id, user.id);
+    await takeOverNumber(tx, user, phone);
     if (role === "provider") await insertProfile(tx, user.id);
     return signedIn(tx, user);
   });
@@ -91,32 +95,30 @@ export async function register(
 
 export async function signIn(
   { db, limits, transact }: Runtime,
-  phone: string,
-  password: string,
+  { phone, password }: ParsedInput<"POST /auth/sign-in">["body"],
+  network: string,
 ): Promise<SignedIn> {
   const refusal = new Failure(
     "unauthenticated",
     "The phone number or the password is wrong.",
   );
   const user = await findUser(db, "phone", phone);
-  if (
-    !(await limits.guardPassword(phone, () =>
-      passwordMatches(user?.passwordHash, password),
-    )) ||
-    !user
-  )
-    throw refusal;
+  const matches = await limits.guardSignIn(phone, network, () =>
+    passwordMatches(user?.passwordHash, password),
+  );
+  if (!user || !matches) throw refusal;
+  if (user.blockedAt !== null) throw new Failure("account_blocked");
   return transact(async (tx) => {
+    const locked = await lockUser(tx, user.id);
     // A password changed since the check must not let the old one in.
-    if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash)
-      throw refusal;
-    return signedIn(tx, user);
+    if (locked.passwordHash !== user.passwordHash) throw refusal;
+    return signedIn(tx, locked);
   });
 }
 
 export function signOut({ transact }: Runtime, caller: Caller): Promise<void> {
   return transact(async (tx) => {
-    await revokeSessions(tx, caller.id, caller.tokenHash);
     if (caller.role === "provider") await goOffline(tx, caller.id);
+    await revokeSessions(tx, caller.id, caller.tokenHash);
   });
 }

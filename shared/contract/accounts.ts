@@ -11,6 +11,7 @@ import {
   optionalText,
   passwordAttemptField,
   passwordField,
+  phoneConfirmedField,
   phoneField,
 } from "./fields";
 import { addressSchema } from "./places";
@@ -45,6 +46,7 @@ export const accountRoutes = {
       role: z.enum(ROLES),
       name: nameField,
       phone: phoneField,
+      phoneConfirmed: phoneConfirmedField,
       password: passwordField,
       referralCode: codeField.nullish(),
       language: languageField.optional(),
@@ -63,19 +65,25 @@ export const accountRoutes = {
     access: ROLES,
   },
   "GET /me": {
-    summary: "The caller's account",
+    summary: "One's own account",
     access: ROLES,
     reply: accountSchema,
   },
   "PATCH /me": {
-    summary: "Edit the caller's account",
+    summary: "Edit one's own account. Another phone number needs the password",
     access: ROLES,
     body: z
-      .object({ name: nameField, phone: phoneField, language: languageField })
+      .object({
+        name: nameField,
+        language: languageField,
+        phone: phoneField,
+        phoneConfirmed: phoneConfirmedField,
+        password: passwordAttemptField,
+      })
       .partial(),
     reply: accountSchema,
   },
-  "DELETE /me": { summary: "Erase the caller's personal data", access: ROLES },
+  "DELETE /me": { summary: "Erase one's own personal data", access: ROLES },
   "POST /me/password": {
     summary:
       "Change the password. Every token is revoked, and the reply holds a new one",
@@ -87,10 +95,11 @@ export const accountRoutes = {
     reply: signedInSchema,
   },
   "GET /me/rewards": {
-    summary: "The caller's referral code and earned credit",
+    summary: "One's own referral code and earned credit",
     access: ROLES,
     reply: z.object({
       referralCode: z.string(),
+      referralRewardMinor: amountField.describe("What a referral earns now."),
       successfulReferrals: z.int(),
       rewardBalanceMinor: z.int(),
       credits: z

@@ -135,7 +135,9 @@ export const createsOnce = {
       .min(1)
       .max(200)
       .optional()
-      .describe("Repeating it within a day gives the first reply again."),
+      .describe(
+        "Repeating it within a day gives the first reply again, with Idempotent-Replayed: true.",
+      ),
   }),
 } as const;
 

@@ -2,6 +2,15 @@ import * as z from "zod";
 import { phoneField } from "./fields";
 import type { RouteTable } from "./route";
 
+const ACTION_KINDS = [
+  "made_operator",
+  "temporary_password",
+  "blocked",
+  "unblocked",
+  "erased",
+] as const;
+export type AccountActionKind = (typeof ACTION_KINDS)[number];
+
 export const peopleRoutes = {
   "POST /operator/temporary-password": {
     summary:

@@ -9,6 +9,11 @@ export const account: Area<"account"> = {
   emergencyCaption: "أرقام الطوارئ في مكانك",
   editProfile: "تعديل الملف الشخصي",
   phoneHint: "تسجّل الدخول بهذا الرقم.",
+  photo: {
+    unreadable: "تعذّرت قراءة هذا الملف كصورة. اختر صورة JPEG أو PNG.",
+    tooManyPixels: "دقة هذه الصورة أعلى من المسموح. اختر صورة أصغر.",
+  },
+  passwordForPhone: "مطلوبة لتغيير الرقم الذي تسجّل الدخول به.",
   changePassword: "تغيير كلمة المرور",
   currentPassword: "كلمة المرور الحالية",
   newPassword: "كلمة المرور الجديدة",

@@ -7,6 +7,11 @@ export const account = {
   emergencyCaption: "Numbers to call where you are",
   editProfile: "Edit profile",
   phoneHint: "You sign in with this number.",
+  photo: {
+    unreadable: "That file isn't a photo we can read. Choose a JPEG or PNG.",
+    tooManyPixels: "That photo has too many pixels. Choose a smaller one.",
+  },
+  passwordForPhone: "Needed to change the number that you sign in with.",
   changePassword: "Change password",
   currentPassword: "Current password",
   newPassword: "New password",

@@ -9,6 +9,12 @@ export const account: Area<"account"> = {
   emergencyCaption: "Números a los que llamar donde estés",
   editProfile: "Editar perfil",
   phoneHint: "Inicias sesión con este número.",
+  photo: {
+    unreadable: "No podemos leer ese archivo como foto. Elige un JPEG o PNG.",
+    tooManyPixels: "Esa foto tiene demasiados píxeles. Elige una más pequeña.",
+  },
+  passwordForPhone:
+    "Hace falta para cambiar el número con el que inicias sesión.",
   changePassword: "Cambiar contraseña",
   currentPassword: "Contraseña actual",
   newPassword: "Contraseña nueva",

@@ -9,6 +9,14 @@ export const account: Area<"account"> = {
   emergencyCaption: "Les numéros à appeler là où vous êtes",
   editProfile: "Modifier le profil",
   phoneHint: "Ce numéro sert à vous connecter.",
+  photo: {
+    unreadable:
+      "Ce fichier n'est pas une photo lisible. Choisissez un JPEG ou un PNG.",
+    tooManyPixels:
+      "Cette photo a trop de pixels. Choisissez-en une plus petite.",
+  },
+  passwordForPhone:
+    "Nécessaire pour changer le numéro qui sert à vous connecter.",
   changePassword: "Changer le mot de passe",
   currentPassword: "Mot de passe actuel",
   newPassword: "Nouveau mot de passe",

@@ -9,6 +9,11 @@ export const account: Area<"account"> = {
   emergencyCaption: "आपकी जगह के ज़रूरी नंबर",
   editProfile: "प्रोफ़ाइल बदलें",
   phoneHint: "आप इसी नंबर से साइन इन करते हैं।",
+  photo: {
+    unreadable: "यह फ़ाइल फ़ोटो की तरह नहीं खुली। JPEG या PNG चुनें।",
+    tooManyPixels: "इस फ़ोटो में बहुत ज़्यादा पिक्सेल हैं। छोटी फ़ोटो चुनें।",
+  },
+  passwordForPhone: "साइन इन वाला नंबर बदलने के लिए ज़रूरी है।",
   changePassword: "पासवर्ड बदलें",
   currentPassword: "मौजूदा पासवर्ड",
   newPassword: "नया पासवर्ड",
