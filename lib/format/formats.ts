@@ -5,7 +5,8 @@ import { MINUTE } from "@/shared/durations";
 import { decimalsOf, toDecimalText } from "@/shared/money";
 import { isOpen } from "@/shared/statuses";
 import type { Language } from "@/shared/vocabulary";
-import { createTimeFormats } from "./time";
+import { numberFormat } from "./intl";
+import { createTimeFormats, dayNumber } from "./time";
 
 type Habits = { language: Language; region?: string; clock24: boolean };
 export type Formats = ReturnType<typeof createFormats>;
@@ -13,23 +14,23 @@ export type Formats = ReturnType<typeof createFormats>;
 export function createFormats(
   { language, region, clock24 }: Habits,
   t: Translate,
+  currentTime: () => number,
 ) {
-  // Some regions default to another calendar or other digits; prices, phones and dates should match.
-  const locale = `${language}${region ? `-${region}` : ""}-u-ca-gregory-nu-latn`;
-  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const currencies = new Map<string, Intl.NumberFormat>();
+  const locale = region ? `${language}-${region}` : language;
+  const number = numberFormat(locale, { maximumFractionDigits: 1 });
+  const currencies = new Map<string, (amount: number) => string>();
 
   function money(minor: number, currency: string): string {
     const formatter =
       currencies.get(currency) ??
-      new Intl.NumberFormat(locale, {
+      numberFormat(locale, {
         style: "currency",
         currency,
         minimumFractionDigits: decimalsOf(currency),
         maximumFractionDigits: decimalsOf(currency),
       });
     currencies.set(currency, formatter);
-    const text = formatter.format(Number(toDecimalText(minor, currency)));
+    const text = formatter(Number(toDecimalText(minor, currency)));
     // Arabic puts the symbol last, where "US$" would otherwise be drawn as "$US".
     return text.replace(/[A-Z]*[$£¥€₹]/, (symbol) =>
       isolateLtr(symbol, language),
@@ -38,9 +39,23 @@ export function createFormats(
 
   const times = createTimeFormats(locale, clock24, t);
 
+  /** What an open Now booking shows in place of a time, with the day unless that is today. Undefined for any other. */
+  function nowSince(
+    booking: Pick<Booking, "status" | "scheduledFor" | "createdAt" | "offsets">,
+    now = currentTime(),
+  ): string | undefined {
+    const { status, scheduledFor, createdAt } = booking;
+    if (!isOpen(status) || scheduledFor) return undefined;
+    const time = times.time(createdAt, booking);
+    return dayNumber(createdAt, booking) === dayNumber(now, booking)
+      ? t("common.nowSince", { time })
+      : t("common.nowSinceDay", { time, day: times.day(createdAt, booking) });
+  }
+
   return {
     ...times,
-    locale,
+    /** For the system's own date picker, which heeds these extensions. */
+    locale: `${locale}-u-ca-gregory-nu-latn`,
     clock24,
     money,
     /** Its price and how long it takes. */
@@ -50,15 +65,11 @@ export function createFormats(
       durationMinutes,
     }: ServiceType): string =>
       `${money(basePriceMinor, currency)} · ${times.duration(durationMinutes * MINUTE)}`,
-    /** What an open Now booking shows in place of a time. Undefined for any other. */
-    nowSince: (booking: Booking): string | undefined =>
-      isOpen(booking.status) && !booking.scheduledFor
-        ? t("common.nowSince", { time: times.time(booking.createdAt, booking) })
-        : undefined,
+    nowSince,
     /** To one decimal at most. */
-    number: (value: number): string => numbers.format(value),
+    number,
     distance: (km: number): string =>
-      t("common.units.km", { distance: numbers.format(km) }),
+      t("common.units.km", { distance: number(km) }),
     serviceName: ({ nameByLang }: Pick<ServiceLabel, "nameByLang">): string =>
       nameByLang[language] ??
       nameByLang.en ??

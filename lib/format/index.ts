@@ -1,3 +1,4 @@
+import { serverNow } from "@/lib/clock/server-clock";
 import { deviceRegion, uses24HourClock } from "@/lib/device/locale";
 import { translatorFor } from "@/lib/i18n/translator";
 import { useLanguageStore } from "@/lib/stores/language";
@@ -15,5 +16,6 @@ export function formatsFor(
   return (byLanguage[language] ??= createFormats(
     { language, region: deviceRegion(), clock24: uses24HourClock() },
     translatorFor(language),
+    serverNow,
   ));
 }

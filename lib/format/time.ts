@@ -6,6 +6,7 @@ import {
   toWallTime,
   type Offsets,
 } from "@/shared/wall-clock";
+import { gregorianLocale, wallTimeFormat } from "./intl";
 
 /** Milliseconds, or ISO text as the API sends it. */
 type Instant = number | string;
@@ -60,19 +61,21 @@ export function createTimeFormats(
   clock24: boolean,
   t: Translate,
 ) {
-  const formatters: Partial<Record<WallStyle, Intl.DateTimeFormat>> = {};
+  const formatters: Partial<Record<WallStyle, (wallTime: number) => string>> =
+    {};
+  let dateLocale: string | undefined;
 
   /** A wall time (see shared/wall-clock), in the given style. */
   function wall(wallTime: number, style: WallStyle): string {
-    formatters[style] ??= new Intl.DateTimeFormat(locale, {
+    dateLocale ??= gregorianLocale(locale);
+    formatters[style] ??= wallTimeFormat(dateLocale, {
       ...STYLES[style],
       ...(style === "time" &&
         (clock24
           ? { hour: "2-digit", hourCycle: "h23" }
           : { hourCycle: "h12" })),
-      timeZone: "UTC",
     });
-    return formatters[style].format(wallTime);
+    return formatters[style](wallTime);
   }
 
   const at = (instant: Instant, zone: Zone, style: WallStyle): string =>

@@ -41,6 +41,8 @@ export type FormTries = { open?: OpenTry };
 export type Write<Input, Result> = {
   (input: Input): Promise<Result>;
   fromForm: (input: Input, tries: FormTries) => Promise<Result>;
+  /** False too where the write has no way to tell. */
+  hasLanded: (input: Input) => Promise<boolean>;
 };
 
 /** Each request of a write has its own key, so that a write of several steps repeats as a whole. */
@@ -78,12 +80,15 @@ export function defineWrite<Input = void, Result = void>(
 ): Write<Input, Result> {
   const openTries = new Map<string, OpenTry>();
 
+  const find = async (input: Input): Promise<Result | false> =>
+    spec.landed ? spec.landed(input).catch(() => false) : false;
+
   async function sendOrFind(input: Input, client: ApiClient, repeat: boolean) {
     try {
       return await spec.send(input, client);
     } catch (error) {
-      if (!spec.landed || (wasRefused(error) && !repeat)) throw error;
-      const found = await spec.landed(input).catch(() => false as const);
+      if (wasRefused(error) && !repeat) throw error;
+      const found = await find(input);
       if (found === false) throw error;
       return found;
     }
@@ -133,5 +138,8 @@ export function defineWrite<Input = void, Result = void>(
     }
   }
 
-  return Object.assign((input: Input) => fromForm(input, {}), { fromForm });
+  return Object.assign((input: Input) => fromForm(input, {}), {
+    fromForm,
+    hasLanded: async (input: Input) => (await find(input)) !== false,
+  });
 }

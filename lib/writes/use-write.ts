@@ -3,7 +3,9 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { UnansweredWrite } from "@/lib/api/failure";
+import { useConnectionStore } from "@/lib/stores/connection";
 import type { FormTries, Write } from "./define-write";
 import { reportFailure } from "./unshown-failures";
 
@@ -15,7 +17,7 @@ export function useWrite<Input, Result>(
   options?: Omit<UseMutationOptions<Result, Error, Input>, "mutationFn">,
 ): WriteState<Input, Result> {
   const [tries] = useState<FormTries>({});
-  return useMutation({
+  const mutation = useMutation<Result, Error, Input>({
     ...options,
     mutationFn: (input) => write.fromForm(input, tries),
     onSettled: async (result, error, ...rest) => {
@@ -23,4 +25,20 @@ export function useWrite<Input, Result>(
       reportFailure(error);
     },
   });
+
+  // "It may have gone through" is withdrawn once it is known that it did.
+  const { error, variables, reset } = mutation;
+  const canAsk = useConnectionStore(
+    ({ reachable }) => reachable && error instanceof UnansweredWrite,
+  );
+  useEffect(() => {
+    if (!canAsk) return;
+    let current = true;
+    void write
+      .hasLanded(variables as Input)
+      .then((landed) => landed && current && reset());
+    return () => void (current = false);
+  }, [canAsk, write, variables, reset]);
+
+  return mutation;
 }

@@ -19,6 +19,7 @@ export const common: Area<"common"> = {
   couldNotLoad: "تعذّر التحميل",
   now: "الآن",
   nowSince: "الآن · حُجز %{time}",
+  nowSinceDay: "الآن · حُجز %{day}، %{time}",
   late: "متأخر",
   replaced: "تم استبداله",
   deletedPerson: "حساب محذوف",

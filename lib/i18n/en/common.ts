@@ -17,6 +17,7 @@ export const common = {
   couldNotLoad: "Couldn't load this",
   now: "Now",
   nowSince: "Now · booked %{time}",
+  nowSinceDay: "Now · booked %{day} at %{time}",
   late: "Late",
   replaced: "Replaced",
   deletedPerson: "Deleted account",

@@ -19,6 +19,7 @@ export const common: Area<"common"> = {
   couldNotLoad: "No se pudo cargar",
   now: "Ahora",
   nowSince: "Ahora · pedida %{time}",
+  nowSinceDay: "Ahora · pedida el %{day}, %{time}",
   late: "Con retraso",
   replaced: "Sustituida",
   deletedPerson: "Cuenta eliminada",

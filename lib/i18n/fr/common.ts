@@ -19,6 +19,7 @@ export const common: Area<"common"> = {
   couldNotLoad: "Chargement impossible",
   now: "Maintenant",
   nowSince: "Maintenant · demandé à %{time}",
+  nowSinceDay: "Maintenant · demandé le %{day} à %{time}",
   late: "En retard",
   replaced: "Remplacée",
   deletedPerson: "Compte supprimé",

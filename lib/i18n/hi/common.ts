@@ -19,6 +19,7 @@ export const common: Area<"common"> = {
   couldNotLoad: "लोड नहीं हो सका",
   now: "अभी",
   nowSince: "अभी · %{time} पर बुक",
+  nowSinceDay: "अभी · %{day}, %{time} पर बुक",
   late: "देरी",
   replaced: "बदली गई",
   deletedPerson: "हटाया गया खाता",
