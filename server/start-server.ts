@@ -1,12 +1,11 @@
 import { once } from "node:events";
-import type { Server } from "node:http";
+import { createServer, type Server } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
 import type { Logger } from "pino";
 import { SECOND } from "@/shared/durations";
 import { countOperators } from "./accounts/users";
 import { databaseError } from "./db/database";
 import { createApp, type AppOptions } from "./http/create-app";
-import { createHttpServer } from "./http/http-server";
 import { attachSockets } from "./socket/attach-sockets";
 import { settleEverything, startWorker } from "./worker/worker";
 import {
@@ -34,6 +33,8 @@ export type RunningServer = {
 };
 
 const SHUTDOWN_GRACE = 5 * SECOND;
+/** Longer than the usual proxy's, so that the proxy is the one that closes an idle connection. */
+const KEEP_ALIVE = 65 * SECOND;
 
 /** A query's values, and the details of a database error, may be personal. */
 function withoutPersonalData(logger: Logger): Logger {
@@ -64,7 +65,10 @@ export async function startServer(
     logger: withoutPersonalData(options.logger),
   });
   const needsOperator = (await countOperators(runtime.db)) === 0;
-  const server = createHttpServer(createApp(runtime, options));
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE },
+    createApp(runtime, options),
+  );
   await once(server.listen(options.port, options.host), "listening");
 
   const stopSockets = attachSockets(server, runtime);

@@ -4,6 +4,9 @@ import pino, { type Logger } from "pino";
 export function createLogger(level: string): Logger {
   return pino(
     { level, timestamp: pino.stdTimeFunctions.isoTime },
-    pino.destination({ fd: 2, sync: true }),
+    // A log on a full disk must not end the server, nor fill its memory.
+    pino
+      .destination({ fd: 2, sync: true, maxLength: 1024 * 1024 })
+      .on("error", () => {}),
   );
 }

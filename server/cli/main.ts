@@ -26,9 +26,7 @@ program
 
 program
   .command("backup")
-  .description(
-    "copy all data to a new file; on the embedded database, stop the server first",
-  )
+  .description("copy all data to a new file")
   .argument("<file>")
   .action((file) => backup(readSettings(), file));
 

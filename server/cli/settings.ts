@@ -44,6 +44,15 @@ const variables = z.object({
   CARD_GATEWAY: variable(
     z.literal("local", 'must be "local", or not set').optional(),
   ),
+  MAPBOX_TOKEN: variable(
+    z
+      .string()
+      .regex(
+        /^pk\.[\w.-]+$/,
+        "must be a public token, which starts with pk., because every visitor is given it",
+      )
+      .optional(),
+  ),
   TRUST_PROXY: variable(
     z
       .string()
@@ -71,6 +80,7 @@ Environment variables:
   DATABASE_URL   PostgreSQL instead; any number of servers may share it
   SETUP_CODE     registers the first operator (default: random, printed as a link)
   CARD_GATEWAY   "local" turns on test cards, which collect no money
+  MAPBOX_TOKEN   a public Mapbox token, for maps with streets
   TRUST_PROXY    how many proxies stand in front, or their addresses
   PUBLIC_URL     the address to print in links, behind a proxy
   LOG_LEVEL      ${LOG_LEVELS.join(", ")} (default: info)`;

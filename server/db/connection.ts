@@ -14,5 +14,9 @@ export type Connection = {
     onPayload: (payload: string) => void,
     onResume: () => void,
   ): Promise<void>;
+  /** Fails unless the database could store more. It writes, so it is not for every request. */
+  checkWritable(): Promise<void>;
+  /** Lends `read` a pool on which it may take as long as it likes, without holding up any request. */
+  readAtLength<Result>(read: (pool: Pool) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 };

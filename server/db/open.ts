@@ -1,7 +1,14 @@
+import type { Pool } from "pg";
 import type { Logger } from "pino";
+import { systemClock } from "../clock";
+import { keepBackup, keptBackupPath } from "./backup/kept-backups";
+import { writeBackup } from "./backup/write-backup";
 import type { Connection } from "./connection";
+import { connectEmbedded } from "./embedded/connect";
+import { folderPaths } from "./embedded/data-folder";
+import { requireUtf8 } from "./encoding";
 import { inLongTransaction } from "./long-transaction";
-import { applyMigrations, readMigrations } from "./migrate";
+import { appliedMigrations, applyMigrations, readMigrations } from "./migrate";
 import { connectPostgres } from "./postgres";
 
 export type DatabaseTarget = { url: string } | { dataDir: string } | "memory";
@@ -14,11 +21,21 @@ export async function connectDatabase(
   if (target !== "memory" && "url" in target) {
     return connectPostgres(target.url, logger);
   }
-  // Loaded on demand, so that a server on PostgreSQL does not carry it.
-  const { connectEmbedded } = await import("./embedded/connect");
   return connectEmbedded(
     target === "memory" ? undefined : target.dataDir,
     logger,
+  );
+}
+
+async function backUpBeforeUpgrade(pool: Pool, dataDir: string): Promise<void> {
+  const reached = (await inLongTransaction(pool, appliedMigrations)).at(-1);
+  const earlier = readMigrations().slice(0, -1);
+  if (!reached || !earlier.some(({ id }) => id === reached)) return;
+  const { backups } = folderPaths(dataDir);
+  await keepBackup(
+    backups,
+    keptBackupPath(backups, systemClock.now(), `before-upgrade-${reached}`),
+    (file) => writeBackup(pool, file),
   );
 }
 
@@ -29,6 +46,9 @@ export async function openDatabase(
 ): Promise<Connection> {
   const connection = await connectDatabase(target, logger);
   try {
+    await requireUtf8(connection.pool);
+    if (target !== "memory" && "dataDir" in target)
+      await backUpBeforeUpgrade(connection.pool, target.dataDir);
     await inLongTransaction(connection.pool, (client) =>
       applyMigrations(client, readMigrations()),
     );

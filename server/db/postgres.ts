@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { Socket } from "node:net";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -18,9 +19,15 @@ export function setSilenceLimit(client: pg.PoolClient, ms: number): void {
   if (stream instanceof Socket) stream.setTimeout(ms);
 }
 
+/** `pg` checks the certificate in these modes too, but warns at length that its next version will not. */
+const withCertificateCheck = (url: string): string =>
+  url.includes("uselibpqcompat=true")
+    ? url
+    : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)/, "verify-full");
+
 export function connectPostgres(url: string, logger?: Logger): Connection {
   const config: pg.ClientConfig = {
-    connectionString: url,
+    connectionString: withCertificateCheck(url),
     fallback_application_name: "home-services",
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
@@ -62,6 +69,12 @@ export function connectPostgres(url: string, logger?: Logger): Connection {
         }),
       );
     },
+    async checkWritable() {
+      // Only a new table is sure to need new room on the disk.
+      const probe = `health_probe_${randomBytes(8).toString("hex")}`;
+      await pool.query(`begin; create table ${probe} as select 1; rollback`);
+    },
+    readAtLength: (read) => read(pool),
     async close() {
       await Promise.all(listeners.splice(0).map((stop) => stop()));
       if (!pool.ending) await pool.end();

@@ -15,7 +15,9 @@ type Call<Name extends RouteName> = ParsedInput<Name> & {
 
 type Reply<Name extends RouteName> = Routes[Name] extends { image: "reply" }
   ? Buffer
-  : RouteReply<Name>;
+  : Routes[Name] extends { csv: true }
+    ? { name: string; rows: AsyncIterable<unknown[]> }
+    : RouteReply<Name>;
 
 /** One handler for each route of a table, typed by the contract. */
 export type Handlers<Table> = {

@@ -4,10 +4,11 @@ import { restoreBackup } from "@/server/db/backup/restore-backup";
 import { writeBackup } from "@/server/db/backup/write-backup";
 import { MINUTE } from "@/shared/durations";
 import { runCommand, startCommand } from "../support/command";
-import { LONDON, refusalOf, setUpFirm } from "../support/people";
+import { LONDON, outcomeOf, refusalOf, setUpFirm } from "../support/people";
+import { secureRelayTo } from "../support/secure-relay";
 import { relayTo } from "../support/tcp-relay";
 import { temporaryFolder } from "../support/temporary-folder";
-import { createTestDatabase } from "../support/test-database";
+import { administer, createTestDatabase } from "../support/test-database";
 import { SETUP_CODE, startTestServer } from "../support/test-server";
 import { openTestSocket } from "../support/test-socket";
 
@@ -58,6 +59,62 @@ test("a database that does not exist is reported in one line", async () => {
   expect(stderr).toMatch(
     /^home-services: The database refused: .*does not exist\.\n$/,
   );
+});
+
+test("a read-only database gives 503, to the health check too, until it takes writes again", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const customer = await (await setUpFirm(server)).addCustomer();
+  const health = async () => (await fetch(`${server.url}/health`)).status;
+  const name = new URL(server.database.url).pathname.slice(1);
+
+  await administer(
+    `alter database ${name} set default_transaction_read_only = on`,
+  );
+  await administer(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
+  await expect.poll(() => outcomeOf(customer.call("GET /me"))).toBe("ok");
+  expect(await health()).toBe(503);
+  expect(await refusalOf(customer.book())).toMatchObject({
+    status: 503,
+    code: "unavailable",
+  });
+
+  await administer(`alter database ${name} reset all`);
+  await expect.poll(() => outcomeOf(customer.book())).toBe("ok");
+  await expect.poll(health).toBe(200);
+});
+
+test("a LATIN1 database is refused at start, with the cure", async () => {
+  const { url } = await freshDatabase();
+  const name = new URL(url).pathname.slice(1);
+  await administer(`drop database ${name}`);
+  await administer(
+    `create database ${name} encoding 'LATIN1' locale 'C' template template0`,
+  );
+  const { code, stderr } = await runCommand(["serve"], { DATABASE_URL: url });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(
+    /^home-services: The database's encoding is LATIN1.*--encoding=UTF8.*\n$/,
+  );
+});
+
+test("a certificate from a private authority is refused at start, with a cure that works", async () => {
+  const { url, certificateFile } = await secureRelayTo(
+    (await freshDatabase()).url,
+  );
+  const DATABASE_URL = `${url}?sslmode=require`;
+  const { code, stderr } = await runCommand(["serve"], { DATABASE_URL });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(
+    /^home-services: .*authority that this machine does not know.*sslrootcert=.*\n$/,
+  );
+
+  const server = await startCommand(["serve"], {
+    DATABASE_URL: `${DATABASE_URL}&sslrootcert=${certificateFile}`,
+  });
+  expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });
 
 test("account works beside a running server, which then drops the account's socket", async () => {

@@ -8,6 +8,7 @@ const FROM_SOURCE = [
   process.execPath,
   "--import=tsx",
   `--import=${new URL("movable-clock.js", import.meta.url)}`,
+  `--import=${new URL("faulty-disk.js", import.meta.url)}`,
   join(PACKAGE_ROOT, "server", "cli", "main.ts"),
 ];
 

@@ -1,4 +1,6 @@
 // Preloaded into a child process, so that a test can move a clock which the product only reads.
+import { isMainThread } from "node:worker_threads";
+
 const realNow = Date.now;
 let ahead = Number(process.env.TEST_CLOCK_AHEAD ?? 0);
 Date.now = () => realNow() + ahead;
@@ -7,4 +9,4 @@ process.on("message", ({ advance }) => {
   ahead += advance;
   process.send("advanced");
 });
-process.channel?.unref();
+if (isMainThread) process.channel?.unref();

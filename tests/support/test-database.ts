@@ -51,6 +51,10 @@ export async function createEmbeddedDatabase(): Promise<TestDatabase> {
   };
 }
 
+/** Runs a statement on the PostgreSQL server, outside any test's database. */
+export const administer = (statement: string) =>
+  runOnce(process.env.TEST_DATABASE_URL, statement);
+
 async function runOnce(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();

@@ -6,6 +6,7 @@ import {
   claimDataFolder,
   FOLDER_FORMAT,
 } from "@/server/db/embedded/data-folder";
+import { startPglite } from "@/server/db/embedded/pglite";
 import { UPKEEP_INTERVAL } from "@/server/db/embedded/upkeep";
 import { openDatabase } from "@/server/db/open";
 import { temporaryFolder } from "../support/temporary-folder";
@@ -19,22 +20,26 @@ async function openFresh() {
 }
 
 test("a commit syncs the write-ahead log, and a checkpoint the table", async () => {
-  const { pool, dataDir } = await openFresh();
+  const { env, drop } = await createEmbeddedDatabase();
+  const path = join(env.DATA_DIR, "database");
+  // In this thread, where the spy can see it.
+  const pglite = await startPglite({ path, isNew: false });
+  onTestFinished(() => pglite.close().then(drop));
   const synced = new Set();
   const spy = vi
     .spyOn(fs, "fsyncSync")
     .mockImplementation((fd) => void synced.add(fs.fstatSync(fd).ino));
   onTestFinished(() => spy.mockRestore());
   const wasSynced = async (pathQuery) => {
-    const { rows } = await pool.query(`select ${pathQuery} as path`);
-    return synced.has(fs.statSync(join(dataDir, "database", rows[0].path)).ino);
+    const { rows } = await pglite.query(`select ${pathQuery} as path`);
+    return synced.has(fs.statSync(join(path, rows[0].path)).ino);
   };
 
-  await pool.query("update settings set referral_reward_minor = 5");
+  await pglite.query("update settings set referral_reward_minor = 5");
   expect(
     await wasSynced("'pg_wal/' || pg_walfile_name(pg_current_wal_lsn())"),
   ).toBe(true);
-  await pool.query("checkpoint");
+  await pglite.query("checkpoint");
   expect(await wasSynced("pg_relation_filepath('settings')")).toBe(true);
 });
 
@@ -80,7 +85,7 @@ test("the folder takes one user at a time, and keeps its rows for the next", asy
 test("a first start that died half-way is begun again, in a private folder", async () => {
   const dataDir = join(temporaryFolder(), "not", "there");
   const interrupted = claimDataFolder(dataDir);
-  fs.writeFileSync(join(interrupted.databasePath, "PG_VERSION"), "");
+  fs.writeFileSync(join(interrupted.paths.database, "PG_VERSION"), "");
   interrupted.unlock();
 
   const { pool, close } = await openDatabase({ dataDir });
@@ -101,6 +106,38 @@ test("a folder in another format, or somebody else's, is refused and left alone"
     /pglite-0\.1.*Make a backup/,
   );
   expect(fs.readdirSync(join(dataDir, "database"))).toEqual(["theirs"]);
+});
+
+test("a long read sees one moment, and holds up no write", async () => {
+  const { pool, readAtLength, dataDir } = await openFresh();
+  await pool.query(
+    "create table ledger as select n, 0 as amount from generate_series(1, 20000) n",
+  );
+  let reading = true;
+  let transfers = 0;
+  const writing = (async () => {
+    for (; reading; transfers++)
+      await pool.query(
+        "update ledger set amount = amount + sign(n - 10000.5) where n in ($1, 20001 - $1)",
+        [1 + ((transfers * 97) % 10000)],
+      );
+  })();
+  await expect.poll(() => transfers).toBeGreaterThan(3);
+
+  const [copied] = await readAtLength(async (copy) => {
+    const before = transfers;
+    await expect.poll(() => transfers).toBeGreaterThan(before + 3);
+    return (
+      await copy.query(
+        "select sum(amount)::int as balance, sum(abs(amount))::int as moved from ledger",
+      )
+    ).rows;
+  });
+  reading = false;
+  await writing;
+  expect(copied.balance).toBe(0);
+  expect(copied.moved).toBeGreaterThan(6);
+  expect(fs.existsSync(join(dataDir, "scratch"))).toBe(false);
 });
 
 test("the recorded format follows the pinned PGlite", () => {

@@ -25,7 +25,7 @@ export const errors: Area<"errors"> = {
   phone_taken: "يوجد حساب بهذا الرقم.",
   active_bookings: "أكمل حجوزاتك المفتوحة أو ألغِها أولًا.",
   coupon_taken: "توجد قسيمة بهذا الرمز.",
-  last_operator: "لا يمكن حذف المشغّل الوحيد.",
+  last_operator: "لا يمكن إزالة آخر مشغّل.",
   too_large: "الحجم أكبر من أن يُرسل.",
   schedule_too_soon: "يجب أن يكون الموعد بعد ساعة واحدة على الأقل.",
   schedule_too_far: "يجب ألا يتجاوز الموعد 30 يومًا من الآن.",
@@ -46,6 +46,7 @@ export const errors: Area<"errors"> = {
   phone_doubtful: "لا يبدو هذا الرقم صحيحًا. تحقّق منه.",
   too_many_bookings:
     "الحد الأقصى 20 حجزًا مفتوحًا، منها 3 فورية. أكمل أحدها أو ألغِه أولًا.",
+  not_blocked: "احظر الحساب قبل محوه.",
   wrong_password: "هذه ليست كلمة مرورك الحالية.",
   rate_limited: "محاولات كثيرة. حاول بعد بضع دقائق.",
   internal: "حدث خطأ في الخادم. حاول مجددًا.",

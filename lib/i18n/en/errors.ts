@@ -24,7 +24,7 @@ export const errors = {
   phone_taken: "That phone number already has an account.",
   active_bookings: "Finish or cancel your open bookings first.",
   coupon_taken: "A coupon with that code already exists.",
-  last_operator: "The only operator can't be deleted.",
+  last_operator: "The last operator can't be removed.",
   too_large: "That's too large to send.",
   schedule_too_soon: "A scheduled time must be at least 1 hour ahead.",
   schedule_too_far: "A scheduled time must be at most 30 days ahead.",
@@ -47,6 +47,7 @@ export const errors = {
   phone_doubtful: "That number doesn't look right. Check it.",
   too_many_bookings:
     "You can have 20 open bookings, and 3 of them for Now. Finish or cancel one first.",
+  not_blocked: "Block the account before erasing it.",
   wrong_password: "That isn't your current password.",
   rate_limited: "Too many attempts. Try again in a few minutes.",
   internal: "Something went wrong on the server. Try again.",

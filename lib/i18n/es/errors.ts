@@ -26,7 +26,7 @@ export const errors: Area<"errors"> = {
   phone_taken: "Ese teléfono ya tiene una cuenta.",
   active_bookings: "Primero termina o cancela tus reservas abiertas.",
   coupon_taken: "Ya existe un cupón con ese código.",
-  last_operator: "No se puede eliminar al único operador.",
+  last_operator: "No se puede quitar al último operador.",
   too_large: "Es demasiado grande para enviarlo.",
   schedule_too_soon: "La hora programada debe ser al menos 1 hora después.",
   schedule_too_far: "Solo se puede programar con hasta 30 días de antelación.",
@@ -50,6 +50,7 @@ export const errors: Area<"errors"> = {
   phone_doubtful: "Ese número no parece correcto. Revísalo.",
   too_many_bookings:
     "Puedes tener 20 reservas abiertas, 3 de ellas para ahora. Termina o cancela una.",
+  not_blocked: "Bloquea la cuenta antes de borrarla.",
   wrong_password: "Esa no es tu contraseña actual.",
   rate_limited: "Demasiados intentos. Reinténtalo en unos minutos.",
   internal: "Algo falló en el servidor. Reinténtalo.",

@@ -26,7 +26,7 @@ export const errors: Area<"errors"> = {
   phone_taken: "Ce numéro a déjà un compte.",
   active_bookings: "Terminez ou annulez d'abord vos réservations en cours.",
   coupon_taken: "Un coupon avec ce code existe déjà.",
-  last_operator: "Le seul opérateur ne peut pas être supprimé.",
+  last_operator: "Le dernier opérateur ne peut pas être retiré.",
   too_large: "C'est trop volumineux pour être envoyé.",
   schedule_too_soon: "L'heure prévue doit être dans au moins 1 heure.",
   schedule_too_far: "L'heure prévue doit être dans 30 jours au plus.",
@@ -49,6 +49,7 @@ export const errors: Area<"errors"> = {
   phone_doubtful: "Ce numéro semble incorrect. Vérifiez-le.",
   too_many_bookings:
     "Vous pouvez avoir 20 réservations en cours, dont 3 immédiates. Terminez-en ou annulez-en une.",
+  not_blocked: "Bloquez le compte avant de l'effacer.",
   wrong_password: "Ce n'est pas votre mot de passe actuel.",
   rate_limited: "Trop de tentatives. Réessayez dans quelques minutes.",
   internal: "Une erreur est survenue sur le serveur. Réessayez.",

@@ -69,8 +69,10 @@ async function* readLines(file: string): AsyncGenerator<unknown> {
   }
 }
 
-/** Reads the whole file, so that damage is named as such before any database is touched. */
-export async function verifyBackup(file: string): Promise<void> {
+/** Reads the whole file, so that damage is named as such before any database is touched. Gives the number of rows. */
+export async function verifyBackup(file: string): Promise<number> {
   const { batches } = await openBackup(file);
-  for await (const batch of batches) void batch;
+  let totalRows = 0;
+  for await (const { rows } of batches) totalRows += rows.length;
+  return totalRows;
 }

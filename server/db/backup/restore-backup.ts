@@ -1,4 +1,5 @@
 import { escapeIdentifier, type ClientBase, type Pool } from "pg";
+import { requireUtf8 } from "../encoding";
 import { inLongTransaction } from "../long-transaction";
 import {
   appliedMigrations,
@@ -10,6 +11,7 @@ import {
 import { SetupError } from "../setup-error";
 import { schemaTableNames, type Batch } from "./format";
 import { newerBackupError, openBackup } from "./read-backup";
+import { storedTables } from "./stored-tables";
 
 /** Migrations fill the first two, and a visitor's failed sign-in the last. Nobody's work is in them until there is a user. */
 const FILLED_BEFORE_USE = ["settings", "emergency_contacts", "rate_limits"];
@@ -23,6 +25,7 @@ export async function restoreBackup(
   file: string,
   migrations: readonly Migration[] = readMigrations(),
 ): Promise<number> {
+  await requireUtf8(pool);
   const backup = await openBackup(file);
   try {
     const reached = migrations.findIndex(({ id }) => id === backup.migration);
@@ -127,12 +130,8 @@ async function continueSequences(
   for (const { statement } of rows) await client.query(statement);
 }
 
-async function listTables(client: ClientBase): Promise<string[]> {
-  const { rows } = await client.query<{ tablename: string }>(
-    "select tablename from pg_tables where schemaname = current_schema()",
-  );
-  return rows.map(({ tablename }) => tablename);
-}
+const listTables = async (client: ClientBase): Promise<string[]> =>
+  (await storedTables(client)).map(({ table }) => table);
 
 const list = (names: string[]): string =>
   names.map(escapeIdentifier).join(", ");
