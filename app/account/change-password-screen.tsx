@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { PasswordField } from "@/components/auth/password-field";
+import { FirmContact } from "@/components/firm/firm-contact";
 import { AppText } from "@/components/ui/app-text";
 import { FormFooter } from "@/components/ui/form-footer";
 import { Screen } from "@/components/ui/screen";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
+import { useChangePassword } from "@/lib/data/account";
 import { showToast } from "@/lib/device/toast";
-import { changePassword } from "@/lib/session/actions";
 
 export function ChangePasswordScreen(): ReactElement {
   const t = useT();
+  const changePassword = useChangePassword();
   const form = useForm({
     route: "POST /me/password",
     initial: { currentPassword: "", newPassword: "" },
@@ -46,6 +48,14 @@ export function ChangePasswordScreen(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      {form.errors.currentPassword ? (
+        <>
+          <AppText variant="caption" muted>
+            {t("auth.forgot")}
+          </AppText>
+          <FirmContact />
+        </>
+      ) : null}
     </Screen>
   );
 }

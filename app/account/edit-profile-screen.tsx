@@ -1,32 +1,66 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { PasswordField } from "@/components/auth/password-field";
 import { PhoneField } from "@/components/auth/phone-field";
 import { FormFooter } from "@/components/ui/form-footer";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { TextField } from "@/components/ui/text-field";
-import { useAccount } from "@/lib/data/account";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useForm } from "@/hooks/use-form";
+import { useFormRules } from "@/hooks/use-form-rules";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
+import { useAccount, useEditAccount } from "@/lib/data/account";
 import { showToast } from "@/lib/device/toast";
-import { emptyPhone, phoneToSend } from "@/lib/forms/typed-phone";
-import { storeAccount } from "@/lib/session/actions";
+import { withPhoneCheck } from "@/lib/forms/doubtful-phone";
+import type { FormRules } from "@/lib/forms/load-rules";
+import {
+  emptyPhone,
+  phoneToSend,
+  type TypedPhone,
+} from "@/lib/forms/typed-phone";
 import type { Account } from "@/shared/contract";
 
 function ProfileForm({ account }: { account: Account }): ReactElement {
   const t = useT();
+  const loadedRules = useFormRules();
+  const save = useEditAccount();
+  const [opened] = useState(account);
+
+  function newPhone(typed: TypedPhone, rules: FormRules): string | undefined {
+    const phone = phoneToSend(typed, rules);
+    return phone === opened.phone ? undefined : phone;
+  }
+
   const form = useForm({
     route: "PATCH /me",
-    initial: { name: account.name, ...emptyPhone(), phone: account.phone },
-    toBody: (values, rules) => ({
-      name: values.name,
-      phone: phoneToSend(values, rules),
-    }),
-    messages: { name: t("auth.nameRule"), phone: t("auth.phoneRule") },
-    failureFields: { phone_taken: "phone" },
+    initial: {
+      name: opened.name,
+      ...emptyPhone(),
+      phone: loadedRules?.formatPhone(opened.phone) ?? opened.phone,
+      password: "",
+    },
+    // Only what was edited, so that a change made on another device stays.
+    toBody: ({ name, password, ...typed }, rules) => {
+      const phone = newPhone(typed, rules);
+      return {
+        ...(name !== opened.name && { name }),
+        ...(phone !== undefined && { phone, password }),
+      };
+    },
+    messages: {
+      name: t("auth.nameRule"),
+      phone: t("auth.phoneRule"),
+      password: t("auth.passwordMissing"),
+    },
+    failureFields: {
+      phone_taken: "phone",
+      phone_doubtful: "phone",
+      wrong_password: "password",
+    },
     onSubmit: async (body): Promise<void> => {
-      await storeAccount(await api("PATCH /me", { body }));
+      await withPhoneCheck(body.phone, (phoneConfirmed) =>
+        save.mutateAsync({ ...body, phoneConfirmed }),
+      );
       showToast(t("common.saved"));
       leave();
     },
@@ -49,6 +83,15 @@ function ProfileForm({ account }: { account: Account }): ReactElement {
         hint={t("account.phoneHint")}
         onSubmitEditing={form.submit}
       />
+      {loadedRules && newPhone(form.values, loadedRules) !== undefined && (
+        <PasswordField
+          label={t("auth.password")}
+          hint={t("account.passwordForPhone")}
+          {...form.field("password")}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+      )}
     </Screen>
   );
 }

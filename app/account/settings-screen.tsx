@@ -8,15 +8,17 @@ import { Avatar } from "@/components/ui/avatar";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { useAccount, useSessionUser } from "@/lib/data/account";
+import { useFormatPhone } from "@/hooks/use-format-phone";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/lib/data/installation";
 import { useLanguage, useT } from "@/hooks/use-language";
+import { useAccount, useSessionUser } from "@/lib/data/account";
+import { useInstallation } from "@/lib/data/installation";
 import { LANGUAGE_NAMES } from "@/lib/i18n/languages";
 
 export function SettingsScreen(): ReactElement | null {
   const t = useT();
   const formats = useFormats();
+  const formatPhone = useFormatPhone();
   const language = useLanguage();
   const navigation = useNavigation();
   const user = useSessionUser();
@@ -31,7 +33,7 @@ export function SettingsScreen(): ReactElement | null {
       <SettingsRow
         leading={<Avatar name={user.name} size={56} />}
         title={formats.personName(user)}
-        caption={phone ? `${role} · ${formats.ltr(phone)}` : role}
+        caption={phone ? `${role} · ${formatPhone(phone)}` : role}
         onPress={() => navigation.navigate("EditProfile")}
       />
 

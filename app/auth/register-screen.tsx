@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { PasswordField } from "@/components/auth/password-field";
 import { PhoneField } from "@/components/auth/phone-field";
-import { ROLE_LOOKS } from "@/components/auth/role-looks";
+import { ROLE_ICONS } from "@/components/auth/role-icons";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choice-row";
 import { FormFooter } from "@/components/ui/form-footer";
@@ -16,13 +17,16 @@ import { ROLES } from "@/shared/vocabulary";
 
 export function RegisterScreen({
   route,
+  navigation,
 }: ScreenProps<"Register">): ReactElement {
   const t = useT();
   const setupCode = route.params?.setup;
-  const form = useRegistration(setupCode);
+  const { form, phoneTaken } = useRegistration(setupCode);
   const [operatorOffered, setOperatorOffered] = useState(Boolean(setupCode));
   const { role, name, phone, password } = form.values;
-  useDiscardGuard(Boolean(name || phone || password));
+  const goToSignIn = useDiscardGuard(Boolean(name || phone || password), () =>
+    navigation.popTo("SignIn"),
+  );
 
   function offerOperator(): void {
     setOperatorOffered(true);
@@ -42,7 +46,7 @@ export function RegisterScreen({
           (choice) => (
             <ChoiceRow
               key={choice}
-              {...ROLE_LOOKS[choice]}
+              {...ROLE_ICONS[choice]}
               title={t(`common.roles.${choice}`)}
               caption={t(`auth.roles.${choice}`)}
               selected={choice === role}
@@ -65,6 +69,17 @@ export function RegisterScreen({
         enterKeyHint="next"
         onSubmitEditing={() => form.focus("password")}
       />
+      {phoneTaken && (
+        <Banner message={t("auth.maybeYours")}>
+          <Button
+            label={t("auth.signInInstead")}
+            variant="outlined"
+            tone="info"
+            compact
+            onPress={goToSignIn}
+          />
+        </Banner>
+      )}
       <PasswordField
         isNew
         label={t("auth.password")}

@@ -2,19 +2,20 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { PasswordField } from "@/components/auth/password-field";
 import { PhoneField } from "@/components/auth/phone-field";
+import { SignedOutBanner } from "@/components/auth/signed-out-banner";
 import { WelcomeFrame } from "@/components/auth/welcome-frame";
 import { DemoSignIn } from "@/components/demo/demo-sign-in";
+import { FirmContact } from "@/components/firm/firm-contact";
 import { AppText } from "@/components/ui/app-text";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ConnectionBanner } from "@/components/ui/connection-banner";
 import { FormFooter } from "@/components/ui/form-footer";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
+import { useSignIn } from "@/lib/data/account";
+import { useFirm } from "@/lib/data/installation";
 import { emptyPhone, phoneToSend } from "@/lib/forms/typed-phone";
 import type { ScreenProps } from "@/lib/navigation/screens";
-import { enterAccount } from "@/lib/session/actions";
 import { useSessionStore } from "@/lib/stores/session";
 
 export function SignInScreen({
@@ -22,7 +23,9 @@ export function SignInScreen({
 }: ScreenProps<"SignIn">): ReactElement {
   const t = useT();
   const focused = useIsFocused();
+  const firm = useFirm();
   const revoked = useSessionStore((state) => state.revoked);
+  const signIn = useSignIn();
   const form = useForm({
     route: "POST /auth/sign-in",
     initial: { ...emptyPhone(), password: "" },
@@ -35,14 +38,13 @@ export function SignInScreen({
       password: t("auth.passwordMissing"),
     },
     failureFields: { unauthenticated: "password" },
-    onSubmit: async (body) =>
-      enterAccount(await api("POST /auth/sign-in", { body })),
+    onSubmit: (body) => signIn.mutateAsync(body),
   });
 
   return (
     <WelcomeFrame>
       {focused && <ConnectionBanner />}
-      {revoked && <Banner message={t("auth.revoked")} />}
+      {revoked && <SignedOutBanner />}
       <DemoSignIn />
       <AppText variant="section" heading>
         {t("auth.welcome")}
@@ -58,17 +60,18 @@ export function SignInScreen({
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.errors.password && form.values.password !== "" && (
-        <AppText variant="caption" muted>
-          {t("auth.forgot")}
-        </AppText>
-      )}
       <FormFooter form={form} label={t("auth.signIn")} />
       <Button
         label={t("auth.createAccount")}
         variant="tinted"
         onPress={() => navigation.navigate("Register")}
       />
+      {(Boolean(firm.phone) || signIn.isError) && (
+        <AppText variant="caption" muted>
+          {t("auth.forgot")}
+        </AppText>
+      )}
+      <FirmContact />
     </WelcomeFrame>
   );
 }

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
@@ -12,17 +11,22 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
-import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { api } from "@/lib/api";
+import { useInstallation } from "@/lib/data/installation";
+import { REWARDS_KEY, useRewards } from "@/lib/data/rewards";
 import { copyAndTell } from "@/lib/device/copy-and-tell";
 import { shareText } from "@/lib/device/share";
 import { phoneZoneAt } from "@/lib/format/time";
-import { KEPT_OFFLINE } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
 
-function CodeCard({ code }: { code: string }): ReactElement {
+/** `reward` is left out while a referral earns nothing. */
+function CodeCard({
+  code,
+  reward,
+}: {
+  code: string;
+  reward?: string;
+}): ReactElement {
   const t = useT();
   const invitation = t("rewards.invitation", {
     app: t("common.appName"),
@@ -46,7 +50,7 @@ function CodeCard({ code }: { code: string }): ReactElement {
         {code}
       </AppText>
       <AppText muted align="center">
-        {t("rewards.how")}
+        {reward ? t("rewards.how", { amount: reward }) : t("rewards.noReward")}
       </AppText>
       <Row wrap style={styles.actions}>
         <Button
@@ -88,12 +92,8 @@ export function RewardsScreen(): ReactElement {
   const t = useT();
   const formats = useFormats();
   const currency = useInstallation().data?.currency;
-  const rewards = useQuery({
-    ...KEPT_OFFLINE,
-    queryKey: queryKeys.rewards,
-    queryFn: () => api("GET /me/rewards"),
-  });
-  useRefetchOnFocus(queryKeys.rewards);
+  const rewards = useRewards();
+  useRefetchOnFocus(REWARDS_KEY);
   const money = (minor: number) =>
     currency ? formats.money(minor, currency) : "–";
 
@@ -102,12 +102,18 @@ export function RewardsScreen(): ReactElement {
       <Loaded query={rewards}>
         {({
           referralCode,
+          referralRewardMinor,
           successfulReferrals,
           rewardBalanceMinor,
           credits,
         }) => (
           <>
-            <CodeCard code={referralCode} />
+            <CodeCard
+              code={referralCode}
+              reward={
+                referralRewardMinor > 0 ? money(referralRewardMinor) : undefined
+              }
+            />
             <Row wrap gap={SPACE.row} style={styles.figures}>
               <Figure
                 value={formats.number(successfulReferrals)}
@@ -141,7 +147,9 @@ export function RewardsScreen(): ReactElement {
               <EmptyCard
                 icon="wallet-giftcard"
                 title={t("rewards.none")}
-                message={t("rewards.automatic")}
+                message={
+                  referralRewardMinor > 0 ? t("rewards.automatic") : undefined
+                }
               />
             )}
           </>

@@ -18,7 +18,14 @@ export function LanguageSheet({
   const pick = useMutation({ mutationFn: pickLanguage, onSuccess: onClose });
   return (
     <Sheet title={t("account.language")} onClose={onClose}>
-      {pick.isError && <Banner tone="bad" message={t("errors.unreachable")} />}
+      {pick.isError && (
+        <Banner
+          tone="caution"
+          message={t("account.languageWaits", {
+            language: LANGUAGE_NAMES[pick.variables],
+          })}
+        />
+      )}
       <ChoiceGroup label={t("account.language")}>
         {LANGUAGES.map((language) => (
           <ChoiceRow

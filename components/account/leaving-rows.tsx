@@ -7,17 +7,16 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Spinner } from "@/components/ui/spinner";
 import { useT } from "@/hooks/use-language";
+import { useDeleteAccount } from "@/lib/data/account";
 import { askToConfirm } from "@/lib/device/ask";
 import { showToast } from "@/lib/device/toast";
-import { eraseAccount, leaveAccount } from "@/lib/session/actions";
+import { leaveAccount } from "@/lib/session/actions";
+import { reportFailure } from "@/lib/writes/unshown-failures";
 import type { Role } from "@/shared/vocabulary";
 
 function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
-  const erase = useMutation({
-    mutationFn: eraseAccount,
-    onSuccess: () => showToast(t("account.deletion.done")),
-  });
+  const erase = useDeleteAccount(() => showToast(t("account.deletion.done")));
   return (
     <Sheet
       title={t("account.deletion.title")}
@@ -49,7 +48,10 @@ function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
 export function LeavingRows({ role }: { role: Role }): ReactElement {
   const t = useT();
   const [deleting, setDeleting] = useState(false);
-  const signOut = useMutation({ mutationFn: leaveAccount });
+  const signOut = useMutation({
+    mutationFn: leaveAccount,
+    onError: reportFailure,
+  });
 
   async function confirmSignOut(): Promise<void> {
     const confirmed = await askToConfirm({

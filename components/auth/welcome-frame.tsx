@@ -19,6 +19,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SIZE, SPACE, WELCOME } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLanguage, useT } from "@/hooks/use-language";
+import { useFirm } from "@/lib/data/installation";
 import { LANGUAGE_NAMES } from "@/lib/i18n/languages";
 
 type PillProps = {
@@ -56,6 +57,7 @@ export function WelcomeFrame({
 }): ReactElement {
   const t = useT();
   const language = LANGUAGE_NAMES[useLanguage()];
+  const firm = useFirm();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { colors } = useAppTheme();
@@ -100,10 +102,11 @@ export function WelcomeFrame({
               <AppText
                 variant="display"
                 heading
+                userText
                 align="center"
                 color={WELCOME.text}
               >
-                {t("common.appName")}
+                {firm.name || t("common.appName")}
               </AppText>
               <AppText align="center" color={WELCOME.text}>
                 {t("auth.tagline")}

@@ -1,14 +1,16 @@
-import { api } from "@/lib/api";
+import { useForm, type FormState } from "@/hooks/use-form";
+import { useLanguage, useT } from "@/hooks/use-language";
 import { ApiFailure, failureCode } from "@/lib/api/failure";
+import { useRegister } from "@/lib/data/account";
+import { showToast } from "@/lib/device/toast";
+import { withPhoneCheck } from "@/lib/forms/doubtful-phone";
 import {
   emptyPhone,
   phoneToSend,
   type TypedPhone,
 } from "@/lib/forms/typed-phone";
-import { enterAccount } from "@/lib/session/actions";
+import { markFailureShown } from "@/lib/writes/unshown-failures";
 import type { Role } from "@/shared/vocabulary";
-import { useForm, type FormState } from "@/hooks/use-form";
-import { useLanguage, useT } from "@/hooks/use-language";
 
 type Registration = TypedPhone & {
   role: Role;
@@ -18,10 +20,20 @@ type Registration = TypedPhone & {
   setupCode: string;
 };
 
+function blameSetupCode(error: unknown): never {
+  if (failureCode(error) !== "forbidden") throw error;
+  markFailureShown(error);
+  throw new ApiFailure("invalid_request", "setupCode");
+}
+
 /** With a set-up code, the form starts as the first operator's. */
-export function useRegistration(setupCode = ""): FormState<Registration> {
+export function useRegistration(setupCode = ""): {
+  form: FormState<Registration>;
+  phoneTaken: boolean;
+} {
   const t = useT();
   const language = useLanguage();
+  const register = useRegister();
   const initial: Registration = {
     role: setupCode ? "operator" : "customer",
     name: "",
@@ -31,7 +43,7 @@ export function useRegistration(setupCode = ""): FormState<Registration> {
     setupCode,
   };
 
-  return useForm({
+  const form = useForm({
     route: "POST /auth/register",
     initial,
     toBody: (values, rules) => ({
@@ -48,16 +60,19 @@ export function useRegistration(setupCode = ""): FormState<Registration> {
       referralCode: t("errors.referral_unknown"),
       setupCode: t("auth.setupCodeWrong"),
     },
-    failureFields: { phone_taken: "phone", referral_unknown: "referralCode" },
+    failureFields: {
+      phone_taken: "phone",
+      phone_doubtful: "phone",
+      referral_unknown: "referralCode",
+    },
     onSubmit: async (body) => {
-      const signedIn = await api("POST /auth/register", { body }).catch(
-        (error: unknown) => {
-          throw failureCode(error) === "forbidden"
-            ? new ApiFailure("invalid_request", "setupCode")
-            : error;
-        },
-      );
-      await enterAccount(signedIn);
+      const { user } = await withPhoneCheck(body.phone, (phoneConfirmed) =>
+        register.mutateAsync({ ...body, phoneConfirmed }),
+      ).catch(blameSetupCode);
+      if (user.role !== body.role || user.name !== body.name)
+        showToast(t("common.write.earlierTry"));
     },
   });
+  const taken = failureCode(register.error) === "phone_taken";
+  return { form, phoneTaken: taken && Boolean(form.errors.phone) };
 }

@@ -1,33 +1,42 @@
-import { api } from "@/lib/api";
-import type { ApiRequest } from "@/lib/api/client";
-import { queryClient } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
+import { useConnectionStore } from "@/lib/stores/connection";
 import { setLanguage, useLanguageStore } from "@/lib/stores/language";
 import {
   beginSession,
   endSession,
-  rememberUser,
   useSessionStore,
   whileReplacingToken,
 } from "@/lib/stores/session";
-import type { Account, SignedIn } from "@/shared/contract";
+import {
+  sendWhenConnected,
+  signOutWhenConnected,
+  useOutbox,
+} from "@/lib/writes/outbox";
+import type { SignedIn } from "@/shared/contract";
 import type { Language } from "@/shared/vocabulary";
+import { forgetUnansweredChange } from "./unanswered-change";
 
-export async function storeAccount(account: Account): Promise<void> {
-  queryClient.setQueryData(queryKeys.me, account);
-  await rememberUser(account);
-}
+let stopAwaitingSignal: (() => void) | undefined;
 
-/** The phone shows its own choice either way, so a failure here is not worth a message. */
-function saveLanguageToAccount(language: Language): void {
-  api("PATCH /me", { body: { language } }).catch(() => undefined);
+const saveLanguageToAccount = (language: Language): void =>
+  sendWhenConnected("language", "PATCH /me", { body: { language } }, ["me"]);
+
+/** A browser must download a language. If it cannot, this rejects, and tries again when the signal returns. */
+async function showLanguage(language: Language): Promise<void> {
+  stopAwaitingSignal?.();
+  const stop = useConnectionStore.subscribe((state, before) => {
+    if (state.reachable && !before.reachable)
+      showLanguage(language).catch(() => undefined);
+  });
+  stopAwaitingSignal = stop;
+  await setLanguage(language);
+  stop();
 }
 
 export async function pickLanguage(language: Language): Promise<void> {
-  await setLanguage(language);
   const signedIn = useSessionStore.getState().user !== null;
   useLanguageStore.setState({ picked: !signedIn });
   if (signedIn) saveLanguageToAccount(language);
+  await showLanguage(language);
 }
 
 /** The account brings its own language, unless one was just picked on Sign-in or the account is a shared sample. */
@@ -38,28 +47,18 @@ export async function enterAccount(
   const { language, picked } = useLanguageStore.getState();
   if (!picked && !keepLanguage)
     await setLanguage(signedIn.user.language).catch(console.warn);
+  await forgetUnansweredChange();
   await beginSession(signedIn);
   useLanguageStore.setState({ picked: false });
   if (picked && language !== signedIn.user.language)
     saveLanguageToAccount(language);
 }
 
-export const changePassword = (
-  body: ApiRequest<"POST /me/password">["body"],
-): Promise<void> =>
-  whileReplacingToken(async () =>
-    beginSession(await api("POST /me/password", { body })),
-  );
-
-/** Works offline too: the device forgets the token even if the server could not be told. */
+/** Works with no signal too: the server is told when it returns. */
 export const leaveAccount = (): Promise<void> =>
   whileReplacingToken(async () => {
-    await api("POST /auth/sign-out").catch(() => undefined);
-    await endSession();
-  });
-
-export const eraseAccount = (): Promise<void> =>
-  whileReplacingToken(async () => {
-    await api("DELETE /me");
+    // A language that has not been sent yet goes with the next sign-in.
+    useLanguageStore.setState({ picked: "language" in useOutbox.getState() });
+    await signOutWhenConnected();
     await endSession();
   });

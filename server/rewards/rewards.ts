@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, sql } from "drizzle-orm";
 import { referrals, settings, users, type UserRow } from "@/drizzle/schema";
 import type { RouteReply } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
@@ -85,7 +85,7 @@ export async function readRewards(
   const latest = await db
     .select()
     .from(referrals)
-    .where(earned)
+    .where(and(earned, gt(referrals.rewardMinor, 0)))
     .orderBy(desc(referrals.rewardedAt))
     .limit(LISTED_CREDITS);
   const [firm] = await db.select().from(settings);

@@ -4,6 +4,7 @@ export const account: Area<"account"> = {
   general: "عام",
   account: "الحساب",
   language: "اللغة",
+  languageWaits: "سيتحوّل التطبيق إلى %{language} عند عودة الاتصال.",
   paymentMethods: "طرق الدفع",
   paymentMethodsCaption: "بطاقاتك المحفوظة",
   emergencyCaption: "أرقام الطوارئ في مكانك",

@@ -2,6 +2,8 @@ export const account = {
   general: "General",
   account: "Account",
   language: "Language",
+  languageWaits:
+    "The app will switch to %{language} when the connection returns.",
   paymentMethods: "Payment Methods",
   paymentMethodsCaption: "Your saved cards",
   emergencyCaption: "Numbers to call where you are",

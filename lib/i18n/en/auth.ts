@@ -4,7 +4,11 @@ export const auth = {
   signIn: "Sign in",
   createAccount: "Create an account",
   register: "Create account",
-  revoked: "You were signed out. Sign in again to continue.",
+  signedOut: {
+    unknown: "You were signed out. Sign in again to continue.",
+    password: "Your password was changed. Sign in with the new one.",
+    deletion: "Your account was deleted. You can create a new one at any time.",
+  },
   forgot: "Forgot your password? The firm can give you a temporary one.",
   phone: "Phone number",
   phoneRule: "Enter the whole number, and check the country.",
@@ -23,6 +27,9 @@ export const auth = {
   hideTyping: "Hide characters",
   name: "Name",
   nameRule: "Enter a name of up to 100 characters.",
+  maybeYours:
+    "If it's yours, or an earlier try went through, sign in with the password that you chose then.",
+  signInInstead: "Go to Sign-in",
   roleQuestion: "I am a",
   roles: {
     customer: "I want to book a service",

@@ -1,6 +1,8 @@
 export const rewards = {
   yourCode: "Your referral code",
-  how: "A friend enters it when signing up. When their first booking is completed, you earn credit.",
+  how: "A friend enters it when signing up. When their first booking is completed, you earn %{amount} of credit.",
+  noReward:
+    "A friend enters it when signing up. The firm has no referral reward at the moment.",
   share: "Share",
   invitation: "Sign up to %{app} with my code: %{code}",
   referrals: "Successful referrals",

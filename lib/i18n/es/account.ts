@@ -4,6 +4,7 @@ export const account: Area<"account"> = {
   general: "General",
   account: "Cuenta",
   language: "Idioma",
+  languageWaits: "La app cambiará a %{language} cuando vuelva la conexión.",
   paymentMethods: "Métodos de pago",
   paymentMethodsCaption: "Tus tarjetas guardadas",
   emergencyCaption: "Números a los que llamar donde estés",

@@ -6,7 +6,11 @@ export const auth: Area<"auth"> = {
   signIn: "Iniciar sesión",
   createAccount: "Crear una cuenta",
   register: "Crear cuenta",
-  revoked: "Se cerró tu sesión. Vuelve a iniciarla para continuar.",
+  signedOut: {
+    unknown: "Se cerró tu sesión. Vuelve a iniciarla para continuar.",
+    password: "Tu contraseña se cambió. Inicia sesión con la nueva.",
+    deletion: "Tu cuenta se ha eliminado. Puedes crear otra cuando quieras.",
+  },
   forgot: "¿Olvidaste la contraseña? La empresa puede darte una temporal.",
   phone: "Número de teléfono",
   phoneRule: "Escribe el número completo y revisa el país.",
@@ -25,6 +29,9 @@ export const auth: Area<"auth"> = {
   hideTyping: "Ocultar caracteres",
   name: "Nombre",
   nameRule: "Escribe un nombre de hasta 100 caracteres.",
+  maybeYours:
+    "Si es tuya, o un intento anterior sí llegó, inicia sesión con la contraseña que elegiste entonces.",
+  signInInstead: "Ir a iniciar sesión",
   roleQuestion: "Soy",
   roles: {
     customer: "Quiero reservar un servicio",

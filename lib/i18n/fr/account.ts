@@ -4,6 +4,8 @@ export const account: Area<"account"> = {
   general: "Général",
   account: "Compte",
   language: "Langue",
+  languageWaits:
+    "L'application passera en %{language} au retour de la connexion.",
   paymentMethods: "Moyens de paiement",
   paymentMethodsCaption: "Vos cartes enregistrées",
   emergencyCaption: "Les numéros à appeler là où vous êtes",

@@ -6,7 +6,13 @@ export const auth: Area<"auth"> = {
   signIn: "Se connecter",
   createAccount: "Créer un compte",
   register: "Créer le compte",
-  revoked: "Votre session a pris fin. Reconnectez-vous pour continuer.",
+  signedOut: {
+    unknown: "Votre session a pris fin. Reconnectez-vous pour continuer.",
+    password:
+      "Votre mot de passe a été modifié. Connectez-vous avec le nouveau.",
+    deletion:
+      "Votre compte a été supprimé. Vous pouvez en créer un autre à tout moment.",
+  },
   forgot:
     "Mot de passe oublié ? L'entreprise peut vous en donner un temporaire.",
   phone: "Numéro de téléphone",
@@ -26,6 +32,9 @@ export const auth: Area<"auth"> = {
   hideTyping: "Masquer les caractères",
   name: "Nom",
   nameRule: "Saisissez un nom de 100 caractères au plus.",
+  maybeYours:
+    "Si c'est le vôtre, ou si un essai précédent a abouti, connectez-vous avec le mot de passe choisi alors.",
+  signInInstead: "Aller à la connexion",
   roleQuestion: "Je suis",
   roles: {
     customer: "Je veux réserver un service",

@@ -4,6 +4,7 @@ export const account: Area<"account"> = {
   general: "सामान्य",
   account: "खाता",
   language: "भाषा",
+  languageWaits: "कनेक्शन लौटने पर ऐप %{language} में बदल जाएगा।",
   paymentMethods: "भुगतान के तरीके",
   paymentMethodsCaption: "आपके सहेजे कार्ड",
   emergencyCaption: "आपकी जगह के ज़रूरी नंबर",
