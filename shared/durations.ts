@@ -6,3 +6,6 @@ export const DAY = 24 * HOUR;
 
 export const toIso = (instant: number): string =>
   new Date(instant).toISOString();
+
+export const optionalIso = (instant: number | null): string | undefined =>
+  instant === null ? undefined : toIso(instant);

@@ -33,7 +33,7 @@ export const ASSIGNED_STATUSES: readonly BookingStatus[] = [
   "accepted",
   ...STARTED_STATUSES,
 ];
-const OPEN_STATUSES: readonly BookingStatus[] = [
+export const OPEN_STATUSES: readonly BookingStatus[] = [
   "requested",
   ...ASSIGNED_STATUSES,
 ];

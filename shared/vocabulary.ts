@@ -9,7 +9,8 @@ export type PayBy = (typeof PAYMENT_METHODS)[number];
 
 /**
  * `pending`: cash not yet handed over. `authorized`: a card hold stands, or its capture awaits an
- * answer. `released`: the booking ended and nobody was charged. `unpaid`: the capture was refused.
+ * answer. `released`: the booking ended and nobody was charged. `unpaid`: the capture was refused,
+ * or the provider was given no cash.
  */
 export const PAYMENT_STATES = [
   "pending",
@@ -30,6 +31,70 @@ export const CANCEL_CAUSES = [
   "payment_failed",
 ] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
+
+/**
+ * By the customer: `rescheduled`, or `late` if the provider was. By the provider: `provider_dropped`.
+ * By an operator: `moved` to another time, or `reassigned`. The provider lost approval or was
+ * blocked: `provider_withdrawn`. The job fell on a new day off: `provider_off`.
+ */
+export const REPLACEMENT_CAUSES = [
+  "rescheduled",
+  "late",
+  "moved",
+  "provider_dropped",
+  "provider_withdrawn",
+  "provider_off",
+  "reassigned",
+] as const;
+export type ReplacementCause = (typeof REPLACEMENT_CAUSES)[number];
+
+/** How an unpaid job was paid in the end. */
+export const SETTLEMENT_METHODS = [
+  "cash",
+  "card",
+  "transfer",
+  "other",
+] as const;
+export type SettlementMethod = (typeof SETTLEMENT_METHODS)[number];
+
+/** What a booking's history stores. */
+export const EVENT_KINDS = [
+  "status",
+  "offer_made",
+  "offer_ended",
+  "reserved",
+  "reservation_lost",
+  "running_late",
+  "corrected",
+  "payment",
+  "rated",
+  "dealt_with",
+] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
+
+/**
+ * Why an open booking needs an operator, most urgent first.
+ * `late`: the provider has not set off, or not arrived, in time.
+ * `no_provider`: nobody has taken a job that is near.
+ * `provider_held_up`: its provider's current job has run over, and this one is near.
+ * `provider_absent`: its provider is offline or silent, and it is near.
+ * `dropped`: it lost its provider.
+ * `overrunning`: it has been under way for far longer than it should take.
+ * `unreserved`: nobody has room for it.
+ */
+export const OPEN_CONCERNS = [
+  "late",
+  "no_provider",
+  "provider_held_up",
+  "provider_absent",
+  "dropped",
+  "overrunning",
+  "unreserved",
+] as const;
+/** These stay until an operator marks them as dealt with. */
+export const ENDED_CONCERNS = ["expired", "unpaid", "low_rating"] as const;
+export const CONCERNS = [...OPEN_CONCERNS, ...ENDED_CONCERNS] as const;
+export type Concern = (typeof CONCERNS)[number];
 
 /** `withdrawn`: the holder went offline or is no longer free. `closed`: the booking was cancelled. */
 export const OFFER_OUTCOMES = [

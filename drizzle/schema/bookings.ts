@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   boolean,
+  check,
   doublePrecision,
   index,
   integer,
@@ -11,17 +12,24 @@ import {
 } from "drizzle-orm/pg-core";
 import {
   ASSIGNED_STATUSES,
+  BOOKING_STATUSES,
+  OPEN_STATUSES,
   STARTED_STATUSES,
   type BookingStatus,
 } from "../../shared/statuses";
-import type {
-  CancelCause,
-  PayBy,
-  PaymentState,
-  Role,
+import {
+  PAYMENT_METHODS,
+  PAYMENT_STATES,
+  type CancelCause,
+  type PayBy,
+  type PaymentState,
+  type ReplacementCause,
+  type SettlementMethod,
 } from "../../shared/vocabulary";
 import { users } from "./accounts";
 import { instant, literals, minorUnits, sequence } from "./columns";
+import { serviceTypes } from "./firm";
+import { holds } from "./payments";
 
 /** A hand-written migration adds `bookings_jobs_apart`, the exclusion constraint on a provider's spans. */
 export const bookings = pgTable(
@@ -29,9 +37,16 @@ export const bookings = pgTable(
   {
     id: uuid("id").primaryKey(),
     providerId: uuid("provider_id").references(() => users.id),
-    // No foreign keys on Confirm's path: it has just read these rows, and they are never deleted.
-    customerId: uuid("customer_id").notNull(),
-    serviceTypeId: uuid("service_type_id").notNull(),
+    customerId: uuid("customer_id")
+      .notNull()
+      .references(() => users.id),
+    serviceTypeId: uuid("service_type_id")
+      .notNull()
+      .references(() => serviceTypes.id),
+    // Shared by a booking and all its replacements.
+    reference: integer("reference").generatedByDefaultAsIdentity({
+      startWith: 100_001,
+    }),
     idempotencyKey: text("idempotency_key"),
     status: text("status").$type<BookingStatus>().notNull(),
 
@@ -40,6 +55,13 @@ export const bookings = pgTable(
     lng: doublePrecision("lng").notNull(),
     addressLabel: text("address_label").notNull(),
     countryCode: text("country_code").notNull(),
+    approximate: boolean("approximate").notNull().default(false),
+    directions: text("directions"),
+    onSiteName: text("on_site_name"),
+    onSitePhone: text("on_site_phone"),
+    // Where the pin was at Confirm, once a correction has moved it.
+    confirmedLat: doublePrecision("confirmed_lat"),
+    confirmedLng: doublePrecision("confirmed_lng"),
     timeZone: text("time_zone").notNull(),
     note: text("note").notNull(),
 
@@ -54,15 +76,21 @@ export const bookings = pgTable(
     offersOpenAt: instant("offers_open_at").notNull(),
     expiresAt: instant("expires_at").notNull(),
     acceptedAt: instant("accepted_at"),
+    dueAtDoor: instant("due_at_door"),
+    // From when it is late if it stays in its status.
+    lateAt: instant("late_at"),
+    expectedAt: instant("expected_at"),
+    arrivedAt: instant("arrived_at"),
     endedAt: instant("ended_at"),
 
-    // When the worker must next look at it. Too early is harmless.
+    // When the search must next attend to it. Too early is harmless.
     dueAt: instant("due_at"),
     // The last search found nobody.
     waiting: boolean("waiting").notNull(),
     excludedProviderIds: uuid("excluded_provider_ids").array().notNull(),
     replacesId: uuid("replaces_id"),
     replacedById: uuid("replaced_by_id"),
+    replacementCause: text("replacement_cause").$type<ReplacementCause>(),
     cancelCause: text("cancel_cause").$type<CancelCause>(),
     cancelReason: text("cancel_reason"),
 
@@ -75,17 +103,49 @@ export const bookings = pgTable(
     paymentMethod: text("payment_method").$type<PayBy>().notNull(),
     paymentStatus: text("payment_status").$type<PaymentState>().notNull(),
     cardId: uuid("card_id"),
-    holdId: uuid("hold_id"),
+    // Copied, since the receipt outlives the saved card.
+    cardBrand: text("card_brand"),
+    cardLast4: text("card_last4"),
+    settledAs: text("settled_as").$type<SettlementMethod>(),
+    holdId: uuid("hold_id").references(() => holds.id),
     // The hold would lapse too soon, so no offer goes out until it is renewed.
     needsFreshHold: boolean("needs_fresh_hold").notNull(),
   },
   (table) => [
+    check(
+      "bookings_status_known",
+      sql`${table.status} in ${literals(BOOKING_STATUSES)}`,
+    ),
+    check(
+      "bookings_open_until_ended",
+      sql`(${table.endedAt} is null) = (${table.status} in ${literals(OPEN_STATUSES)})`,
+    ),
+    check(
+      "bookings_provider_once_accepted",
+      sql`${table.status} = 'cancelled' or (${table.providerId} is null) = (${table.status} in ('requested', 'expired'))`,
+    ),
+    check(
+      "bookings_payment_known",
+      sql`${table.paymentMethod} in ${literals(PAYMENT_METHODS)} and ${table.paymentStatus} in ${literals(PAYMENT_STATES)}`,
+    ),
+    check(
+      "bookings_total_adds_up",
+      sql`${table.totalMinor} = ${table.priceMinor} - ${table.discountMinor} and ${table.totalMinor} >= 0 and ${table.creditUsedMinor} between 0 and ${table.discountMinor}`,
+    ),
     uniqueIndex("bookings_confirmation")
-      .on(table.customerId, table.idempotencyKey)
+      .on(table.idempotencyKey, table.customerId)
       .where(sql`${table.idempotencyKey} is not null`),
     uniqueIndex("bookings_one_started_job")
       .on(table.providerId)
       .where(sql`${table.status} in ${literals(STARTED_STATUSES)}`),
+    index("bookings_reference").on(table.reference),
+    index("bookings_by_time").on(table.jobAt, table.id),
+    index("bookings_completed")
+      .on(table.endedAt)
+      .where(sql`${table.status} = 'completed'`),
+    index("bookings_not_done")
+      .on(table.status, table.jobAt, table.id)
+      .where(sql`${table.status} in ('cancelled', 'expired')`),
     index("bookings_of_customer").on(table.customerId, table.jobAt, table.id),
     index("bookings_of_provider")
       .on(table.providerId, table.jobAt, table.id)
@@ -93,6 +153,9 @@ export const bookings = pgTable(
     // Not by status, or the planner could scan it whole for a provider's jobs.
     index("bookings_open")
       .on(table.customerId)
+      .where(sql`${table.endedAt} is null`),
+    index("bookings_open_by_time")
+      .on(table.jobAt, table.id)
       .where(sql`${table.endedAt} is null`),
     index("bookings_assigned")
       .on(table.providerId)
@@ -116,21 +179,17 @@ export const bookings = pgTable(
 );
 export type BookingRow = typeof bookings.$inferSelect;
 
-/** Every status after `requested`. With the booking's own row and its offers, this is its history. */
-export const statusChanges = pgTable(
-  "status_changes",
-  {
-    id: sequence("id").primaryKey(),
-    bookingId: uuid("booking_id")
-      .notNull()
-      .references(() => bookings.id),
-    status: text("status").$type<BookingStatus>().notNull(),
-    at: instant("at").notNull(),
-    byRole: text("by_role").$type<Role | "system">().notNull(),
-    byUserId: uuid("by_user_id"),
-  },
-  (table) => [index("status_changes_of_booking").on(table.bookingId)],
-);
+/**
+ * People who book by phone. Their `users` row has a name and no number, so an account with the
+ * same number, which nobody has verified, shares nothing with it.
+ */
+export const callers = pgTable("callers", {
+  userId: uuid("user_id")
+    .primaryKey()
+    .references(() => users.id),
+  // Null once the caller is erased.
+  phone: text("phone").unique(),
+});
 
 /** The latest ping of each trip under way. */
 export const tripPositions = pgTable("trip_positions", {
@@ -156,6 +215,7 @@ export const messages = pgTable(
     clientId: text("client_id"),
     text: text("text").notNull(),
     sentAt: instant("sent_at").notNull(),
+    read: boolean("read").notNull().default(false),
   },
   (table) => [
     index("messages_thread").on(table.bookingId, table.position),

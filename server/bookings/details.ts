@@ -2,6 +2,7 @@ import { eq, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import {
   bookings,
+  callers,
   providerProfiles,
   ratings,
   serviceTypes,
@@ -10,24 +11,39 @@ import {
   type BookingRow,
 } from "@/drizzle/schema";
 import type { ServiceLabel } from "@/shared/contract";
+import type { ReplacementCause } from "@/shared/vocabulary";
+import { isReserved } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import { arg, isAnyOf, prepared } from "../db/prepared";
 
-type Contact = { name: string; phone: string | null };
+/** `phone` is the account's: null for a caller, and once deleted. */
+type Party = { name: string; phone: string | null; blockedAt: number | null };
+
+type Predecessor = {
+  cause: ReplacementCause;
+  reason: string | null;
+  provider: { id: string; name: string } | null;
+};
 
 /** A booking with everything that anyone might be shown of it. */
 export type BookingDetails = {
   booking: BookingRow;
   service: ServiceLabel;
-  customer?: Contact;
-  provider?: Contact | null;
-  reputation?: {
+  reserved: boolean;
+  customer?: Party;
+  caller?: { userId: string; phone: string | null } | null;
+  provider?: Party | null;
+  profile?: {
+    approved: boolean;
     starsTotal: number;
     ratingCount: number;
     photoId: string | null;
   } | null;
   position?: { lat: number; lng: number; at: number } | null;
   rating?: { stars: number; comment: string | null } | null;
+  unreadSenderIds?: string[];
+  predecessor?: Predecessor | null;
+  liveId?: string | null;
 };
 
 export const serviceLabel = {
@@ -38,16 +54,44 @@ export const serviceLabel = {
 const customer = alias(users, "customer");
 const provider = alias(users, "provider");
 
+const unreadSenderIds = sql<string[]>`array(
+  select sender_id from messages where booking_id = ${bookings.id} and not read)`;
+
+const predecessor = sql<Predecessor | null>`(
+  select json_build_object(
+    'cause', earlier.replacement_cause,
+    'reason', earlier.cancel_reason,
+    'provider', (select json_build_object('id', id, 'name', name) from users where id = earlier.provider_id))
+  from bookings earlier where earlier.id = ${bookings.replacesId})`;
+
+const liveId = sql<string | null>`(
+  select live.id from bookings live
+  where ${bookings.replacedById} is not null and live.reference = ${bookings.reference} and live.replaced_by_id is null)`;
+
 const selectWhere = (condition: SQL) =>
   prepared((db) =>
     db
       .select({
         booking: bookings,
         service: serviceLabel,
-        customer: { name: customer.name, phone: customer.phone },
+        reserved: isReserved,
+        unreadSenderIds,
+        predecessor,
+        liveId,
+        customer: {
+          name: customer.name,
+          phone: customer.phone,
+          blockedAt: customer.blockedAt,
+        },
         // Drizzle takes a joined group as absent when its first column is null, so each leads with a required one.
-        provider: { name: provider.name, phone: provider.phone },
-        reputation: {
+        provider: {
+          name: provider.name,
+          phone: provider.phone,
+          blockedAt: provider.blockedAt,
+        },
+        caller: { userId: callers.userId, phone: callers.phone },
+        profile: {
+          approved: providerProfiles.approved,
           starsTotal: providerProfiles.starsTotal,
           ratingCount: providerProfiles.ratingCount,
           photoId: providerProfiles.photoId,
@@ -62,6 +106,7 @@ const selectWhere = (condition: SQL) =>
       .from(bookings)
       .innerJoin(serviceTypes, eq(serviceTypes.id, bookings.serviceTypeId))
       .innerJoin(customer, eq(customer.id, bookings.customerId))
+      .leftJoin(callers, eq(callers.userId, bookings.customerId))
       .leftJoin(provider, eq(provider.id, bookings.providerId))
       .leftJoin(
         providerProfiles,

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { bookings } from "@/drizzle/schema";
 import type { Address } from "@/shared/contract";
 import type { Role } from "@/shared/vocabulary";
-import { isAssigned, isOpenAt } from "../db/booking-filters";
+import { isAssigned, isLastOfChain, isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import {
   cursorParts,
@@ -11,6 +11,7 @@ import {
   type Page,
   type PageRequest,
 } from "../db/pages";
+import { addressColumns, presentAddress } from "./address";
 
 export type Listed = { id: string; jobAt: number };
 export type Scope = "upcoming" | "past" | undefined;
@@ -18,7 +19,7 @@ export type Scope = "upcoming" | "past" | undefined;
 const RECENT_ADDRESSES = 5;
 const SEARCHED_FOR_ADDRESSES = 100;
 
-function pageByTime(
+export function pageByTime(
   db: Db,
   filter: SQL | undefined,
   order: "asc" | "desc",
@@ -60,6 +61,7 @@ export async function listOwnBookings(
   const open = asProvider ? isAssigned : isOpenAt(now);
   const filter = and(
     eq(asProvider ? bookings.providerId : bookings.customerId, person.id),
+    asProvider ? undefined : isLastOfChain,
     scope && (scope === "upcoming" ? open : not(open)),
   );
   const page = await pageByTime(
@@ -83,34 +85,28 @@ export const listUnpaid = (
 ): Promise<Page<Listed>> =>
   pageByTime(db, sql`${bookings.paymentStatus} = 'unpaid'`, "desc", request);
 
+/** Each as it stands on the booking last made there, newest first. */
 export async function recentAddresses(
   db: Db,
   customerId: string,
 ): Promise<Address[]> {
   const recent = db
     .select({
-      lat: bookings.lat,
-      lng: bookings.lng,
-      label: bookings.addressLabel,
-      countryCode: bookings.countryCode,
+      ...addressColumns,
+      id: bookings.id,
       createdAt: bookings.createdAt,
     })
     .from(bookings)
-    .where(eq(bookings.customerId, customerId))
+    .where(and(eq(bookings.customerId, customerId), isLastOfChain))
     .orderBy(desc(bookings.jobAt))
     .limit(SEARCHED_FOR_ADDRESSES)
     .as("recent");
   const newestOfEachLabel = await db
-    .selectDistinctOn([recent.label])
+    .selectDistinctOn([recent.addressLabel])
     .from(recent)
-    .orderBy(recent.label, desc(recent.createdAt));
+    .orderBy(recent.addressLabel, desc(recent.createdAt), desc(recent.id));
   return newestOfEachLabel
-    .sort((a, b) => b.createdAt - a.createdAt)
+    .sort((a, b) => b.createdAt - a.createdAt || b.id.localeCompare(a.id))
     .slice(0, RECENT_ADDRESSES)
-    .map(({ lat, lng, label, countryCode }) => ({
-      lat,
-      lng,
-      label,
-      countryCode,
-    }));
+    .map(presentAddress);
 }

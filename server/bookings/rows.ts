@@ -1,25 +1,43 @@
-import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNull,
+  ne,
+  not,
+  sql,
+  type SQL,
+} from "drizzle-orm";
 import { v7 as timeOrderedUuid } from "uuid";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import {
+  involves,
   isAssigned,
   isOpenAt,
   isOverdue,
   isStoredOpen,
 } from "../db/booking-filters";
 import type { Db } from "../db/database";
-import { arg, argsFor, isAnyOf, prepared } from "../db/prepared";
+import { arg, argsFor, prepared, updateByIds } from "../db/prepared";
 import type { Tx } from "../db/tx";
+import { found } from "../failure";
 
 type Field = keyof BookingRow;
 
 const byId = eq(bookings.id, arg("id"));
 const ofCustomer = eq(bookings.customerId, arg("customerId"));
 
-const insertRow = prepared((db) =>
-  db
-    .insert(bookings)
-    .values(argsFor(Object.keys(getTableColumns(bookings)) as Field[])),
+const insertFields = (fields: Field[]) =>
+  prepared((db) =>
+    db
+      .insert(bookings)
+      .values(argsFor(fields))
+      .returning({ reference: bookings.reference }),
+  );
+const FIELDS = Object.keys(getTableColumns(bookings)) as Field[];
+const insertReplacement = insertFields(FIELDS);
+const insertFirst = insertFields(
+  FIELDS.filter((field) => field !== "reference"),
 );
 const selectRow = prepared((db) => db.select().from(bookings).where(byId));
 const selectForUpdate = prepared((db) =>
@@ -29,11 +47,16 @@ const selectForUpdate = prepared((db) =>
 /** Ids that rise with time land on the same few index pages, however long the history. */
 export const newBookingId = (): string => timeOrderedUuid();
 
+/** Gives its reference, which is new unless it has one. */
 export async function insertBooking(
   tx: Tx,
-  booking: BookingRow,
-): Promise<void> {
-  await insertRow(tx.db, booking);
+  booking: Omit<BookingRow, "reference"> & {
+    status: "requested";
+    reference?: number;
+  },
+): Promise<number> {
+  const insert = booking.reference ? insertReplacement : insertFirst;
+  return found((await insert(tx.db, booking))[0]).reference;
 }
 
 export const findBooking = async (
@@ -46,42 +69,26 @@ export const lockBooking = async (
   id: string,
 ): Promise<BookingRow | undefined> => (await selectForUpdate(tx.db, { id }))[0];
 
-const updates = new Map<
-  string,
-  (db: Db, values: Record<string, unknown>) => Promise<unknown>
->();
+/** Anything but the status, which only `changeStatus` sets. */
+export type BookingChanges = Partial<Omit<BookingRow, "status">> & {
+  status?: never;
+};
 
-/** For anything but the status, which only `changeStatus` may set. */
-export async function updateBookings(
+export const updateBookings: (
   db: Db,
   ids: string[],
-  changes: Partial<BookingRow>,
-): Promise<void> {
-  const fields = Object.keys(changes) as Field[];
-  let update = updates.get(fields.join());
-  if (!update) {
-    update = prepared((on) =>
-      on
-        .update(bookings)
-        .set(argsFor(fields))
-        .where(isAnyOf(bookings.id, "ids")),
-    );
-    updates.set(fields.join(), update);
-  }
-  await update(db, { ...changes, ids });
-}
+  changes: BookingChanges,
+) => Promise<void> = updateByIds(bookings);
 
-const selectStanding = prepared((db) =>
+const isOpenNow = not(isOverdue(arg("now")));
+const countWhere = (condition: SQL | undefined) =>
+  sql`count(*) filter (where ${condition})`.mapWith(Number);
+
+const selectOpenTotals = prepared((db) =>
   db
     .select({
-      confirmedId: sql<string | null>`(${db
-        .select({ id: bookings.id })
-        .from(bookings)
-        .where(and(ofCustomer, eq(bookings.idempotencyKey, arg("key"))))})`,
-      openCount:
-        sql`count(*) filter (where not ${isOverdue(arg("now"))})`.mapWith(
-          Number,
-        ),
+      count: countWhere(isOpenNow),
+      nowCount: countWhere(and(isOpenNow, isNull(bookings.scheduledFor))),
       overdueCreditMinor:
         sql`coalesce(sum(${bookings.creditUsedMinor}) filter (where ${isOverdue(arg("now"))}), 0)`.mapWith(
           Number,
@@ -91,50 +98,87 @@ const selectStanding = prepared((db) =>
     .where(and(ofCustomer, isStoredOpen)),
 );
 
-export type CustomerStanding = {
-  /** The booking that the idempotency key made. */
-  confirmedId: string | null;
-  openCount: number;
+export type OpenTotals = {
+  count: number;
+  nowCount: number;
   /** Credit in expired bookings that the worker has yet to give back. */
   overdueCreditMinor: number;
 };
 
-export async function customerStanding(
+export async function openTotalsOf(
   db: Db,
   customerId: string,
-  key: string | null,
   now: number,
-): Promise<CustomerStanding> {
-  const [standing] = await selectStanding(db, { customerId, key, now });
-  return standing ?? { confirmedId: null, openCount: 0, overdueCreditMinor: 0 };
+): Promise<OpenTotals> {
+  return found((await selectOpenTotals(db, { customerId, now }))[0]);
 }
 
-export function lockOverdueOfCustomer(
+const selectConfirmed = prepared((db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(ofCustomer, eq(bookings.idempotencyKey, arg("key")))),
+);
+
+/** The booking that a customer's idempotency key made. */
+export async function findConfirmedId(
+  db: Db,
+  customerId: string,
+  key: string,
+): Promise<string | undefined> {
+  return (await selectConfirmed(db, { customerId, key }))[0]?.id;
+}
+
+/** `noWait` is for a caller that holds a later lock already: a clash then restarts its transaction. */
+type LockOptions = { noWait?: true };
+
+function lockWhere(
+  tx: Tx,
+  condition: SQL | undefined,
+  { noWait }: LockOptions = {},
+): Promise<BookingRow[]> {
+  return tx.db
+    .select()
+    .from(bookings)
+    .where(condition)
+    .orderBy(bookings.id)
+    .for("no key update", noWait ? { noWait } : {});
+}
+
+export const lockOverdueOfCustomer = (
   tx: Tx,
   customerId: string,
-): Promise<BookingRow[]> {
-  return tx.db
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.customerId, customerId),
-        isStoredOpen,
-        isOverdue(tx.now()),
-      ),
-    )
-    .for("no key update");
-}
+): Promise<BookingRow[]> =>
+  lockWhere(
+    tx,
+    and(eq(bookings.customerId, customerId), isStoredOpen, isOverdue(tx.now())),
+  );
 
-export function lockJobsOfProvider(
+export const lockOpenOfCustomer = (
+  tx: Tx,
+  customerId: string,
+  options?: LockOptions,
+): Promise<BookingRow[]> =>
+  lockWhere(
+    tx,
+    and(eq(bookings.customerId, customerId), isOpenAt(tx.now())),
+    options,
+  );
+
+export const lockJobsOfProvider = (
   tx: Tx,
   providerId: string,
-): Promise<BookingRow[]> {
-  return tx.db
-    .select()
+  options?: LockOptions,
+): Promise<BookingRow[]> =>
+  lockWhere(tx, and(eq(bookings.providerId, providerId), isAssigned), options);
+
+/** Every booking that the user has a part in. It comes before the user's own lock. */
+export async function lockBookingsOf(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .select({ id: bookings.id })
     .from(bookings)
-    .where(and(eq(bookings.providerId, providerId), isAssigned))
-    .orderBy(bookings.jobAt)
+    .where(involves(userId))
+    .orderBy(bookings.id)
     .for("no key update");
 }
 

@@ -1,52 +1,71 @@
-import { sql } from "drizzle-orm";
-import { tripPositions, type BookingRow } from "@/drizzle/schema";
-import { CONTACT_AFTERLIFE, lateAt } from "@/shared/scheduling";
-import {
-  ASSIGNED_STATUSES,
-  isLegalMove,
-  isOpen,
-  type BookingStatus,
-} from "@/shared/statuses";
-import type { Role } from "@/shared/vocabulary";
-import { arg, isAnyOf, prepared, preparedSql } from "../db/prepared";
+import { bookings, tripPositions, type BookingRow } from "@/drizzle/schema";
+import { dueAtDoor, lateToLeaveAt } from "@/shared/lateness";
+import { isLegalMove, isOpen, type BookingStatus } from "@/shared/statuses";
+import { allInOrder, type Db } from "../db/database";
+import { isAnyOf, prepared, updateByIds } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { Failure } from "../failure";
-import { updateBookings } from "./rows";
-
-export type Actor = { id: string | null; role: Role | "system" };
-export const SYSTEM: Actor = { id: null, role: "system" };
+import { clearConcerns } from "./concerns";
+import {
+  paymentEvent,
+  recordEvents,
+  type Actor,
+  type NewEvent,
+} from "./history";
+import { findBooking, type BookingChanges } from "./rows";
+import { spreadNews } from "./status-news";
 
 /** The deadline decides, whether or not the worker has reached the booking. */
-export function statusAt(booking: BookingRow, now: number): BookingStatus {
+export function statusAt(
+  booking: Pick<BookingRow, "status" | "expiresAt">,
+  now: number,
+): BookingStatus {
   return booking.status === "requested" && now >= booking.expiresAt
     ? "expired"
     : booking.status;
 }
 
+// PENDING: goes with the worker's late branch.
 export const becomesLateAt = (booking: BookingRow): number | null =>
-  lateAt(booking.status, booking.scheduledFor, booking.acceptedAt);
+  booking.lateAt;
 
-export const isLate = (booking: BookingRow, now: number): boolean =>
-  now >= (becomesLateAt(booking) ?? Infinity);
-
-/** While this holds, the two sides have each other's phone and the chat, and the provider has the address. */
-export function areInContact(
-  { status, endedAt }: BookingRow,
+export const isLate = (
+  { lateAt }: Pick<BookingRow, "lateAt">,
   now: number,
-): boolean {
-  return (
-    ASSIGNED_STATUSES.includes(status) ||
-    (status === "completed" && now < (endedAt ?? 0) + CONTACT_AFTERLIFE)
-  );
-}
+): boolean => now >= (lateAt ?? Infinity);
 
-const recordChanges = preparedSql(sql`
-  insert into status_changes (booking_id, status, at, by_role, by_user_id)
-  select unnest(${arg("ids")}::uuid[]), ${arg("status")}, ${arg("at")}, ${arg("role")}, ${arg("userId")}`);
+const updateWithStatus: (
+  db: Db,
+  ids: string[],
+  changes: Partial<BookingRow>,
+) => Promise<void> = updateByIds(bookings);
 
 const forgetTrips = prepared((db) =>
   db.delete(tripPositions).where(isAnyOf(tripPositions.bookingId, "ids")),
 );
+
+function eventsOf(
+  booking: BookingRow,
+  by: Actor,
+  changedAt: number,
+): NewEvent[] {
+  const { id, status, providerId, cancelCause, replacementCause } = booking;
+  const at = status === "expired" ? booking.expiresAt : changedAt;
+  const change: NewEvent = {
+    bookingId: id,
+    kind: "status",
+    at,
+    by,
+    status,
+    providerId,
+    cancelCause,
+    replacementCause,
+    reason: booking.cancelReason,
+  };
+  return booking.holdId && booking.paymentStatus === "released"
+    ? [change, { ...paymentEvent(id, "released"), at }]
+    : [change];
+}
 
 /** The one place where a status changes. The bookings must be locked; `changes` go to all of them. */
 export async function changeStatus(
@@ -54,26 +73,69 @@ export async function changeStatus(
   locked: BookingRow[],
   status: BookingStatus,
   by: Actor,
-  changes: Partial<BookingRow> = {},
+  changes: BookingChanges = {},
 ): Promise<void> {
   if (!locked.every((booking) => isLegalMove(booking.status, status)))
     throw new Failure("invalid_transition");
   const ids = locked.map(({ id }) => id);
-  const at = changes.acceptedAt ?? changes.endedAt ?? tx.now();
+  const at = changes.acceptedAt ?? tx.now();
   const update = {
-    status,
     waiting: false,
     needsFreshHold: false,
     dueAt: null,
+    lateAt: null,
     endedAt: isOpen(status) ? null : at,
     ...changes,
+    status,
   };
+  const changed = locked.map((booking) => ({ ...booking, ...update }));
+  for (const booking of changed) announceStatus(tx, booking);
+  await allInOrder([
+    updateWithStatus(tx.db, ids, update),
+    recordEvents(
+      tx,
+      changed.flatMap((booking) => eventsOf(booking, by, at)),
+    ),
+    locked.some((booking) => booking.status === "en_route") &&
+      forgetTrips(tx.db, { ids }),
+    spreadNews(tx, changed, status, by),
+  ]);
+}
 
-  await updateBookings(tx.db, ids, update);
-  await recordChanges(tx.db, { ids, status, at, role: by.role, userId: by.id });
-  if (locked.some((booking) => booking.status === "en_route"))
-    await forgetTrips(tx.db, { ids });
-  for (const booking of locked) announceStatus(tx, { ...booking, ...update });
+export type Acceptance = Pick<BookingRow, "busyFrom" | "busyUntil"> & {
+  providerId: string;
+  /** The provider, or the operator who assigned them. */
+  by: Actor;
+  acceptedAt: number;
+  /** From the provider to the address. */
+  distanceKm: number;
+};
+
+export async function markAccepted(
+  tx: Tx,
+  locked: BookingRow,
+  { providerId, by, acceptedAt, distanceKm, busyFrom, busyUntil }: Acceptance,
+): Promise<void> {
+  const { id: bookingId, customerId, scheduledFor, replacesId } = locked;
+  await changeStatus(tx, [locked], "accepted", by, {
+    providerId,
+    acceptedAt,
+    busyFrom,
+    busyUntil,
+    dueAtDoor: dueAtDoor(scheduledFor, acceptedAt, distanceKm),
+    lateAt: lateToLeaveAt(scheduledFor, acceptedAt),
+  });
+
+  const before = replacesId ? await findBooking(tx.db, replacesId) : undefined;
+  const isSomeoneElse = before?.providerId && before.providerId !== providerId;
+  tx.notify({
+    userId: customerId,
+    kind: isSomeoneElse ? "provider_changed" : "accepted",
+    bookingId,
+  });
+  // What a provider wrote on dropping out may be a warning, so it stays listed until an operator has acted.
+  if (before && (by.role === "operator" || !before.cancelReason))
+    await clearConcerns(tx, [bookingId], ["dropped"]);
 }
 
 export function announceStatus(tx: Tx, booking: BookingRow): void {
@@ -83,10 +145,15 @@ export function announceStatus(tx: Tx, booking: BookingRow): void {
     status: booking.status,
     late: isLate(booking, tx.now()) || undefined,
     cancelCause: booking.cancelCause ?? undefined,
+    replacementCause: booking.replacementCause ?? undefined,
   } as const;
-  tx.announce(booking.customerId, {
+  const withReplacement = {
     ...event,
     replacedById: booking.replacedById ?? undefined,
-  });
+  };
+  tx.announce(booking.customerId, withReplacement);
   if (booking.providerId) tx.announce(booking.providerId, event);
+  tx.announceToOperators(withReplacement);
+  tx.announceChange("operators", "bookings", "diary");
+  if (booking.couponCode) tx.announceChange("operators", "coupons");
 }

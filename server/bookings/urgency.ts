@@ -1,7 +1,7 @@
 import { and, gt, lte, sql } from "drizzle-orm";
 import * as z from "zod";
 import { bookings } from "@/drizzle/schema";
-import { AT_RISK_LEAD, lateAt } from "@/shared/scheduling";
+import { AT_RISK_LEAD } from "@/shared/scheduling";
 import { isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import {
@@ -18,7 +18,7 @@ const triagedSchema = z.object({
 });
 type Triaged = z.infer<typeof triagedSchema>;
 
-const { id, jobAt, status, scheduledFor, acceptedAt } = bookings;
+const { id, jobAt, status, lateAt } = bookings;
 
 const byUrgency = (a: Triaged, b: Triaged) =>
   Number(b.atRisk) - Number(a.atRisk) ||
@@ -32,15 +32,13 @@ async function rankNearJobs(
   now: number,
 ): Promise<Triaged[]> {
   const near = await db
-    .select({ id, jobAt, status, scheduledFor, acceptedAt })
+    .select({ id, jobAt, status, lateAt })
     .from(bookings)
     .where(and(isOpenAt(now), lte(jobAt, now + AT_RISK_LEAD)));
   return near
     .map((row) => {
       const riskFrom =
-        row.status === "requested"
-          ? row.jobAt - AT_RISK_LEAD
-          : lateAt(row.status, row.scheduledFor, row.acceptedAt);
+        row.status === "requested" ? row.jobAt - AT_RISK_LEAD : row.lateAt;
       return {
         id: row.id,
         jobAt: row.jobAt,

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, lte, ne, not } from "drizzle-orm";
 import { messages } from "@/drizzle/schema";
 import type { ChatMessage } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
@@ -29,7 +29,7 @@ function present({
   text,
   sentAt,
   clientId,
-}: Omit<typeof messages.$inferSelect, "position">): ChatMessage {
+}: Omit<typeof messages.$inferSelect, "position" | "read">): ChatMessage {
   return {
     id,
     bookingId,
@@ -87,4 +87,29 @@ export async function listMessages(
     ({ position }) => position,
   );
   return mapPage(page, present);
+}
+
+/** Marks what the other side sent, up to a message or altogether. Gives how many stay unread. */
+export async function markRead(
+  tx: Tx,
+  bookingId: string,
+  readerId: string,
+  upToId: string | undefined,
+): Promise<number> {
+  const unread = and(
+    eq(messages.bookingId, bookingId),
+    ne(messages.senderId, readerId),
+    not(messages.read),
+  );
+  const shown = upToId
+    ? lte(
+        messages.position,
+        tx.db
+          .select({ position: messages.position })
+          .from(messages)
+          .where(eq(messages.id, upToId)),
+      )
+    : undefined;
+  await tx.db.update(messages).set({ read: true }).where(and(unread, shown));
+  return tx.db.$count(messages, unread);
 }

@@ -16,3 +16,11 @@ export const isOverdue = (now: Now): SQL =>
 
 export const isOpenAt = (now: Now): SQL =>
   sql`(${isStoredOpen} and not ${isOverdue(now)})`;
+
+export const involves = (userId: string): SQL =>
+  sql`(${bookings.customerId} = ${userId} or ${bookings.providerId} = ${userId})`;
+
+/** The one row that stands for a booking and all those that it replaced. */
+export const isLastOfChain = sql`${bookings.replacedById} is null`;
+
+export const isReserved = sql<boolean>`false`; // PENDING

@@ -1,5 +1,5 @@
 import { fillPlaceholders, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
+import { PgDialect, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 import type { QueryResultRow } from "pg";
 import type { Db } from "./database";
 
@@ -53,4 +53,21 @@ export function argsFor<Field extends string>(
   return Object.fromEntries(
     fields.map((field) => [field, sql`${arg(field)}`]),
   ) as Record<Field, SQL>;
+}
+
+/** Updates rows by id, with one prepared statement for each set of fields. */
+export function updateByIds(
+  table: PgTable & { id: PgColumn },
+): (db: Db, ids: string[], changes: Values) => Promise<void> {
+  const statements = new Map<string, Statement<unknown>>();
+  return async (db, ids, changes) => {
+    const fields = Object.keys(changes);
+    const update =
+      statements.get(fields.join()) ??
+      prepared((on) =>
+        on.update(table).set(argsFor(fields)).where(isAnyOf(table.id, "ids")),
+      );
+    statements.set(fields.join(), update);
+    await update(db, { ...changes, ids });
+  };
 }

@@ -68,7 +68,8 @@ export async function createEventBus(
   return {
     publish(signals) {
       signals.forEach(deliver);
-      if (connection.shared && signals.length > 0) enqueue(signals);
+      const forOthers = signals.filter(({ kind }) => kind !== "work_due");
+      if (connection.shared && forOthers.length > 0) enqueue(forOthers);
     },
     subscribe: (listener) => void listeners.push(listener),
     flushed: () => sending,

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
 import { holds, type HoldRow, type HoldState } from "@/drizzle/schema";
 import { HOUR, MINUTE, SECOND } from "@/shared/durations";
 import type { Db } from "../db/database";
@@ -130,9 +130,29 @@ const lease = prepared((db) => {
     .returning();
 });
 
+const longestWait = sql`${arg("now")}::bigint + case ${holds.state}
+  when 'intended' then ${INTENT_LIFETIME}::bigint else ${RETRY_AFTER}::bigint end`;
+
+const shortenWaits = prepared((db) =>
+  db
+    .update(holds)
+    .set({ dueAt: longestWait })
+    .where(
+      sql`${holds.id} = any(array${db
+        .select({ id: holds.id })
+        .from(holds)
+        .where(and(gt(holds.dueAt, arg("now")), gt(holds.dueAt, longestWait)))
+        .for("no key update", { skipLocked: true })})`,
+    ),
+);
+
 /** Takes due holds for a while, so that no two servers call the gateway about the same one. */
-export const leaseDueHolds = (
+export async function leaseDueHolds(
   db: Db,
   now: number,
   limit: number,
-): Promise<HoldRow[]> => lease(db, { now, limit, until: now + RETRY_AFTER });
+): Promise<HoldRow[]> {
+  // A clock that was set back would stretch each wait by as much.
+  await shortenWaits(db, { now });
+  return lease(db, { now, limit, until: now + RETRY_AFTER });
+}

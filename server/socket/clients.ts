@@ -2,7 +2,7 @@ import type { WebSocket } from "ws";
 import type { ServerEvent } from "@/shared/contract";
 import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
 import { liveTokenHashes, type Caller } from "../accounts/sessions";
-import type { Signal } from "../events/signal";
+import type { Audience, Signal } from "../events/signal";
 import type { Runtime } from "../workflows/runtime";
 
 export type Client = {
@@ -27,6 +27,7 @@ export function send({ socket }: Client, event: ServerEvent): void {
 /** The sockets that this server holds, by user. */
 export class Clients {
   private readonly byUser = new Map<string, Set<Client>>();
+  private readonly operators = new Set<Client>();
 
   constructor(private readonly runtime: Runtime) {}
 
@@ -35,7 +36,9 @@ export class Clients {
     const userId = caller.id;
     const own = this.byUser.get(userId) ?? new Set();
     this.byUser.set(userId, own.add(client));
+    if (caller.role === "operator") this.operators.add(client);
     socket.on("close", () => {
+      this.operators.delete(client);
       own.delete(client);
       if (own.size === 0) this.byUser.delete(userId);
     });
@@ -55,17 +58,20 @@ export class Clients {
   }
 
   deliver(signal: Signal): void {
-    const concerned =
-      signal.kind === "resync"
-        ? this.all()
-        : [...(this.byUser.get(signal.userId) ?? [])];
-    if (signal.kind !== "event") this.closeRevoked(concerned);
-    if (signal.kind === "tokens_revoked") return;
-    for (const client of concerned)
-      send(
-        client,
-        signal.kind === "event" ? signal.event : { type: "refetch" },
-      );
+    if (signal.kind === "event")
+      for (const client of this.of(signal.to)) send(client, signal.event);
+    else if (signal.kind === "tokens_revoked")
+      this.closeRevoked(this.of(signal));
+    else if (signal.kind === "resync") {
+      this.closeRevoked(this.all());
+      for (const client of this.all()) send(client, { type: "refetch" });
+    }
+  }
+
+  private of(audience: Audience): Client[] {
+    if (audience === "everyone") return this.all();
+    if (audience === "operators") return [...this.operators];
+    return [...(this.byUser.get(audience.userId) ?? [])];
   }
 
   /** Drops the dead, and the revoked whose signal never came, as when a password is reset from the command line. */

@@ -1,10 +1,13 @@
 import type { BookingRow } from "@/drizzle/schema";
 import type { Booking } from "@/shared/contract";
-import { DAY, toIso } from "@/shared/durations";
+import { DAY, optionalIso, toIso } from "@/shared/durations";
+import { isBeforeArrival } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
+import { presentAddress } from "../bookings/address";
+import { areInContact, contactEndsAt, isChatOpen } from "../bookings/contact";
 import { readDetails, type BookingDetails } from "../bookings/details";
 import { lockBooking } from "../bookings/rows";
-import { areInContact, isLate, statusAt } from "../bookings/status";
+import { isLate, statusAt } from "../bookings/status";
 import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
 import { Failure, found } from "../failure";
@@ -34,25 +37,59 @@ export const lockOwnBooking = async (
   id: string,
 ): Promise<BookingRow> => visibleTo(viewer, await lockBooking(tx, id));
 
+/** The caller means the job, and may not have seen that its booking was replaced. */
+export async function lockLiveBooking(
+  tx: Tx,
+  viewer: Person,
+  id: string,
+): Promise<BookingRow> {
+  const booking = await lockOwnBooking(tx, viewer, id);
+  return booking.replacedById && viewer.role !== "provider"
+    ? lockLiveBooking(tx, viewer, booking.replacedById)
+    : booking;
+}
+
+const LONGEST_CHAIN = 90 * DAY;
 const ERASED_REPUTATION = { photoId: null, starsTotal: 0, ratingCount: 0 };
 
-const optionalIso = (instant: number | null) =>
-  instant === null ? undefined : toIso(instant);
+/** A replacement's reach back, since its history starts with the booking that it replaced. */
+export const offsetsOf = (
+  booking: BookingRow,
+  now: number,
+): Booking["offsets"] =>
+  offsetsBetween(
+    booking.timeZone,
+    booking.createdAt - (booking.replacesId ? LONGEST_CHAIN : 0),
+    Math.max(booking.busyUntil, booking.endedAt ?? now) + 2 * DAY,
+  );
+
+function presentPredecessor(
+  { predecessor }: BookingDetails,
+  { role }: Person,
+): Booking["predecessor"] {
+  if (!predecessor || role === "provider") return undefined;
+  const { cause, provider, reason } = predecessor;
+  return role === "operator"
+    ? { cause, provider: provider ?? undefined, reason: reason ?? undefined }
+    : { cause };
+}
 
 export function presentBooking(
   details: BookingDetails,
   viewer: Person,
   now: number,
 ): Booking {
-  const { service, customer, provider, reputation, position, rating } = details;
+  const { service, customer, caller, provider, profile, position, rating } =
+    details;
   const booking = visibleTo(viewer, details.booking);
+  const { cardBrand, cardLast4 } = booking;
   const status = statusAt(booking, now);
   const endedAt = status === "expired" ? booking.expiresAt : booking.endedAt;
-  const inContact = areInContact(booking, now);
+  const inContact = areInContact(details, now);
   const seesPhones = inContact || viewer.role === "operator";
   const seesAddress =
     booking.addressLabel !== "" && (inContact || viewer.role !== "provider");
-  const unlessProvider = (value: string | null) =>
+  const unlessProvider = <Value>(value: Value | null | undefined) =>
     viewer.role === "provider" ? undefined : (value ?? undefined);
   const contact = ({
     name,
@@ -64,33 +101,32 @@ export function presentBooking(
 
   return {
     id: booking.id,
+    reference: String(booking.reference),
     customerId: booking.customerId,
+    byPhone: Boolean(caller),
     providerId: booking.providerId ?? undefined,
     serviceTypeId: booking.serviceTypeId,
     service: { nameByLang: service.nameByLang, icon: service.icon },
     durationMinutes: booking.durationMinutes,
-    address: seesAddress
-      ? {
-          lat: booking.lat,
-          lng: booking.lng,
-          label: booking.addressLabel,
-          countryCode: booking.countryCode,
-        }
-      : undefined,
+    address: seesAddress ? presentAddress(booking) : undefined,
     scheduledFor: optionalIso(booking.scheduledFor) ?? null,
     timeZone: booking.timeZone,
-    offsets: offsetsBetween(
-      booking.timeZone,
-      booking.createdAt,
-      Math.max(booking.busyUntil, endedAt ?? now) + 2 * DAY,
-    ),
+    offsets: offsetsOf(booking, endedAt ?? now),
     note: booking.note,
     status,
+    reserved: status === "requested" && details.reserved,
     late: isLate(booking, now),
+    dueAtDoor: optionalIso(booking.dueAtDoor),
+    expectedAt: isBeforeArrival(status)
+      ? optionalIso(booking.expectedAt)
+      : undefined,
     paymentMethod: booking.paymentMethod,
     paymentStatus: status === "expired" ? "released" : booking.paymentStatus,
     cardId: unlessProvider(booking.cardId),
     cardPaymentId: unlessProvider(booking.holdId),
+    paymentCard: unlessProvider(
+      cardBrand && cardLast4 ? { brand: cardBrand, last4: cardLast4 } : null,
+    ),
     couponCode: unlessProvider(booking.couponCode),
     currency: booking.currency,
     priceMinor: booking.priceMinor,
@@ -107,17 +143,26 @@ export function presentBooking(
     cancelReason: booking.cancelReason ?? undefined,
     replacesId: unlessProvider(booking.replacesId),
     replacedById: unlessProvider(booking.replacedById),
+    replacementCause: booking.replacementCause ?? undefined,
+    liveId: unlessProvider(details.liveId),
+    predecessor: presentPredecessor(details, viewer),
     provider: provider
       ? {
           ...contact(provider),
-          ...presentReputation(reputation ?? ERASED_REPUTATION),
+          ...presentReputation(profile ?? ERASED_REPUTATION),
         }
       : undefined,
     customer:
       customer && (provider || viewer.role === "operator")
-        ? contact(customer)
+        ? contact({ name: customer.name, phone: (caller ?? customer).phone })
         : undefined,
-    chatOpen: inContact && Boolean(customer?.phone && provider?.phone),
+    chatOpen: isChatOpen(details, now),
+    chatClosesAt: optionalIso(contactEndsAt(booking)),
+    unreadMessages:
+      viewer.role === "operator"
+        ? 0
+        : (details.unreadSenderIds ?? []).filter((id) => id !== viewer.id)
+            .length,
     lastPosition: position
       ? { lat: position.lat, lng: position.lng, at: toIso(position.at) }
       : undefined,

@@ -3,7 +3,7 @@ import { isBeforeArrival, mayCancel } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { statusAt } from "../bookings/status";
 import { Failure, invalidField } from "../failure";
-import { lockOwnBooking, viewBooking } from "./booking-view";
+import { lockLiveBooking, viewBooking } from "./booking-view";
 import { cancelOutright, replaceDroppedJob } from "./end-booking";
 import type { Runtime } from "./runtime";
 
@@ -14,11 +14,7 @@ export function cancelBooking(
   reason: string | null | undefined,
 ): Promise<Booking> {
   return transact(async (tx) => {
-    let booking = await lockOwnBooking(tx, caller, id);
-    // The caller means the job, and may not have seen that it has moved.
-    while (booking.replacedById && caller.role !== "provider")
-      booking = await lockOwnBooking(tx, caller, booking.replacedById);
-
+    const booking = await lockLiveBooking(tx, caller, id);
     const status = statusAt(booking, tx.now());
     if (status !== "cancelled") {
       if (!mayCancel(caller.role, status))
@@ -28,7 +24,7 @@ export function cancelBooking(
       if (caller.role === "provider" && isBeforeArrival(status))
         await replaceDroppedJob(tx, booking, caller, reason);
       else
-        await cancelOutright(tx, booking, {
+        await cancelOutright(tx, [booking], {
           by: caller,
           cancelCause: caller.role,
           cancelReason: reason,

@@ -2,16 +2,15 @@ import { randomUUID } from "node:crypto";
 import type { Booking, ParsedInput } from "@/shared/contract";
 import { LIMITS } from "@/shared/limits";
 import type { Person } from "../accounts/sessions";
-import {
-  customerStanding,
-  lockOverdueOfCustomer,
-  newBookingId,
-} from "../bookings/rows";
-import { requireActive } from "../catalog/service-types";
+import { lockUser } from "../accounts/users";
+import { storedAddress } from "../bookings/address";
+import { callerKey, findConfirmedForCaller } from "../bookings/callers";
+import { findConfirmedId, newBookingId, openTotalsOf } from "../bookings/rows";
+import { findService, requireActive } from "../catalog/service-types";
 import { lockCoupon } from "../coupons/coupon-uses";
-import { pipelined } from "../db/database";
+import { allInOrder, type Db } from "../db/database";
 import type { Tx } from "../db/tx";
-import { Failure } from "../failure";
+import { Failure, found } from "../failure";
 import { timeZoneAt } from "../geo/zones";
 import { chooseCard } from "../payments/cards";
 import {
@@ -28,71 +27,86 @@ import {
 } from "../payments/holds";
 import { addCredit } from "../rewards/rewards";
 import { presentBooking, viewBooking } from "./booking-view";
-import { lockCustomerWithService } from "./confirm-lock";
-import { expireBookings } from "./end-booking";
-import { openBooking, parseJobTime, requireBookableTime } from "./open-booking";
+import { enrolCaller, type CallerFields } from "./callers";
+import { expireOverdueOf } from "./leave-bookings";
+import {
+  openBooking,
+  parseJobTime,
+  requireBookableTime,
+  requireRoomForNow,
+} from "./open-booking";
 import { priceOrder } from "./quote";
 import type { Runtime } from "./runtime";
 
-type Form = ParsedInput<"POST /bookings">["body"];
+type Form = ParsedInput<"POST /bookings">["body"] & Partial<CallerFields>;
 
 type Confirmation = {
-  customer: Person;
+  /** The customer, or an operator who books for `form.caller`. */
+  by: Person;
   form: Form;
-  key: string | null;
+  key: string | undefined;
   confirmedAt: number;
   timeZone: string;
   holdPurpose: string;
   gateway: CardGateway;
 };
 
-/** A card takes two: one to ask for the hold, one to book. More only if the price moves in between. */
-const MAX_PASSES = 4;
+/** A card takes two: one to ask for the hold, one to book. More if credit comes back or the price moves. */
+const MAX_PASSES = 5;
 
-/** Books, or says which hold must be authorised first. The customer's lock lines up copies of a request. */
-async function bookOrAskForHold(
+const findConfirmed = (db: Db, by: Person, key: string) =>
+  by.role === "operator"
+    ? findConfirmedForCaller(db, by.id, key)
+    : findConfirmedId(db, by.id, key);
+
+/** Books, or says what must happen first. The lock on whoever confirms lines up copies of a request. */
+async function tryToBook(
   tx: Tx,
   confirmation: Confirmation,
   authorized: AuthorizedHold | undefined,
-): Promise<Booking | HoldRequest> {
-  const { form, key } = confirmation;
-  const customerId = confirmation.customer.id;
-  const [{ customer, service: chosen }, standing] = await pipelined(
-    tx.db,
-    () => [
-      lockCustomerWithService(tx, customerId, form.serviceTypeId),
-      customerStanding(tx.db, customerId, key, tx.now()),
-    ],
-  );
-  if (standing.confirmedId)
-    return viewBooking(tx.db, customer, standing.confirmedId, tx.now());
+): Promise<Booking | HoldRequest | "credit_in_overdue_bookings"> {
+  const { by, form, key } = confirmation;
+  const [user, confirmedId, chosen] = await allInOrder([
+    lockUser(tx, by.id),
+    key && findConfirmed(tx.db, by, key),
+    findService(tx.db, form.serviceTypeId),
+  ]);
+  if (confirmedId) return viewBooking(tx.db, by, confirmedId, tx.now());
+  const customer = form.caller
+    ? await enrolCaller(tx, form.caller, form.phoneConfirmed)
+    : user;
 
   const scheduledFor = parseJobTime(form.scheduledFor);
   requireBookableTime(scheduledFor, confirmation.confirmedAt);
   const service = requireActive(chosen);
-  if (standing.openCount >= LIMITS.openBookings)
-    throw new Failure("too_many_bookings");
+  const open = await openTotalsOf(tx.db, customer.id, tx.now());
+  if (open.count >= LIMITS.openBookings) throw new Failure("too_many_bookings");
+  if (scheduledFor === null) requireRoomForNow(open);
   if (form.paymentMethod === "card") requireCardPayments(confirmation.gateway);
+  if (open.overdueCreditMinor > 0) return "credit_in_overdue_bookings";
 
-  if (standing.overdueCreditMinor > 0)
-    await expireBookings(tx, await lockOverdueOfCustomer(tx, customer.id));
   const couponCode = form.couponCode || null;
   if (couponCode) await lockCoupon(tx, couponCode);
   const price = await priceOrder(
     tx.db,
-    { customer, standing, service, couponCode },
+    {
+      customerId: customer.id,
+      creditMinor: customer.rewardBalanceMinor,
+      service,
+      couponCode,
+    },
     tx.now(),
   );
   if ((form.expectedTotalMinor ?? price.totalMinor) !== price.totalMinor)
     throw new Failure("price_changed");
 
-  const card =
+  const paymentCard =
     form.paymentMethod === "card" && price.totalMinor > 0
       ? await chooseCard(tx.db, customer.id, form.cardId)
       : undefined;
-  const hold = card && authorized;
-  if (card) {
-    const intent = await intendHold(tx, confirmation.holdPurpose, card, {
+  const hold = paymentCard && authorized;
+  if (paymentCard) {
+    const intent = await intendHold(tx, confirmation.holdPurpose, paymentCard, {
       amountMinor: price.totalMinor,
       currency: price.currency,
     });
@@ -101,16 +115,16 @@ async function bookOrAskForHold(
   }
 
   await addCredit(tx, customer.id, -price.creditUsedMinor);
-  const { label: addressLabel, ...pin } = form.address;
   const terms = {
     id: newBookingId(),
     customerId: customer.id,
     serviceTypeId: service.id,
-    idempotencyKey: key,
+    idempotencyKey: key && form.caller ? callerKey(by.id, key) : (key ?? null),
     replacesId: null,
     excludedProviderIds: [],
-    ...pin,
-    addressLabel,
+    ...storedAddress(form.address),
+    confirmedLat: null,
+    confirmedLng: null,
     timeZone: confirmation.timeZone,
     note: form.note ?? "",
     scheduledFor,
@@ -118,37 +132,60 @@ async function bookOrAskForHold(
     ...price,
     couponCode,
     paymentMethod: form.paymentMethod,
-    cardId: card?.id ?? null,
+    cardId: paymentCard?.id ?? null,
+    cardBrand: paymentCard?.brand ?? null,
+    cardLast4: paymentCard?.last4 ?? null,
     holdId: hold?.id ?? null,
   };
-  return presentBooking(
-    { booking: await openBooking(tx, terms, service, hold?.lapsesAt), service },
-    customer,
-    tx.now(),
+  const opened = await openBooking(tx, terms, {
+    by,
+    onlyIfFree: form.onlyIfFree,
+    holdLapsesAt: hold?.lapsesAt,
+  });
+  return form.caller
+    ? viewBooking(tx.db, by, terms.id, tx.now())
+    : presentBooking({ ...opened, service }, by, tx.now());
+}
+
+export async function readConfirmation(
+  { db, clock }: Runtime,
+  by: Person,
+  key: string,
+): Promise<Booking> {
+  return viewBooking(
+    db,
+    by,
+    found(await findConfirmed(db, by, key)),
+    clock.now(),
   );
 }
 
 export async function confirmBooking(
   runtime: Runtime,
-  customer: Person,
+  by: Person,
   form: Form,
   key: string | undefined,
 ): Promise<Booking> {
   const confirmation: Confirmation = {
-    customer,
+    by,
     form,
-    key: key ?? null,
+    key,
     confirmedAt: runtime.clock.now(),
     timeZone: timeZoneAt(form.address),
-    holdPurpose: `confirm ${customer.id} ${key ?? randomUUID()}`,
+    holdPurpose: `confirm ${by.id} ${key ?? randomUUID()}`,
     gateway: runtime.gateway,
   };
   let authorized: AuthorizedHold | undefined;
   try {
     for (let pass = 0; pass < MAX_PASSES; pass++) {
       const outcome = await runtime.transact((tx) =>
-        bookOrAskForHold(tx, confirmation, authorized),
+        tryToBook(tx, confirmation, authorized),
       );
+      if (outcome === "credit_in_overdue_bookings") {
+        // In a transaction of its own, since bookings are locked before their customer.
+        await runtime.transact((tx) => expireOverdueOf(tx, by.id));
+        continue;
+      }
       if ("id" in outcome) {
         if (outcome.cardPaymentId === authorized?.id) authorized = undefined;
         return outcome;

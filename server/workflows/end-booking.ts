@@ -1,32 +1,28 @@
 import type { BookingRow } from "@/drizzle/schema";
+import type { NoticeKind } from "@/shared/contract";
 import { timeAfterDropOut, type JobTime } from "@/shared/scheduling";
-import type { CancelCause } from "@/shared/vocabulary";
-import { newBookingId } from "../bookings/rows";
-import { changeStatus, SYSTEM, type Actor } from "../bookings/status";
-import { findService } from "../catalog/service-types";
+import type { CancelCause, ReplacementCause } from "@/shared/vocabulary";
+import { raiseConcern } from "../bookings/concerns";
+import { SYSTEM, type Actor } from "../bookings/history";
+import { newBookingId, type BookingChanges } from "../bookings/rows";
+import { changeStatus } from "../bookings/status";
 import type { Tx } from "../db/tx";
 import { nudge } from "../dispatch/nudges";
 import { closeOffers } from "../dispatch/offer-endings";
-import { found } from "../failure";
 import { holdLapsesAt, releaseHolds } from "../payments/holds";
 import { addCredit } from "../rewards/rewards";
 import { openBooking } from "./open-booking";
 
 /* The ways in which a locked booking ends without its job being done. */
 
-export type Cancellation = {
-  by: Actor;
-  cancelCause: CancelCause;
-  cancelReason?: string | null;
-};
-
 async function stop(
   tx: Tx,
   locked: BookingRow[],
   status: "cancelled" | "expired",
   by: Actor,
-  changes: Partial<BookingRow>,
+  changes: BookingChanges,
 ): Promise<void> {
+  if (locked.length === 0) return;
   await closeOffers(
     tx,
     locked.map(({ id }) => id),
@@ -40,88 +36,137 @@ async function stop(
   });
 }
 
-async function refund(tx: Tx, ended: BookingRow[]): Promise<void> {
+/** It comes before `stop`, since users and holds are locked before providers and offers. */
+async function refund(tx: Tx, ending: BookingRow[]): Promise<void> {
+  const byCustomer = ending.toSorted((a, b) =>
+    a.customerId.localeCompare(b.customerId),
+  );
+  for (const { customerId, creditUsedMinor } of byCustomer) {
+    await addCredit(tx, customerId, creditUsedMinor);
+    if (creditUsedMinor > 0)
+      tx.announceChange({ userId: customerId }, "me", "rewards", "prices");
+  }
   await releaseHolds(
     tx,
-    ended.flatMap(({ holdId }) => holdId ?? []),
+    ending.flatMap(({ holdId }) => holdId ?? []),
   );
-  for (const { customerId, creditUsedMinor } of ended)
-    await addCredit(tx, customerId, creditUsedMinor);
 }
 
 export async function expireBookings(
   tx: Tx,
   locked: BookingRow[],
 ): Promise<void> {
-  if (locked.length === 0) return;
-  await stop(tx, locked, "expired", SYSTEM, {});
   await refund(tx, locked);
+  await stop(tx, locked, "expired", SYSTEM, {});
 }
+
+type Ending = { by: Actor; cancelReason?: string | null };
 
 export async function cancelOutright(
   tx: Tx,
-  booking: BookingRow,
-  { by, cancelCause, cancelReason }: Cancellation,
+  locked: BookingRow[],
+  { by, cancelCause, cancelReason }: Ending & { cancelCause: CancelCause },
 ): Promise<void> {
-  await stop(tx, [booking], "cancelled", by, {
+  await refund(tx, locked);
+  await stop(tx, locked, "cancelled", by, {
     cancelCause,
     cancelReason: cancelReason || null,
   });
-  await refund(tx, [booking]);
 }
 
-type Replacement = Cancellation & {
-  scheduledFor: JobTime;
-  excludeProvider: boolean;
+/** `excludes`: the old provider is never asked again. `notice` goes to the customer. */
+const REPLACEMENTS: Record<
+  ReplacementCause,
+  { cancelCause: CancelCause; excludes: boolean; notice?: NoticeKind }
+> = {
+  rescheduled: { cancelCause: "rescheduled", excludes: false },
+  late: { cancelCause: "rescheduled", excludes: true },
+  moved: { cancelCause: "rescheduled", excludes: false, notice: "moved" },
+  provider_dropped: {
+    cancelCause: "provider_dropped",
+    excludes: true,
+    notice: "provider_dropped",
+  },
+  provider_withdrawn: {
+    cancelCause: "provider_dropped",
+    excludes: true,
+    notice: "provider_dropped",
+  },
+  provider_off: {
+    cancelCause: "provider_dropped",
+    excludes: false,
+    notice: "provider_dropped",
+  },
+  reassigned: {
+    cancelCause: "provider_dropped",
+    excludes: true,
+    notice: "provider_dropped",
+  },
 };
 
-/** The price, coupon, credit and hold pass to the replacement, so nothing is refunded. Gives its id. */
+type Replacement = Ending & {
+  cause: ReplacementCause;
+  scheduledFor: JobTime;
+  onlyIfFree?: boolean | null;
+};
+
+/** The price, coupon, credit and hold pass to the replacement, so nothing is refunded. */
 export async function replaceBooking(
   tx: Tx,
-  booking: BookingRow,
-  { by, cancelCause, cancelReason, scheduledFor, excludeProvider }: Replacement,
-): Promise<string> {
+  old: BookingRow,
+  { by, cause, cancelReason, scheduledFor, onlyIfFree }: Replacement,
+): Promise<BookingRow> {
   const id = newBookingId();
-  const service = found(await findService(tx.db, booking.serviceTypeId));
-  await stop(tx, [booking], "cancelled", by, {
+  const { cancelCause, excludes, notice } = REPLACEMENTS[cause];
+  await stop(tx, [old], "cancelled", by, {
     cancelCause,
     cancelReason: cancelReason || null,
+    replacementCause: cause,
     replacedById: id,
     holdId: null,
   });
   const excludedProviderIds = [
-    ...booking.excludedProviderIds,
-    ...(excludeProvider && booking.providerId ? [booking.providerId] : []),
+    ...old.excludedProviderIds,
+    ...(excludes && old.providerId ? [old.providerId] : []),
   ];
-  const terms = {
-    ...booking,
-    id,
-    replacesId: booking.id,
-    idempotencyKey: null,
-    scheduledFor,
-    excludedProviderIds,
-  };
-  await openBooking(
+  const { booking } = await openBooking(
     tx,
-    terms,
-    service,
-    booking.holdId ? await holdLapsesAt(tx.db, booking.holdId) : undefined,
+    {
+      ...old,
+      id,
+      replacesId: old.id,
+      idempotencyKey: null,
+      scheduledFor,
+      excludedProviderIds,
+    },
+    {
+      by: SYSTEM,
+      onlyIfFree,
+      holdLapsesAt: old.holdId
+        ? await holdLapsesAt(tx.db, old.holdId)
+        : undefined,
+    },
   );
-  return id;
+  if (notice)
+    tx.notify({ userId: old.customerId, kind: notice, bookingId: id });
+  return booking;
 }
 
+/** Sends a job that has lost its provider back to the search. Gives the replacement's id. */
 export async function replaceDroppedJob(
   tx: Tx,
-  booking: BookingRow,
+  job: BookingRow,
   by: Actor,
   cancelReason?: string | null,
-): Promise<void> {
-  const scheduledFor = timeAfterDropOut(booking.scheduledFor, tx.now());
-  await replaceBooking(tx, booking, {
+  cause: Extract<ReplacementCause, `provider_${string}`> = "provider_dropped",
+): Promise<string> {
+  const scheduledFor = timeAfterDropOut(job.scheduledFor, tx.now());
+  const { id } = await replaceBooking(tx, job, {
     by,
-    cancelCause: "provider_dropped",
+    cause,
     cancelReason,
     scheduledFor,
-    excludeProvider: true,
   });
+  await raiseConcern(tx, [id], "dropped");
+  return id;
 }

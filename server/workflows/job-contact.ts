@@ -2,13 +2,15 @@ import type { ClientEvent, ParsedInput } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
 import type { Person } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
+import { announceBooking } from "../bookings/announce";
+import { isChatOpen } from "../bookings/contact";
 import { readDetails } from "../bookings/details";
-import { insertRating } from "../bookings/ratings";
+import { storeRating } from "../bookings/ratings";
 import { storePing } from "../bookings/trip-positions";
-import { findSentMessage, insertMessage } from "../chat/messages";
+import { findSentMessage, insertMessage, markRead } from "../chat/messages";
 import { Failure, found } from "../failure";
 import { addStars } from "../providers/profiles";
-import { lockOwnBooking, presentBooking } from "./booking-view";
+import { lockOwnBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 
 /* What passes between a job's customer and its provider. */
@@ -34,7 +36,7 @@ export async function relayPing(
     events.publish([
       {
         kind: "event",
-        userId: customerId,
+        to: { userId: customerId },
         event: { type: "location.ping", ...ping, at: toIso(ping.at) },
       },
     ]);
@@ -63,16 +65,31 @@ export function sendChatMessage(
     if (repeated)
       return tx.announce(sender.id, { type: "chat.message", ...repeated });
 
-    const { chatOpen } = presentBooking(
-      found(await readDetails(tx.db, bookingId)),
-      sender,
-      tx.now(),
-    );
-    if (!chatOpen || !providerId)
+    const details = found(await readDetails(tx.db, bookingId));
+    if (!isChatOpen(details, tx.now()) || !providerId)
       throw new Failure("invalid_transition", "This chat is closed.");
     const message = await insertMessage(tx, draft);
-    for (const userId of [customerId, providerId])
+    for (const userId of [customerId, providerId]) {
       tx.announce(userId, { type: "chat.message", ...message });
+      if (userId === sender.id) continue;
+      tx.notify({ userId, kind: "message", bookingId });
+      tx.announceChange({ userId }, "bookings");
+    }
+  });
+}
+
+export function markChatRead(
+  { transact }: Runtime,
+  reader: Person,
+  bookingId: string,
+  upToId: string | undefined,
+): Promise<void> {
+  return transact(async (tx) => {
+    await lockOwnBooking(tx, reader, bookingId);
+    const userId = reader.id;
+    if ((await markRead(tx, bookingId, userId, upToId)) === 0)
+      tx.withdrawNotices({ bookingId, userId, kinds: ["message"] });
+    tx.announceChange({ userId }, "bookings");
   });
 }
 
@@ -83,16 +100,20 @@ export function rateJob(
   { stars, comment }: ParsedInput<"POST /bookings/:id/rating">["body"],
 ): Promise<void> {
   return transact(async (tx) => {
+    const booking = await lockOwnBooking(tx, customer, bookingId);
     // So that a comment cannot outlive the deletion that it raced.
     await lockUser(tx, customer.id);
-    const { status, providerId } = await lockOwnBooking(
-      tx,
-      customer,
-      bookingId,
-    );
+    const { status, providerId } = booking;
     if (status !== "completed" || !providerId)
       throw new Failure("invalid_transition");
-    await insertRating(tx, { bookingId, stars, comment: comment || null });
+    const isNew = await storeRating(tx, customer, {
+      bookingId,
+      stars,
+      comment: comment || null,
+    });
+    if (!isNew) return;
     await addStars(tx, providerId, stars);
+    announceBooking(tx, booking);
+    tx.announceChange({ userId: providerId }, "provider-profile");
   });
 }

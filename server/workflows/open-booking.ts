@@ -1,47 +1,69 @@
 import type { BookingRow } from "@/drizzle/schema";
-import type { ServiceLabel } from "@/shared/contract";
+import { LIMITS } from "@/shared/limits";
 import {
   busySpan,
   scheduleFault,
   searchWindow,
   type JobTime,
 } from "@/shared/scheduling";
-import { insertBooking } from "../bookings/rows";
+import type { StoredAddress } from "../bookings/address";
+import { raiseConcern } from "../bookings/concerns";
+import { paymentEvent, recordEvents, type Actor } from "../bookings/history";
+import { insertBooking, type OpenTotals } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
-import { pipelined } from "../db/database";
+import { allInOrder } from "../db/database";
 import type { Tx } from "../db/tx";
-import { offerEndsAt } from "../dispatch/claim";
-import { seekProvider } from "../dispatch/seek-provider";
+import { resumeSearch } from "../dispatch/seek-provider";
 import { Failure } from "../failure";
 import { outlastsJob } from "../payments/holds";
+import type { Price } from "./quote";
 
 /** What a replacement keeps of the booking that it replaces, and what it is told anew. */
-export type BookingTerms = Pick<
-  BookingRow,
-  | "id"
-  | "customerId"
-  | "serviceTypeId"
-  | "idempotencyKey"
-  | "replacesId"
-  | "excludedProviderIds"
-  | "lat"
-  | "lng"
-  | "addressLabel"
-  | "countryCode"
-  | "timeZone"
-  | "note"
-  | "scheduledFor"
-  | "durationMinutes"
-  | "currency"
-  | "priceMinor"
-  | "discountMinor"
-  | "creditUsedMinor"
-  | "totalMinor"
-  | "couponCode"
-  | "paymentMethod"
-  | "cardId"
-  | "holdId"
->;
+type BookingTerms = StoredAddress &
+  Price & { reference?: number } & Pick<
+    BookingRow,
+    | "id"
+    | "customerId"
+    | "serviceTypeId"
+    | "idempotencyKey"
+    | "replacesId"
+    | "excludedProviderIds"
+    | "confirmedLat"
+    | "confirmedLng"
+    | "timeZone"
+    | "note"
+    | "scheduledFor"
+    | "durationMinutes"
+    | "couponCode"
+    | "paymentMethod"
+    | "cardId"
+    | "cardBrand"
+    | "cardLast4"
+    | "holdId"
+  >;
+
+type Opening = {
+  by: Actor;
+  holdLapsesAt: number | undefined;
+  onlyIfFree?: boolean | null;
+};
+
+const NOTHING_YET = {
+  status: "requested",
+  waiting: false,
+  providerId: null,
+  acceptedAt: null,
+  dueAtDoor: null,
+  lateAt: null,
+  expectedAt: null,
+  arrivedAt: null,
+  endedAt: null,
+  replacedById: null,
+  replacementCause: null,
+  cancelCause: null,
+  cancelReason: null,
+  settledAs: null,
+} as const;
 
 export const parseJobTime = (
   scheduledFor: string | null | undefined,
@@ -52,42 +74,46 @@ export function requireBookableTime(scheduledFor: JobTime, now: number): void {
   if (fault) throw new Failure(fault);
 }
 
-/** Stores a `requested` booking and, if its offers open at once, makes the first. */
+/** Each Now booking takes up a provider at once, so one customer could otherwise take them all. */
+export function requireRoomForNow({ nowCount }: OpenTotals): void {
+  if (nowCount >= LIMITS.openNowBookings)
+    throw new Failure("too_many_bookings");
+}
+
+/** Stores a `requested` booking, reserves its time if someone has room, and starts its search. */
 export async function openBooking(
   tx: Tx,
   terms: BookingTerms,
-  service: ServiceLabel,
-  holdLapsesAt: number | undefined,
-): Promise<BookingRow> {
+  { by, holdLapsesAt, onlyIfFree }: Opening,
+): Promise<{ booking: BookingRow; reserved: boolean }> {
+  const { id, scheduledFor, holdId, replacesId } = terms;
   const now = tx.now();
-  const window = searchWindow(terms.scheduledFor, now);
-  const span = busySpan(terms.scheduledFor, terms.durationMinutes, now);
-  const fresh = {
-    status: "requested" as const,
-    jobAt: terms.scheduledFor ?? now,
+  const window = searchWindow(scheduledFor, now);
+  const span = busySpan(scheduledFor, terms.durationMinutes, now);
+  const fields = {
+    ...terms,
+    ...window,
+    ...span,
+    ...NOTHING_YET,
+    jobAt: scheduledFor ?? now,
     createdAt: now,
-    // As though the first offer will find someone, which saves an update when it does.
-    dueAt:
-      window.offersOpenAt > now
-        ? window.offersOpenAt
-        : offerEndsAt(window.expiresAt, now),
-    waiting: false,
-    paymentStatus: terms.holdId ? "authorized" : "pending",
+    dueAt: window.offersOpenAt,
+    paymentStatus: holdId ? "authorized" : "pending",
     needsFreshHold:
       holdLapsesAt !== undefined && !outlastsJob(holdLapsesAt, span.busyUntil),
-    providerId: null,
-    acceptedAt: null,
-    endedAt: null,
-    replacedById: null,
-    cancelCause: null,
-    cancelReason: null,
-  };
-  // Object.assign, since V8 spreads objects of this size several times more slowly.
-  const booking: BookingRow = Object.assign({}, terms, window, span, fresh);
-  announceStatus(tx, booking);
-  await pipelined(tx.db, () => [
-    insertBooking(tx, booking),
-    seekProvider(tx, booking, service, []),
+  } as const;
+  const [reference] = await allInOrder([
+    insertBooking(tx, fields),
+    recordEvents(tx, [
+      { bookingId: id, kind: "status", status: "requested", at: now, by },
+      ...(holdId && !replacesId ? [paymentEvent(id, "authorized")] : []),
+    ]),
   ]);
-  return booking;
+  const booking = { ...fields, reference };
+  announceStatus(tx, booking);
+  await resumeSearch(tx, id);
+  const reserved = false; // PENDING
+  if (scheduledFor !== null && !reserved)
+    await raiseConcern(tx, [id], "unreserved");
+  return { booking, reserved };
 }

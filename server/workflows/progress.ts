@@ -1,15 +1,16 @@
 import type { BookingRow } from "@/drizzle/schema";
 import type { Booking, ParsedInput } from "@/shared/contract";
+import { lateToArriveAt } from "@/shared/lateness";
 import { tripOpensAt } from "@/shared/scheduling";
-import { nextStep, type ProgressStep } from "@/shared/statuses";
+import { nextStep } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { hasStartedJob } from "../bookings/rows";
-import { becomesLateAt, changeStatus } from "../bookings/status";
+import { changeStatus } from "../bookings/status";
 import { countCouponUse } from "../coupons/coupon-uses";
 import type { Tx } from "../db/tx";
 import { nudge } from "../dispatch/nudges";
 import { withdrawUntenableOffers } from "../dispatch/offer-endings";
-import { Failure } from "../failure";
+import { Failure, invalidField } from "../failure";
 import { beginCapture } from "../payments/holds";
 import { lockProvider } from "../providers/profiles";
 import { rewardReferrers } from "../rewards/rewards";
@@ -17,20 +18,9 @@ import { lockOwnBooking, viewBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 import { captureHold } from "./settle-holds";
 
-type Step = ParsedInput<"POST /bookings/:id/progress">["body"];
-
-function markStep(
-  tx: Tx,
-  booking: BookingRow,
-  status: ProgressStep,
-  provider: Person,
-  changes?: Partial<BookingRow>,
-): Promise<void> {
-  return changeStatus(tx, [booking], status, provider, {
-    dueAt: becomesLateAt({ ...booking, status }),
-    ...changes,
-  });
-}
+type Step = ParsedInput<"POST /bookings/:id/progress">["body"] & {
+  unpaid?: boolean | null;
+}; // PENDING
 
 async function startTrip(
   tx: Tx,
@@ -48,7 +38,9 @@ async function startTrip(
       "invalid_transition",
       "Finish the job that is under way first.",
     );
-  await markStep(tx, booking, "en_route", provider);
+  await changeStatus(tx, [booking], "en_route", provider, {
+    lateAt: lateToArriveAt(booking.dueAtDoor ?? booking.jobAt),
+  });
   await withdrawUntenableOffers(tx, provider.id);
 }
 
@@ -56,21 +48,25 @@ async function complete(
   tx: Tx,
   booking: BookingRow,
   provider: Person,
-  cashReceived: boolean,
+  { cashReceived, unpaid }: Step,
 ): Promise<void> {
-  if (
-    booking.paymentMethod === "cash" &&
-    booking.totalMinor > 0 &&
-    !cashReceived
-  )
+  const owesCash = booking.paymentMethod === "cash" && booking.totalMinor > 0;
+  if (cashReceived && unpaid)
+    throw invalidField("unpaid", "cannot go with cashReceived");
+  if (owesCash && !cashReceived && !unpaid)
     throw new Failure("cash_not_confirmed");
-  await markStep(tx, booking, "completed", provider, {
-    paymentStatus: booking.holdId ? "authorized" : "paid",
-  });
-  if (booking.holdId) await beginCapture(tx, booking.holdId, booking.id);
-  // Users before the coupon, the order in which Confirm locks them.
+
   await rewardReferrers(tx, [booking.customerId, provider.id]);
   if (booking.couponCode) await countCouponUse(tx, booking.couponCode);
+  if (booking.holdId) await beginCapture(tx, booking.holdId, booking.id);
+  await changeStatus(tx, [booking], "completed", provider);
+  if (!booking.holdId)
+    await setPaymentStatus(
+      tx,
+      booking,
+      owesCash && unpaid ? "unpaid" : { paidBy: owesCash ? "cash" : undefined },
+      provider,
+    );
   await nudge(tx, { providerIds: [provider.id] });
 }
 
@@ -78,8 +74,9 @@ export async function progressJob(
   runtime: Runtime,
   provider: Person,
   id: string,
-  { status, cashReceived }: Step,
+  step: Step,
 ): Promise<Booking> {
+  const { status } = step;
   const holdToCapture = await runtime.transact(async (tx) => {
     const booking = await lockOwnBooking(tx, provider, id);
     if (status === booking.status && status !== "cancelled") return null;
@@ -87,8 +84,11 @@ export async function progressJob(
       throw new Failure("invalid_transition");
     if (status === "en_route") await startTrip(tx, booking, provider);
     else if (status === "completed")
-      await complete(tx, booking, provider, cashReceived === true);
-    else await markStep(tx, booking, status, provider);
+      await complete(tx, booking, provider, step);
+    else
+      await changeStatus(tx, [booking], status, provider, {
+        arrivedAt: booking.arrivedAt ?? tx.now(),
+      });
     return status === "completed" ? booking.holdId : null;
   });
   if (holdToCapture) await captureHold(runtime, holdToCapture, id);

@@ -1,9 +1,10 @@
-import type { UserRow } from "@/drizzle/schema";
+import { NIL as NOBODY } from "uuid";
 import type { ParsedInput, RouteReply, ServiceType } from "@/shared/contract";
 import { priceBooking, type PriceBreakdown } from "@/shared/pricing";
 import type { Person } from "../accounts/sessions";
 import { findUser } from "../accounts/users";
-import { customerStanding, type CustomerStanding } from "../bookings/rows";
+import { findCaller } from "../bookings/callers";
+import { openTotalsOf } from "../bookings/rows";
 import { bookableService } from "../catalog/service-types";
 import { judgeCoupon } from "../coupons/coupon-uses";
 import type { Db } from "../db/database";
@@ -12,9 +13,9 @@ import { found } from "../failure";
 import type { Runtime } from "./runtime";
 
 export type Price = PriceBreakdown & { currency: string };
-export type Order = {
-  customer: Pick<UserRow, "id" | "role" | "rewardBalanceMinor">;
-  standing: CustomerStanding;
+type Order = {
+  customerId: string;
+  creditMinor: number;
   service: ServiceType;
   couponCode?: string | null;
 };
@@ -22,19 +23,12 @@ export type Order = {
 /** The one place that prices, for a quote and for Confirm alike. */
 export async function priceOrder(
   db: Db,
-  { customer, standing, service, couponCode }: Order,
+  { customerId, creditMinor, service, couponCode }: Order,
   now: number,
 ): Promise<Price> {
   const coupon = couponCode
-    ? await judgeCoupon(
-        db,
-        couponCode,
-        customer.id,
-        service.basePriceMinor,
-        now,
-      )
+    ? await judgeCoupon(db, couponCode, customerId, service.basePriceMinor, now)
     : undefined;
-  const creditMinor = customer.rewardBalanceMinor + standing.overdueCreditMinor;
   return {
     ...priceBooking(service.basePriceMinor, coupon, creditMinor),
     currency: service.currency,
@@ -43,21 +37,36 @@ export async function priceOrder(
 
 async function priceService(
   { db, clock }: Runtime,
-  { id }: Person,
+  customerId: string,
   service: ServiceType,
   couponCode?: string | null,
 ): Promise<Price> {
   const now = clock.now();
-  const customer = found(await findUser(db, "id", id));
+  const { rewardBalanceMinor } = found(await findUser(db, "id", customerId));
+  const { overdueCreditMinor } = await openTotalsOf(db, customerId, now);
   return priceOrder(
     db,
     {
-      customer,
-      standing: await customerStanding(db, id, null, now),
+      customerId,
+      creditMinor: rewardBalanceMinor + overdueCreditMinor,
       service,
       couponCode,
     },
     now,
+  );
+}
+
+/** A caller has no credit, and a new one has used no coupon. */
+async function priceForCaller(
+  { db, clock }: Runtime,
+  service: ServiceType,
+  { callerPhone, couponCode }: ParsedInput<"POST /bookings/quote">["body"],
+): Promise<Price> {
+  const caller = callerPhone ? await findCaller(db, callerPhone) : undefined;
+  return priceOrder(
+    db,
+    { customerId: caller?.id ?? NOBODY, creditMinor: 0, service, couponCode },
+    clock.now(),
   );
 }
 
@@ -69,7 +78,7 @@ export async function checkCoupon(
 ): Promise<Price> {
   return priceService(
     runtime,
-    customer,
+    customer.id,
     await bookableService(runtime.db, serviceTypeId),
     code,
   );
@@ -77,16 +86,13 @@ export async function checkCoupon(
 
 export async function quoteBooking(
   runtime: Runtime,
-  customer: Person,
+  asker: Person,
   request: ParsedInput<"POST /bookings/quote">["body"],
 ): Promise<RouteReply<"POST /bookings/quote">> {
   const service = await bookableService(runtime.db, request.serviceTypeId);
-  const price = await priceService(
-    runtime,
-    customer,
-    service,
-    request.couponCode,
-  );
+  const price = await (asker.role === "operator"
+    ? priceForCaller(runtime, service, request)
+    : priceService(runtime, asker.id, service, request.couponCode));
   return {
     ...price,
     coverage: await judgeCoverage(

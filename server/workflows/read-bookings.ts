@@ -8,23 +8,22 @@ import type {
 import { isOpen } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { readManyDetails } from "../bookings/details";
-import { readHistory } from "../bookings/history";
-import { listOwnBookings, listUnpaid, type Listed } from "../bookings/lists";
-import { customerStanding, findBooking } from "../bookings/rows";
+import { readHistory } from "../bookings/read-history";
+import { listOwnBookings, listUnpaid } from "../bookings/lists";
+import { findBooking } from "../bookings/rows";
 import { listOpenByUrgency } from "../bookings/urgency";
 import { listMessages } from "../chat/messages";
 import type { Page, PageRequest } from "../db/pages";
-import { found } from "../failure";
-import { presentBooking, viewBooking, visibleTo } from "./booking-view";
+import { presentBooking, visibleTo } from "./booking-view";
 import type { Runtime } from "./runtime";
 
 const isStillOpen = ({ status }: Booking) => isOpen(status);
 
 /** A booking may change between being listed and being read, so `belongs` judges it again. */
-async function presentPage(
+export async function presentPage(
   { db, clock }: Runtime,
   viewer: Person,
-  page: Page<Listed>,
+  page: Page<{ id: string }>,
   belongs: (booking: Booking) => boolean,
 ): Promise<Page<Booking>> {
   const details = await readManyDetails(
@@ -91,25 +90,6 @@ export async function readUnpaidBookings(
     operator,
     await listUnpaid(runtime.db, request),
     ({ paymentStatus }) => paymentStatus === "unpaid",
-  );
-}
-
-export async function readConfirmation(
-  { db, clock }: Runtime,
-  customer: Person,
-  key: string,
-): Promise<Booking> {
-  const { confirmedId } = await customerStanding(
-    db,
-    customer.id,
-    key,
-    clock.now(),
-  );
-  return viewBooking(
-    db,
-    customer,
-    found(confirmedId ?? undefined),
-    clock.now(),
   );
 }
 

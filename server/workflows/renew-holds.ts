@@ -2,8 +2,9 @@ import { and, lte, not, sql } from "drizzle-orm";
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import { MINUTE } from "@/shared/durations";
 import { AT_RISK_LEAD } from "@/shared/scheduling";
+import { paymentEvent, recordEvents, SYSTEM } from "../bookings/history";
 import { lockBooking, updateBookings } from "../bookings/rows";
-import { statusAt, SYSTEM } from "../bookings/status";
+import { statusAt } from "../bookings/status";
 import { isOverdue } from "../db/booking-filters";
 import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
@@ -82,7 +83,7 @@ async function renewHold(
   await transact(async (tx) => {
     const booking = await lockIfStillInNeed(tx, id);
     if (booking && fresh === "declined")
-      await cancelOutright(tx, booking, {
+      await cancelOutright(tx, [booking], {
         by: SYSTEM,
         cancelCause: "payment_failed",
       });
@@ -96,17 +97,32 @@ async function renewHold(
         holdId: fresh.id,
         needsFreshHold: false,
       });
+      await recordEvents(tx, [paymentEvent(id, "authorized")]);
       await resumeSearch(tx, id);
     }
     await releaseHolds(tx, [intent.key], "intended");
   });
 }
 
+/** With no gateway nobody has declined the card, so the job goes ahead on the hold that it has. */
+function forgoRenewal(
+  { transact }: Runtime,
+  { id }: BookingRow,
+): Promise<void> {
+  return transact(async (tx) => {
+    const booking = await lockIfStillInNeed(tx, id);
+    if (!booking) return;
+    await updateBookings(tx.db, [id], { needsFreshHold: false });
+    await resumeSearch(tx, id);
+  });
+}
+
 /** Renews the holds that stand in the way of a first offer, and says whether there were any. */
 export async function renewDueHolds(runtime: Runtime): Promise<boolean> {
   const due = await selectDue(runtime.db, { now: runtime.clock.now() });
+  const renew = runtime.gateway.mode === "off" ? forgoRenewal : renewHold;
   const results = await Promise.allSettled(
-    due.map((booking) => renewHold(runtime, booking)),
+    due.map((booking) => renew(runtime, booking)),
   );
   const failed = results.find((result) => result.status === "rejected");
   if (failed) throw failed.reason;

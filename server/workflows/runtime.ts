@@ -19,6 +19,7 @@ export type Runtime = {
   limits: RateLimits;
   logger: Logger;
   setupCode: string | undefined;
+  mapboxToken: string | undefined;
 };
 
 export type RuntimeOptions = {
@@ -26,6 +27,7 @@ export type RuntimeOptions = {
   clock: Clock;
   logger: Logger;
   setupCode?: string;
+  mapboxToken?: string;
   cardGateway?: "local" | CardGateway;
 };
 
@@ -34,13 +36,14 @@ export async function createRuntime({
   clock,
   logger,
   setupCode,
+  mapboxToken,
   cardGateway = absentGateway,
 }: RuntimeOptions): Promise<Runtime> {
   const db = dbOn(connection.pool);
   const events = await createEventBus(connection, logger);
   return {
     db,
-    transact: createTransact(connection.pool, clock, events),
+    transact: createTransact(connection.pool, clock, events, logger),
     clock,
     events,
     gateway:
@@ -48,5 +51,6 @@ export async function createRuntime({
     limits: createRateLimits(connection.pool),
     logger,
     setupCode,
+    mapboxToken,
   };
 }

@@ -1,23 +1,13 @@
-import type { BookingRow, HoldRow } from "@/drizzle/schema";
-import type { PaymentState } from "@/shared/vocabulary";
-import { lockBooking, updateBookings } from "../bookings/rows";
+import type { HoldRow } from "@/drizzle/schema";
+import { setPaymentStatus } from "../bookings/payment-status";
+import { lockBooking } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
-import type { Tx } from "../db/tx";
 import { Failure, found } from "../failure";
 import { askGateway } from "../payments/gateway";
 import { leaseDueHolds, moveHolds, releaseHolds } from "../payments/holds";
 import type { Runtime } from "./runtime";
 
 const HOLDS_AT_ONCE = 10;
-
-async function setPaymentStatus(
-  tx: Tx,
-  booking: BookingRow,
-  paymentStatus: PaymentState,
-): Promise<void> {
-  await updateBookings(tx.db, [booking.id], { paymentStatus });
-  announceStatus(tx, booking);
-}
 
 /**
  * Only a refusal makes the job unpaid. With no answer the card may have been charged, so the job
@@ -28,6 +18,7 @@ export async function captureHold(
   holdId: string,
   bookingId: string,
 ): Promise<void> {
+  if (gateway.mode === "off") return;
   const outcome = await askGateway(() => gateway.capture(holdId)).catch(
     (error: unknown) =>
       logger.warn({ err: error, holdId }, "A capture will be tried again"),
@@ -39,8 +30,13 @@ export async function captureHold(
     const isFirstAnswer = await (captured
       ? moveHolds(tx.db, [holdId], "capturing", { state: "captured" })
       : releaseHolds(tx, [holdId], "capturing"));
-    if (isFirstAnswer)
-      await setPaymentStatus(tx, booking, captured ? "paid" : "unpaid");
+    if (!isFirstAnswer) return;
+    await setPaymentStatus(
+      tx,
+      booking,
+      captured ? { paidBy: "card" } : "unpaid",
+    );
+    announceStatus(tx, booking);
   });
 }
 
@@ -71,6 +67,7 @@ export async function settleDueHolds(runtime: Runtime): Promise<boolean> {
   return due.length > 0;
 }
 
+// PENDING: goes when the handler calls settle-unpaid.ts.
 export function settleUnpaidJob(
   { transact }: Runtime,
   bookingId: string,
@@ -79,6 +76,6 @@ export function settleUnpaidJob(
     const booking = found(await lockBooking(tx, bookingId));
     if (booking.paymentStatus !== "unpaid")
       throw new Failure("invalid_transition", "This job is not unpaid.");
-    await setPaymentStatus(tx, booking, "paid");
+    await setPaymentStatus(tx, booking, { paidBy: "other" });
   });
 }

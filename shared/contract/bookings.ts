@@ -4,12 +4,16 @@ import { BOOKING_STATUSES } from "../statuses";
 import {
   CANCEL_CAUSES,
   COVERAGES,
+  EVENT_KINDS,
   OFFER_OUTCOMES,
   PAYMENT_METHODS,
   PAYMENT_STATES,
+  REPLACEMENT_CAUSES,
   ROLES,
+  SETTLEMENT_METHODS,
 } from "../vocabulary";
 import { serviceLabelSchema } from "./catalog";
+import { previousField } from "./edits";
 import {
   amountField,
   codeField,
@@ -21,6 +25,7 @@ import {
   lngField,
   optionalText,
   pageQuery,
+  phoneField,
   requiredText,
 } from "./fields";
 import { addressSchema, offsetsSchema } from "./places";
@@ -39,10 +44,18 @@ const ratingSchema = z.object({
   comment: optionalText(LIMITS.commentLength).nullish(),
 });
 
+const personSchema = z.object({ id: idField, name: z.string() });
+
 export const bookingSchema = priceSchema
   .extend({
     id: idField,
+    reference: z
+      .string()
+      .describe("Digits to say aloud. A replacement keeps them."),
     customerId: idField,
+    byPhone: z
+      .boolean()
+      .describe("An operator made it for a caller, who has no app."),
     providerId: idField.optional(),
     serviceTypeId: idField,
     service: serviceLabelSchema,
@@ -57,11 +70,21 @@ export const bookingSchema = priceSchema
     offsets: offsetsSchema,
     note: z.string(),
     status: z.enum(BOOKING_STATUSES),
+    reserved: z
+      .boolean()
+      .describe("While `requested`: a provider's time is held for it."),
     late: z.boolean(),
+    dueAtDoor: instantField
+      .optional()
+      .describe("From acceptance, allowing for the provider's journey."),
+    expectedAt: instantField
+      .optional()
+      .describe("The time given by a provider who is running late."),
     paymentMethod: z.enum(PAYMENT_METHODS),
     paymentStatus: z.enum(PAYMENT_STATES),
     cardId: idField.optional(),
     cardPaymentId: idField.optional(),
+    paymentCard: z.object({ brand: z.string(), last4: z.string() }).optional(),
     couponCode: z.string().optional(),
     createdAt: instantField,
     offersOpenAt: instantField,
@@ -75,6 +98,21 @@ export const bookingSchema = priceSchema
     cancelReason: z.string().optional(),
     replacesId: idField.optional(),
     replacedById: idField.optional(),
+    replacementCause: z
+      .enum(REPLACEMENT_CAUSES)
+      .optional()
+      .describe("Why this booking was replaced."),
+    liveId: idField
+      .optional()
+      .describe("On a replaced booking: the last of its replacements."),
+    predecessor: z
+      .object({
+        cause: z.enum(REPLACEMENT_CAUSES),
+        provider: personSchema.optional().describe("Operators only."),
+        reason: z.string().optional().describe("Operators only."),
+      })
+      .optional()
+      .describe("On a replacement: how the booking before it ended."),
     provider: z
       .object({
         name: z.string(),
@@ -89,6 +127,8 @@ export const bookingSchema = priceSchema
       .object({ name: z.string(), phone: z.string().optional() })
       .optional(),
     chatOpen: z.boolean(),
+    chatClosesAt: instantField.optional().describe("Once the job is done."),
+    unreadMessages: z.int(),
     lastPosition: z
       .object({ lat: latField, lng: lngField, at: instantField })
       .optional(),
@@ -101,30 +141,71 @@ const historyEntrySchema = z
   .object({
     at: instantField,
     kind: z
-      .enum(["status", "offer_made", "offer_ended"])
-      .describe("The first entry is the status `requested`."),
-    status: z.enum(BOOKING_STATUSES).optional(),
-    outcome: z.enum(OFFER_OUTCOMES).optional(),
+      .enum([...EVENT_KINDS, "search"])
+      .describe(
+        "The first entry is the status `requested`. Customers get one `search` in place of a booking's offers.",
+      ),
     by: z.enum([...ROLES, "system"]),
-    person: z
-      .object({ id: idField, name: z.string() })
+    status: z.enum(BOOKING_STATUSES).optional(),
+    scheduledFor: instantField
+      .nullish()
+      .describe("With the status `requested`. Null for Now."),
+    cancelCause: z.enum(CANCEL_CAUSES).optional(),
+    replacementCause: z
+      .enum(REPLACEMENT_CAUSES)
+      .optional()
+      .describe("With the status `cancelled`, if a replacement follows."),
+    reason: z.string().optional(),
+    outcome: z.enum(OFFER_OUTCOMES).optional(),
+    providersAsked: z.int().optional().describe("With `search`."),
+    expectedAt: instantField.optional().describe("With `running_late`."),
+    paymentStatus: z.enum(PAYMENT_STATES).optional(),
+    paidBy: z.enum(SETTLEMENT_METHODS).optional(),
+    person: personSchema
       .optional()
       .describe("Who acted or was asked. Operators only."),
+    provider: personSchema
+      .optional()
+      .describe("The provider concerned. Operators only."),
     distanceKm: z.number().optional().describe("Operators only."),
   })
   .meta({ id: "HistoryEntry" });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
+const onlyIfFreeField = z
+  .boolean()
+  .nullish()
+  .describe("Fail with `slot_taken` unless a scheduled time can be reserved.");
+const noteField = optionalText(LIMITS.noteLength);
+
+export const bookingFormSchema = z.object({
+  serviceTypeId: idField,
+  address: addressSchema,
+  paymentMethod: z.enum(PAYMENT_METHODS),
+  scheduledFor: instantField.nullish(),
+  onlyIfFree: onlyIfFreeField,
+  note: noteField.nullish(),
+  cardId: idField.nullish().describe("The newest saved card if left out."),
+  couponCode: codeField.nullish(),
+  expectedTotalMinor: amountField.nullish(),
+});
+
 const confirmationKey = requiredText(200);
+export const confirmationHeaders = z.object({
+  "idempotency-key": confirmationKey.optional(),
+});
 
 export const bookingRoutes = {
   "POST /bookings/quote": {
     summary: "The price, and whether anyone covers the address",
-    access: ["customer"],
+    access: ["customer", "operator"],
     body: z.object({
       serviceTypeId: idField,
       address: addressSchema,
       couponCode: codeField.nullish(),
+      callerPhone: phoneField
+        .nullish()
+        .describe("From an operator: whose earlier coupon uses count."),
     }),
     reply: priceSchema.extend({ coverage: z.enum(COVERAGES) }),
   },
@@ -132,29 +213,20 @@ export const bookingRoutes = {
     summary:
       "Confirm a booking. Repeating an Idempotency-Key gives the booking that it made",
     access: ["customer"],
-    headers: z.object({ "idempotency-key": confirmationKey.optional() }),
-    body: z.object({
-      serviceTypeId: idField,
-      address: addressSchema,
-      paymentMethod: z.enum(PAYMENT_METHODS),
-      scheduledFor: instantField.nullish(),
-      note: optionalText(LIMITS.noteLength).nullish(),
-      cardId: idField.nullish().describe("The newest saved card if left out."),
-      couponCode: codeField.nullish(),
-      expectedTotalMinor: amountField.nullish(),
-    }),
+    headers: confirmationHeaders,
+    body: bookingFormSchema,
     reply: bookingSchema,
   },
   "GET /confirmations/:key": {
     summary:
       "The booking that an Idempotency-Key made, for a client that never got the reply",
-    access: ["customer"],
+    access: ["customer", "operator"],
     params: z.object({ key: confirmationKey }),
     reply: bookingSchema,
   },
   "GET /bookings": {
     summary:
-      "The caller's bookings: `upcoming` are the open ones, soonest first; otherwise latest first",
+      "The caller's bookings: `upcoming` are the open ones, soonest first; otherwise latest first. A customer's leave out those that were replaced",
     access: ROLES,
     query: pageQuery.extend({ scope: z.enum(["upcoming", "past"]).optional() }),
     reply: listOf(bookingSchema).extend({
@@ -167,8 +239,21 @@ export const bookingRoutes = {
     params: idParams,
     reply: bookingSchema,
   },
+  "PATCH /bookings/:id": {
+    summary:
+      "Correct the address or note until the provider arrives. The pin stays in its area",
+    access: ["customer", "operator"],
+    params: idParams,
+    body: z.object({
+      address: addressSchema.optional().describe("Replaces the whole address."),
+      note: noteField.optional(),
+      previous: previousField,
+    }),
+    reply: bookingSchema,
+  },
   "GET /bookings/:id/history": {
-    summary: "What happened, oldest first. Providers get the statuses alone",
+    summary:
+      "What happened through all its replacements, oldest first. Providers get the statuses of their own job",
     access: ROLES,
     params: idParams,
     reply: listOf(historyEntrySchema),
@@ -182,10 +267,20 @@ export const bookingRoutes = {
   },
   "POST /bookings/:id/reschedule": {
     summary:
-      "Move a booking to another time, or to Now with null; gives the replacement",
-    access: ["customer"],
+      "Move a booking to another time, or to Now with null; gives the live booking",
+    access: ["customer", "operator"],
     params: idParams,
-    body: z.object({ scheduledFor: instantField.nullable() }),
+    body: z.object({
+      scheduledFor: instantField.nullable(),
+      onlyIfFree: onlyIfFreeField,
+    }),
+    reply: bookingSchema,
+  },
+  "POST /bookings/:id/running-late": {
+    summary: "Give a new time of arrival, which the customer and operators see",
+    access: ["provider"],
+    params: idParams,
+    body: z.object({ expectedAt: instantField }),
     reply: bookingSchema,
   },
   "POST /bookings/:id/rating": {
@@ -193,11 +288,5 @@ export const bookingRoutes = {
     access: ["customer"],
     params: idParams,
     body: ratingSchema,
-  },
-  "GET /operator/bookings": {
-    summary: "Open bookings, those at risk first, then soonest first",
-    access: ["operator"],
-    query: pageQuery,
-    reply: listOf(bookingSchema.extend({ atRisk: z.boolean() })),
   },
 } as const satisfies RouteTable;

@@ -23,4 +23,14 @@ export const chatRoutes = {
     query: pageQuery,
     reply: listOf(chatMessageSchema),
   },
+  "POST /bookings/:id/messages/read": {
+    summary: "Mark the other side's messages as read",
+    access: ["customer", "provider"],
+    params: idParams,
+    body: z.object({
+      upToId: idField
+        .optional()
+        .describe("The last message shown. All of them if left out."),
+    }),
+  },
 } as const satisfies RouteTable;

@@ -1,8 +1,13 @@
 import * as z from "zod";
 import type { FailureBody } from "../failures";
 import { LIMITS } from "../limits";
+import type { Resource } from "../resources";
 import type { BookingStatus } from "../statuses";
-import type { CancelCause, OfferOutcome } from "../vocabulary";
+import type {
+  CancelCause,
+  OfferOutcome,
+  ReplacementCause,
+} from "../vocabulary";
 import type { ChatMessage } from "./chat";
 import { idField, requiredText } from "./fields";
 import { pingSchema, type Offer } from "./providers";
@@ -24,13 +29,14 @@ export const clientEventSchema = z.discriminatedUnion("type", [
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 
 export type ServerEvent =
-  /** Also sent, with the status unchanged, when a booking becomes late or its payment settles. */
+  /** To both sides and to operators. Also sent, with the status unchanged, when a booking becomes late or its payment settles. */
   | {
       type: "booking.status";
       bookingId: string;
       status: BookingStatus;
       late?: boolean;
       cancelCause?: CancelCause;
+      replacementCause?: ReplacementCause;
       replacedById?: string;
     }
   | ({ type: "offer.made" } & Offer)
@@ -44,7 +50,9 @@ export type ServerEvent =
       at: string;
     }
   | ({ type: "chat.message" } & ChatMessage)
-  /** Something else changed, such as approval or the demo's clock, or events may have been missed. */
+  /** What the client holds of these is out of date. */
+  | { type: "changed"; resources: Resource[] }
+  /** Events may have been missed, or the demo's clock has jumped. */
   | { type: "refetch" }
   /** The answer to a client's heartbeat, which finds a dead connection where protocol pings are hidden. */
   | { type: "heartbeat"; now: string }

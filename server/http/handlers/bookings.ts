@@ -2,17 +2,17 @@ import type { bookingRoutes } from "@/shared/contract/bookings";
 import type { chatRoutes } from "@/shared/contract/chat";
 import { viewBooking } from "../../workflows/booking-view";
 import { cancelBooking } from "../../workflows/cancel";
-import { confirmBooking } from "../../workflows/confirm";
-import { rateJob } from "../../workflows/job-contact";
+import { confirmBooking, readConfirmation } from "../../workflows/confirm";
+import { correctBooking } from "../../workflows/correct-booking";
+import { markChatRead, rateJob } from "../../workflows/job-contact";
 import { quoteBooking } from "../../workflows/quote";
 import {
   readBookingHistory,
-  readConfirmation,
-  readOpenBookings,
   readOwnBookings,
   readThread,
 } from "../../workflows/read-bookings";
 import { rescheduleBooking } from "../../workflows/reschedule";
+import { reportRunningLate } from "../../workflows/running-late";
 import { asList, type Handlers } from "../handler-types";
 
 export const bookingHandlers: Handlers<
@@ -35,9 +35,13 @@ export const bookingHandlers: Handlers<
   "POST /bookings/:id/cancel": (runtime, { caller, params, body }) =>
     cancelBooking(runtime, caller, params.id, body.reason),
   "POST /bookings/:id/reschedule": (runtime, { caller, params, body }) =>
-    rescheduleBooking(runtime, caller, params.id, body.scheduledFor),
+    rescheduleBooking(runtime, caller, params.id, body),
   "POST /bookings/:id/rating": (runtime, { caller, params, body }) =>
     rateJob(runtime, caller, params.id, body),
-  "GET /operator/bookings": (runtime, { caller, query }) =>
-    readOpenBookings(runtime, caller, query),
+  "PATCH /bookings/:id": (runtime, { caller, params, body }) =>
+    correctBooking(runtime, caller, params.id, body),
+  "POST /bookings/:id/running-late": (runtime, { caller, params, body }) =>
+    reportRunningLate(runtime, caller, params.id, Date.parse(body.expectedAt)),
+  "POST /bookings/:id/messages/read": (runtime, { caller, params, body }) =>
+    markChatRead(runtime, caller, params.id, body.upToId),
 };
