@@ -87,6 +87,9 @@ export const bookings = pgTable(
     dueAt: instant("due_at"),
     // The last search found nobody.
     waiting: boolean("waiting").notNull(),
+    warnedOfNoProvider: boolean("warned_of_no_provider")
+      .notNull()
+      .default(false),
     excludedProviderIds: uuid("excluded_provider_ids").array().notNull(),
     replacesId: uuid("replaces_id"),
     replacedById: uuid("replaced_by_id"),
@@ -140,8 +143,16 @@ export const bookings = pgTable(
       .where(sql`${table.status} in ${literals(STARTED_STATUSES)}`),
     index("bookings_reference").on(table.reference),
     index("bookings_by_time").on(table.jobAt, table.id),
+    // It holds all that takings sum.
     index("bookings_completed")
-      .on(table.endedAt)
+      .on(
+        table.endedAt,
+        table.providerId,
+        table.paymentMethod,
+        table.paymentStatus,
+        table.settledAs,
+        table.totalMinor,
+      )
       .where(sql`${table.status} = 'completed'`),
     index("bookings_not_done")
       .on(table.status, table.jobAt, table.id)

@@ -13,19 +13,22 @@ import {
 } from "../db/pages";
 import { addressColumns, presentAddress } from "./address";
 
-export type Listed = { id: string; jobAt: number };
+export type Listed = { id: string; time: number };
 export type Scope = "upcoming" | "past" | undefined;
 
 const RECENT_ADDRESSES = 5;
 const SEARCHED_FOR_ADDRESSES = 100;
+
+const whenEnded = sql`case when ${bookings.status} in ('requested', 'expired') then ${bookings.expiresAt} else ${bookings.endedAt} end`;
 
 export function pageByTime(
   db: Db,
   filter: SQL | undefined,
   order: "asc" | "desc",
   request: PageRequest,
+  time: SQL = sql`${bookings.jobAt}`,
 ): Promise<Page<Listed>> {
-  const { id, jobAt } = bookings;
+  const { id } = bookings;
   const [direction, beyond] = [
     sql.raw(order),
     sql.raw(order === "asc" ? ">" : "<"),
@@ -35,18 +38,17 @@ export function pageByTime(
     z.tuple([cursorParts.number, cursorParts.id]),
     (after, limit) =>
       db
-        .select({ id, jobAt })
+        .select({ id, time: sql`${time}`.mapWith(Number) })
         .from(bookings)
         .where(
           and(
             filter,
-            after &&
-              sql`(${jobAt}, ${id}) ${beyond} (${after[0]}, ${after[1]})`,
+            after && sql`(${time}, ${id}) ${beyond} (${after[0]}, ${after[1]})`,
           ),
         )
-        .orderBy(sql`${jobAt} ${direction}, ${id} ${direction}`)
+        .orderBy(sql`${time} ${direction}, ${id} ${direction}`)
         .limit(limit),
-    (row): [number, string] => [row.jobAt, row.id],
+    (row): [number, string] => [row.time, row.id],
   );
 }
 
@@ -69,6 +71,7 @@ export async function listOwnBookings(
     filter,
     scope === "upcoming" ? "asc" : "desc",
     request,
+    scope === "past" ? whenEnded : undefined,
   );
   if (request.cursor) return page;
   return {

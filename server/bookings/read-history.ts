@@ -135,8 +135,6 @@ function shownTo(role: Role, bookingId: string, entries: Entry[]): Entry[] {
       : sumUpSearches(entries.filter(({ kind }) => kind !== "dealt_with"));
   return shown.map((entry) => ({
     ...entry,
-    // Why a provider dropped a job is written for the firm.
-    reason: entry.replacementCause ? undefined : entry.reason,
     person: undefined,
     provider: undefined,
     distanceKm: undefined,

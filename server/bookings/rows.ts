@@ -2,6 +2,7 @@ import {
   and,
   eq,
   getTableColumns,
+  inArray,
   isNull,
   ne,
   not,
@@ -171,6 +172,14 @@ export const lockJobsOfProvider = (
   options?: LockOptions,
 ): Promise<BookingRow[]> =>
   lockWhere(tx, and(eq(bookings.providerId, providerId), isAssigned), options);
+
+/** Those of the bookings that nobody else has locked. */
+export const lockUnlocked = (tx: Tx, ids: string[]): Promise<BookingRow[]> =>
+  tx.db
+    .select()
+    .from(bookings)
+    .where(inArray(bookings.id, ids))
+    .for("no key update", { skipLocked: true });
 
 /** Every booking that the user has a part in. It comes before the user's own lock. */
 export async function lockBookingsOf(tx: Tx, userId: string): Promise<void> {

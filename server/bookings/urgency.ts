@@ -2,6 +2,7 @@ import { and, gt, lte, sql } from "drizzle-orm";
 import * as z from "zod";
 import { bookings } from "@/drizzle/schema";
 import { AT_RISK_LEAD } from "@/shared/scheduling";
+import type { BookingStatus } from "@/shared/statuses";
 import { isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import {
@@ -10,6 +11,7 @@ import {
   type Page,
   type PageRequest,
 } from "../db/pages";
+import { isLate } from "./status";
 
 const triagedSchema = z.object({
   atRisk: cursorParts.flag,
@@ -25,7 +27,12 @@ const byUrgency = (a: Triaged, b: Triaged) =>
   a.jobAt - b.jobAt ||
   a.id.localeCompare(b.id);
 
-/** Ranked here rather than in SQL, so that lateness has one definition. */
+export const isAtRisk = (
+  job: { status: BookingStatus; late: boolean; jobAt: number },
+  now: number,
+): boolean =>
+  job.late || (job.status === "requested" && job.jobAt - now <= AT_RISK_LEAD);
+
 async function rankNearJobs(
   db: Db,
   after: Triaged | undefined,
@@ -36,15 +43,11 @@ async function rankNearJobs(
     .from(bookings)
     .where(and(isOpenAt(now), lte(jobAt, now + AT_RISK_LEAD)));
   return near
-    .map((row) => {
-      const riskFrom =
-        row.status === "requested" ? row.jobAt - AT_RISK_LEAD : row.lateAt;
-      return {
-        id: row.id,
-        jobAt: row.jobAt,
-        atRisk: now >= (riskFrom ?? Infinity),
-      };
-    })
+    .map((row) => ({
+      id: row.id,
+      jobAt: row.jobAt,
+      atRisk: isAtRisk({ ...row, late: isLate(row, now) }, now),
+    }))
     .filter((row) => !after || byUrgency(row, after) > 0)
     .sort(byUrgency);
 }

@@ -23,4 +23,4 @@ export const involves = (userId: string): SQL =>
 /** The one row that stands for a booking and all those that it replaced. */
 export const isLastOfChain = sql`${bookings.replacedById} is null`;
 
-export const isReserved = sql<boolean>`false`; // PENDING
+export const isReserved = sql<boolean>`exists (select from reservations where booking_id = bookings.id)`;

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { Pool, PoolClient } from "pg";
 import type { Logger } from "pino";
+import { isDatabaseUnreachable } from "./unreachable";
 
 /** Runs queries: on the pool, or on the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: Pool | PoolClient };
@@ -42,12 +43,6 @@ export async function allInOrder<Steps extends readonly unknown[] | []>(
   return Promise.all(steps);
 }
 
-// PENDING: goes when its last user has moved to allInOrder.
-export const pipelined = <Steps extends readonly unknown[] | []>(
-  _db: Db,
-  start: () => Steps,
-) => allInOrder(start());
-
 /** `work` runs again after a clash over locks, so it must have no effect outside the database. */
 export async function inTransaction<Result>(
   pool: Pool,
@@ -63,6 +58,8 @@ export async function inTransaction<Result>(
       await client.query("commit");
       return result;
     } catch (error) {
+      // A session that a failover has left read-only must not be used again.
+      broken = isDatabaseUnreachable(error);
       await client.query("rollback").catch(() => (broken = true));
       const { code = "" } = databaseError(error);
       if (!LOCK_CLASHES.includes(code) || attempt === MAX_ATTEMPTS) throw error;

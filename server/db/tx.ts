@@ -16,9 +16,9 @@ import { inTransaction, type Db } from "./database";
 /**
  * A transaction. What it announces goes out only if it commits.
  *
- * Locks go in this order, and rows of one kind by id: the installation or the worker's turn,
- * bookings, users, a coupon, holds, provider profiles, then everything else. An update is a lock
- * too. A row that is needed out of turn is taken with NOWAIT or SKIP LOCKED.
+ * Locks go in this order, and rows of one kind by id: the installation, bookings, users, a coupon,
+ * holds, dispatch, provider profiles, then everything else. An update is a lock too.
+ * A row that is needed out of turn is taken with NOWAIT or SKIP LOCKED.
  */
 export type Tx = {
   db: Db;

@@ -2,10 +2,11 @@ import type { IncomingMessage, Server } from "node:http";
 import { WebSocketServer } from "ws";
 import { SECOND, toIso } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
-import { authenticate, bearerToken, type Caller } from "../accounts/sessions";
+import { bearerToken, type Caller } from "../accounts/sessions";
 import { Failure, invalidField } from "../failure";
 import { asFailure } from "../workflows/as-failure";
 import type { Runtime } from "../workflows/runtime";
+import { admitToken } from "../workflows/sign-in";
 import { answerMessage } from "./client-messages";
 import { Clients, send, type Client } from "./clients";
 import {
@@ -30,13 +31,11 @@ function tokenOf({ headers }: IncomingMessage): string | undefined {
 }
 
 async function admit(
-  { db, limits }: Runtime,
+  runtime: Runtime,
   request: IncomingMessage,
 ): Promise<Caller> {
   if (request.url?.split("?")[0] !== "/ws") throw new Failure("not_found");
-  const caller = await authenticate(db, tokenOf(request));
-  await limits.countRequest(caller.id);
-  return caller;
+  return admitToken(runtime, tokenOf(request));
 }
 
 /** One message at a time, so that they act in the order sent, and a flood waits in the sender's buffer. */

@@ -69,9 +69,11 @@ function presentPredecessor(
 ): Booking["predecessor"] {
   if (!predecessor || role === "provider") return undefined;
   const { cause, provider, reason } = predecessor;
-  return role === "operator"
-    ? { cause, provider: provider ?? undefined, reason: reason ?? undefined }
-    : { cause };
+  return {
+    cause,
+    reason: reason ?? undefined,
+    provider: (role === "operator" && provider) || undefined,
+  };
 }
 
 export function presentBooking(

@@ -11,6 +11,7 @@ import { recordEvents } from "../bookings/history";
 import { updateBookings } from "../bookings/rows";
 import { statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
+import { bookingChanged } from "../dispatch/booking-changes";
 import { Failure, invalidField } from "../failure";
 import { offsetsBetween, timeZoneAt } from "../geo/zones";
 import { lockLiveBooking, viewBooking } from "./booking-view";
@@ -71,7 +72,8 @@ async function correct(
   const changes = { ...stored, ...areaAfterMove(booking, address), note };
   await updateBookings(tx.db, [bookingId], changes);
   await recordEvents(tx, [{ bookingId, kind: "corrected", by }]);
-  // PENDING: tell dispatch that the pin moved.
+  if (address.lat !== booking.lat || address.lng !== booking.lng)
+    await bookingChanged(tx, { ...booking, ...changes });
   if (providerId)
     tx.notify({ userId: providerId, kind: "job_corrected", bookingId });
   if (by.id !== customerId)

@@ -7,8 +7,8 @@ import { SYSTEM, type Actor } from "../bookings/history";
 import { newBookingId, type BookingChanges } from "../bookings/rows";
 import { changeStatus } from "../bookings/status";
 import type { Tx } from "../db/tx";
-import { nudge } from "../dispatch/nudges";
-import { closeOffers } from "../dispatch/offer-endings";
+import { bookingsEnded, closeOffers } from "../dispatch/booking-changes";
+import { lockDispatch } from "../dispatch/lock";
 import { holdLapsesAt, releaseHolds } from "../payments/holds";
 import { addCredit } from "../rewards/rewards";
 import { openBooking } from "./open-booking";
@@ -31,9 +31,7 @@ async function stop(
     ...changes,
     paymentStatus: "released",
   });
-  await nudge(tx, {
-    providerIds: locked.flatMap(({ providerId }) => providerId ?? []),
-  });
+  await bookingsEnded(tx, locked);
 }
 
 /** It comes before `stop`, since users and holds are locked before providers and offers. */
@@ -118,6 +116,7 @@ export async function replaceBooking(
 ): Promise<BookingRow> {
   const id = newBookingId();
   const { cancelCause, excludes, notice } = REPLACEMENTS[cause];
+  await lockDispatch(tx);
   await stop(tx, [old], "cancelled", by, {
     cancelCause,
     cancelReason: cancelReason || null,

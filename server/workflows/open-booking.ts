@@ -13,7 +13,7 @@ import { insertBooking, type OpenTotals } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
 import { allInOrder } from "../db/database";
 import type { Tx } from "../db/tx";
-import { resumeSearch } from "../dispatch/seek-provider";
+import { bookingOpened } from "../dispatch/booking-changes";
 import { Failure } from "../failure";
 import { outlastsJob } from "../payments/holds";
 import type { Price } from "./quote";
@@ -51,6 +51,7 @@ type Opening = {
 const NOTHING_YET = {
   status: "requested",
   waiting: false,
+  warnedOfNoProvider: false,
   providerId: null,
   acceptedAt: null,
   dueAtDoor: null,
@@ -111,8 +112,7 @@ export async function openBooking(
   ]);
   const booking = { ...fields, reference };
   announceStatus(tx, booking);
-  await resumeSearch(tx, id);
-  const reserved = false; // PENDING
+  const reserved = await bookingOpened(tx, booking, { onlyIfFree });
   if (scheduledFor !== null && !reserved)
     await raiseConcern(tx, [id], "unreserved");
   return { booking, reserved };

@@ -4,30 +4,28 @@ import { lateToArriveAt } from "@/shared/lateness";
 import { tripOpensAt } from "@/shared/scheduling";
 import { nextStep } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
+import { setPaymentStatus } from "../bookings/payment-status";
 import { hasStartedJob } from "../bookings/rows";
 import { changeStatus } from "../bookings/status";
 import { countCouponUse } from "../coupons/coupon-uses";
 import type { Tx } from "../db/tx";
-import { nudge } from "../dispatch/nudges";
-import { withdrawUntenableOffers } from "../dispatch/offer-endings";
+import { bookingsEnded, jobStepped } from "../dispatch/booking-changes";
+import { lockDispatch } from "../dispatch/lock";
 import { Failure, invalidField } from "../failure";
 import { beginCapture } from "../payments/holds";
-import { lockProvider } from "../providers/profiles";
 import { rewardReferrers } from "../rewards/rewards";
 import { lockOwnBooking, viewBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 import { captureHold } from "./settle-holds";
 
-type Step = ParsedInput<"POST /bookings/:id/progress">["body"] & {
-  unpaid?: boolean | null;
-}; // PENDING
+type Step = ParsedInput<"POST /bookings/:id/progress">["body"];
 
 async function startTrip(
   tx: Tx,
   booking: BookingRow,
   provider: Person,
 ): Promise<void> {
-  await lockProvider(tx, provider.id);
+  await lockDispatch(tx);
   if (
     booking.scheduledFor !== null &&
     tx.now() < tripOpensAt(booking.scheduledFor)
@@ -41,7 +39,19 @@ async function startTrip(
   await changeStatus(tx, [booking], "en_route", provider, {
     lateAt: lateToArriveAt(booking.dueAtDoor ?? booking.jobAt),
   });
-  await withdrawUntenableOffers(tx, provider.id);
+  await jobStepped(tx, provider.id);
+}
+
+async function arrive(
+  tx: Tx,
+  booking: BookingRow,
+  provider: Person,
+): Promise<void> {
+  await lockDispatch(tx);
+  await changeStatus(tx, [booking], "arrived", provider, {
+    arrivedAt: tx.now(),
+  });
+  await jobStepped(tx, provider.id);
 }
 
 async function complete(
@@ -67,7 +77,7 @@ async function complete(
       owesCash && unpaid ? "unpaid" : { paidBy: owesCash ? "cash" : undefined },
       provider,
     );
-  await nudge(tx, { providerIds: [provider.id] });
+  await bookingsEnded(tx, [booking]);
 }
 
 export async function progressJob(
@@ -85,10 +95,8 @@ export async function progressJob(
     if (status === "en_route") await startTrip(tx, booking, provider);
     else if (status === "completed")
       await complete(tx, booking, provider, step);
-    else
-      await changeStatus(tx, [booking], status, provider, {
-        arrivedAt: booking.arrivedAt ?? tx.now(),
-      });
+    else if (status === "arrived") await arrive(tx, booking, provider);
+    else await changeStatus(tx, [booking], status, provider);
     return status === "completed" ? booking.holdId : null;
   });
   if (holdToCapture) await captureHold(runtime, holdToCapture, id);

@@ -11,16 +11,18 @@ import { readManyDetails } from "../bookings/details";
 import { readHistory } from "../bookings/read-history";
 import { listOwnBookings, listUnpaid } from "../bookings/lists";
 import { findBooking } from "../bookings/rows";
-import { listOpenByUrgency } from "../bookings/urgency";
+import { searchBookings } from "../bookings/search";
+import { isAtRisk, listOpenByUrgency } from "../bookings/urgency";
 import { listMessages } from "../chat/messages";
-import type { Page, PageRequest } from "../db/pages";
+import { mapPage, type Page, type PageRequest } from "../db/pages";
+import { invalidField } from "../failure";
 import { presentBooking, visibleTo } from "./booking-view";
 import type { Runtime } from "./runtime";
 
 const isStillOpen = ({ status }: Booking) => isOpen(status);
 
 /** A booking may change between being listed and being read, so `belongs` judges it again. */
-export async function presentPage(
+async function presentPage(
   { db, clock }: Runtime,
   viewer: Person,
   page: Page<{ id: string }>,
@@ -58,26 +60,31 @@ export async function readOwnBookings(
   );
 }
 
-export async function readOpenBookings(
+export async function readFirmBookings(
   runtime: Runtime,
   operator: Person,
-  request: PageRequest,
+  query: ParsedInput<"GET /operator/bookings">["query"],
 ): Promise<RouteReply<"GET /operator/bookings">> {
-  const ranked = await listOpenByUrgency(
+  const { scope, q, from, to, providerId, status } = query;
+  const isSearch = scope === "all";
+  if (!isSearch && (q || from || to || providerId || status))
+    throw invalidField("scope", "must be all for a search");
+  const now = runtime.clock.now();
+  const listed = await (isSearch ? searchBookings : listOpenByUrgency)(
     runtime.db,
-    request,
-    runtime.clock.now(),
+    query,
+    now,
   );
-  const page = await presentPage(runtime, operator, ranked, isStillOpen);
-  return {
-    ...page,
-    items: page.items.map((booking) => ({
-      ...booking,
-      atRisk: ranked.items.some(
-        ({ id, atRisk }) => atRisk && id === booking.id,
-      ),
-    })),
-  };
+  const page = await presentPage(
+    runtime,
+    operator,
+    listed,
+    (booking) => isSearch || isStillOpen(booking),
+  );
+  return mapPage(page, (booking) => {
+    const jobAt = Date.parse(booking.scheduledFor ?? booking.createdAt);
+    return { ...booking, atRisk: isAtRisk({ ...booking, jobAt }, now) };
+  });
 }
 
 export async function readUnpaidBookings(

@@ -8,7 +8,7 @@ import { statusAt } from "../bookings/status";
 import { isOverdue } from "../db/booking-filters";
 import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { resumeSearch } from "../dispatch/seek-provider";
+import { bookingChanged } from "../dispatch/booking-changes";
 import { chooseCard } from "../payments/cards";
 import {
   authorizeHold,
@@ -98,7 +98,7 @@ async function renewHold(
         needsFreshHold: false,
       });
       await recordEvents(tx, [paymentEvent(id, "authorized")]);
-      await resumeSearch(tx, id);
+      await bookingChanged(tx, { ...booking, needsFreshHold: false });
     }
     await releaseHolds(tx, [intent.key], "intended");
   });
@@ -113,7 +113,7 @@ function forgoRenewal(
     const booking = await lockIfStillInNeed(tx, id);
     if (!booking) return;
     await updateBookings(tx.db, [id], { needsFreshHold: false });
-    await resumeSearch(tx, id);
+    await bookingChanged(tx, { ...booking, needsFreshHold: false });
   });
 }
 

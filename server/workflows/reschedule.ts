@@ -3,7 +3,7 @@ import type { Booking, ParsedInput } from "@/shared/contract";
 import type { JobTime } from "@/shared/scheduling";
 import { mayReschedule } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
-import { lockUser } from "../accounts/users";
+import { lockAccount } from "../accounts/users";
 import { findBooking, openTotalsOf } from "../bookings/rows";
 import { isLate, statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
@@ -52,7 +52,7 @@ async function move(
 
   requireBookableTime(scheduledFor, now);
   if (scheduledFor === null && booking.scheduledFor !== null) {
-    await lockUser(tx, booking.customerId);
+    await lockAccount(tx, booking.customerId);
     requireRoomForNow(await openTotalsOf(tx.db, booking.customerId, now));
   }
   const customersCause = late ? "late" : "rescheduled";

@@ -3,6 +3,7 @@ import { createRateLimits, type RateLimits } from "../accounts/rate-limits";
 import type { Clock } from "../clock";
 import type { Connection } from "../db/connection";
 import { dbOn, type Db } from "../db/database";
+import { createHealthCheck } from "../db/health";
 import { createTransact, type Transact } from "../db/tx";
 import { createEventBus, type EventBus } from "../events/bus";
 import { absentGateway, type CardGateway } from "../payments/gateway";
@@ -20,6 +21,7 @@ export type Runtime = {
   logger: Logger;
   setupCode: string | undefined;
   mapboxToken: string | undefined;
+  checkHealth: () => Promise<void>;
 };
 
 export type RuntimeOptions = {
@@ -52,5 +54,6 @@ export async function createRuntime({
     logger,
     setupCode,
     mapboxToken,
+    checkHealth: createHealthCheck(connection),
   };
 }

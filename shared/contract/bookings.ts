@@ -109,7 +109,7 @@ export const bookingSchema = priceSchema
       .object({
         cause: z.enum(REPLACEMENT_CAUSES),
         provider: personSchema.optional().describe("Operators only."),
-        reason: z.string().optional().describe("Operators only."),
+        reason: z.string().optional(),
       })
       .optional()
       .describe("On a replacement: how the booking before it ended."),
@@ -226,7 +226,7 @@ export const bookingRoutes = {
   },
   "GET /bookings": {
     summary:
-      "The caller's bookings: `upcoming` are the open ones, soonest first; otherwise latest first. A customer's leave out those that were replaced",
+      "The caller's bookings: `upcoming` are the open ones, soonest first, and `past` go by when they ended. A customer's leave out those that were replaced",
     access: ROLES,
     query: pageQuery.extend({ scope: z.enum(["upcoming", "past"]).optional() }),
     reply: listOf(bookingSchema).extend({

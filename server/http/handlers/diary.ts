@@ -1,4 +1,16 @@
 import type { diaryRoutes } from "@/shared/contract/diary";
-import type { Handlers } from "../handler-types";
+import { markDealtWith, readAttention } from "../../workflows/attention";
+import { readDiary, readDiaryDays } from "../../workflows/diary";
+import { asList, type Handlers } from "../handler-types";
 
-export const diaryHandlers: Handlers<typeof diaryRoutes> = {};
+export const diaryHandlers: Handlers<typeof diaryRoutes> = {
+  "GET /operator/diary": (runtime, { query }) => readDiary(runtime, query),
+  "GET /operator/diary/days": (runtime, { query }) =>
+    asList(readDiaryDays(runtime, query)),
+  "GET /operator/attention": (runtime, { caller, query }) =>
+    readAttention(runtime, caller, query),
+  "POST /operator/attention/:id/dealt-with": (
+    runtime,
+    { caller, params, body },
+  ) => markDealtWith(runtime, caller, params.id, body.concerns),
+};

@@ -1,0 +1,43 @@
+import type { BookingRow } from "@/drizzle/schema";
+import type { SearchState } from "@/shared/contract";
+import type { UnfitReason } from "@/shared/unfit";
+import type { Db } from "../db/database";
+import { judgeProviders } from "../dispatch/judge-providers";
+
+const IF_TRUE_OF_ALL: Record<UnfitReason, SearchState> = {
+  not_approved: "nobody_offers",
+  service_not_offered: "nobody_offers",
+  out_of_range: "out_of_range",
+  excluded: "all_declined",
+  declined: "all_declined",
+  off_duty: "all_off",
+  offline: "all_off",
+  absent: "all_off",
+  no_time_to_answer: "all_off",
+  silent: "all_silent",
+  missed: "all_silent",
+  busy: "all_busy",
+  reserved: "all_busy",
+  holds_offer: "all_busy",
+};
+
+/** Why a `requested` booking has no provider, summed up from each provider's own reason. */
+export async function searchStateOf(
+  db: Db,
+  booking: BookingRow,
+  now: number,
+): Promise<SearchState> {
+  const offersAreOpen = now >= booking.offersOpenAt;
+  if (offersAreOpen && booking.needsFreshHold) return "awaiting_card";
+  const judged = await judgeProviders(db, booking, now);
+  const states = new Set(
+    judged.map(({ reason }) => (reason ? IF_TRUE_OF_ALL[reason] : "asking")),
+  );
+  if (states.has("asking")) return offersAreOpen ? "asking" : "awaiting_offers";
+
+  // Those who could never take it say nothing about those who could.
+  states.delete("nobody_offers");
+  if (states.size > 1) states.delete("out_of_range");
+  const [only = "nobody_offers"] = states;
+  return states.size > 1 ? "nobody_free" : only;
+}
