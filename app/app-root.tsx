@@ -17,7 +17,7 @@ import { useLanguage } from "@/hooks/use-language";
 import { setPageLanguage } from "@/lib/device/page-language";
 import { loadFormRules } from "@/lib/forms/load-rules";
 import { queryClient } from "@/lib/query/client";
-import { restoreFromDevice, startServices } from "@/lib/start-up";
+import { startWithoutScreens, startServices } from "@/lib/start-up";
 import { useSessionStore } from "@/lib/stores/session";
 import { SECOND } from "@/shared/durations";
 import { prefetchHome } from "./customer/prefetch-home";
@@ -25,7 +25,7 @@ import { toPaperTheme } from "./navigation/library-themes";
 import { RootNavigator } from "./navigation/root-navigator";
 
 async function prepareFirstScreen(): Promise<void> {
-  await restoreFromDevice();
+  await startWithoutScreens();
   if (useSessionStore.getState().user?.role === "customer") prefetchHome();
   loadIconFont();
 }

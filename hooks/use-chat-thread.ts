@@ -1,39 +1,28 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useOutbox, type UnsentMessage } from "@/lib/chat/outbox";
-import { fetchThread } from "@/lib/chat/thread";
-import { queryClient, refresh } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useChatStore, type UnsentMessage } from "@/lib/chat/unsent";
+import { markThreadRead, useThread } from "@/lib/data/messages";
+import { useSessionStore } from "@/lib/stores/session";
 import type { ChatMessage } from "@/shared/contract";
-import { useServerEvent } from "./use-server-event";
+import { useInView } from "./use-in-view";
 
-/** The stored messages, kept live, and those of the user's that the server does not have yet. */
+/** The stored messages, which count as read once in view, and those of the user's that the server does not have yet. */
 export function useChatThread(bookingId: string): {
   thread: UseQueryResult<ChatMessage[]>;
   unsent: UnsentMessage[];
 } {
-  const queryKey = queryKeys.messages(bookingId);
-  const thread = useQuery({
-    queryKey,
-    queryFn: ({ signal }) => fetchThread(bookingId, signal),
-  });
+  const thread = useThread(bookingId);
+  const userId = useSessionStore(({ user }) => user?.id);
+  const inView = useInView();
+  const lastReceivedId = thread.data?.findLast(
+    ({ senderId }) => senderId !== userId,
+  )?.id;
 
-  useServerEvent("chat.message", (message) => {
-    if (message.bookingId !== bookingId) return;
-    queryClient.setQueryData<ChatMessage[]>(queryKey, (known) =>
-      !known || known.some(({ id }) => id === message.id)
-        ? known
-        : [...known, message],
-    );
-    // A fetch under way may have been answered before this message was stored.
-    if (!thread.data || queryClient.isFetching({ queryKey }))
-      void refresh(queryKey);
-  });
-  useServerEvent("error", (refusal) => {
-    if (refusal.bookingId === bookingId)
-      void refresh(queryKeys.booking(bookingId));
-  });
+  useEffect(() => {
+    if (inView && lastReceivedId) markThreadRead(bookingId, lastReceivedId);
+  }, [inView, bookingId, lastReceivedId]);
 
-  const unsent = useOutbox((outbox) => outbox.unsent).filter(
+  const unsent = useChatStore((chat) => chat.unsent).filter(
     (message) =>
       message.bookingId === bookingId &&
       !thread.data?.some(({ clientId }) => clientId === message.clientId),

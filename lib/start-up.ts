@@ -1,32 +1,42 @@
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
+import { restoreChosenAddress } from "@/lib/address/chosen-address";
+import { startAlerts } from "@/lib/alerts/incoming";
 import { watchConnection } from "@/lib/api/watch-connection";
+import { startChat, useChatStore } from "@/lib/chat/unsent";
 import { restoreServerClock } from "@/lib/clock/server-clock";
 import { watchClock } from "@/lib/clock/watch-clock";
+import { prepareToasts } from "@/lib/device/toast";
 import { restartLinks } from "@/lib/navigation/linking";
 import { refresh } from "@/lib/query/client";
 import {
   keepOfflineCache,
   restoreOfflineCache,
 } from "@/lib/query/offline-cache";
+import { onSessionEnd } from "@/lib/session/personal-data";
 import { liveSocket, reviveSocket, stopSocket } from "@/lib/socket";
 import { restoreLanguage } from "@/lib/stores/language";
 import { restoreSession, useSessionStore } from "@/lib/stores/session";
-import { keepSendingOutbox, startOutbox } from "@/lib/writes/outbox";
+import { keepSendingOutbox, useOutbox } from "@/lib/writes/outbox";
+import { forgetUnshownFailure } from "@/lib/writes/unshown-failures";
 
 // These read the device or start listening as they load, which must not wait for their first use.
 import "@/lib/booking/drafts";
-import "@/lib/chat/outbox";
-import "@/lib/device/toast";
 import "@/lib/duty/leave-by";
 
-/** Reads what the device remembers. Nothing here waits for the server, and no part can stop the others. */
-export async function restoreFromDevice(): Promise<void> {
+/**
+ * Reads what the device remembers, and starts what needs no screen. The background task calls it
+ * too, so it may run twice. Nothing here waits for the server, and no part can stop the others.
+ */
+export async function startWithoutScreens(): Promise<void> {
+  onSessionEnd(forgetUnshownFailure);
   await Promise.allSettled([
     restoreLanguage(),
-    restoreSession().finally(restoreOfflineCache),
+    restoreSession().finally(restoreOfflineCache).then(startAlerts),
     restoreServerClock(),
-    startOutbox(),
+    restoreChosenAddress(),
+    useOutbox.start(),
+    useChatStore.start(),
   ]);
 }
 
@@ -36,7 +46,9 @@ function followAccount(): () => void {
     if (user?.id === before.user?.id) return;
     restartLinks(user !== null);
     stopSocket();
-    if (user) liveSocket.start();
+    if (!user) return;
+    liveSocket.start();
+    startAlerts().catch(console.warn);
   });
   return () => {
     stopFollowing();
@@ -46,6 +58,7 @@ function followAccount(): () => void {
 
 /** Starts what runs for as long as the app does, and returns the function that stops it. */
 export function startServices(): () => void {
+  prepareToasts();
   const appState = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
     if (state === "active") reviveSocket();
@@ -54,6 +67,7 @@ export function startServices(): () => void {
     () => appState.remove(),
     keepOfflineCache(),
     watchClock(),
+    startChat(),
     followAccount(),
     keepSendingOutbox(),
     watchConnection(() => {

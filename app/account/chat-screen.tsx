@@ -6,8 +6,7 @@ import {
   type NativeScrollEvent,
 } from "react-native";
 import { Bubble, UnsentBubble } from "@/components/chat/bubbles";
-import { ChatComposer } from "@/components/chat/composer";
-import { Banner } from "@/components/ui/banner";
+import { ChatFooter } from "@/components/chat/chat-footer";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { SIZE, SPACE } from "@/constants/theme";
@@ -60,19 +59,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">): ReactElement {
       subtitle={booking && formats.serviceName(booking.service)}
       scroll={false}
       footer={
-        booking &&
-        user &&
-        (booking.chatOpen ? (
-          <ChatComposer bookingId={bookingId} senderId={user.id} />
-        ) : (
-          <Banner
-            tone="neutral"
-            icon="lock-outline"
-            message={t(
-              booking.status === "requested" ? "chat.notYet" : "chat.closed",
-            )}
-          />
-        ))
+        booking && user && <ChatFooter booking={booking} senderId={user.id} />
       }
     >
       <ScrollView

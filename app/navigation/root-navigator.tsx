@@ -47,7 +47,7 @@ export function RootNavigator(): ReactElement {
       >
         {navigatorFor(role)}
         <KeepEmergencyContacts />
-        {user && <SignedInEffects />}
+        {user && <SignedInEffects user={user} />}
       </NavigationContainer>
     </Suspense>
   );

@@ -11,7 +11,7 @@ import {
   dropUnsent,
   resendUnsent,
   type UnsentMessage,
-} from "@/lib/chat/outbox";
+} from "@/lib/chat/unsent";
 
 type Props = {
   text: string;

@@ -4,7 +4,11 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/layout";
 import { TextField } from "@/components/ui/text-field";
 import { useT } from "@/hooks/use-language";
-import { keepChatDraft, queueChatMessage, useOutbox } from "@/lib/chat/outbox";
+import {
+  keepChatDraft,
+  queueChatMessage,
+  useChatStore,
+} from "@/lib/chat/unsent";
 import { codePointCount, LIMITS } from "@/shared/limits";
 
 export function ChatComposer({
@@ -15,13 +19,13 @@ export function ChatComposer({
   senderId: string;
 }): ReactElement {
   const t = useT();
-  const draft = useOutbox(({ drafts }) => drafts[bookingId] ?? "");
+  const draft = useChatStore(({ drafts }) => drafts[bookingId] ?? "");
   const limit = LIMITS.messageLength;
   const length = codePointCount(draft.trim());
 
   function send(): void {
     // Read afresh, since a double tap comes before the next render.
-    const text = useOutbox.getState().drafts[bookingId]?.trim();
+    const text = useChatStore.getState().drafts[bookingId]?.trim();
     if (text && length <= limit)
       queueChatMessage({ bookingId, senderId, text });
   }

@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 import { api } from "@/lib/api";
-import { serverNow } from "@/lib/clock/server-clock";
+import { listedBooking } from "@/lib/data/bookings";
+import { checkNotices } from "@/lib/data/notices";
 import { lightHaptic } from "@/lib/device/haptics";
 import {
   notificationPermission,
@@ -14,98 +15,162 @@ import {
 } from "@/lib/device/push-gateway";
 import { showToast } from "@/lib/device/toast";
 import type { LocalAlert } from "@/lib/device/types";
-import { listedBooking } from "@/lib/data/bookings";
+import { otherPartyName } from "@/lib/notices/wording";
 import { onSessionEnd } from "@/lib/session/personal-data";
-import type { EventOf } from "@/lib/socket";
+import { createPersonalStore } from "@/lib/session/personal-store";
+import { onServerEvent, type EventOf } from "@/lib/socket";
 import {
   sessionToken,
   useSessionStore,
   type SessionUser,
 } from "@/lib/stores/session";
-import type { Booking } from "@/shared/contract";
-import { HOUR } from "@/shared/durations";
+import type {
+  Booking,
+  ChatMessage,
+  Notice,
+  ServerEvent,
+} from "@/shared/contract";
+import { SECOND } from "@/shared/durations";
 import { isOpen } from "@/shared/statuses";
 import { dropReminder } from "./reminders";
 import { isOnScreen } from "./targets";
-import { chatAlert, offerAlert, offerAlertId, statusAlert } from "./wording";
+import {
+  chatAlert,
+  noticeAlert,
+  offerAlert,
+  offerAlertId,
+  progressAlert,
+} from "./wording";
+
+/** After a long absence the rest wait on Home without ringing. */
+const MOST_RUNG_AT_ONCE = 3;
 
 const gateway: PushGateway = localPushGateway;
 
-/** The same news can come by socket, by presence reply and by refetch. */
-const told = new Set<string>();
-
-function isNews(...parts: unknown[]): boolean {
-  const key = parts.join(" ");
-  return !told.has(key) && Boolean(told.add(key));
-}
+/** On the device, so that a notice rings once however often the app is started. */
+const rungNotices = createPersonalStore("rung-notices", {
+  ids: [] as string[],
+});
+/** By booking. The server repeats a status when something else about the booking changes. */
+const lastStatus = new Map<string, string>();
+/** By booking. A message that came by socket has rung before its notice arrives. */
+const lastMessageAt = new Map<string, number>();
 
 const readBooking = (id: string): Promise<Booking | undefined> =>
   api("GET /bookings/:id", { params: { id } }).catch(() => listedBooking(id));
 
-async function tell(user: SessionUser, alert: LocalAlert): Promise<void> {
+async function tell(
+  user: SessionUser,
+  alert: LocalAlert,
+  { standsOnHome = false } = {},
+): Promise<void> {
   const allowed = (await notificationPermission()) === "granted";
   if (useSessionStore.getState().user?.id !== user.id) return;
-  const inSight = isOnScreen(alert.target, user.role);
-  // A job card lasts a minute, so it sounds even when it is on screen.
-  if (allowed && (!inSight || alert.target.screen === "offers"))
-    await showAlert(alert);
-  else if (!inSight && AppState.currentState === "active")
-    showToast(alert.title);
+  if (allowed && alert.target.screen === "offers") return showAlert(alert);
+  if (isOnScreen(alert.target, user.role)) return;
+  if (allowed) return showAlert(alert);
+  const inSight = standsOnHome && isOnScreen({ screen: "home" }, user.role);
+  if (!inSight && AppState.currentState === "active") showToast(alert.title);
 }
 
-async function tellStatus(
+/** The steps of a job under way, which are stale too soon to wait as notices. */
+async function tellProgress(
   user: SessionUser,
-  { bookingId, status, late = false, cancelCause }: EventOf<"booking.status">,
+  { bookingId, status, late = false }: EventOf<"booking.status">,
 ): Promise<void> {
-  if (!isNews(bookingId, status, late)) return;
-  if (!isOpen(status)) await dropReminder(bookingId);
-  const booking = await readBooking(bookingId);
-  // The status is sent again when a payment settles, which may be long after.
-  const old =
-    booking?.endedAt && serverNow() - Date.parse(booking.endedAt) > HOUR;
-  if (!booking || old) return;
-  const alert = statusAlert(user.role, {
-    ...booking,
-    status,
-    late,
-    cancelCause,
-  });
+  if (user.role === "operator") return;
+  if (!isOpen(status)) return dropReminder(bookingId);
+  if (lastStatus.get(bookingId) === `${status} ${late}`) return;
+  lastStatus.set(bookingId, `${status} ${late}`);
+  const booking = listedBooking(bookingId);
+  const known = booking?.provider ? booking : await readBooking(bookingId);
+  const alert = known && progressAlert(user.role, { ...known, status, late });
   if (alert) await tell(user, alert);
 }
 
-async function receive(user: SessionUser, message: PushMessage): Promise<void> {
-  switch (message.type) {
-    case "booking.status":
-      return tellStatus(user, message);
-    case "offer.made":
-      if (!isNews(message.bookingId, message.offeredAt)) return;
-      lightHaptic();
-      return tell(user, offerAlert(message));
-    case "offer.ended":
-      return removeAlert(offerAlertId(message.bookingId));
-    case "chat.message": {
-      if (message.senderId === user.id || !isNews(message.id)) return;
-      const booking =
-        listedBooking(message.bookingId) ??
-        (await readBooking(message.bookingId));
-      const sender =
-        user.role === "customer" ? booking?.provider : booking?.customer;
-      return tell(user, chatAlert(message, sender?.name));
-    }
+async function otherName(
+  { role }: SessionUser,
+  bookingId: string | undefined,
+): Promise<string | undefined> {
+  if (!bookingId || role === "operator") return undefined;
+  return (
+    otherPartyName(role, listedBooking(bookingId)) ??
+    otherPartyName(role, await readBooking(bookingId))
+  );
+}
+
+async function tellMessage(
+  user: SessionUser,
+  message: ChatMessage,
+): Promise<void> {
+  const { bookingId, senderId, sentAt } = message;
+  if (senderId === user.id) return;
+  if (lastMessageAt.get(bookingId) === Date.parse(sentAt)) return;
+  lastMessageAt.set(bookingId, Date.parse(sentAt));
+  await tell(user, chatAlert(message, await otherName(user, bookingId)));
+}
+
+const rangAsMessage = ({ kind, bookingId = "", at }: Notice): boolean =>
+  kind === "message" &&
+  Date.parse(at) - (lastMessageAt.get(bookingId) ?? 0) < SECOND;
+
+async function tellNotices(
+  user: SessionUser,
+  notices: readonly Notice[],
+): Promise<void> {
+  await rungNotices.start();
+  const { ids } = rungNotices.getState();
+  const fresh = notices.filter(({ id }) => !ids.includes(id));
+  if (fresh.length === 0) return;
+  rungNotices.setState({ ids: notices.map(({ id }) => id) });
+  for (const notice of fresh.slice(0, MOST_RUNG_AT_ONCE).reverse()) {
+    if (rangAsMessage(notice)) continue;
+    if (notice.bookingId && notice.booking?.cancelCause)
+      await dropReminder(notice.bookingId);
+    const name = await otherName(user, notice.bookingId);
+    await tell(user, noticeAlert(notice, name), { standsOnHome: true });
   }
 }
 
-gateway.onMessage((message) => {
-  const { user } = useSessionStore.getState();
-  if (user) receive(user, message).catch(console.warn);
-});
-
-/** Turns the gateway's messages into alerts, until the session ends. */
-export async function startAlerts(): Promise<void> {
-  gateway.register(await sessionToken());
+async function receive(user: SessionUser, message: PushMessage): Promise<void> {
+  if (message.type === "notices") await tellNotices(user, message.notices);
+  if (message.type === "booking.status") await tellProgress(user, message);
+  if (message.type === "chat.message") await tellMessage(user, message);
+  // OFFERS
+  if (message.type === "offer.ended")
+    await removeAlert(offerAlertId(message.bookingId));
+  if (
+    message.type === "offer.made" &&
+    lastStatus.get(message.bookingId) !== message.offeredAt
+  ) {
+    lastStatus.set(message.bookingId, message.offeredAt);
+    lightHaptic();
+    await tell(user, offerAlert(message));
+  }
 }
 
-onSessionEnd(() => {
+function onPush(message: PushMessage): void {
+  const { user } = useSessionStore.getState();
+  if (user) receive(user, message).catch(console.warn);
+}
+
+/** In front, the screens refetch the notices. Behind, there may be no screens. */
+function checkFromBackground(event: ServerEvent): void {
+  const isNews =
+    event.type === "changed" && event.resources.includes("notices");
+  if (isNews && AppState.currentState !== "active") void checkNotices();
+}
+
+function stopAlerts(): void {
   gateway.register(null);
-  told.clear();
-});
+  lastStatus.clear();
+  lastMessageAt.clear();
+}
+
+/** Turns the gateway's messages into alerts, until the session ends. A second call adds nothing. */
+export async function startAlerts(): Promise<void> {
+  gateway.onMessage(onPush);
+  onServerEvent(checkFromBackground);
+  onSessionEnd(stopAlerts);
+  gateway.register(await sessionToken());
+}

@@ -1,6 +1,7 @@
 import type { LocalAlert } from "@/lib/device/types";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
+import { noticeTitle } from "@/lib/notices/wording";
 import type { Booking, ChatMessage, Offer } from "@/shared/contract";
 import type { Role } from "@/shared/vocabulary";
 
@@ -10,7 +11,7 @@ export const offerAlertId = (bookingId: string): string => `offer:${bookingId}`;
 export function bookingAlert(
   id: string,
   title: string,
-  booking: Booking,
+  booking: Pick<Booking, "id" | "service" | "scheduledFor" | "offsets">,
 ): LocalAlert {
   const formats = formatsFor();
   const when =
@@ -57,39 +58,38 @@ export function chatAlert(
   };
 }
 
-function newsForCustomer({
-  status,
-  late,
-  cancelCause,
-  provider,
-}: Booking): string | undefined {
-  const name = provider?.name || t("common.roles.provider");
-  if (late) return t("notifications.customer.late", { name });
-  if (status === "requested") return undefined;
-  if (cancelCause === "customer" || cancelCause === "rescheduled")
-    return undefined;
-  if (cancelCause === "provider_dropped" || cancelCause === "payment_failed")
-    return t(`notifications.customer.${cancelCause}`);
-  return t(`notifications.customer.${status}`, { name });
-}
-
-function newsForProvider({ late, cancelCause }: Booking): string | undefined {
-  if (late) return t("notifications.provider.late");
-  if (
-    !cancelCause ||
-    cancelCause === "provider" ||
-    cancelCause === "provider_dropped"
-  )
-    return undefined;
-  return t(`notifications.provider.${cancelCause}`);
-}
-
-/** Undefined for what people did themselves. */
-export function statusAlert(
+/** Undefined for what people did themselves, and for what comes as a notice. */
+export function progressAlert(
   role: Role,
   booking: Booking,
 ): LocalAlert | undefined {
-  const news =
-    role === "customer" ? newsForCustomer(booking) : newsForProvider(booking);
-  return news ? bookingAlert(`status:${booking.id}`, news, booking) : undefined;
+  const { id, status, late, provider } = booking;
+  const alert = (title: string) => bookingAlert(`status:${id}`, title, booking);
+  if (role === "provider")
+    return late ? alert(t("notifications.provider.late")) : undefined;
+  const name = provider?.name || t("common.roles.provider");
+  return (status === "en_route" && !late) ||
+    status === "arrived" ||
+    status === "in_progress"
+    ? alert(t(`notifications.customer.${status}`, { name }))
+    : undefined;
+}
+
+/** It takes the place of the last alert about the same booking. */
+export function noticeAlert(notice: Notice, otherName?: string): LocalAlert {
+  const { id, kind, bookingId, booking } = notice;
+  const title = noticeTitle(notice, t, formatsFor(), otherName);
+  if (!bookingId || !booking)
+    return { id: `notice:${id}`, title, body: "", target: { screen: "home" } };
+  const alert = bookingAlert(`status:${bookingId}`, title, {
+    ...booking,
+    id: bookingId,
+  });
+  return kind === "message"
+    ? {
+        ...alert,
+        id: `chat:${bookingId}`,
+        target: { screen: "chat", bookingId },
+      }
+    : alert;
 }

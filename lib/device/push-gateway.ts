@@ -1,8 +1,10 @@
 import { onServerEvent, type EventOf } from "@/lib/socket";
+import type { Notice } from "@/shared/contract";
 
-export type PushMessage = EventOf<
-  "booking.status" | "offer.made" | "offer.ended" | "chat.message"
->;
+export type PushMessage =
+  /** All the unseen ones, newest first, whether or not they have come before. */
+  | { type: "notices"; notices: Notice[] }
+  | EventOf<"booking.status" | "offer.made" | "offer.ended" | "chat.message">;
 
 /** How news reaches the app. A push vendor would be another version of this. */
 export interface PushGateway {
@@ -15,7 +17,7 @@ export interface PushGateway {
 const handlers = new Set<(message: PushMessage) => void>();
 let stopListening: (() => void) | undefined;
 
-/** Also takes what a background task learns over HTTP, while the socket is suspended. */
+/** Also takes what the app learns over HTTP: notices, and offers while the socket is suspended. */
 export function deliverLocally(message: PushMessage): void {
   if (stopListening) handlers.forEach((handler) => handler(message));
 }

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { QueryClient, type Query, type QueryKey } from "@tanstack/react-query";
 import { failureCode } from "@/lib/api/failure";
 import type { Resource } from "@/shared/resources";
 
@@ -36,11 +36,13 @@ export async function refreshResources(
   await Promise.all(resources.map((resource) => refresh([resource])));
 }
 
-/** Refetches everything, but lets the fetches under way finish and show their replies first. */
+/** Refetches all but what is marked `quietOnConnect`, and lets the fetches under way show their replies first. */
 export async function refreshAfterFetches(): Promise<void> {
+  const predicate = ({ meta }: Query) => !meta?.quietOnConnect;
   await queryClient.refetchQueries(
-    { fetchStatus: "fetching" },
+    { predicate, fetchStatus: "fetching" },
     { cancelRefetch: false },
   );
-  await refresh();
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
 }

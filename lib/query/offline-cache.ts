@@ -1,50 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { InfiniteData, Query } from "@tanstack/react-query";
+import type { Query, QueryKey } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import { onSessionEnd, personalStorage } from "@/lib/session/personal-data";
 import { useSessionStore } from "@/lib/stores/session";
 import { queryClient } from "./client";
-import { isPublicKey } from "./keys";
+import { deserialize, FORMAT, serialize } from "./stored-queries";
 
-/** Change it when a cached reply changes shape. */
-const FORMAT = "1";
-const PAGES_KEPT = 2;
-
-function firstPages(data: unknown): unknown {
-  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
-  return pages && pageParams
-    ? {
-        pages: pages.slice(0, PAGES_KEPT),
-        pageParams: pageParams.slice(0, PAGES_KEPT),
-      }
-    : data;
-}
-
-/** The last good data, even if a later refetch failed, marked for refetching and without phone numbers or positions. */
-function serialize(client: PersistedClient): string {
-  const queries = client.clientState.queries.map(({ state, ...query }) => ({
-    ...query,
-    promise: undefined,
-    state: {
-      ...state,
-      data: firstPages(state.data),
-      status: "success",
-      error: null,
-      fetchFailureReason: null,
-      isInvalidated: true,
-    },
-  }));
-  return JSON.stringify(
-    { ...client, clientState: { queries, mutations: [] } },
-    (key, value) =>
-      key === "phone" || key === "lastPosition" ? undefined : value,
-  );
-}
+/** These hold nothing personal, so they outlast a sign-out. */
+const isPublicKey = ([name]: QueryKey): boolean =>
+  name === "emergency" || name === "installation";
 
 function cacheIn(storage: typeof personalStorage, holdsPublic: boolean) {
   return {
@@ -55,6 +23,7 @@ function cacheIn(storage: typeof personalStorage, holdsPublic: boolean) {
       storage,
       key: "queries",
       serialize,
+      deserialize,
       throttleTime: 250,
     }),
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
@@ -81,14 +50,15 @@ const accountStorage: typeof personalStorage = {
 
 const CACHES = [cacheIn(AsyncStorage, true), cacheIn(accountStorage, false)];
 
-onSessionEnd(() => {
+function forgetPersonalQueries(): void {
   queryClient.removeQueries({
     predicate: ({ queryKey }) => !isPublicKey(queryKey),
   });
   queryClient.getMutationCache().clear();
-});
+}
 
 export async function restoreOfflineCache(): Promise<void> {
+  onSessionEnd(forgetPersonalQueries);
   await Promise.allSettled(CACHES.map(persistQueryClientRestore));
 }
 

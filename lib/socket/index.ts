@@ -1,12 +1,9 @@
 import { create } from "zustand";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/api/server-url";
-import {
-  refresh,
-  refreshAfterFetches,
-  refreshResources,
-} from "@/lib/query/client";
+import { refresh, refreshAfterFetches } from "@/lib/query/client";
 import { queryKeys } from "@/lib/query/keys";
+import { dropUnusedCopies, noteChanged } from "@/lib/query/stale-data";
 import {
   noteTokenRefused,
   sessionToken,
@@ -25,10 +22,12 @@ const listeners = new Set<(event: ServerEvent) => void>();
 
 export const useSocketStore = create(() => ({ open: false }));
 
-/** Events are hints: the screens show what a refetch brings. */
 function refreshAfter(event: ServerEvent): void {
+  if (event.type === "changed") noteChanged(event.resources);
+  if (event.type === "booking.status")
+    noteChanged(["bookings", "rewards", "addresses"]);
+  // OLDKEYS
   if (event.type === "booking.status") {
-    void refreshResources(["bookings", "rewards", "addresses"]);
     void refresh(queryKeys.booking(event.bookingId));
     void refresh(queryKeys.bookingLists);
   }
@@ -41,13 +40,15 @@ export const liveSocket = createLiveSocket({
   getToken: sessionToken,
   open: (token) => openSocket(serverUrl("/ws").replace(/^http/, "ws"), token),
   onEvent: (event) => {
-    listeners.forEach((listener) => listener(event));
     refreshAfter(event);
+    listeners.forEach((listener) => listener(event));
   },
   onOpen: (atFirstTry) => {
     useSocketStore.setState({ open: true });
     // Events before now were missed. At start-up the first screen's requests are fresh; after a drop they may be dead.
-    void (atFirstTry ? refreshAfterFetches() : refresh());
+    if (atFirstTry) return void refreshAfterFetches();
+    dropUnusedCopies();
+    void refresh();
   },
   onDrop: () => {
     useSocketStore.setState({ open: false });

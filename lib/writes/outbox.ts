@@ -89,8 +89,6 @@ export async function signOutWhenConnected(): Promise<void> {
   if (useConnectionStore.getState().reachable) await sending;
 }
 
-export const startOutbox = (): Promise<void> => useOutbox.start();
-
 export function keepSendingOutbox(): () => void {
   const sendIfReachable = () => {
     if (useConnectionStore.getState().reachable) void sendOutbox();

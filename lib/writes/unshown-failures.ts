@@ -15,9 +15,12 @@ export function reportFailure(error: unknown): void {
   }, CHANCE_TO_SHOW);
 }
 
+export function forgetUnshownFailure(): void {
+  useUnshownFailure.setState({ error: undefined });
+}
+
 export function markFailureShown(error: unknown): void {
   if (!(error instanceof Error)) return;
   shown.add(error);
-  if (useUnshownFailure.getState().error === error)
-    useUnshownFailure.setState({ error: undefined });
+  if (useUnshownFailure.getState().error === error) forgetUnshownFailure();
 }

@@ -3,17 +3,9 @@ import type { Area } from "../types";
 export const notifications: Area<"notifications"> = {
   channel: "Réservations et missions",
   customer: {
-    accepted: "%{name} a accepté votre réservation",
     en_route: "%{name} est en route",
     arrived: "%{name} est sur place",
     in_progress: "%{name} a commencé le travail",
-    completed: "Le travail est terminé. Qu’en avez-vous pensé ?",
-    expired: "Aucun prestataire n’a été trouvé à temps",
-    cancelled: "Votre réservation a été annulée",
-    provider_dropped:
-      "Votre prestataire ne peut pas venir. Nous en cherchons un autre",
-    payment_failed: "Votre carte a été refusée : la réservation est annulée",
-    late: "%{name} est en retard",
   },
   provider: {
     customer: "Le client a annulé cette mission",
@@ -23,6 +15,63 @@ export const notifications: Area<"notifications"> = {
     payment_failed: "Cette mission est annulée, car la carte a été refusée",
     late: "Vous êtes en retard pour cette mission",
   },
+  notice: {
+    accepted: "%{name} a accepté votre réservation",
+    completed: "Le travail est terminé. Qu’en avez-vous pensé ?",
+    expired: "Aucun prestataire n’a été trouvé à temps",
+    cancelled: "Votre réservation a été annulée",
+    provider_dropped:
+      "Votre prestataire ne peut pas venir. Nous en cherchons un autre",
+    payment_failed: "Votre carte a été refusée : la réservation est annulée",
+    late: "%{name} est en retard",
+    provider_changed: "%{name} a repris votre réservation",
+    moved: "L’entreprise a déplacé votre réservation",
+    corrected:
+      "L’entreprise a modifié l’adresse ou la note de votre réservation",
+    reserved: "Votre créneau est maintenant réservé",
+    reservation_lost:
+      "Votre créneau n’est plus réservé. Nous cherchons toujours",
+    no_provider_yet: "Personne n’a encore accepté votre réservation",
+    running_late: "%{name} prévoit maintenant d’arriver à %{time}",
+    job_assigned: "Un opérateur vous a attribué cette mission",
+    job_moved:
+      "Un opérateur a déplacé cette mission : elle ne vous est plus attribuée",
+    job_taken_back: "Cette mission ne vous est plus attribuée. N’y allez pas",
+    job_corrected: "L’adresse ou la note de cette mission a changé",
+    approved: "Votre profil est approuvé : vous pouvez accepter des missions",
+    approval_withdrawn:
+      "L’entreprise a retiré votre approbation : vous ne recevrez plus de missions",
+    hours_changed:
+      "Un opérateur a modifié vos horaires ou votre point de départ",
+    reward_earned: "Un parrainage vous a rapporté un crédit",
+    needs_attention: "Une réservation demande votre attention",
+  },
+  concern: {
+    late: "Un prestataire est en retard",
+    no_provider: "Une réservation n’a pas de prestataire",
+    provider_held_up: "Un prestataire est retenu sur une autre mission",
+    provider_absent: "Une mission approche et son prestataire est injoignable",
+    dropped: "Un prestataire s’est désisté",
+    overrunning: "Une mission dure bien plus que prévu",
+    unreserved: "Personne n’est disponible pour une réservation",
+    expired: "Une réservation a expiré sans prestataire",
+    unpaid: "Une mission est restée impayée",
+    low_rating: "Un client a donné une mauvaise note",
+  },
+  step: {
+    booking: "Voir la réservation",
+    otherTime: "Choisir un autre horaire",
+    bookAgain: "Réserver à nouveau",
+    rate: "Noter le travail",
+    chat: "Lire et répondre",
+    job: "Voir la mission",
+    details: "S’en occuper",
+    rewards: "Voir les récompenses",
+    agenda: "Voir vos autres missions",
+    profile: "Voir votre profil",
+    hours: "Voir vos horaires",
+  },
+  earlier: "Avis précédents",
   offer: {
     now: "Nouvelle mission, maintenant",
     scheduled: "Nouvelle mission : %{time}",

@@ -1,8 +1,9 @@
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import { onSessionEnd, personalStorage } from "@/lib/session/personal-data";
+import { storeMessage } from "@/lib/data/messages";
+import { refreshResources } from "@/lib/query/client";
+import { createPersonalStore } from "@/lib/session/personal-store";
 import { liveSocket, onServerEvent, useSocketStore } from "@/lib/socket";
 import { useSessionStore } from "@/lib/stores/session";
+import type { ServerEvent } from "@/shared/contract";
 
 export type UnsentMessage = {
   clientId: string;
@@ -13,16 +14,11 @@ export type UnsentMessage = {
   failed?: boolean;
 };
 
-type Outbox = { unsent: UnsentMessage[]; drafts: Record<string, string> };
-
 /** A message stays here, over restarts too, until the server echoes it. Its `clientId` makes sending it again harmless. */
-export const useOutbox = create<Outbox>()(
-  persist((): Outbox => ({ unsent: [], drafts: {} }), {
-    name: "chat-outbox",
-    storage: createJSONStorage(() => personalStorage),
-    onRehydrateStorage: () => () => queueMicrotask(sendWaiting),
-  }),
-);
+export const useChatStore = createPersonalStore<{
+  unsent: UnsentMessage[];
+  drafts: Record<string, string>;
+}>("chat-outbox", { unsent: [], drafts: {} });
 
 function transmit({ clientId, bookingId, text }: UnsentMessage): void {
   liveSocket.send({ type: "chat.send", clientId, bookingId, text });
@@ -30,12 +26,12 @@ function transmit({ clientId, bookingId, text }: UnsentMessage): void {
 
 function sendWaiting(): void {
   const { user } = useSessionStore.getState();
-  for (const message of useOutbox.getState().unsent)
+  for (const message of useChatStore.getState().unsent)
     if (!message.failed && message.senderId === user?.id) transmit(message);
 }
 
 function markFailed(clientId: string, failed: boolean): void {
-  useOutbox.setState(({ unsent }) => ({
+  useChatStore.setState(({ unsent }) => ({
     unsent: unsent.map((message) =>
       message.clientId === clientId ? { ...message, failed } : message,
     ),
@@ -43,7 +39,7 @@ function markFailed(clientId: string, failed: boolean): void {
 }
 
 export function keepChatDraft(bookingId: string, text: string): void {
-  useOutbox.setState(({ drafts }) => ({
+  useChatStore.setState(({ drafts }) => ({
     drafts: { ...drafts, [bookingId]: text },
   }));
 }
@@ -53,7 +49,7 @@ export function queueChatMessage(
 ): void {
   // Only has to differ from this sender's other messages in this thread.
   const message = { ...draft, clientId: Math.random().toString(36).slice(2) };
-  useOutbox.setState(({ unsent }) => ({ unsent: [...unsent, message] }));
+  useChatStore.setState(({ unsent }) => ({ unsent: [...unsent, message] }));
   keepChatDraft(draft.bookingId, "");
   transmit(message);
 }
@@ -64,18 +60,27 @@ export function resendUnsent(message: UnsentMessage): void {
 }
 
 export function dropUnsent(clientId: string): void {
-  useOutbox.setState(({ unsent }) => ({
+  useChatStore.setState(({ unsent }) => ({
     unsent: unsent.filter((message) => message.clientId !== clientId),
   }));
 }
 
-onServerEvent((event) => {
-  if (event.type === "error" && event.clientId)
+function followEvent(event: ServerEvent): void {
+  if (event.type === "error" && event.clientId) {
     markFailed(event.clientId, true);
-  if (event.type === "chat.message" && event.clientId)
-    dropUnsent(event.clientId);
-});
-useSocketStore.subscribe(({ open }) => {
-  if (open) sendWaiting();
-});
-onSessionEnd(() => useOutbox.setState({ unsent: [], drafts: {} }));
+    void refreshResources(["bookings"]);
+  }
+  if (event.type !== "chat.message") return;
+  storeMessage(event);
+  if (event.clientId) dropUnsent(event.clientId);
+}
+
+/** Keeps what arrives and sends what waits. Gives the way to stop. */
+export function startChat(): () => void {
+  const stops = [
+    onServerEvent(followEvent),
+    useSocketStore.subscribe(({ open }) => open && sendWaiting()),
+  ];
+  sendWaiting();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,27 +1,19 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { startAlerts } from "@/lib/alerts/incoming";
 import { reconcileReminders } from "@/lib/alerts/reminders";
-import { openTarget } from "@/lib/alerts/targets";
 import { onClockJump } from "@/lib/clock/server-clock";
-import { onAlertOpened } from "@/lib/device/notifications";
 import { askPermission } from "@/lib/device/permissions";
 import type { SessionUser } from "@/lib/stores/session";
 import { useBookings } from "@/lib/data/bookings";
 import { useLanguage } from "./use-language";
 import { usePermission } from "./use-permission";
 
-/** Alerts and reminders for a customer or provider. Mount it once. */
-export function useBookingAlerts(user: SessionUser): void {
+/** Reminders, and the permission for them, for a customer or provider. Mount it once. */
+export function useReminders(user: SessionUser): void {
   const { items: upcoming } = useBookings("upcoming");
   const permission = usePermission("notifications");
   const language = useLanguage();
   const { role } = user;
-
-  useEffect(() => {
-    startAlerts().catch(console.warn);
-    return onAlertOpened((target) => openTarget(target, role));
-  }, [role]);
 
   // Asked when there is first something to be told about. Providers are asked as they go online.
   const shouldAsk =
