@@ -2,7 +2,7 @@ import type { LocalAlert } from "@/lib/device/types";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
 import { noticeTitle } from "@/lib/notices/wording";
-import type { Booking, ChatMessage, Offer } from "@/shared/contract";
+import type { Booking, ChatMessage, Notice, Offer } from "@/shared/contract";
 import type { Role } from "@/shared/vocabulary";
 
 export const offerAlertId = (bookingId: string): string => `offer:${bookingId}`;

@@ -5,7 +5,11 @@ import { DAY, HOUR, MINUTE } from "@/shared/durations";
 import type { Language } from "@/shared/vocabulary";
 
 const formats = (language: Language = "en", region = "GB", clock24 = true) =>
-  createFormats({ language, region, clock24 }, translatorFor(language));
+  createFormats(
+    { language, region, clock24 },
+    translatorFor(language),
+    () => NOW,
+  );
 const plain = (text: string) =>
   text.replace(/\p{Cf}/gu, "").replace(/\s/g, " ");
 
@@ -21,7 +25,7 @@ const NEW_YORK = {
 };
 
 beforeEach(() => void vi.stubEnv("TZ", "Europe/London"));
-afterEach(() => void vi.unstubAllEnvs());
+afterEach(() => void vi.unstubAllEnvs().unstubAllGlobals());
 
 test("a time is the address's, and says so only when the phone differs", () => {
   expect(formats().moment("2027-01-11T04:30:00Z", fixed(330), NOW)).toBe(
@@ -71,6 +75,61 @@ test("keeps the Gregorian calendar in Saudi Arabia", () => {
   expect(plain(formats("ar", "SA").at(NOW, fixed(180), "date"))).toBe(
     "10 يناير 2027",
   );
+});
+
+/** Node's Intl, given the locale that Hermes would resolve. */
+function resolveLocalesAs(resolve: (tag: string, options) => string) {
+  const bent = (Format) =>
+    class extends Format {
+      constructor(tag: string, options = {}) {
+        super(resolve(tag, options), {
+          ...options,
+          calendar: undefined,
+          numberingSystem: undefined,
+        });
+      }
+    };
+  vi.stubGlobal("Intl", {
+    DateTimeFormat: bent(Intl.DateTimeFormat),
+    NumberFormat: bent(Intl.NumberFormat),
+  });
+}
+
+test("on Android, a pair that ICU lacks keeps its language, and Saudi Arabia its Gregorian dates", () => {
+  // As in Hermes's LocaleMatcher.java, on a German phone. Its LocaleResolver.java drops `ca-gregory`.
+  resolveLocalesAs((tag, { localeMatcher }) => {
+    if (tag.startsWith("ar-SA")) return "ar-SA-u-ca-islamic-umalqura-nu-latn";
+    if (!/^(fr-US|en-BR)/.test(tag)) return tag;
+    return localeMatcher === "lookup" ? tag.slice(0, 2) : "de-DE";
+  });
+  const sample = (language: Language, region: string) => {
+    const { at, money } = formats(language, region);
+    return plain(`${at(NOW, fixed(0), "month")} ${money(123456, "EUR")}`);
+  };
+  expect(sample("fr", "US")).toBe("janvier 2027 1 234,56 €");
+  expect(sample("en", "BR")).toBe("January 2027 €1,234.56");
+  expect(sample("ar", "SA")).toBe("يناير 2027 1,234.56 €");
+});
+
+test("on iOS, Arabic has one kind of digit", () => {
+  // As in Hermes's PlatformIntlApple.mm, which drops `nu`.
+  resolveLocalesAs((tag) => tag.replace(/-u-.*/, ""));
+  const { dayAndTime, money, number } = formats("ar", "EG");
+  expect(plain(dayAndTime(NOW, fixed(0)))).toMatch(/10 يناير.*12:00/);
+  expect(plain(money(123456, "EUR"))).toBe("1,234.56 €");
+  expect(number(2.4)).toBe("2.4");
+});
+
+test("an open Now booking gives its day once that is not today", () => {
+  const bookedAgo = (ms: number) =>
+    formats().nowSince({
+      ...fixed(0),
+      status: "arrived",
+      scheduledFor: null,
+      createdAt: new Date(NOW - ms).toISOString(),
+    });
+  expect(bookedAgo(HOUR)).toBe("Now · booked 11:00");
+  expect(bookedAgo(8 * DAY)).toMatch(/^Now · booked Sat,? 2 Jan at 12:00$/);
 });
 
 test("a day and its time stay right to left inside an Arabic sentence", () => {

@@ -74,3 +74,36 @@ test("names the revoked token, and stays shut if that stops it", async () => {
   expect(onRevoked).toHaveBeenCalledWith("token");
   expect(made).toHaveLength(1);
 });
+
+test("closes a socket that opens after it was given up, as Android lets one do", async () => {
+  const { live, made, onOpen } = await started();
+  live.stop();
+  made[0].close.mockClear();
+  made[0].onopen();
+  expect(made[0].close).toHaveBeenCalled();
+  expect(onOpen).not.toHaveBeenCalled();
+});
+
+test("is revived while timers are paused, whether stuck, silent, waiting or stopped", async () => {
+  const { live, made } = await started();
+  async function reviveAfter(ms: number) {
+    vi.setSystemTime(Date.now() + ms);
+    live.revive();
+    await vi.advanceTimersByTimeAsync(0);
+    return made.length;
+  }
+  expect(await reviveAfter(5 * SECOND)).toBe(1);
+  expect(await reviveAfter(6 * SECOND)).toBe(2);
+
+  made[1].onopen();
+  expect(live.heardAt()).toBe(Date.now());
+  expect(await reviveAfter(15 * SECOND)).toBe(2);
+  expect(made[1].send).toHaveBeenCalledWith('{"type":"heartbeat"}');
+  expect(await reviveAfter(15 * SECOND)).toBe(3);
+  expect(live.heardAt()).toBe(0);
+
+  made[2].onclose({ code: 1006 });
+  expect(await reviveAfter(0)).toBe(4);
+  live.stop();
+  expect(await reviveAfter(0)).toBe(5);
+});
