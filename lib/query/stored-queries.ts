@@ -51,7 +51,7 @@ export function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const ADDED_TO_BOOKINGS = {
+const ADDED_TO_BOOKINGS: Partial<Booking> = {
   reference: "",
   byPhone: false,
   reserved: false,
@@ -72,7 +72,7 @@ function upgrade(query: StoredQuery): StoredQuery {
     case "booking-lists":
       return as(
         mapBookings(old as BookingPages, (booking) => ({
-          ...(ADDED_TO_BOOKINGS as object),
+          ...ADDED_TO_BOOKINGS,
           ...booking,
         })),
         ["bookings", "list", scope],

@@ -10,6 +10,8 @@ import { TextField } from "@/components/ui/text-field";
 import { SECOND } from "@/shared/durations";
 import { pass } from "./support/open-app";
 
+jest.mock("@/components/ui/icon", () => ({ Icon: () => null }));
+
 const onIos = Platform.OS === "ios";
 
 function tapAt(name, timestamp, pageY) {
@@ -69,7 +71,9 @@ test("VoiceOver hears errors and statuses, once each, where TalkBack has live re
 
 test("a sheet turns with the phone, and on iOS waits until the one that it replaces has gone", async () => {
   const sheet = (title) => (
-    <Sheet key={title} title={title} onClose={jest.fn()} />
+    <Column>
+      <Sheet key={title} title={title} onClose={jest.fn()} />
+    </Column>
   );
   render(sheet("First"));
   await pass();
