@@ -69,7 +69,7 @@ async function tell(
   if (allowed && alert.target.screen === "offers") return showAlert(alert);
   if (isOnScreen(alert.target, user.role)) return;
   if (allowed) return showAlert(alert);
-  const inSight = standsOnHome && isOnScreen({ screen: "home" }, user.role);
+  const inSight = standsOnHome && isOnScreen({ screen: "offers" }, user.role);
   if (!inSight && AppState.currentState === "active") showToast(alert.title);
 }
 

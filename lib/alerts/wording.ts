@@ -80,7 +80,12 @@ export function noticeAlert(notice: Notice, otherName?: string): LocalAlert {
   const { id, kind, bookingId, booking } = notice;
   const title = noticeTitle(notice, t, formatsFor(), otherName);
   if (!bookingId || !booking)
-    return { id: `notice:${id}`, title, body: "", target: { screen: "home" } };
+    return {
+      id: `notice:${id}`,
+      title,
+      body: "",
+      target: { screen: "offers" },
+    };
   const alert = bookingAlert(`status:${bookingId}`, title, {
     ...booking,
     id: bookingId,

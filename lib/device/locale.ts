@@ -28,3 +28,6 @@ export function uses24HourClock(): boolean {
 export function firstDayOfWeek(): number {
   return (getCalendars()[0]?.firstWeekday ?? 2) - 1;
 }
+
+export const usesDecimalComma = (): boolean =>
+  getLocales()[0]?.decimalSeparator === ",";
