@@ -1,114 +1,89 @@
 import { useState, type ReactElement } from "react";
 import { AddressRow } from "@/components/address/address-row";
 import { AddressSheet } from "@/components/address/address-sheet";
-import { ConfirmBar } from "@/components/booking-form/confirm-bar";
-import { CouponField } from "@/components/booking-form/coupon-field";
-import { CoverageNote } from "@/components/booking-form/coverage-note";
-import { PaymentSection } from "@/components/booking-form/payment-section";
-import { PriceLines } from "@/components/bookings/price-lines";
+import { BookingFormScreen } from "@/components/booking-form/booking-form-screen";
 import { PlaceMap } from "@/components/map/place-map";
-import { WhenSection } from "@/components/schedule/when-section";
-import { AppText } from "@/components/ui/app-text";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { GroupLabel } from "@/components/ui/group-label";
-import { ServiceTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
-import { TextField } from "@/components/ui/text-field";
 import { useBookingForm } from "@/hooks/booking/use-booking-form";
-import { useFormats } from "@/hooks/use-formats";
+import { useConfirmBooking } from "@/hooks/booking/use-confirm-booking";
+import { useJobAddress } from "@/hooks/places/use-job-address";
 import { useT } from "@/hooks/use-language";
-import { useOpenStatus } from "@/hooks/booking/use-open-status";
-import { useReveal } from "@/hooks/use-reveal";
+import { BLANK_DRAFT, editDraft, useDrafts } from "@/lib/booking/drafts";
+import { useBooking } from "@/lib/data/bookings";
 import { useServiceTypes } from "@/lib/data/service-types";
 import type { ScreenProps } from "@/lib/navigation/screens";
-import type { ServiceType } from "@/shared/contract";
-import { MINUTE } from "@/shared/durations";
-import { LIMITS } from "@/shared/limits";
+import type { Address, ServiceType } from "@/shared/contract";
 
-function ServiceBooking({ service }: { service: ServiceType }): ReactElement {
+type Props = {
+  service: ServiceType; /** From Book again, for this visit alone. */
+  earlierAddress?: Address;
+};
+
+function ServiceBooking({ service, earlierAddress }: Props): ReactElement {
   const t = useT();
-  const formats = useFormats();
-  const { scrollRef, reveal } = useReveal();
-  const openStatus = useOpenStatus();
-  const form = useBookingForm(service.id);
+  const draft = useDrafts(
+    ({ byService }) => byService[service.id] ?? BLANK_DRAFT,
+  );
+  const lastPaidWith = useDrafts((drafts) => drafts.lastPaidWith);
+  const place = useJobAddress(earlierAddress);
   const [editingAddress, setEditingAddress] = useState(false);
-  const { draft, edit, place, pricing } = form;
-  const { recovered } = form.confirmation;
+  const editAddress = () => setEditingAddress(true);
+  const form = useBookingForm({
+    serviceTypeId: service.id,
+    address: place.address,
+    locating: place.locating,
+    draft: { ...draft, payWith: draft.payWith ?? lastPaidWith },
+    onEdit: (changes) => editDraft(service.id, changes),
+    sender: useConfirmBooking(service.id),
+  });
+
+  function chooseAddress(address: Address | undefined): void {
+    place.choose(address);
+    // The address is kept apart from the draft, but changing it is an edit all the same.
+    form.edit({});
+  }
 
   return (
-    <Screen
-      title={formats.serviceName(service)}
-      subtitle={t("booking.lasts", {
-        duration: formats.duration(service.durationMinutes * MINUTE),
-      })}
-      action={<ServiceTile service={service} />}
-      scrollRef={scrollRef}
-      footer={
-        <ConfirmBar form={form} onAddress={() => setEditingAddress(true)} />
+    <BookingFormScreen
+      service={service}
+      form={form}
+      onAddress={editAddress}
+      missing={
+        place.needsStreet
+          ? { label: t("address.addStreet"), onPress: editAddress }
+          : undefined
       }
     >
-      {recovered && (
-        <Banner
-          tone="good"
-          title={t("booking.wentThrough")}
-          message={t("booking.wentThroughHint")}
-        >
-          <Button
-            compact
-            variant="outlined"
-            label={t("status.action.open")}
-            onPress={() => openStatus(recovered.id)}
-          />
-        </Banner>
-      )}
-      <AddressRow place={place} onPress={() => setEditingAddress(true)} />
+      <AddressRow place={place} onPress={editAddress} />
       {place.address && <PlaceMap pin={place.address} height={112} />}
-      <GroupLabel label={t("booking.when.title")} />
-      <WhenSection
-        onReveal={reveal}
-        when={draft.when}
-        zone={place.address && form.zone}
-        onChange={(when) => edit({ when })}
-      />
-      {pricing.coverage && (
-        <CoverageNote
-          coverage={pricing.coverage}
-          scheduled={draft.when.scheduled}
+      {editingAddress && (
+        <AddressSheet
+          place={{ ...place, choose: chooseAddress }}
+          onClose={() => setEditingAddress(false)}
         />
       )}
-      <TextField
-        label={t("booking.note.label")}
-        hint={t("booking.note.hint")}
-        multiline
-        limit={LIMITS.noteLength}
-        value={draft.note}
-        onChangeText={(note) => edit({ note })}
-        error={
-          form.noteTooLong
-            ? t("errors.tooLong", { limit: LIMITS.noteLength })
-            : undefined
-        }
-      />
-      <PaymentSection form={form} />
-      <CouponField form={form} />
-      {pricing.price && (
-        <Card>
-          <PriceLines
-            service={service}
-            price={pricing.price}
-            couponCode={pricing.couponCode}
-          />
-          <AppText variant="caption" muted>
-            {t("booking.freeToCancel")}
-          </AppText>
-        </Card>
-      )}
-      {editingAddress && (
-        <AddressSheet place={place} onClose={() => setEditingAddress(false)} />
-      )}
+    </BookingFormScreen>
+  );
+}
+
+/** Waits for the earlier booking, so that Confirm never stands ready with another address. */
+function BookingAgain({
+  service,
+  bookingId,
+}: {
+  service: ServiceType;
+  bookingId: string;
+}): ReactElement {
+  const t = useT();
+  const earlier = useBooking(bookingId);
+  if (earlier.data)
+    return (
+      <ServiceBooking service={service} earlierAddress={earlier.data.address} />
+    );
+  return (
+    <Screen title={t("status.action.again")}>
+      <Loaded query={earlier}>{() => null}</Loaded>
     </Screen>
   );
 }
@@ -118,10 +93,11 @@ export function BookingScreen({
   navigation,
 }: ScreenProps<"Booking">): ReactElement {
   const t = useT();
+  const { serviceTypeId, againOf } = route.params;
   const services = useServiceTypes();
-  const service = services.data?.find(
-    ({ id }) => id === route.params.serviceTypeId,
-  );
+  const service = services.data?.find(({ id }) => id === serviceTypeId);
+  if (service && againOf)
+    return <BookingAgain key={againOf} service={service} bookingId={againOf} />;
   if (service) return <ServiceBooking key={service.id} service={service} />;
   return (
     <Screen title={t("home.services")}>

@@ -1,29 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement } from "react";
-import { AssignedProvider } from "@/components/status/assigned-provider";
-import { BookingReceipt } from "@/components/status/booking-receipt";
-import { LiveTrip } from "@/components/status/live-trip";
-import { ReplacementNote } from "@/components/status/replacement-note";
 import {
   ChangeActions,
   EndedActions,
 } from "@/components/status/status-actions";
-import { StatusLead } from "@/components/status/status-lead";
-import { StatusTimeline } from "@/components/status/status-timeline";
-import { GroupLabel } from "@/components/ui/group-label";
+import { StatusDetails } from "@/components/status/status-details";
+import { Banner } from "@/components/ui/banner";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
-import { useBooking } from "@/lib/data/bookings";
+import { useFailureText } from "@/hooks/use-failure";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { useBooking, useCancelBooking } from "@/lib/data/bookings";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import type { Booking } from "@/shared/contract";
 import { isBeforeArrival, isOpen } from "@/shared/statuses";
 
 type Props = ScreenProps<"BookingStatus">;
 
-/** A booking that ends while being watched leads on, once: to its replacement, or to Rate. One opened from the past stays put. */
+/** A replaced booking leads to the live one. A job that ends while being watched leads to Rate, once. */
 function useFollowEnding(
   booking: Booking | undefined,
   navigation: Props["navigation"],
@@ -33,44 +29,13 @@ function useFollowEnding(
   useEffect(() => {
     if (!booking) return;
     if (isOpen(booking.status)) watching.current = true;
-    if (isOpen(booking.status) || !watching.current || !focused) return;
-    if (booking.replacedById)
-      return navigation.setParams({ bookingId: booking.replacedById });
-    watching.current = false;
-    if (booking.status === "completed" && !booking.rating)
+    if (isOpen(booking.status) || !focused) return;
+    if (booking.liveId)
+      return navigation.setParams({ bookingId: booking.liveId });
+    if (watching.current && booking.status === "completed" && !booking.rating)
       navigation.navigate("Rate", { bookingId: booking.id });
+    watching.current = false;
   }, [booking, focused, navigation]);
-}
-
-function StatusDetails({ booking }: { booking: Booking }): ReactElement {
-  const t = useT();
-  const { status, address, replacesId } = booking;
-  return (
-    <>
-      {replacesId && status === "requested" && (
-        <ReplacementNote replacesId={replacesId} />
-      )}
-      <StatusLead booking={booking} />
-      <AssignedProvider booking={booking} />
-      {address && (status === "accepted" || status === "en_route") && (
-        <LiveTrip booking={booking} pin={address} />
-      )}
-      <GroupLabel
-        label={t(status === "completed" ? "status.receipt" : "status.details")}
-      />
-      <BookingReceipt booking={booking} />
-      <GroupLabel label={t("status.timeline")} />
-      <StatusTimeline booking={booking} />
-    </>
-  );
-}
-
-function actionsFor(booking: Booking): ReactElement | undefined {
-  if (isBeforeArrival(booking.status))
-    return <ChangeActions key={booking.id} booking={booking} />;
-  return isOpen(booking.status) ? undefined : (
-    <EndedActions booking={booking} />
-  );
 }
 
 export function BookingStatusScreen({
@@ -80,20 +45,49 @@ export function BookingStatusScreen({
   const t = useT();
   const formats = useFormats();
   const query = useBooking(route.params.bookingId);
+  // Held here, so that its refusal outlasts the Cancel button.
+  const cancel = useCancelBooking();
+  const failure = useFailureText(cancel.error);
   const booking = query.data;
   useFollowEnding(booking, navigation);
+
+  function footerFor(shown: Booking): ReactElement | undefined {
+    const { status } = shown;
+    const onSite = isOpen(status) && !isBeforeArrival(status);
+    if (onSite)
+      return failure ? (
+        <Banner tone="bad" message={t("status.cancel.tooLate")} />
+      ) : undefined;
+    return (
+      <>
+        {failure && status !== "cancelled" && status !== "completed" && (
+          <Banner tone="bad" message={failure} />
+        )}
+        {isOpen(status) ? (
+          <ChangeActions key={shown.id} booking={shown} cancel={cancel} />
+        ) : (
+          <EndedActions booking={shown} />
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen
       title={
         booking ? formats.serviceName(booking.service) : t("status.details")
       }
+      subtitle={
+        booking?.reference
+          ? t("status.reference", { reference: formats.ltr(booking.reference) })
+          : undefined
+      }
       action={booking && <ServiceTile service={booking.service} />}
       onRefresh={query.refetch}
-      footer={booking && actionsFor(booking)}
+      footer={booking && !booking.liveId && footerFor(booking)}
     >
       <Loaded query={query}>
-        {(loaded) => <StatusDetails key={loaded.id} booking={loaded} />}
+        {(loaded) => <StatusDetails booking={loaded} />}
       </Loaded>
     </Screen>
   );

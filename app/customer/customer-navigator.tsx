@@ -4,6 +4,7 @@ import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
 import { useBookings } from "@/lib/data/bookings";
+import { useSettleConfirms } from "@/lib/data/confirmations";
 import { useT } from "@/hooks/use-language";
 import type { CustomerTabParams } from "@/lib/navigation/screens";
 import { ChatScreen } from "@/app/account/chat-screen";
@@ -21,7 +22,14 @@ const Tabs = createBottomTabNavigator<CustomerTabParams>();
 
 function CustomerTabs(): ReactElement {
   const t = useT();
-  const openCount = useBookings("upcoming").total;
+  const upcoming = useBookings("upcoming");
+  // Watched from here, so that it is current on the device when the signal goes.
+  const past = useBookings("past");
+  const unread = [...(upcoming.items ?? []), ...(past.items ?? [])].reduce(
+    (sum, { unreadMessages }) => sum + unreadMessages,
+    0,
+  );
+  useSettleConfirms();
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -35,7 +43,8 @@ function CustomerTabs(): ReactElement {
         options={tabOptions(
           t("common.tabs.myBookings"),
           "calendar-clock",
-          openCount,
+          upcoming.total,
+          unread,
         )}
       />
       <Tabs.Screen

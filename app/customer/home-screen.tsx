@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { BookingListCard } from "@/components/bookings/booking-list-card";
+import { UnsettledConfirms } from "@/components/bookings/unsettled-confirms";
 import { HomeAddress } from "@/components/home/home-address";
 import { ServiceGrid } from "@/components/home/service-grid";
 import { Button } from "@/components/ui/button";
@@ -10,11 +11,10 @@ import { EmptyCard, Loaded } from "@/components/ui/states";
 import { useSessionUser } from "@/lib/data/account";
 import { useBookings } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useOpenForm } from "@/hooks/booking/use-open-form";
 import { useServerNow } from "@/hooks/use-server-now";
 import { useServiceTypes } from "@/lib/data/service-types";
 import { refresh } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
 import { MINUTE } from "@/shared/durations";
 
 export function HomeScreen(): ReactElement {
@@ -24,7 +24,7 @@ export function HomeScreen(): ReactElement {
   const services = useServiceTypes();
   const next = useBookings("upcoming").items?.[0];
   const now = useServerNow(MINUTE);
-  useRefetchOnFocus(queryKeys.serviceTypes);
+  const { book } = useOpenForm();
 
   return (
     <Screen
@@ -42,6 +42,7 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
+      <UnsettledConfirms />
       <HomeAddress />
       {next && (
         <>
@@ -59,12 +60,7 @@ export function HomeScreen(): ReactElement {
       <Loaded query={services}>
         {(items) =>
           items.length > 0 ? (
-            <ServiceGrid
-              services={items}
-              onPick={({ id }) =>
-                navigation.navigate("Booking", { serviceTypeId: id })
-              }
-            />
+            <ServiceGrid services={items} onPick={({ id }) => book(id)} />
           ) : (
             <EmptyCard
               icon="toolbox-outline"

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 import { OwnBookings } from "@/components/bookings/own-bookings";
+import { UnsettledConfirms } from "@/components/bookings/unsettled-confirms";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
 import { useT } from "@/hooks/use-language";
@@ -18,6 +19,7 @@ export function MyBookingsScreen(): ReactElement {
   return (
     <Screen title={t("common.tabs.myBookings")} scroll={false}>
       <OwnBookings
+        news={<UnsettledConfirms />}
         onOpen={open}
         filterLabel={t("common.tabs.myBookings")}
         scopeLabel={(scope) => t(`bookings.${scope}.label`)}

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { AddCardSheet } from "@/components/payments/add-card-sheet";
 import { Banner } from "@/components/ui/banner";
@@ -7,31 +6,26 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
-import { useCards } from "@/lib/data/payment-cards";
+import { useDeleteCard, useSavedCards } from "@/lib/data/payment-cards";
 import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
-import { failureCode, failureText } from "@/lib/api/failure";
+import { useFailureText } from "@/hooks/use-failure";
+import { failureCode } from "@/lib/api/failure";
 import { askToConfirm } from "@/lib/device/ask";
-import { cardLabel } from "@/lib/payments/card-label";
-import { refresh } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
+import { savedCardLabel } from "@/lib/payments/card-label";
 import type { SavedCard } from "@/shared/contract";
 
-function CardRow({
-  card,
+function SavedCardRow({
+  saved,
   testOnly,
 }: {
-  card: SavedCard;
+  saved: SavedCard;
   testOnly: boolean;
 }): ReactElement {
   const t = useT();
-  const label = cardLabel(card, t);
-  const { mutate, error } = useMutation({
-    mutationFn: () =>
-      api("DELETE /payments/methods/:id", { params: { id: card.id } }),
-    onSettled: () => refresh(queryKeys.cards),
-  });
+  const label = savedCardLabel(saved, t);
+  const { mutate, error } = useDeleteCard();
+  const failure = useFailureText(error);
   const remove = async () => {
     const title = t("payments.askDelete", { card: label });
     if (
@@ -41,7 +35,7 @@ function CardRow({
         destructive: true,
       })
     )
-      mutate();
+      mutate(saved.id);
   };
 
   return (
@@ -60,13 +54,13 @@ function CardRow({
           />
         }
       />
-      {error && (
+      {failure && (
         <Banner
           tone="bad"
           message={
             failureCode(error) === "active_bookings"
               ? t("payments.inUse")
-              : failureText(error, t)
+              : failure
           }
         />
       )}
@@ -76,40 +70,39 @@ function CardRow({
 
 export function PaymentMethodsScreen(): ReactElement {
   const t = useT();
-  const cards = useCards();
+  const savedCards = useSavedCards();
   const gateway = useInstallation().data?.cardPayments;
+  const cashOnly = gateway === "off";
   const [adding, setAdding] = useState(false);
 
-  if (gateway === "off")
-    return (
-      <Screen title={t("payments.title")}>
+  return (
+    <Screen
+      title={t("payments.title")}
+      onRefresh={savedCards.refetch}
+      footer={
+        !cashOnly && (
+          <Button
+            label={t("payments.add")}
+            icon="plus"
+            onPress={() => setAdding(true)}
+          />
+        )
+      }
+    >
+      {cashOnly && (
         <EmptyCard
           icon="cash"
           title={t("payments.cashOnly")}
           message={t("payments.cashHint")}
         />
-      </Screen>
-    );
-
-  return (
-    <Screen
-      title={t("payments.title")}
-      onRefresh={cards.refetch}
-      footer={
-        <Button
-          label={t("payments.add")}
-          icon="plus"
-          onPress={() => setAdding(true)}
-        />
-      }
-    >
-      <Loaded query={cards}>
-        {(saved) =>
-          saved.length ? (
-            saved.map((card) => (
-              <CardRow
-                key={card.id}
-                card={card}
+      )}
+      <Loaded query={savedCards}>
+        {(all) =>
+          all.length > 0 || cashOnly ? (
+            all.map((saved) => (
+              <SavedCardRow
+                key={saved.id}
+                saved={saved}
                 testOnly={gateway === "test"}
               />
             ))

@@ -10,12 +10,11 @@ import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { TextField } from "@/components/ui/text-field";
 import { SPACE } from "@/constants/theme";
-import { useBooking, refreshBooking } from "@/lib/data/bookings";
+import { useBooking, useRateBooking } from "@/lib/data/bookings";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useForm } from "@/hooks/use-form";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
 import { showToast } from "@/lib/device/toast";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import { LIMITS } from "@/shared/limits";
@@ -28,6 +27,7 @@ export function RateScreen({
   const t = useT();
   const formats = useFormats();
   const booking = useBooking(id);
+  const rate = useRateBooking();
   const ratable = booking.data?.status === "completed" && !booking.data.rating;
   const goHome = () => navigation.popTo("CustomerTabs", { screen: "Home" });
 
@@ -36,9 +36,7 @@ export function RateScreen({
     initial: { stars: 0, comment: "" },
     messages: { comment: t("errors.tooLong", { limit: LIMITS.commentLength }) },
     onSubmit: async (body): Promise<void> => {
-      await api("POST /bookings/:id/rating", { params: { id }, body }).finally(
-        () => refreshBooking(id),
-      );
+      await rate.mutateAsync({ id, ...body });
       showToast(t("chat.rate.thanks"));
       leave();
     },

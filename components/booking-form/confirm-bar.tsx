@@ -1,68 +1,105 @@
 import type { ReactElement } from "react";
-import { RefusalBanner } from "@/components/schedule/refusal-banner";
+import { TimeAdvice } from "@/components/schedule/time-advice";
 import { WhenSummary } from "@/components/schedule/when-summary";
 import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
-import type { BookingForm } from "@/hooks/booking/use-booking-form";
-
+import type { BookingForm, Obstacle } from "@/hooks/booking/use-booking-form";
+import { useRefusalText } from "@/hooks/booking/use-refusal-text";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { cardLabel } from "@/lib/payments/card-label";
+import { gotNoReply } from "@/lib/api/failure";
+import { isNotFree } from "@/lib/booking/availability";
+import { savedCardLabel } from "@/lib/payments/card-label";
 import { refresh } from "@/lib/query/client";
 
-type Props = { form: BookingForm; onAddress: () => void };
+export type ConfirmBarProps = {
+  form: BookingForm;
+  onAddress: () => void;
+  /** Something that the form's owner still needs, and the way to supply it. */
+  missing?: { label: string; onPress?: () => unknown };
+};
+
+/** One message at a time: what became of the last try, or else what stands against the chosen time. */
+function FormMessage({ form }: { form: BookingForm }): ReactElement | null {
+  const t = useT();
+  const { sender, time } = form;
+  const refusal = useRefusalText(sender.error ?? form.obstacleError);
+  const replied = Boolean(sender.error) && !gotNoReply(sender.error);
+
+  if (sender.sending) return null;
+  if (sender.doubt === "unanswered" && !replied)
+    return <Banner tone="bad" message={t("booking.noReply")} />;
+  if (sender.doubt === "notBooked" && !replied && !form.obstacleError)
+    return (
+      <TimeAdvice choice={time}>
+        <Banner tone="caution" message={t("booking.doubt.notBookedHint")} />
+      </TimeAdvice>
+    );
+  if (refusal && !time.refused) return <Banner tone="bad" message={refusal} />;
+  return <TimeAdvice choice={time} />;
+}
 
 /** The main button confirms, or else names what is missing and, where it can, supplies it. */
-export function ConfirmBar({ form, onAddress }: Props): ReactElement {
+export function ConfirmBar({
+  form,
+  onAddress,
+  missing,
+}: ConfirmBarProps): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const { obstacle, confirmation, pricing, zone, edit } = form;
-  const remedies: Partial<Record<NonNullable<typeof obstacle>, () => unknown>> =
-    {
-      address: onAddress,
-      coupon: () => edit({ couponApplied: true }),
-      badCoupon: () => edit({ couponText: "", couponApplied: false }),
-      price: () => refresh(),
-    };
-  const action = obstacle ? remedies[obstacle] : form.submit;
-  const waiting = obstacle === "loading";
-  const reason =
-    obstacle === "badCoupon"
-      ? pricing.couponError
-      : obstacle === "price" && form.loadError;
+  const { obstacle, sender, pricing, payment, time, edit } = form;
+  const remedies: Partial<Record<Obstacle, () => unknown>> = {
+    address: onAddress,
+    coupon: () => edit({ couponApplied: true }),
+    badCoupon: () => edit({ couponText: "", couponApplied: false }),
+    retry: () => refresh(),
+  };
+  const needed =
+    missing && obstacle !== "offline"
+      ? missing
+      : obstacle &&
+        obstacle !== "loading" && {
+          label: t(`booking.needs.${obstacle}`),
+          onPress: remedies[obstacle],
+        };
+  const anyway = isNotFree(time.verdict);
 
   return (
     <>
-      <RefusalBanner
-        error={confirmation.error ?? reason}
-        zone={zone.data}
-        onChange={(when) => edit({ when })}
-      />
+      <FormMessage form={form} />
       <Row>
-        <WhenSummary jobTime={form.jobTime} zone={zone.data} />
+        <WhenSummary choice={time} />
         {pricing.price && (
           <Column gap={0}>
             <AppText variant="section" tone="brand" align="end">
               {formats.money(pricing.price.totalMinor, pricing.price.currency)}
             </AppText>
             <AppText variant="caption" muted align="end">
-              {form.card ? cardLabel(form.card, t) : t("common.payBy.cash")}
+              {payment.savedCard
+                ? savedCardLabel(payment.savedCard, t)
+                : t("common.payBy.cash")}
             </AppText>
           </Column>
         )}
       </Row>
-      <Button
-        label={
-          obstacle && obstacle !== "loading"
-            ? t(`booking.needs.${obstacle}`)
-            : t("booking.confirm")
-        }
-        variant={obstacle && action ? "outlined" : "solid"}
-        disabled={!action && !waiting}
-        loading={waiting || confirmation.sending}
-        onPress={() => action?.()}
-      />
+      {needed ? (
+        <Button
+          label={needed.label}
+          variant="outlined"
+          disabled={!needed.onPress}
+          loading={sender.sending}
+          onPress={() => needed.onPress?.()}
+        />
+      ) : (
+        <Button
+          label={t(anyway ? "booking.askAnyway" : "booking.confirm")}
+          variant={anyway ? "outlined" : "solid"}
+          loading={obstacle === "loading" || sender.sending}
+          onPress={form.submit}
+        />
+      )}
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import type { BookingForm } from "@/hooks/booking/use-booking-form";
+import { useRefusalText } from "@/hooks/booking/use-refusal-text";
 import { useT } from "@/hooks/use-language";
-import { failureText } from "@/lib/api/failure";
 
 export function CouponField({
   form: { draft, edit, pricing },
@@ -11,6 +11,7 @@ export function CouponField({
   form: BookingForm;
 }): ReactElement {
   const t = useT();
+  const refusal = useRefusalText(pricing.couponError);
   const typed = draft.couponText.trim() !== "";
   const apply = () => edit({ couponApplied: typed });
   return (
@@ -23,9 +24,7 @@ export function CouponField({
       value={draft.couponText}
       onChangeText={(couponText) => edit({ couponText, couponApplied: false })}
       onSubmitEditing={apply}
-      error={
-        pricing.couponError ? failureText(pricing.couponError, t) : undefined
-      }
+      error={refusal}
       hint={pricing.couponCode && t("booking.coupon.applied")}
       trailing={
         <Button

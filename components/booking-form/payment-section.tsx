@@ -3,14 +3,17 @@ import { AddCardSheet } from "@/components/payments/add-card-sheet";
 import { Button } from "@/components/ui/button";
 import { ChoiceGroup, ChoiceRow } from "@/components/ui/choice-row";
 import { GroupLabel } from "@/components/ui/group-label";
-import type { BookingForm } from "@/hooks/booking/use-booking-form";
-import { useInstallation } from "@/lib/data/installation";
+import type { PaymentChoice } from "@/hooks/booking/use-payment-choice";
 import { useT } from "@/hooks/use-language";
-import { cardLabel } from "@/lib/payments/card-label";
+import { savedCardLabel } from "@/lib/payments/card-label";
 
-export function PaymentSection({ form }: { form: BookingForm }): ReactElement {
+type Props = { payment: PaymentChoice; onChoose: (payWith: string) => void };
+
+export function PaymentSection({
+  payment: { cardPayments, savedCards, savedCard },
+  onChoose,
+}: Props): ReactElement {
   const t = useT();
-  const gateway = useInstallation().data?.cardPayments ?? "off";
   const [adding, setAdding] = useState(false);
   return (
     <>
@@ -20,24 +23,24 @@ export function PaymentSection({ form }: { form: BookingForm }): ReactElement {
           icon="cash"
           title={t("common.payBy.cash")}
           caption={t("booking.pay.cash")}
-          selected={!form.card}
-          onPress={() => form.edit({ payWith: "cash" })}
+          selected={!savedCard}
+          onPress={() => onChoose("cash")}
         />
-        {form.cards.map((card) => (
+        {savedCards.map((saved) => (
           <ChoiceRow
-            key={card.id}
+            key={saved.id}
             icon="credit-card-outline"
             tone="info"
-            title={cardLabel(card, t)}
+            title={savedCardLabel(saved, t)}
             caption={t(
-              gateway === "test" ? "booking.pay.test" : "booking.pay.card",
+              cardPayments === "test" ? "booking.pay.test" : "booking.pay.card",
             )}
-            selected={card === form.card}
-            onPress={() => form.edit({ payWith: card.id })}
+            selected={saved === savedCard}
+            onPress={() => onChoose(saved.id)}
           />
         ))}
       </ChoiceGroup>
-      {gateway !== "off" && (
+      {cardPayments !== "off" && (
         <Button
           compact
           variant="plain"
@@ -49,7 +52,7 @@ export function PaymentSection({ form }: { form: BookingForm }): ReactElement {
       {adding && (
         <AddCardSheet
           onClose={() => setAdding(false)}
-          onAdded={({ id }) => form.edit({ payWith: id })}
+          onAdded={({ id }) => onChoose(id)}
         />
       )}
     </>

@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from "react";
 import { AppText } from "@/components/ui/app-text";
+import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Column, Row } from "@/components/ui/layout";
 import { serviceTone, SPACE } from "@/constants/theme";
 import { useSessionUser } from "@/lib/data/account";
 import { useFormats } from "@/hooks/use-formats";
+import { useT } from "@/hooks/use-language";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { Booking } from "@/shared/contract";
-import { isOpen } from "@/shared/statuses";
+import { isBeforeArrival, isOpen } from "@/shared/statuses";
 import { StatusBadge } from "./status-badge";
 
 type Props = {
   booking: Booking;
   onPress?: (booking: Booking) => void;
-  /** The server's time. Given outside a list that is grouped by day, it makes the card name the day. */
+  /** The server's time. Given where no heading names the booking's day, it makes the card name the day. */
   now?: number;
   /** More lines at the foot. Buttons only if there is no `onPress`. */
   children?: ReactNode;
@@ -27,6 +29,7 @@ export function BookingListCard({
   now,
   children,
 }: Props): ReactElement {
+  const t = useT();
   const formats = useFormats();
   const person =
     useSessionUser()?.role === "customer" ? booking.provider : booking.customer;
@@ -60,7 +63,14 @@ export function BookingListCard({
               {zoneNote}
             </AppText>
           )}
-          <AppText>{formats.serviceName(booking.service)}</AppText>
+          <AppText>
+            {[
+              formats.serviceName(booking.service),
+              booking.reference && formats.ltr(`#${booking.reference}`),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </AppText>
           {detail ? (
             <AppText variant="caption" muted numberOfLines={1}>
               {detail}
@@ -72,6 +82,22 @@ export function BookingListCard({
       <Row wrap spread>
         <Row wrap gap={6}>
           <StatusBadge booking={booking} />
+          {booking.expectedAt && isBeforeArrival(booking.status) && (
+            <Badge
+              tone="caution"
+              icon="clock-outline"
+              label={t("status.late.badge", {
+                time: formats.time(booking.expectedAt, booking),
+              })}
+            />
+          )}
+          {booking.unreadMessages > 0 && (
+            <Badge
+              tone="bad"
+              icon="chat-outline"
+              label={t("chat.unread", { count: booking.unreadMessages })}
+            />
+          )}
         </Row>
         {(open || booking.status === "completed") && (
           <AppText variant="row">

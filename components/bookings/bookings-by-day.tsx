@@ -24,8 +24,12 @@ type Props = RowProps & {
   header?: ReactNode;
 };
 
+/** An ended booking stands under the day that it ended, which may be long before its time. */
+const listedAt = (booking: Booking): number | string =>
+  booking.endedAt ?? bookingTime(booking);
+
 const dayOf = (booking: Booking): number =>
-  dayNumber(bookingTime(booking), booking);
+  dayNumber(listedAt(booking), booking);
 
 /** Every zone's midnight falls on a quarter of an hour. */
 const DAY_LABEL_STEP = 15 * MINUTE;
@@ -34,13 +38,19 @@ const DayRow = memo(function DayRow({
   booking,
   dayLabel,
   dayCount,
+  now,
   onOpen,
   renderExtra,
-}: RowProps & { booking: Booking; dayLabel?: string; dayCount?: number }) {
+}: RowProps & {
+  booking: Booking;
+  dayLabel?: string;
+  dayCount?: number;
+  now?: number;
+}) {
   return (
     <Column>
       {dayLabel && <ListStrip label={dayLabel} count={dayCount} />}
-      <BookingListCard booking={booking} onPress={onOpen}>
+      <BookingListCard booking={booking} now={now} onPress={onOpen}>
         {renderExtra?.(booking)}
       </BookingListCard>
     </Column>
@@ -66,7 +76,7 @@ export function BookingsByDay({
     let end = index + 1;
     while (sameDay(items[end])) end++;
     return {
-      dayLabel: formats.day(bookingTime(booking), booking, now),
+      dayLabel: formats.day(listedAt(booking), booking, now),
       // The day may go on in the next page.
       dayCount: end === items.length && hasMore ? undefined : end - index,
     };
@@ -79,7 +89,16 @@ export function BookingsByDay({
       header={header}
       keyOf={({ id }) => id}
       renderItem={(booking, index) => (
-        <DayRow booking={booking} {...stripOf(booking, index)} {...row} />
+        <DayRow
+          booking={booking}
+          now={
+            dayNumber(bookingTime(booking), booking) === dayOf(booking)
+              ? undefined
+              : now
+          }
+          {...stripOf(booking, index)}
+          {...row}
+        />
       )}
     />
   );

@@ -6,8 +6,7 @@ import { Row } from "@/components/ui/layout";
 import { TextField } from "@/components/ui/text-field";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
-import { storeBooking } from "@/lib/data/bookings";
+import { useCancelBooking } from "@/lib/data/bookings";
 import type { Booking } from "@/shared/contract";
 import { LIMITS } from "@/shared/limits";
 import { isBeforeArrival } from "@/shared/statuses";
@@ -48,6 +47,7 @@ export function CancelWithReasonSheet({
   children,
 }: Props): ReactElement {
   const t = useT();
+  const cancel = useCancelBooking();
   const limit = LIMITS.reasonLength;
   const needsReason = t("bookings.cancel.needsReason", { limit });
   const form = useForm({
@@ -56,9 +56,7 @@ export function CancelWithReasonSheet({
     check: ({ reason }) => (reason.trim() ? {} : { reason: needsReason }),
     messages: { reason: needsReason },
     onSubmit: async (body) => {
-      storeBooking(
-        await api("POST /bookings/:id/cancel", { params: { id }, body }),
-      );
+      await cancel.mutateAsync({ id, ...body });
       onClose();
     },
   });

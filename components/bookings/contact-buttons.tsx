@@ -6,12 +6,20 @@ import { Row } from "@/components/ui/layout";
 import { useT } from "@/hooks/use-language";
 import { handOver, openDialler, openSms } from "@/lib/device/links";
 
-type Props = { bookingId: string; phone?: string };
+type Props = {
+  bookingId: string;
+  phone?: string; /** Messages waiting in the chat. */
+  unread?: number;
+};
 
-export function ContactButtons({ bookingId, phone }: Props): ReactElement {
+export function ContactButtons({
+  bookingId,
+  phone,
+  unread,
+}: Props): ReactElement {
   const t = useT();
   const navigation = useNavigation();
-  const look = {
+  const shape = {
     variant: "tinted",
     compact: true,
     style: styles.button,
@@ -21,13 +29,13 @@ export function ContactButtons({ bookingId, phone }: Props): ReactElement {
       {phone && (
         <>
           <Button
-            {...look}
+            {...shape}
             icon="phone-outline"
             label={t("common.contact.call")}
             onPress={() => handOver(openDialler(phone))}
           />
           <Button
-            {...look}
+            {...shape}
             icon="message-text-outline"
             label={t("common.contact.sms")}
             onPress={() => handOver(openSms(phone))}
@@ -35,9 +43,15 @@ export function ContactButtons({ bookingId, phone }: Props): ReactElement {
         </>
       )}
       <Button
-        {...look}
+        {...shape}
         icon="chat-outline"
         label={t("common.contact.chat")}
+        count={unread}
+        accessibilityLabel={
+          unread
+            ? `${t("common.contact.chat")}, ${t("chat.unread", { count: unread })}`
+            : undefined
+        }
         onPress={() => navigation.navigate("Chat", { bookingId })}
       />
     </Row>

@@ -1,24 +1,39 @@
 import type { ReactElement } from "react";
 import { Badge } from "@/components/ui/badge";
 import { STATUS_TONES } from "@/constants/theme";
+import { useHoursAnswered } from "@/hooks/booking/use-hours-answered";
 import { useT } from "@/hooks/use-language";
+import { waitingKind } from "@/lib/booking/status-story";
 import type { Booking } from "@/shared/contract";
 
-type Props = { booking: Pick<Booking, "status" | "late" | "replacedById"> };
+type Props = {
+  booking: Pick<
+    Booking,
+    "status" | "late" | "replacedById" | "scheduledFor" | "reserved"
+  >;
+};
+
+function MainBadge({ booking }: Props): ReactElement {
+  const t = useT();
+  const waiting = waitingKind(booking, useHoursAnswered());
+  if (booking.replacedById)
+    return <Badge label={t("common.replaced")} tone="neutral" />;
+  return (
+    <Badge
+      label={t(
+        waiting ? `status.${waiting}.badge` : `common.status.${booking.status}`,
+      )}
+      tone={waiting === "reserved" ? "brand" : STATUS_TONES[booking.status]}
+    />
+  );
+}
 
 /** The status, and Late beside it. Put it in a `Row`. */
 export function StatusBadge({ booking }: Props): ReactElement {
   const t = useT();
   return (
     <>
-      {booking.replacedById ? (
-        <Badge label={t("common.replaced")} tone="neutral" />
-      ) : (
-        <Badge
-          label={t(`common.status.${booking.status}`)}
-          tone={STATUS_TONES[booking.status]}
-        />
-      )}
+      <MainBadge booking={booking} />
       {booking.late && (
         <Badge label={t("common.late")} tone="bad" icon="clock-alert-outline" />
       )}

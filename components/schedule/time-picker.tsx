@@ -1,15 +1,25 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { LARGE_TEXT } from "@/constants/theme";
+import type { TimeChoice } from "@/hooks/booking/use-time-choice";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { dayNumber, type Zone } from "@/lib/format/time";
-import { DAY, HOUR, MINUTE } from "@/shared/durations";
-import { slotRange, slotsOfDay } from "@/shared/slots";
+import {
+  dayStateOf,
+  freeTimes,
+  slotsByDay,
+  type Availability,
+} from "@/lib/booking/availability";
+import { whenAt } from "@/lib/booking/when";
+import { dayNumber } from "@/lib/format/time";
+import { DAY, MINUTE } from "@/shared/durations";
+import { slotRange } from "@/shared/slots";
+import { ChosenTimeNote } from "./chosen-time-note";
 import { DayCalendar } from "./day-calendar";
 import { OtherTimeSheet } from "./other-time-sheet";
 import { SlotGrid } from "./slot-grid";
@@ -18,23 +28,18 @@ import { SlotGrid } from "./slot-grid";
 const ROOM_FOR_BOTH = 780;
 
 type Props = {
-  zone: Zone;
-  chosen?: number;
-  /** An instant whose day shows first, in place of the earliest. */
+  choice: TimeChoice;
+  availability: Availability;
+  /** An instant whose day shows first, in place of the earliest free one. */
   opensOn?: number;
-  onChoose: (instant: number) => void;
-  /** Another day was tapped, so the time chosen before no longer stands. */
-  onClear: () => void;
   /** Scrolls a part to the top, so that the slots come into view. */
   onReveal: (part: View | null) => void;
 };
 
 export function TimePicker({
-  zone,
-  chosen,
-  opensOn = 0,
-  onChoose,
-  onClear,
+  choice,
+  availability,
+  opensOn,
   onReveal,
 }: Props): ReactElement {
   const t = useT();
@@ -44,27 +49,59 @@ export function TimePicker({
   const tall = height >= ROOM_FOR_BOTH && fontScale <= LARGE_TEXT;
   const heading = useRef<View>(null);
   const calendar = useRef<View>(null);
-  const [tappedDay, setTappedDay] = useState(dayNumber(opensOn, zone));
+  const [tappedDay, setTappedDay] = useState<number>();
   const [pickingOther, setPickingOther] = useState(false);
-  const range = slotRange(zone.offsets, now);
-  const first = dayNumber(range.first, zone);
-  const last = dayNumber(range.last, zone);
-  const wanted = chosen === undefined ? tappedDay : dayNumber(chosen, zone);
-  const day = Math.min(last, Math.max(first, wanted));
-  const slots = slotsOfDay(zone.offsets, day, now);
-  const sample = slots[Math.floor(slots.length / 2)] ?? now + HOUR;
-  const zoneNote = formats.zoneNote(sample, zone);
+  const { byDay, free, range } = useMemo(
+    () => ({
+      byDay: slotsByDay(availability, now),
+      free: freeTimes(availability, now),
+      range: slotRange(availability.offsets, now),
+    }),
+    [availability, now],
+  );
+
+  const dayOf = (instant: number) => dayNumber(instant, availability);
+  const label = (time: number) => formats.dayAndTime(time, availability, now);
+  const choose = (time: number) => choice.change(whenAt(availability, time));
+  const [earliest] = free;
+  const chosen = choice.jobTime ?? undefined;
+  const first = dayOf(range.first);
+  const opening = opensOn ?? earliest ?? availability.slots[0]?.at ?? now;
+  // A chosen time always shows its own day, even one outside the calendar.
+  const day = chosen
+    ? dayOf(chosen)
+    : Math.max(first, tappedDay ?? dayOf(opening));
+  const slots = byDay.get(day) ?? [];
+  const state = dayStateOf(slots);
+  const sample =
+    slots[Math.floor(slots.length / 2)]?.at ??
+    range.suggested + (day - dayOf(range.suggested)) * DAY;
+  const nextFree = free.find((time) => time > sample);
+  const zoneNote = formats.zoneNote(sample, availability);
 
   return (
     <>
-      <Row wrap>
-        <Chip
-          icon="clock-fast"
-          label={t("booking.when.earliest", {
-            time: formats.dayAndTime(range.suggested, zone, now),
-          })}
-          onPress={() => onChoose(range.suggested)}
+      <ChosenTimeNote choice={choice} timeZone={availability.timeZone} />
+      {earliest === undefined && (
+        <Banner
+          tone="caution"
+          message={t(
+            availability.covered
+              ? "booking.coverage.nothingFree"
+              : "booking.coverage.none",
+          )}
         />
+      )}
+      <Row wrap>
+        {earliest !== undefined && (
+          <Chip
+            icon="clock-fast"
+            role="button"
+            selected={earliest === chosen}
+            label={t("booking.when.earliest", { time: label(earliest) })}
+            onPress={() => choose(earliest)}
+          />
+        )}
         <Chip
           icon="clock-edit-outline"
           label={t("booking.when.other")}
@@ -74,18 +111,20 @@ export function TimePicker({
       <View ref={calendar} collapsable={false}>
         <DayCalendar
           first={first}
-          last={last}
-          today={dayNumber(now, zone)}
+          last={dayOf(range.last)}
+          today={dayOf(now)}
           chosen={day}
+          stateOf={(each) => dayStateOf(byDay.get(each))}
           onChoose={(tapped) => {
             setTappedDay(tapped);
-            if (tapped !== wanted) onClear();
+            if (tapped !== day && choice.when.time)
+              choice.change({ scheduled: true });
             onReveal((tall ? calendar : heading).current);
           }}
         />
       </View>
       <View ref={heading} collapsable={false}>
-        <AppText variant="strong" heading>
+        <AppText variant="strong" heading testID="chosen-day">
           {formats.wall(day * DAY, "fullDay")}
         </AppText>
         {zoneNote && (
@@ -94,15 +133,40 @@ export function TimePicker({
           </AppText>
         )}
       </View>
-      <SlotGrid slots={slots} zone={zone} chosen={chosen} onChoose={onChoose} />
+      {day >= first &&
+        day <= dayOf(range.last) &&
+        (state === "closed" || (state === "full" && earliest)) && (
+          <Banner
+            tone="neutral"
+            icon="calendar-remove-outline"
+            message={t(
+              state === "closed" && day === dayOf(now)
+                ? "booking.day.overHint"
+                : `booking.day.${state}Hint`,
+            )}
+          >
+            {nextFree !== undefined && (
+              <Chip
+                label={t("booking.day.nextFree", { time: label(nextFree) })}
+                onPress={() => choose(nextFree)}
+              />
+            )}
+          </Banner>
+        )}
+      <SlotGrid
+        slots={slots}
+        zone={availability}
+        chosen={chosen}
+        onChoose={choose}
+      />
       {pickingOther && (
         <OtherTimeSheet
-          zone={zone}
+          zone={availability}
           initial={chosen ?? sample}
           onClose={() => setPickingOther(false)}
           onChoose={(instant) => {
             setPickingOther(false);
-            onChoose(instant);
+            choose(instant);
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import { useRef, type ComponentProps, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
@@ -7,24 +7,19 @@ import { Row } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/states";
 import { Touchable } from "@/components/ui/touchable";
 import { LARGE_TEXT, RADIUS, SPACE } from "@/constants/theme";
+import type { TimeChoice } from "@/hooks/booking/use-time-choice";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import {
-  jobTimeOf,
-  whenAt,
-  type AddressZone,
-  type When,
-} from "@/lib/booking/when";
+import type { Coverage } from "@/shared/vocabulary";
+import { CoverageNote } from "./coverage-note";
 import { TimePicker } from "./time-picker";
 
 type Props = {
-  when: When;
+  choice: TimeChoice;
+  /** Who can come now. */
+  coverage?: Coverage;
   opensOn?: number;
-  onChange: (when: When) => void;
   onReveal: (child: View | null) => void;
-  /** Left out until there is an address. */
-  zone?: ComponentProps<typeof Loaded<AddressZone>>["query"];
 };
 
 const MODES = [
@@ -33,45 +28,16 @@ const MODES = [
 ] as const;
 
 export function WhenSection({
-  when,
+  choice,
+  coverage,
   opensOn,
-  onChange,
   onReveal,
-  zone,
 }: Props): ReactElement {
   const t = useT();
-  const formats = useFormats();
   const { colors, tones } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const modes = useRef<View>(null);
-
-  function picker(known: AddressZone): ReactElement {
-    const chosen = jobTimeOf(when, known) ?? undefined;
-    const time = when.time && formats.wall(when.time.wallTime, "time");
-    return (
-      <>
-        {time && chosen === undefined && (
-          <Banner tone="bad" message={t("booking.when.skipped", { time })} />
-        )}
-        {time &&
-          chosen !== undefined &&
-          when.time?.pickedIn !== known.timeZone && (
-            <Banner
-              icon="earth"
-              message={t("booking.when.zoneChanged", { time })}
-            />
-          )}
-        <TimePicker
-          zone={known}
-          chosen={chosen}
-          opensOn={opensOn}
-          onReveal={onReveal}
-          onChoose={(instant) => onChange(whenAt(known, instant))}
-          onClear={() => when.time && onChange({ scheduled: true })}
-        />
-      </>
-    );
-  }
+  const { when, availability } = choice;
 
   return (
     <>
@@ -90,8 +56,8 @@ export function WhenSection({
               role="radio"
               aria-checked={selected}
               onPress={() => {
-                onChange({ ...when, scheduled });
-                if (scheduled && zone) onReveal(modes.current);
+                choice.change({ ...when, scheduled });
+                if (scheduled && availability) onReveal(modes.current);
               }}
               style={[
                 styles.mode,
@@ -119,9 +85,21 @@ export function WhenSection({
           );
         })}
       </View>
+      {!when.scheduled && coverage && (
+        <CoverageNote coverage={coverage} choice={choice} />
+      )}
       {when.scheduled &&
-        (zone ? (
-          <Loaded query={zone}>{picker}</Loaded>
+        (availability ? (
+          <Loaded query={availability}>
+            {(known) => (
+              <TimePicker
+                choice={choice}
+                availability={known}
+                opensOn={opensOn}
+                onReveal={onReveal}
+              />
+            )}
+          </Loaded>
         ) : (
           <Banner message={t("booking.when.addressFirst")} />
         ))}

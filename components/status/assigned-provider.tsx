@@ -4,6 +4,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { RowContent } from "@/components/ui/row-content";
+import { useFormatPhone } from "@/hooks/use-format-phone";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import type { Booking } from "@/shared/contract";
@@ -15,15 +16,17 @@ export function AssignedProvider({
 }): ReactElement | null {
   const t = useT();
   const formats = useFormats();
-  const { provider } = booking;
-  if (!provider || booking.status === "cancelled") return null;
+  const formatPhone = useFormatPhone();
+  const { provider, unreadMessages } = booking;
+  if (!provider || (booking.status === "cancelled" && !unreadMessages))
+    return null;
   const { name, photoUrl, phone, ratingAvg, ratingCount } = provider;
   return (
     <Card testID="assigned-provider">
       <RowContent
         leading={<Avatar name={name} photoUrl={photoUrl} size={52} />}
         title={formats.personName(provider)}
-        caption={phone && formats.ltr(phone)}
+        caption={phone && formatPhone(phone)}
         trailing={
           ratingCount > 0 ? (
             <Badge
@@ -38,7 +41,11 @@ export function AssignedProvider({
           )
         }
       />
-      <ContactButtons bookingId={booking.id} phone={phone} />
+      <ContactButtons
+        bookingId={booking.id}
+        phone={phone}
+        unread={unreadMessages}
+      />
     </Card>
   );
 }

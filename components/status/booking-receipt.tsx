@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Divider } from "react-native-paper";
+import { AddressDetails } from "@/components/address/address-details";
 import { PriceLines } from "@/components/bookings/price-lines";
+import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -9,12 +11,30 @@ import { RowContent } from "@/components/ui/row-content";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
+import { useFirm } from "@/lib/data/installation";
 import { bookingTime } from "@/lib/format/booking-time";
+import { savedCardLabel } from "@/lib/payments/card-label";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { isOpen } from "@/shared/statuses";
 
-const tile = (icon: IconName) => <IconTile icon={icon} size={36} />;
+const tile = (icon: IconName) => (
+  <IconTile icon={icon} tone="neutral" size={40} />
+);
+
+function paymentState({
+  status,
+  paymentStatus,
+  paymentMethod,
+  totalMinor,
+}: Booking) {
+  if (totalMinor === 0) return "nothing";
+  if (paymentStatus === "unpaid" && paymentMethod === "cash")
+    return "unpaidCash";
+  return status === "completed" && paymentStatus === "authorized"
+    ? "collecting"
+    : paymentStatus;
+}
 
 export function BookingReceipt({
   booking,
@@ -24,19 +44,16 @@ export function BookingReceipt({
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
-  const { address, status, paymentMethod, rating } = booking;
+  const firm = useFirm();
+  const { status, paymentMethod, paymentCard, rating } = booking;
   const time = bookingTime(booking);
   const payable = isOpen(status) || status === "completed";
-  const collecting =
-    status === "completed" && booking.paymentStatus === "authorized";
-  const payment = collecting
-    ? "collecting"
-    : booking.totalMinor > 0
-      ? booking.paymentStatus
-      : "nothing";
 
   return (
     <Card testID="receipt">
+      {firm.name && (
+        <AppText variant="strong">{formats.userText(firm.name)}</AppText>
+      )}
       <RowContent
         leading={tile("calendar-clock")}
         title={
@@ -50,19 +67,18 @@ export function BookingReceipt({
         }
         caption={formats.zoneNote(time, booking)}
       />
-      {address && (
-        <RowContent
-          leading={tile("map-marker-outline")}
-          title={formats.userText(address.label)}
-        />
-      )}
+      <AddressDetails booking={booking} />
       {payable && (
         <RowContent
           leading={tile(
             paymentMethod === "cash" ? "cash" : "credit-card-outline",
           )}
-          title={t(`common.payBy.${paymentMethod}`)}
-          caption={t(`status.payment.${payment}`)}
+          title={
+            paymentCard
+              ? savedCardLabel(paymentCard, t)
+              : t(`common.payBy.${paymentMethod}`)
+          }
+          caption={t(`status.payment.${paymentState(booking)}`)}
         />
       )}
       {rating && (

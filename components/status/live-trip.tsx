@@ -8,32 +8,67 @@ import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerEvent } from "@/hooks/use-server-event";
 import { useServerNow } from "@/hooks/use-server-now";
-import type { Booking } from "@/shared/contract";
+import { roughIf } from "@/lib/address/door";
+import {
+  ETA_HOLDS_FOR,
+  latestBelievable,
+  type TripPosition,
+} from "@/lib/booking/trip-position";
+import type { Address, Booking } from "@/shared/contract";
 import {
   greatCircleKm,
   PING_STALE_AFTER,
   travelMinutes,
-  type Point,
 } from "@/shared/distance";
 import { MINUTE, SECOND } from "@/shared/durations";
 
-type Position = Booking["lastPosition"];
-
-const newer = (a: Position, b: Position): Position =>
-  a && b ? (Date.parse(b.at) >= Date.parse(a.at) ? b : a) : (a ?? b);
-
-function StaleNote({ at }: { at: string }): ReactElement | null {
+/** Apart from the map, since it is redrawn every second. */
+function Arrival({
+  position,
+  pin,
+}: {
+  position: TripPosition;
+  pin: Address;
+}): ReactElement {
   const t = useT();
-  const age = useServerNow() - Date.parse(at);
-  if (age <= PING_STALE_AFTER) return null;
+  const formats = useFormats();
+  const age = useServerNow() - Date.parse(position.at);
+  const km = greatCircleKm(position, pin);
+  const duration = formats.duration(Math.max(1, travelMinutes(km)) * MINUTE);
+  const lost = age > ETA_HOLDS_FOR;
+
   return (
-    <Row>
-      <Badge
-        tone="caution"
-        icon="signal-off"
-        label={t("status.trip.stale", { seconds: Math.floor(age / SECOND) })}
-      />
-    </Row>
+    <>
+      {lost ? (
+        <AppText>{t("status.trip.lost")}</AppText>
+      ) : (
+        <Row wrap spread>
+          <AppText variant="section" testID="eta">
+            {t(`status.trip.${pin.approximate ? "roughEta" : "eta"}`, {
+              duration,
+            })}
+          </AppText>
+          <AppText muted>
+            {roughIf(pin.approximate, formats.distance(km), t)}
+          </AppText>
+        </Row>
+      )}
+      {age > PING_STALE_AFTER && (
+        <Row>
+          <Badge
+            tone="caution"
+            icon="signal-off"
+            label={
+              lost
+                ? t("status.trip.staleFor", {
+                    duration: formats.duration(age - (age % MINUTE)),
+                  })
+                : t("status.trip.stale", { seconds: Math.floor(age / SECOND) })
+            }
+          />
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -42,34 +77,25 @@ export function LiveTrip({
   pin,
 }: {
   booking: Booking;
-  pin: Point;
+  pin: Address;
 }): ReactElement {
   const t = useT();
-  const formats = useFormats();
-  const [pinged, setPinged] = useState<Position>();
+  const [pinged, setPinged] = useState<TripPosition>();
   useServerEvent("location.ping", (ping) => {
-    if (ping.bookingId === booking.id) setPinged((last) => newer(last, ping));
+    if (ping.bookingId === booking.id)
+      setPinged((last) =>
+        latestBelievable(pin, booking.lastPosition, last, ping),
+      );
   });
   const travelling = booking.status === "en_route";
-  const position = travelling ? newer(booking.lastPosition, pinged) : undefined;
-  const km = position ? greatCircleKm(position, pin) : 0;
+  const position = travelling
+    ? latestBelievable(pin, booking.lastPosition, pinged)
+    : undefined;
 
   return (
     <Card>
       {position ? (
-        <>
-          <Row wrap spread>
-            <AppText variant="section" testID="eta">
-              {t("status.trip.eta", {
-                duration: formats.duration(
-                  Math.max(1, travelMinutes(km)) * MINUTE,
-                ),
-              })}
-            </AppText>
-            <AppText muted>{formats.distance(km)}</AppText>
-          </Row>
-          <StaleNote at={position.at} />
-        </>
+        <Arrival position={position} pin={pin} />
       ) : (
         <AppText muted>
           {t(travelling ? "status.trip.waiting" : "status.trip.notStarted")}

@@ -1,27 +1,24 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
-import { useBooking } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
-import { whyCancelled } from "@/lib/booking/cancel-cause";
+import type { Booking } from "@/shared/contract";
 
-/** Why this booking took the place of another. */
+/** Why the booking has a new time, or is without the provider that it had. */
 export function ReplacementNote({
-  replacesId,
-}: {
-  replacesId: string;
-}): ReactElement | null {
+  cause,
+  reason,
+}: NonNullable<Booking["predecessor"]>): ReactElement {
   const t = useT();
-  const replaced = useBooking(replacesId).data;
-  const cause = replaced && whyCancelled(replaced);
-  if (!replaced || !cause) return null;
-  const reason = replaced.cancelReason
-    ? `\n${t("status.reasonGiven", { reason: replaced.cancelReason })}`
-    : "";
   return (
     <Banner
       icon="swap-horizontal"
       title={t(`status.ended.${cause}`)}
-      message={t("status.carriedOver") + reason}
+      message={[
+        reason && t("status.reasonGiven", { reason }),
+        t("status.carriedOver"),
+      ]
+        .filter(Boolean)
+        .join("\n")}
     />
   );
 }

@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { FailureBanner } from "@/components/ui/failure-banner";
 import { Row } from "@/components/ui/layout";
-import { useCancelBooking, useMoveBooking } from "@/lib/data/bookings";
+import { useMoveBooking, type useCancelBooking } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
-import { useOpenStatus } from "@/hooks/booking/use-open-status";
-import { draftAgain } from "@/lib/booking/drafts";
+import { useOpenForm } from "@/hooks/booking/use-open-form";
 import { askToConfirm } from "@/lib/device/ask";
 import type { Booking } from "@/shared/contract";
 import { mayCancel, mayReschedule } from "@/shared/statuses";
@@ -16,11 +15,11 @@ type Props = { booking: Booking };
 /** What the customer can still change before the provider arrives. */
 export function ChangeActions({
   booking: { id, status, late },
-}: Props): ReactElement {
+  cancel,
+}: Props & { cancel: ReturnType<typeof useCancelBooking> }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
-  const cancel = useCancelBooking(id);
-  const move = useMoveBooking(id);
+  const move = useMoveBooking();
 
   async function askToCancel(): Promise<void> {
     const sure = await askToConfirm({
@@ -30,17 +29,17 @@ export function ChangeActions({
       cancelLabel: t("status.cancel.keep"),
       destructive: true,
     });
-    if (sure) cancel.mutate();
+    if (sure) cancel.mutate({ id });
   }
 
   return (
     <>
-      <FailureBanner error={cancel.error ?? move.error} />
+      <FailureBanner error={move.error} />
       {late && (
         <Button
           label={t("status.action.someoneElse")}
           loading={move.isPending}
-          onPress={() => move.mutate(null)}
+          onPress={() => move.mutate({ id, scheduledFor: null })}
         />
       )}
       <Row wrap>
@@ -71,33 +70,21 @@ export function ChangeActions({
 export function EndedActions({ booking }: Props): ReactElement {
   const t = useT();
   const navigation = useNavigation();
-  const openStatus = useOpenStatus();
-  const { id, replacedById, serviceTypeId } = booking;
-  if (replacedById)
-    return (
-      <Button
-        label={t("status.action.openNew")}
-        onPress={() => openStatus(replacedById)}
-      />
-    );
-
+  const { bookAgain } = useOpenForm();
   const unrated = booking.status === "completed" && !booking.rating;
   return (
     <Row wrap>
       <Button
-        variant={unrated ? "tinted" : "solid"}
+        variant={unrated || booking.status === "expired" ? "tinted" : "solid"}
         label={t("status.action.again")}
         half
-        onPress={() => {
-          draftAgain(booking);
-          navigation.navigate("Booking", { serviceTypeId });
-        }}
+        onPress={() => bookAgain(booking)}
       />
       {unrated && (
         <Button
           label={t("status.action.rate")}
           half
-          onPress={() => navigation.navigate("Rate", { bookingId: id })}
+          onPress={() => navigation.navigate("Rate", { bookingId: booking.id })}
         />
       )}
     </Row>

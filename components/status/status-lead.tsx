@@ -1,24 +1,26 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { StatusBadge } from "@/components/bookings/status-badge";
+import { OtherFreeTimes } from "@/components/schedule/other-free-times";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Quote } from "@/components/ui/quote";
 import { SPACE, STATUS_TONES, type Tone } from "@/constants/theme";
+import { useHoursAnswered } from "@/hooks/booking/use-hours-answered";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { statusStory } from "@/lib/booking/status-story";
+import { statusStory, waitingKind } from "@/lib/booking/status-story";
 import { countdownText } from "@/lib/format/time";
 import type { Booking } from "@/shared/contract";
 import { HOUR, MINUTE } from "@/shared/durations";
 import type { BookingStatus } from "@/shared/statuses";
 
 const ICONS: Record<BookingStatus, IconName> = {
-  requested: "calendar-check-outline",
+  requested: "calendar-clock-outline",
   accepted: "account-check-outline",
   en_route: "truck-fast-outline",
   arrived: "map-marker-check-outline",
@@ -28,9 +30,12 @@ const ICONS: Record<BookingStatus, IconName> = {
   expired: "timer-sand-complete",
 };
 
-function iconOf({ status, late, replacedById }: Booking): IconName {
-  if (late) return "clock-alert-outline";
-  return replacedById ? "swap-horizontal" : ICONS[status];
+function emblemOf(booking: Booking, hoursAnswered: boolean): [IconName, Tone] {
+  if (booking.late) return ["clock-alert-outline", "bad"];
+  if (booking.replacedById) return ["swap-horizontal", "neutral"];
+  if (waitingKind(booking, hoursAnswered) === "reserved")
+    return ["calendar-check-outline", "brand"];
+  return [ICONS[booking.status], STATUS_TONES[booking.status]];
 }
 
 function SearchCountdown({
@@ -74,41 +79,43 @@ function SearchCountdown({
 
 export function StatusLead({ booking }: { booking: Booking }): ReactElement {
   const t = useT();
-  const { title, next, searching, zoneNote } = statusStory(
-    booking,
-    useServerNow(MINUTE),
+  const hoursAnswered = useHoursAnswered();
+  const story = statusStory(booking, {
+    now: useServerNow(MINUTE),
+    hoursAnswered,
     t,
-    useFormats(),
-  );
-  const usual = booking.replacedById ? "neutral" : STATUS_TONES[booking.status];
-  const tone = booking.late ? "bad" : usual;
+    formats: useFormats(),
+  });
+  const [icon, tone] = emblemOf(booking, hoursAnswered);
   return (
     <Card tone={tone} testID="status-lead">
       <Row gap={SPACE.xs} wrap spread>
-        <Icon
-          name={searching ? "radar" : iconOf(booking)}
-          tone={tone}
-          size={32}
-        />
+        <Icon name={story.searching ? "radar" : icon} tone={tone} size={32} />
         <Row gap={SPACE.xs} wrap>
           <StatusBadge booking={booking} />
         </Row>
       </Row>
       <Column gap={SPACE.xs} aria-live="polite">
         <AppText variant="title" heading>
-          {title}
+          {story.title}
         </AppText>
-        {zoneNote && (
-          <AppText variant="label" tone={tone}>
-            {zoneNote}
+        {story.time && (
+          <AppText variant="strong" tone={tone}>
+            {story.time}
           </AppText>
         )}
-        <AppText>{next}</AppText>
+        {story.zoneNote && (
+          <AppText variant="label" tone={tone}>
+            {story.zoneNote}
+          </AppText>
+        )}
+        <AppText>{story.next}</AppText>
       </Column>
       {booking.cancelReason ? (
         <Quote label={t("status.reason")} text={booking.cancelReason} />
       ) : null}
-      {searching && <SearchCountdown booking={booking} tone={tone} />}
+      {story.needsOtherTime && <OtherFreeTimes bookingId={booking.id} />}
+      {story.searching && <SearchCountdown booking={booking} tone={tone} />}
     </Card>
   );
 }

@@ -1,18 +1,20 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
+import { useHoursAnswered } from "@/hooks/booking/use-hours-answered";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useBookingHistory } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
+import { timelineOf, type TimelineStep } from "@/lib/booking/timeline";
+import { useBookingHistory } from "@/lib/data/bookings";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
-import { isOpen, STATUS_CHAIN, type BookingStatus } from "@/shared/statuses";
+import { isOpen } from "@/shared/statuses";
 
 export function StatusTimeline({
   booking,
@@ -24,79 +26,58 @@ export function StatusTimeline({
   const { colors } = useAppTheme();
   const now = useServerNow(MINUTE);
   const { id, status } = booking;
-  const history = useBookingHistory(id).data;
-
-  const known: Partial<Record<BookingStatus, string>> = {
-    [status]: booking.endedAt,
-    requested: booking.createdAt,
-    accepted: booking.acceptedAt,
-  };
-  const reachedAt = (step: BookingStatus) =>
-    known[step] ??
-    history?.find((entry) => entry.kind === "status" && entry.status === step)
-      ?.at;
-  const stopped = !isOpen(status) && status !== "completed";
-  const steps: readonly BookingStatus[] = stopped
-    ? [...STATUS_CHAIN.filter(reachedAt), status]
-    : STATUS_CHAIN;
-  const current = steps.indexOf(status);
+  const steps = timelineOf(booking, useBookingHistory(id).data, {
+    t,
+    formats,
+    hoursAnswered: useHoursAnswered(),
+  });
   const zoneNote = formats.zoneNote(booking.createdAt, booking);
+  const ending = status === "completed" ? "check-circle" : "close-circle";
+  const marks: Record<TimelineStep["place"], ComponentProps<typeof Icon>> = {
+    past: { name: "check-circle", color: colors.brand },
+    aside: { name: "circle-medium", color: colors.brand },
+    current: {
+      name: isOpen(status) ? "record-circle" : ending,
+      tone: STATUS_TONES[status],
+    },
+    ahead: { name: "circle-outline", color: colors.outline },
+  };
 
   return (
     <Card testID="timeline">
       <View role="list">
-        {steps.map((step, index) => {
-          const at = reachedAt(step);
-          const active = index === current;
-          const activeIcon = stopped
-            ? "close-circle"
-            : isOpen(step)
-              ? "record-circle"
-              : "check-circle";
-          const otherIcon = index < current ? "check-circle" : "circle-outline";
-          return (
-            <View key={step} role="listitem">
-              {index > 0 && (
-                <View
-                  style={[
-                    styles.link,
-                    {
-                      backgroundColor:
-                        index <= current ? colors.brand : colors.line,
-                    },
-                  ]}
-                />
-              )}
-              <Row gap={SPACE.md}>
-                <Icon
-                  name={active ? activeIcon : otherIcon}
-                  size={20}
-                  tone={active ? STATUS_TONES[step] : undefined}
-                  color={
-                    active
-                      ? undefined
-                      : index < current
-                        ? colors.brand
-                        : colors.outline
-                  }
-                />
-                <Row grow wrap spread gap={2}>
-                  <AppText
-                    variant={active ? "row" : "body"}
-                    muted={index > current}
-                  >
-                    {t(`common.status.${step}`)}
+        {steps.map(({ label, at, place }, index) => (
+          <View key={index} role="listitem">
+            {index > 0 && (
+              <View
+                style={[
+                  styles.link,
+                  {
+                    backgroundColor:
+                      place === "ahead" ? colors.line : colors.brand,
+                  },
+                ]}
+              />
+            )}
+            <Row gap={SPACE.md}>
+              <Icon {...marks[place]} size={20} />
+              <Row grow wrap spread gap={2}>
+                <AppText
+                  variant={place === "current" ? "row" : "body"}
+                  muted={place === "ahead" || place === "aside"}
+                  style={styles.label}
+                >
+                  {label}
+                </AppText>
+                {at && (
+                  <AppText variant="caption" muted>
+                    {formats.dayAndTime(at, booking, now)}
                   </AppText>
-                  {at && (
-                    <AppText variant="caption" muted>
-                      {formats.dayAndTime(at, booking, now)}
-                    </AppText>
-                  )}
-                </Row>
+                )}
               </Row>
-            </View>
-          );
-        })}
+            </Row>
+          </View>
+        ))}
       </View>
       {zoneNote && (
         <AppText variant="caption" tone="info">
@@ -109,4 +90,5 @@ export function StatusTimeline({
 
 const styles = StyleSheet.create({
   link: { width: 2, height: 12, marginStart: 9 },
+  label: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ export const cards = pgTable(
     gatewayToken: text("gateway_token").notNull(),
     brand: text("brand").notNull(),
     last4: text("last4").notNull(),
+    // Null for a card saved by release 0.1.0.
+    fingerprint: text("fingerprint"),
   },
   (table) => [index("cards_of_user").on(table.userId)],
 );

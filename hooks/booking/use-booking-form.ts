@@ -1,68 +1,114 @@
-import {
-  BLANK_DRAFT,
-  editDraft,
-  useDrafts,
-  type BookingDraft,
-} from "@/lib/booking/drafts";
-import { jobTimeOf, jobTimeText } from "@/lib/booking/when";
-import { codePointCount, LIMITS } from "@/shared/limits";
-import { useBookingPrice } from "./use-booking-price";
-import { useCards } from "@/lib/data/payment-cards";
-import { useConfirmBooking } from "./use-confirm-booking";
 import { useConnection } from "@/hooks/use-connection";
-import { useJobAddress } from "@/hooks/places/use-job-address";
-import { useZoneAt } from "@/lib/data/places";
+import { gotNoReply, wasRefused } from "@/lib/api/failure";
+import type { BookingRequest } from "@/lib/booking/booking-request";
+import type { Doubt } from "@/lib/booking/confirm-state";
+import type { BookingDraft } from "@/lib/booking/drafts";
+import type { Address } from "@/shared/contract";
+import { codePointCount, LIMITS } from "@/shared/limits";
+import { useBookingPrice, type BookingPrice } from "./use-booking-price";
+import { usePaymentChoice, type PaymentChoice } from "./use-payment-choice";
+import { useTimeChoice, type TimeChoice } from "./use-time-choice";
 
-export type BookingForm = ReturnType<typeof useBookingForm>;
+/** Where a filled form goes: to the customer's Confirm, or to the operator's booking for a caller. */
+export type BookingSender = {
+  send: (request: BookingRequest) => unknown;
+  sending: boolean;
+  error: unknown;
+  clearError: () => void;
+  /** What is known of a request that got no reply. */
+  doubt?: Doubt;
+};
 
-export function useBookingForm(serviceTypeId: string) {
-  const draft = useDrafts(
-    ({ byService }) => byService[serviceTypeId] ?? BLANK_DRAFT,
-  );
-  const lastPaidWith = useDrafts((drafts) => drafts.lastPaidWith);
-  const place = useJobAddress();
-  const { address } = place;
-  const zone = useZoneAt(address);
-  const pricing = useBookingPrice(serviceTypeId, address, draft);
-  const cards = useCards();
-  const confirmation = useConfirmBooking(serviceTypeId);
+type Options = {
+  serviceTypeId: string;
+  address?: Address;
+  locating?: boolean;
+  draft: BookingDraft;
+  onEdit: (changes: Partial<BookingDraft>) => void;
+  cashOnly?: boolean;
+  sender: BookingSender;
+};
+
+export type Obstacle =
+  | "offline"
+  | "loading"
+  | "address"
+  | "time"
+  | "note"
+  | "coupon"
+  | "badCoupon"
+  | "retry";
+
+export type BookingForm = {
+  draft: BookingDraft;
+  edit: (changes: Partial<BookingDraft>) => void;
+  time: TimeChoice;
+  pricing: BookingPrice;
+  payment: PaymentChoice;
+  noteTooLong: boolean;
+  /** The first thing that stands between this form and Confirm. */
+  obstacle?: Obstacle;
+  /** The failure behind that obstacle. */
+  obstacleError: unknown;
+  sender: BookingSender;
+  submit: () => void;
+};
+
+export function useBookingForm({
+  serviceTypeId,
+  address,
+  locating,
+  draft,
+  onEdit,
+  cashOnly = false,
+  sender,
+}: Options): BookingForm {
+  function edit(changes: Partial<BookingDraft>): void {
+    sender.clearError();
+    onEdit(changes);
+  }
+
   const offline = useConnection() === "offline";
-
-  const payWith = draft.payWith ?? lastPaidWith ?? "cash";
-  const card = cards.data?.find(({ id }) => id === payWith);
-  const jobTime = jobTimeOf(draft.when, zone.data);
+  const pricing = useBookingPrice(serviceTypeId, address, draft);
+  const payment = usePaymentChoice(draft.payWith, cashOnly);
+  const time = useTimeChoice({
+    serviceTypeId,
+    address,
+    when: draft.when,
+    onChange: (when) => edit({ when }),
+    error: sender.error,
+    unanswered: sender.doubt
+      ? sender.doubt === "unanswered"
+      : gotNoReply(sender.error),
+  });
   const noteTooLong = codePointCount(draft.note.trim()) > LIMITS.noteLength;
 
-  /** The first thing that stands between this form and Confirm. */
-  function findObstacle() {
-    if (offline) return "offline";
-    if (!address) return place.locating ? "loading" : "address";
-    if (jobTime === undefined) return "time";
-    if (noteTooLong) return "note";
-    if (pricing.checkingCoupon) return "loading";
-    if (pricing.couponError) return "badCoupon";
-    if (draft.couponText.trim() && !draft.couponApplied) return "coupon";
-    if (!pricing.price) return pricing.error ? "price" : "loading";
+  function findObstacle(): [Obstacle?, error?: unknown] {
+    const { couponError } = pricing;
+    if (offline) return ["offline"];
+    if (!address) return [locating ? "loading" : "address"];
+    if (!time.request) return ["time"];
+    if (noteTooLong) return ["note"];
+    if (pricing.checkingCoupon) return ["loading"];
+    if (couponError)
+      return [wasRefused(couponError) ? "badCoupon" : "retry", couponError];
+    if (draft.couponText.trim() && !draft.couponApplied) return ["coupon"];
     // A card that could not be listed must not turn into cash.
-    if (payWith !== "cash" && !cards.data)
-      return cards.error ? "price" : "loading";
-    return undefined;
+    if (pricing.price && payment.known) return [];
+    const error = pricing.price ? payment.error : pricing.error;
+    return error ? ["retry", error] : ["loading"];
   }
-
-  function edit(changes: Partial<BookingDraft>): void {
-    confirmation.clearError();
-    editDraft(serviceTypeId, changes);
-  }
+  const [obstacle, obstacleError] = findObstacle();
 
   function submit(): void {
-    if (!address || jobTime === undefined || !pricing.price) return;
-    confirmation.confirm({
+    if (!address || !time.request || !pricing.price) return;
+    sender.send({
       serviceTypeId,
       address,
-      scheduledFor: jobTimeText(jobTime),
+      ...time.request,
       note: draft.note,
-      paymentMethod: card ? "card" : "cash",
-      cardId: card?.id,
+      paymentMethod: payment.savedCard ? "card" : "cash",
+      cardId: payment.savedCard?.id,
       couponCode: pricing.couponCode,
       expectedTotalMinor: pricing.price.totalMinor,
     });
@@ -71,16 +117,13 @@ export function useBookingForm(serviceTypeId: string) {
   return {
     draft,
     edit,
-    place,
-    zone,
-    jobTime,
+    time,
     pricing,
-    cards: cards.data ?? [],
-    card,
+    payment,
     noteTooLong,
-    obstacle: findObstacle(),
-    loadError: pricing.error ?? cards.error,
-    confirmation,
+    obstacle,
+    obstacleError,
+    sender,
     submit,
-  } as const;
+  };
 }

@@ -1,29 +1,20 @@
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import { onSessionEnd, personalStorage } from "@/lib/session/personal-data";
-import type { Address, Booking } from "@/shared/contract";
+import { releaseAddress } from "@/lib/address/chosen-address";
+import { createPersonalStore } from "@/lib/session/personal-store";
+import type { Booking } from "@/shared/contract";
+import {
+  IDLE,
+  reduceConfirm,
+  type ConfirmEvent,
+  type ConfirmState,
+} from "./confirm-state";
+import {
+  upgradeDrafts,
+  type BookingDraft,
+  type StoredDrafts,
+} from "./stored-drafts";
 import type { When } from "./when";
 
-export type BookingDraft = {
-  when: When;
-  note: string;
-  /** "cash" or a card's id. Left out, it is the way the customer last paid. */
-  payWith?: string;
-  couponText: string;
-  couponApplied: boolean;
-  /** The idempotency key, from the first Confirm until the booking is known to exist. */
-  key?: string;
-  editedSinceSent?: boolean;
-};
-
-type Drafts = {
-  byService: Record<string, BookingDraft | undefined>;
-  /** What the customer chose. It outranks any position fix. */
-  address?: Address;
-  /** Typed before a town was picked. */
-  street: string;
-  lastPaidWith?: string;
-};
+export type { BookingDraft };
 
 export const BLANK_DRAFT: BookingDraft = {
   when: { scheduled: false },
@@ -31,61 +22,69 @@ export const BLANK_DRAFT: BookingDraft = {
   couponText: "",
   couponApplied: false,
 };
-const NO_DRAFTS: Drafts = { byService: {}, street: "" };
 
-export const useDrafts = create<Drafts>()(
-  persist(() => NO_DRAFTS, {
-    name: "booking-drafts",
-    storage: createJSONStorage(() => personalStorage),
-  }),
+export const useDrafts = createPersonalStore<StoredDrafts>(
+  "booking-drafts",
+  { byService: {}, confirms: {} },
+  { version: 1, migrate: upgradeDrafts },
 );
-onSessionEnd(() => useDrafts.setState(NO_DRAFTS, true));
+
+/** A Confirm that was on its way when the app closed will never hear its reply. */
+export async function restoreBookingDrafts(): Promise<void> {
+  await useDrafts.start();
+  for (const serviceTypeId of Object.keys(useDrafts.getState().confirms))
+    dispatchConfirm(serviceTypeId, { type: "noReply" });
+}
 
 export const draftOf = (serviceTypeId: string): BookingDraft =>
   useDrafts.getState().byService[serviceTypeId] ?? BLANK_DRAFT;
 
-function putDraft(serviceTypeId: string, draft?: BookingDraft): void {
-  useDrafts.setState(({ byService }) => ({
-    byService: { ...byService, [serviceTypeId]: draft },
-  }));
-}
+export const confirmOf = (serviceTypeId: string): ConfirmState =>
+  useDrafts.getState().confirms[serviceTypeId] ?? IDLE;
 
 export function editDraft(
   serviceTypeId: string,
   changes: Partial<BookingDraft>,
 ): void {
-  putDraft(serviceTypeId, {
-    ...draftOf(serviceTypeId),
-    editedSinceSent: true,
-    ...changes,
-  });
-}
-
-/** Undefined goes back to the detected address. */
-export function chooseAddress(address: Address | undefined): void {
-  useDrafts.setState({ address, street: "" });
+  const draft = { ...draftOf(serviceTypeId), ...changes };
+  useDrafts.setState(({ byService }) => ({
+    byService: { ...byService, [serviceTypeId]: draft },
+  }));
+  dispatchConfirm(serviceTypeId, { type: "edited" });
 }
 
 const paidWith = ({ cardId }: Booking): string => cardId ?? "cash";
 
-export function draftAgain(booking: Booking): void {
-  if (booking.address) chooseAddress(booking.address);
-  editDraft(booking.serviceTypeId, {
-    when: { scheduled: booking.scheduledFor !== null },
-    note: booking.note,
-    payWith: paidWith(booking),
-  });
+/** Gives the new state, or undefined if the event changed nothing. */
+export function dispatchConfirm(
+  serviceTypeId: string,
+  event: ConfirmEvent,
+): ConfirmState | undefined {
+  const state = reduceConfirm(confirmOf(serviceTypeId), event);
+  if (state === confirmOf(serviceTypeId)) return undefined;
+  const booking = "booking" in event ? event.booking : undefined;
+  // One write, so that no restart finds a spent draft without its key.
+  useDrafts.setState(({ confirms, byService }) => ({
+    confirms: { ...confirms, [serviceTypeId]: state },
+    ...(booking && {
+      byService: { ...byService, [serviceTypeId]: undefined },
+      lastPaidWith: paidWith(booking),
+    }),
+  }));
+  if (booking) releaseAddress(booking.address);
+  return state;
 }
 
-/** The draft became this booking, so the next one starts afresh. */
-export function closeDraft(booking: Booking): void {
-  putDraft(booking.serviceTypeId);
-  const { address } = useDrafts.getState();
-  const used =
-    address?.lat === booking.address?.lat &&
-    address?.lng === booking.address?.lng;
-  useDrafts.setState({
-    lastPaidWith: paidWith(booking),
-    address: used ? undefined : address,
+/** Fills the form from an ended booking, around whatever the customer has already typed there. */
+export function draftAgain(booking: Booking, when?: When): void {
+  const { note, couponText } = draftOf(booking.serviceTypeId);
+  // A completed job has spent its coupon.
+  const coupon = booking.status !== "completed" && booking.couponCode;
+  editDraft(booking.serviceTypeId, {
+    when: when ?? { scheduled: booking.scheduledFor !== null },
+    note: note.trim() ? note : booking.note,
+    payWith: paidWith(booking),
+    ...(coupon &&
+      !couponText.trim() && { couponText: coupon, couponApplied: true }),
   });
 }

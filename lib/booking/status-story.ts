@@ -1,59 +1,134 @@
 import type { Formats } from "@/lib/format/formats";
 import type { Translate } from "@/lib/i18n";
 import type { Booking } from "@/shared/contract";
-import { whyCancelled } from "./cancel-cause";
+import { AT_RISK_LEAD } from "@/shared/scheduling";
 
 type StatusStory = {
   /** What is happening. */
   title: string;
+  /** The job's time, where the title does not give it. */
+  time?: string;
   /** What comes next, or why it ended. */
   next: string;
   searching?: boolean;
+  /** Nobody may come, so other free times are worth showing. */
+  needsOtherTime?: boolean;
   /** Whose time the texts give, where it is not the phone's. */
   zoneNote?: string;
 };
 
-export function statusStory(
-  booking: Booking,
-  now: number,
-  t: Translate,
-  formats: Formats,
-): StatusStory {
-  const { status, scheduledFor, provider, offersOpenAt } = booking;
-  const name = provider ? formats.personName(provider) : "";
-  const zoneNote = scheduledFor
-    ? formats.zoneNote(scheduledFor, booking)
-    : undefined;
-  const moment = (instant: string) =>
-    formats.momentMidSentence(instant, booking, now, zoneNote);
+type Telling = {
+  now: number;
+  /** Until the firm has given its hours, a reservation promises nothing. */
+  hoursAnswered: boolean;
+  t: Translate;
+  formats: Formats;
+};
 
-  if (booking.late)
-    return {
-      title: t("status.late.title", { name }),
-      next: t("status.late.next"),
-    };
+/** What a scheduled booking without a provider can be promised. */
+export function waitingKind(
+  booking: Pick<Booking, "status" | "scheduledFor" | "reserved">,
+  hoursAnswered: boolean,
+): "reserved" | "waitingList" | undefined {
+  if (!hoursAnswered || booking.status !== "requested" || !booking.scheduledFor)
+    return undefined;
+  return booking.reserved ? "reserved" : "waitingList";
+}
+
+function wordingFor(booking: Booking, { formats, now }: Telling) {
+  const zoneNote = booking.scheduledFor
+    ? formats.zoneNote(booking.scheduledFor, booking)
+    : undefined;
+  return {
+    zoneNote,
+    moment: (instant: string) =>
+      formats.momentMidSentence(instant, booking, now, zoneNote),
+  };
+}
+
+function searchStory(booking: Booking, telling: Telling): StatusStory {
+  const { t, formats, now } = telling;
+  const { scheduledFor, offersOpenAt } = booking;
+  const finding = { title: t("status.searching.title"), searching: true };
+  if (!scheduledFor) return { ...finding, next: t("status.searching.next") };
+
+  const { zoneNote, moment } = wordingFor(booking, telling);
+  const asking =
+    offersOpenAt === booking.createdAt || now >= Date.parse(offersOpenAt);
+  const near = Date.parse(scheduledFor) - now <= AT_RISK_LEAD;
+  // A time that was booked at short notice has hardly been offered yet.
+  const unanswered =
+    near &&
+    Date.parse(scheduledFor) - Date.parse(booking.createdAt) > AT_RISK_LEAD;
+  const time = formats.dayAndTime(scheduledFor, booking, now);
+
+  switch (waitingKind(booking, telling.hoursAnswered)) {
+    case "reserved":
+      return {
+        title: t("status.reserved.title"),
+        time,
+        next: asking
+          ? t(`status.reserved.${unanswered ? "unanswered" : "asking"}`)
+          : t("status.reserved.next", { time: moment(offersOpenAt) }),
+        needsOtherTime: unanswered,
+        zoneNote,
+      };
+    case "waitingList":
+      return {
+        title: t("status.waitingList.title"),
+        time,
+        next: t("status.waitingList.next"),
+        needsOtherTime: true,
+        zoneNote,
+      };
+    case undefined:
+      return asking
+        ? {
+            ...finding,
+            next: t("status.searching.until", { time: moment(scheduledFor) }),
+            needsOtherTime: unanswered,
+            zoneNote,
+          }
+        : {
+            title: t("status.waiting.title", { time: moment(scheduledFor) }),
+            next: t("status.waiting.next", { time: moment(offersOpenAt) }),
+            zoneNote,
+          };
+  }
+}
+
+/** A provider is late, or has said that they will be. */
+function delayStory(booking: Booking, telling: Telling, name: string) {
+  const { t, now } = telling;
+  const { late, expectedAt, status } = booking;
+  const coming = status === "accepted" || status === "en_route";
+  const promised = coming && expectedAt && Date.parse(expectedAt) > now;
+  if (!late && !promised) return undefined;
+  const { zoneNote, moment } = wordingFor(booking, telling);
+  return {
+    title: t("status.late.title", { name }),
+    next: [
+      promised && t("status.late.expected", { time: moment(expectedAt) }),
+      late && t("status.late.next"),
+    ]
+      .filter(Boolean)
+      .join(" "),
+    zoneNote: promised ? zoneNote : undefined,
+  };
+}
+
+export function statusStory(booking: Booking, telling: Telling): StatusStory {
+  const { t, formats } = telling;
+  const { status, scheduledFor, provider, replacementCause } = booking;
+  const name = provider ? formats.personName(provider) : "";
+  const delay = delayStory(booking, telling, name);
+  if (delay) return delay;
 
   switch (status) {
     case "requested":
-      if (
-        scheduledFor &&
-        offersOpenAt !== booking.createdAt &&
-        now < Date.parse(offersOpenAt)
-      )
-        return {
-          title: t("status.waiting.title", { time: moment(scheduledFor) }),
-          next: t("status.waiting.next", { time: moment(offersOpenAt) }),
-          zoneNote,
-        };
-      return {
-        title: t("status.searching.title"),
-        next: scheduledFor
-          ? t("status.searching.until", { time: moment(scheduledFor) })
-          : t("status.searching.next"),
-        searching: true,
-        zoneNote,
-      };
-    case "accepted":
+      return searchStory(booking, telling);
+    case "accepted": {
+      const { zoneNote, moment } = wordingFor(booking, telling);
       return {
         title: t("status.accepted.title", { name }),
         next: scheduledFor
@@ -61,6 +136,7 @@ export function statusStory(
           : t("status.accepted.next"),
         zoneNote,
       };
+    }
     case "en_route":
     case "arrived":
     case "in_progress":
@@ -69,18 +145,17 @@ export function statusStory(
         next: t(`status.${status}.next`),
       };
     case "completed":
-      return {
-        title: t("status.completed.title"),
-        next: t("status.completed.next"),
-      };
     case "expired":
       return {
-        title: t("status.expired.title"),
-        next: t("status.expired.next"),
+        title: t(`status.${status}.title`),
+        next: t(`status.${status}.next`),
+        needsOtherTime: status === "expired",
       };
     case "cancelled":
       return {
-        title: t(`status.ended.${whyCancelled(booking) ?? "operator"}`),
+        title: t(
+          `status.ended.${replacementCause ?? booking.cancelCause ?? "operator"}`,
+        ),
         next: t(
           booking.replacedById ? "status.ended.replaced" : "status.ended.free",
         ),

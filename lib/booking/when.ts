@@ -8,7 +8,7 @@ import {
 } from "@/shared/slots";
 
 export type AddressZone = Pick<
-  RouteReply<"GET /schedule">,
+  RouteReply<"GET /slots">,
   "timeZone" | "offsets"
 >;
 
@@ -34,3 +34,10 @@ export function jobTimeOf(
 
 export const jobTimeText = (time: JobTime): string | null =>
   time === null ? null : toIso(time);
+
+/** Of a booking, or of a request for one. */
+export const jobTimeIn = ({
+  scheduledFor,
+}: {
+  scheduledFor?: string | null;
+}): JobTime => (scheduledFor ? Date.parse(scheduledFor) : null);

@@ -1,33 +1,54 @@
 import {
-  useMutation,
   useQuery,
   type InfiniteData,
-  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { api } from "@/lib/api";
-import { jobTimeText } from "@/lib/booking/when";
-import { KEPT_OFFLINE, queryClient, refresh } from "@/lib/query/client";
-import { queryKeys, type BookingScope } from "@/lib/query/keys";
+import { jobTimeIn } from "@/lib/booking/when";
+import {
+  KEPT_OFFLINE,
+  queryClient,
+  refresh,
+  refreshResources,
+} from "@/lib/query/client";
 import { pagesQuery, usePages, type Pages } from "@/lib/query/pages";
-import type { Booking, HistoryEntry } from "@/shared/contract";
-import type { JobTime } from "@/shared/scheduling";
+import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
+import type { Booking, HistoryEntry, RouteInput } from "@/shared/contract";
+import type { Resource } from "@/shared/resources";
+
+export type BookingScope = "upcoming" | "past";
 
 const PAGE_SIZE = 50;
+const LISTS_KEY = ["bookings", "list"];
+const bookingKey = (id: string) => ["bookings", "one", id];
+
+/** What can change when a booking is made, moved or ended. */
+export const BOOKING_CHANGES: readonly Resource[] = [
+  "bookings",
+  "slots",
+  "prices",
+  "rewards",
+  "addresses",
+  "notices",
+  "diary",
+];
+
+const fetchBooking = (id: string): Promise<Booking> =>
+  api("GET /bookings/:id", { params: { id } });
 
 export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
-    queryKey: queryKeys.booking(id),
-    queryFn: () => api("GET /bookings/:id", { params: { id } }),
+    queryKey: bookingKey(id),
+    queryFn: () => fetchBooking(id),
     initialData: () => listedBooking(id),
     refetchOnMount: "always",
   });
 }
 
-/** Status changes and, for an operator, offers. Oldest first. */
+/** Oldest first, through every replacement. */
 export function useBookingHistory(id: string): UseQueryResult<HistoryEntry[]> {
   return useQuery({
-    queryKey: queryKeys.bookingHistory(id),
+    queryKey: [...bookingKey(id), "history"],
     queryFn: async () =>
       (await api("GET /bookings/:id/history", { params: { id } })).items,
   });
@@ -35,7 +56,7 @@ export function useBookingHistory(id: string): UseQueryResult<HistoryEntry[]> {
 
 export const bookingsQuery = (scope: BookingScope) => ({
   ...KEPT_OFFLINE,
-  ...pagesQuery(queryKeys.bookingList(scope), (cursor) =>
+  ...pagesQuery([...LISTS_KEY, scope], (cursor) =>
     api("GET /bookings", { query: { scope, cursor, limit: PAGE_SIZE } }),
   ),
 });
@@ -43,57 +64,88 @@ export const bookingsQuery = (scope: BookingScope) => ({
 export const useBookings = (scope: BookingScope): Pages<Booking> =>
   usePages(bookingsQuery(scope));
 
+/** As last heard, unless they are known to have changed since. */
+export async function openBookings(): Promise<Booking[]> {
+  const query = { ...bookingsQuery("upcoming"), staleTime: Infinity };
+  const list = await queryClient
+    .infiniteQuery(query)
+    .catch(() => queryClient.getQueryData(query.queryKey));
+  return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
 /** The copy in any loaded list, which lets a booking open at once, and offline. */
 export function listedBooking(id: string): Booking | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<{ items: Booking[] }>>({
-      queryKey: queryKeys.bookingLists,
-    })
+    .getQueriesData<InfiniteData<{ items: Booking[] }>>({ queryKey: LISTS_KEY })
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
     .find((booking) => booking.id === id);
 }
 
-/** Refetches everything that a change to this booking can affect. */
+export function rememberBooking(booking: Booking): void {
+  queryClient.setQueryData(bookingKey(booking.id), booking);
+}
+
+/** Refetches the booking and the lists that hold it. */
 export function refreshBooking(id: string): void {
   for (const queryKey of [
-    queryKeys.booking(id),
-    queryKeys.bookingLists,
-    queryKeys.rewards,
-    queryKeys.addresses,
+    bookingKey(id),
+    LISTS_KEY,
+    ["rewards"],
+    ["addresses"],
   ])
     void refresh(queryKey);
 }
 
-/** Call with the reply of any request that changes a booking. */
+/** For a changed booking that arrives other than as the reply to a write. */
 export function storeBooking(booking: Booking): void {
-  queryClient.setQueryData(queryKeys.booking(booking.id), booking);
-  refreshBooking(booking.id);
-  if (booking.replacesId) void refresh(queryKeys.booking(booking.replacesId));
+  rememberBooking(booking);
+  void refreshResources(BOOKING_CHANGES);
 }
 
-export function useCancelBooking(
-  id: string,
-): UseMutationResult<Booking, Error, void> {
-  return useMutation({
-    mutationFn: () =>
-      api("POST /bookings/:id/cancel", { params: { id }, body: {} }),
-    onSuccess: storeBooking,
-    onSettled: () => refreshBooking(id),
-  });
-}
+type WithId<Body> = { id: string } & Body;
+type Cancel = WithId<RouteInput<"POST /bookings/:id/cancel">["body"]>;
+type Move = WithId<RouteInput<"POST /bookings/:id/reschedule">["body"]>;
+type Rating = WithId<RouteInput<"POST /bookings/:id/rating">["body"]>;
 
-/** The reply is the replacement. */
-export function useMoveBooking(
-  id: string,
-): UseMutationResult<Booking, Error, JobTime> {
-  return useMutation({
-    mutationFn: (time: JobTime) =>
-      api("POST /bookings/:id/reschedule", {
-        params: { id },
-        body: { scheduledFor: jobTimeText(time) },
-      }),
-    onSuccess: storeBooking,
-    onError: () => refreshBooking(id),
-  });
-}
+const cancelBooking = defineWrite({
+  send: ({ id, ...body }: Cancel, client) =>
+    client("POST /bookings/:id/cancel", { params: { id }, body }),
+  landed: async ({ id }) => {
+    const booking = await fetchBooking(id);
+    return booking.status === "cancelled" && !booking.replacedById && booking;
+  },
+  changes: BOOKING_CHANGES,
+  onDone: rememberBooking,
+});
+
+const moveBooking = defineWrite({
+  send: ({ id, ...body }: Move, client) =>
+    client("POST /bookings/:id/reschedule", { params: { id }, body }),
+  landed: async ({ id, ...wanted }) => {
+    const { liveId } = await fetchBooking(id);
+    const live = liveId ? await fetchBooking(liveId) : undefined;
+    return live !== undefined && jobTimeIn(live) === jobTimeIn(wanted) && live;
+  },
+  changes: BOOKING_CHANGES,
+  onDone: rememberBooking,
+});
+
+const rateBooking = defineWrite({
+  send: async ({ id, ...body }: Rating, client) => {
+    await client("POST /bookings/:id/rating", { params: { id }, body });
+  },
+  landed: async ({ id }) =>
+    (await fetchBooking(id)).rating ? undefined : false,
+  changes: ["bookings", "notices"],
+});
+
+export const useCancelBooking = (): WriteState<Cancel, Booking> =>
+  useWrite(cancelBooking);
+
+/** The reply is the live booking. */
+export const useMoveBooking = (): WriteState<Move, Booking> =>
+  useWrite(moveBooking);
+
+export const useRateBooking = (): WriteState<Rating, void> =>
+  useWrite(rateBooking);

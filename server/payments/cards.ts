@@ -7,6 +7,7 @@ import { isOpenAt } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
 import { Failure, found, invalidField } from "../failure";
+import type { GatewayCard } from "./gateway";
 
 export type CardRow = typeof cards.$inferSelect;
 
@@ -48,19 +49,31 @@ export async function requireCardSetup(
     throw new Failure("not_found");
 }
 
-/** Uses up the sheet session. */
-export async function insertCard(
+const isSameCard = (saved: CardRow, entered: GatewayCard): boolean =>
+  saved.fingerprint === null
+    ? saved.brand === entered.brand && saved.last4 === entered.last4
+    : saved.fingerprint === entered.fingerprint;
+
+/** Uses up the sheet session. A card that is saved already keeps its id and takes the new token, which may bring a new expiry. */
+export async function keepCard(
   tx: Tx,
   setupId: string,
-  card: Omit<CardRow, "id" | "position">,
+  userId: string,
+  entered: GatewayCard,
 ): Promise<SavedCard> {
   const [setup] = await tx.db
     .delete(cardSetups)
-    .where(isOpenSetup(setupId, card.userId, tx.now()))
+    .where(isOpenSetup(setupId, userId, tx.now()))
     .returning();
   found(setup);
-  const row = { ...card, id: randomUUID() };
-  await tx.db.insert(cards).values(row);
+  const { token: gatewayToken, ...details } = entered;
+  const saved = await listCards(tx.db, userId);
+  const id = saved.find((row) => isSameCard(row, entered))?.id ?? randomUUID();
+  const row = { ...details, gatewayToken, userId, id };
+  await tx.db
+    .insert(cards)
+    .values(row)
+    .onConflictDoUpdate({ target: cards.id, set: row });
   return presentCard(row);
 }
 

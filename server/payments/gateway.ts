@@ -9,6 +9,15 @@ export type HoldRequest = {
   currency: string;
 };
 
+/** All that we may keep of a payment card. */
+export type GatewayCard = {
+  token: string;
+  brand: string;
+  last4: string;
+  /** The same whenever one number is saved, and no way back to that number. */
+  fingerprint: string;
+};
+
 /**
  * A card processor. Every call about a hold names it by our key and is safe to repeat. A refusal is
  * final: no call with that key has succeeded or will. Anything less certain must throw, which means
@@ -16,22 +25,24 @@ export type HoldRequest = {
  */
 export type CardGateway = {
   mode: "off" | "test" | "live";
-  saveCard(
-    entry: CardEntry,
-  ): Promise<{ token: string; brand: string; last4: string }>;
+  /** Refuses a card by throwing a `Failure` that names the field. */
+  saveCard(entry: CardEntry): Promise<GatewayCard>;
   authorize(request: HoldRequest): Promise<{ lapsesAt: number } | "declined">;
   capture(key: string): Promise<"captured" | "refused">;
   /** Also for a key that was never authorised, which it must then refuse to authorise. */
   release(key: string): Promise<void>;
 };
 
-/** Stands in when none is configured, for holds that were taken while one was. */
+const noGateway = (): Promise<never> =>
+  Promise.reject(new Failure("cards_unavailable"));
+
+/** Stands in when none is configured. It gives no answer, so holds wait for a gateway and none is declined. */
 export const absentGateway: CardGateway = {
   mode: "off",
-  saveCard: () => Promise.reject(new Failure("cards_unavailable")),
-  authorize: async () => "declined",
-  capture: async () => "refused",
-  release: async () => {},
+  saveCard: noGateway,
+  authorize: noGateway,
+  capture: noGateway,
+  release: noGateway,
 };
 
 export function requireCardPayments(gateway: CardGateway): void {

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { and, eq, gt, or } from "drizzle-orm";
 import { localGatewayHolds as ledger } from "@/drizzle/schema";
 import { DAY } from "@/shared/durations";
@@ -18,7 +19,12 @@ const BRANDS: [RegExp, string][] = [
   [/^6(011|5)/, "Discover"],
 ];
 
-/** Test payments: it collects no money, and keeps of a card only whether it declines. */
+/** Twelve bits tell one person's cards apart, and are too few to give away a real number typed by mistake. */
+const fingerprintOf = (number: string): string =>
+  number.slice(-4) +
+  createHash("sha256").update(number).digest("hex").slice(0, 3);
+
+/** Test payments: it collects no money, and keeps no card's number. */
 export function createLocalGateway(db: Db, clock: Clock): CardGateway {
   return {
     mode: "test",
@@ -35,6 +41,7 @@ export function createLocalGateway(db: Db, clock: Clock): CardGateway {
           number === DECLINING_TEST_CARD ? DECLINING_TOKEN : APPROVING_TOKEN,
         brand: BRANDS.find(([prefix]) => prefix.test(number))?.[1] ?? "Card",
         last4: number.slice(-4),
+        fingerprint: fingerprintOf(number),
       };
     },
 
@@ -56,7 +63,7 @@ export function createLocalGateway(db: Db, clock: Clock): CardGateway {
     },
 
     async capture(key) {
-      const standing = and(
+      const stillHeld = and(
         eq(ledger.state, "held"),
         gt(ledger.lapsesAt, clock.now()),
       );
@@ -64,7 +71,7 @@ export function createLocalGateway(db: Db, clock: Clock): CardGateway {
         .update(ledger)
         .set({ state: "captured" })
         .where(
-          and(eq(ledger.key, key), or(standing, eq(ledger.state, "captured"))),
+          and(eq(ledger.key, key), or(stillHeld, eq(ledger.state, "captured"))),
         )
         .returning();
       return captured.length > 0 ? "captured" : "refused";

@@ -3,7 +3,7 @@ import { lockUser } from "../accounts/users";
 import { Failure } from "../failure";
 import {
   deleteCard,
-  insertCard,
+  keepCard,
   openCardSetup,
   requireCardSetup,
 } from "../payments/cards";
@@ -26,23 +26,18 @@ export async function addCard(
 ): Promise<SavedCard> {
   requireCardPayments(gateway);
   await requireCardSetup(db, setupId, userId, clock.now());
-  const { token, brand, last4 } = await askGateway(() =>
-    gateway.saveCard(entry),
-  ).catch((error: unknown) => {
-    if (error instanceof Failure) throw error;
-    // Without the error, which may quote the card's number.
-    logger.warn("The card gateway did not save a card");
-    throw new Failure("unavailable");
-  });
+  const entered = await askGateway(() => gateway.saveCard(entry)).catch(
+    (error: unknown) => {
+      if (error instanceof Failure) throw error;
+      // Without the error, which may quote the card's number.
+      logger.warn("The card gateway did not save a card");
+      throw new Failure("unavailable");
+    },
+  );
   return transact(async (tx) => {
     // So that a card cannot outlive the deletion that it raced.
     await lockUser(tx, userId);
-    return insertCard(tx, setupId, {
-      userId,
-      gatewayToken: token,
-      brand,
-      last4,
-    });
+    return keepCard(tx, setupId, userId, entered);
   });
 }
 

@@ -35,7 +35,12 @@ export function createScriptedGateway(clock: Clock) {
     saveCard: ({ number }) =>
       perform(
         "saveCard",
-        () => ({ token: "card-token", brand: "Visa", last4: number.slice(-4) }),
+        () => ({
+          token: "card-token",
+          brand: "Visa",
+          last4: number.slice(-4),
+          fingerprint: number.slice(-4),
+        }),
         number,
       ),
     authorize: ({ key, amountMinor }) =>

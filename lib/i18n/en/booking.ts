@@ -1,9 +1,9 @@
 export const booking = {
   lasts: "About %{duration}",
   confirm: "Confirm",
-  noReply: "The server didn't answer. Try again: you won't be booked twice.",
+  noReply:
+    "No answer yet, so this may be booked. We keep checking, and if you confirm again you won't be booked twice.",
   wentThrough: "Your earlier try went through",
-  wentThroughHint: "Confirm here only if you want a second booking.",
   searchAtOnce: "We start looking as soon as you confirm",
   searchLater: "Search starts: %{time}",
   freeToCancel: "Cancelling is free until the provider arrives.",
@@ -14,7 +14,7 @@ export const booking = {
     note: "Shorten the note",
     coupon: "Apply the coupon",
     badCoupon: "Continue without the coupon",
-    price: "Try again",
+    retry: "Try again",
   },
   when: {
     title: "When",
@@ -26,7 +26,7 @@ export const booking = {
       "Add the address first, since times are those at the address.",
     day: "Day",
     time: "Time",
-    earliest: "Earliest: %{time}",
+    earliest: "Earliest free: %{time}",
     other: "Another time",
     useTime: "Use this time",
     useNearest: "Use %{time}",
@@ -42,12 +42,18 @@ export const booking = {
       "%{time} happens twice that day, because the clocks go back. Which do you mean?",
     zoneChanged:
       "This address is in another time zone. We kept %{time}, as the time there.",
+    passed:
+      "The day you chose has passed. Choose a time at least 1 hour ahead.",
   },
   coverage: {
     free: "Providers are free near this address.",
-    covered: "Providers cover this address.",
-    busy: "Nobody nearby is free right now. We can look for 10 minutes, or you can schedule.",
-    none: "No provider covers this address yet. You can book, but we may find nobody.",
+    busy: "You can still ask for Now, and we'll search for 10 minutes.",
+    none: "No provider covers this address yet. You can ask anyway, but we may find nobody.",
+    nobodyNow: "Nobody is free right now",
+    nothingFree:
+      "Nobody is free in the next 30 days. You can still ask for a time.",
+    closed: "We're closed for now.",
+    closedUntil: "We're closed until %{time}.",
   },
   note: {
     label: "What's the problem? (optional)",
@@ -64,6 +70,8 @@ export const booking = {
     apply: "Apply",
     remove: "Remove",
     applied: "Coupon applied.",
+    minimum: "Minimum not met: this coupon is for orders of %{amount} or more.",
+    startsAt: "This coupon isn't valid yet. It starts on %{time}.",
   },
   price: {
     coupon: "Coupon %{code}",
@@ -73,8 +81,58 @@ export const booking = {
   move: {
     newTime: "New time",
     confirm: "Confirm new time",
-    keeps: "Your address, note and price stay the same.",
+    keeps: "The address, note and price stay the same.",
     losesProvider:
       "The price stays the same. We search again, so you may get another provider.",
+    releasesProvider:
+      "The price stays the same. The provider is released, and the search starts again.",
+    unchanged: "Already booked for this time",
+    movedAlready: "This booking has been moved",
+  },
+  askAnyway: "Ask anyway",
+  doubt: {
+    unanswered: "%{service}: no answer yet",
+    unansweredHint:
+      "Your booking may have gone through. We keep checking, so don't book it again elsewhere.",
+    notBooked: "%{service}: not booked",
+    notBookedHint:
+      "Your earlier try didn't go through. Confirm again if you still want it.",
+    booked: "%{service}: your booking went through",
+    recovered: "It was booked once, so there is no need to confirm again.",
+    editsLost:
+      "The changes you made afterwards were not applied. Check the booking's time and details.",
+    openForm: "Open the form",
+    dismiss: "Dismiss",
+  },
+  twin: {
+    title: "Book this a second time?",
+    message:
+      "Booking %{reference} is already for this service, address and time.",
+    confirm: "Book another",
+    cancel: "Don't book",
+  },
+  day: {
+    free: "Free times",
+    full: "Nobody free",
+    closed: "Closed",
+    fullHint: "Nobody is free on this day. You can still ask for a time.",
+    closedHint: "We're closed on this day.",
+    overHint: "There are no times left today.",
+    nextFree: "Next free: %{time}",
+  },
+  notFree: {
+    label: "Not free",
+    show: "Show times that aren't free",
+    taken: "Nobody is free at that time",
+    closed: "That is outside our hours",
+    uncovered: "Nobody covers this address",
+    refused: "That time is no longer free",
+    orNearest: "Take one of the nearest free times, or ask anyway.",
+    ask: "You can ask anyway, but we may find nobody.",
+  },
+  outlook: {
+    free: "Reserved as soon as you confirm",
+    waiting: "Goes on the waiting list",
+    unchecked: "Booked only if someone is free then",
   },
 } as const;

@@ -21,4 +21,5 @@ export const payments = {
   noneHint: "Add one to pay in the app. You can always pay in cash.",
   cashOnly: "Cash only",
   cashHint: "Cards aren't taken here. Pay the provider when the job is done.",
+  alreadySaved: "That card is already saved",
 } as const;

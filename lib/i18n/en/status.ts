@@ -5,8 +5,7 @@ export const status = {
   reason: "Reason",
   reasonGiven: "Reason: %{reason}",
   unrated: "New",
-  carriedOver:
-    "This booking takes over, with the same address, note and price.",
+  carriedOver: "Your address, note and price stay the same.",
   waiting: {
     title: "Requested for %{time}",
     next: "No provider yet. We start looking %{time}.",
@@ -45,23 +44,32 @@ export const status = {
   late: {
     title: "%{name} is running late",
     next: "Call them, or we can look for someone else now at the same price.",
+    expected: "They now expect to arrive %{time}.",
+    badge: "Expected %{time}",
   },
   ended: {
     customer: "You cancelled this booking",
     provider: "Your provider cancelled",
     operator: "Our team cancelled this booking",
     rescheduled: "You moved your booking",
-    provider_dropped: "Your provider can no longer come",
+    provider_dropped: "Your earlier provider can no longer come",
     payment_failed: "Cancelled: your card was declined",
     free: "You haven't been charged, and you can book again.",
     replaced: "A new booking took its place, at the same price.",
     late: "You asked for another provider",
+    moved: "Our team moved your booking",
+    reassigned: "Our team changed your provider",
+    provider_withdrawn: "Your earlier provider is no longer available",
+    provider_off: "Your earlier provider is off that day",
   },
   trip: {
     eta: "About %{duration} away",
     stale: "Last update %{seconds} s ago",
     waiting: "Waiting for their position…",
     notStarted: "You'll see them here once they set off.",
+    roughEta: "Very roughly %{duration} away",
+    staleFor: "Last update %{duration} ago",
+    lost: "Their position has stopped updating, so we can't say when they'll arrive. Call to ask.",
   },
   payment: {
     pending: "Due when the job is done",
@@ -71,6 +79,7 @@ export const status = {
     released: "Not charged",
     unpaid: "Unpaid: the card could not be charged",
     nothing: "Nothing to pay",
+    unpaidCash: "Unpaid: no cash was received",
   },
   action: {
     reschedule: "Reschedule",
@@ -78,11 +87,36 @@ export const status = {
     again: "Book again",
     rate: "Rate this job",
     open: "View booking",
-    openNew: "View the new booking",
   },
   cancel: {
     title: "Cancel this booking?",
     confirm: "Cancel booking",
     keep: "Keep booking",
+    tooLate:
+      "Not cancelled: the provider had already arrived. Ask them, or our team, to cancel it.",
+  },
+  reference: "Reference %{reference}",
+  otherTimes: "Or move to a free time",
+  reserved: {
+    badge: "Reserved",
+    title: "Your time is reserved",
+    next: "We settle who is coming from %{time}, and will tell you.",
+    asking: "We're asking providers now, and will tell you who is coming.",
+    unanswered: "No provider has accepted yet. We keep asking until your time.",
+  },
+  waitingList: {
+    badge: "Waiting list",
+    title: "On the waiting list",
+    next: "Nobody is free then, so we can't promise this time. We'll tell you if that changes.",
+  },
+  history: {
+    asked: {
+      one: "Asked %{count} provider",
+      other: "Asked %{count} providers",
+    },
+    runningLate: "Running late, expected %{time}",
+    reserved: "Time reserved",
+    reservation_lost: "Put on the waiting list",
+    corrected: "Details corrected",
   },
 } as const;

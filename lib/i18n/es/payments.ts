@@ -22,4 +22,5 @@ export const payments: Area<"payments"> = {
   noneHint: "Añade una para pagar en la app. Siempre puedes pagar en efectivo.",
   cashOnly: "Solo efectivo",
   cashHint: "Aquí no se aceptan tarjetas. Paga al profesional al terminar.",
+  alreadySaved: "Esa tarjeta ya está guardada",
 };

@@ -7,8 +7,7 @@ export const status: Area<"status"> = {
   reason: "Motivo",
   reasonGiven: "Motivo: %{reason}",
   unrated: "Nuevo",
-  carriedOver:
-    "Esta reserva la sustituye, con la misma dirección, nota y precio.",
+  carriedOver: "La dirección, la nota y el precio no cambian.",
   waiting: {
     title: "Solicitado: %{time}",
     next: "Aún sin profesional. Inicio de la búsqueda: %{time}.",
@@ -47,23 +46,32 @@ export const status: Area<"status"> = {
   late: {
     title: "%{name} se retrasa",
     next: "Llámale, o buscamos a otra persona ahora por el mismo precio.",
+    expected: "Nueva llegada prevista: %{time}.",
+    badge: "Llegada: %{time}",
   },
   ended: {
     customer: "Cancelaste esta reserva",
     provider: "El profesional canceló",
     operator: "Nuestro equipo canceló la reserva",
     rescheduled: "Cambiaste tu reserva",
-    provider_dropped: "El profesional ya no puede ir",
+    provider_dropped: "Tu anterior profesional ya no puede ir",
     payment_failed: "Cancelada: tarjeta rechazada",
     free: "No se te ha cobrado y puedes volver a reservar.",
     replaced: "Una nueva reserva la sustituye, al mismo precio.",
     late: "Pediste otro profesional",
+    moved: "Nuestro equipo cambió tu reserva",
+    reassigned: "Nuestro equipo cambió a tu profesional",
+    provider_withdrawn: "Tu anterior profesional ya no está disponible",
+    provider_off: "Tu anterior profesional no trabaja ese día",
   },
   trip: {
     eta: "A unos %{duration}",
     stale: "Última actualización hace %{seconds} s",
     waiting: "Esperando su posición…",
     notStarted: "Le verás aquí cuando salga.",
+    roughEta: "A unos %{duration}, muy aproximado",
+    staleFor: "Última actualización hace %{duration}",
+    lost: "Su posición ya no se actualiza y no sabemos cuándo llegará. Llámale para preguntar.",
   },
   payment: {
     pending: "Se paga al terminar",
@@ -73,6 +81,7 @@ export const status: Area<"status"> = {
     released: "Sin cobro",
     unpaid: "Sin pagar: no se pudo cobrar la tarjeta",
     nothing: "Nada que pagar",
+    unpaidCash: "Sin pagar: no se recibió el efectivo",
   },
   action: {
     reschedule: "Cambiar hora",
@@ -80,11 +89,37 @@ export const status: Area<"status"> = {
     again: "Reservar de nuevo",
     rate: "Valorar",
     open: "Ver la reserva",
-    openNew: "Ver la nueva reserva",
   },
   cancel: {
     title: "¿Cancelar esta reserva?",
     confirm: "Cancelar reserva",
     keep: "Mantener reserva",
+    tooLate:
+      "No se canceló: el profesional ya había llegado. Pídele a él o a nuestro equipo que la cancele.",
+  },
+  reference: "Referencia %{reference}",
+  otherTimes: "O cambia a una hora libre",
+  reserved: {
+    badge: "Reservada",
+    title: "Tu hora está reservada",
+    next: "Te diremos quién irá. Empezamos a asignarlo: %{time}.",
+    asking: "Estamos preguntando a los profesionales y te diremos quién irá.",
+    unanswered:
+      "Aún no ha aceptado nadie. Seguiremos preguntando hasta tu cita.",
+  },
+  waitingList: {
+    badge: "Lista de espera",
+    title: "En lista de espera",
+    next: "No hay nadie libre a esa hora, así que no podemos garantizarla. Te avisaremos si cambia.",
+  },
+  history: {
+    asked: {
+      one: "%{count} profesional consultado",
+      other: "%{count} profesionales consultados",
+    },
+    runningLate: "Con retraso; llegada: %{time}",
+    reserved: "Hora reservada",
+    reservation_lost: "Pasó a la lista de espera",
+    corrected: "Datos corregidos",
   },
 };

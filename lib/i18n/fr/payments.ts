@@ -25,4 +25,5 @@ export const payments: Area<"payments"> = {
     "Ajoutez-en une pour payer dans l'app. Les espèces restent possibles.",
   cashOnly: "Espèces uniquement",
   cashHint: "Les cartes ne sont pas acceptées. Payez le prestataire à la fin.",
+  alreadySaved: "Cette carte est déjà enregistrée",
 };
