@@ -1,5 +1,11 @@
 import { expect, onTestFinished, test } from "vitest";
+import { absentGateway } from "@/server/payments/gateway";
+import {
+  createLocalGateway,
+  DECLINING_TEST_CARD,
+} from "@/server/payments/local-gateway";
 import { DAY, HOUR, toIso } from "@/shared/durations";
+import { describeCardGateway } from "../support/card-gateway-contract";
 import { refusalOf, setUpFirm } from "../support/people";
 import { firm, server, shareFirm } from "../support/shared-server";
 import { startTestServer } from "../support/test-server";
@@ -10,6 +16,7 @@ shareFirm();
 
 const BY_CARD = { paymentMethod: "card" };
 const DECLINING = "4000 0000 0000 0002";
+const MASTERCARD = "5555555555554444";
 const ENTRY = {
   number: "4242424242424242",
   expMonth: 12,
@@ -116,9 +123,27 @@ test("a sheet survives a mistake, saves one card, and lasts an hour", async () =
   });
 });
 
+test("the same card twice is one card, also one saved before cards had fingerprints", async () => {
+  const customer = await firm.addCustomer();
+  const [first, second] = await Promise.all([
+    customer.addCard(),
+    customer.addCard(),
+  ]);
+  expect(second).toEqual(first);
+  await server.query("update cards set fingerprint = null where id = $1", [
+    first.id,
+  ]);
+  expect(await customer.addCard()).toEqual(first);
+  const sameEnding = await customer.addCard("4000000000004242");
+  expect(await cardsOf(customer)).toEqual([sameEnding, first]);
+});
+
 test("a card cannot be deleted while it pays for an open booking or its replacement", async () => {
   const { customer, book } = await openTrade(firm);
-  const [spare, card] = [await customer.addCard(), await customer.addCard()];
+  const [spare, card] = [
+    await customer.addCard(MASTERCARD),
+    await customer.addCard(),
+  ];
   const { id } = await book(BY_CARD);
   await removeCard(customer, spare);
   await customer.reschedule(id, toIso(server.clock.now() + 2 * HOUR));
@@ -141,6 +166,26 @@ test("a local hold lapses after 7 days, which leaves a job that dragged on unpai
     paymentStatus: "unpaid",
   });
 });
+
+describeCardGateway("the local gateway", {
+  connect: () => createLocalGateway(server.runtime.db, server.clock),
+  now: () => server.clock.now(),
+  travelTo: (instant) => server.clock.set(instant),
+  numbers: {
+    approving: ENTRY.number,
+    alsoApproving: MASTERCARD,
+    declining: DECLINING_TEST_CARD,
+  },
+});
+
+test.each(["authorize", "capture", "release"])(
+  "with no gateway, %s gets no answer rather than a refusal",
+  async (call) => {
+    await expect(absentGateway[call]()).rejects.toMatchObject({
+      code: "cards_unavailable",
+    });
+  },
+);
 
 test("without a gateway there is cash alone", async () => {
   const cashOnly = await startTestServer({ cardGateway: undefined });

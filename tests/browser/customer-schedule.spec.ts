@@ -23,6 +23,7 @@ test("acceptance check 6: 30 minutes ahead is refused, as is 31 days, each with 
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const { page, customer } = await openForm(firm, openApp);
   await radio(page, /Schedule/).click();
   for (const [day, limit, nearest] of [
@@ -45,6 +46,7 @@ test("a slot that goes stale drops away, and Confirm offers Now", async ({
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const { page, customer } = await openForm(firm, openApp);
   await pickSlot(page, /10 January/, "13:30");
   await server.advance(35 * MINUTE);
@@ -59,12 +61,14 @@ test("a phone in London books for Delhi, keeping the clock time", async ({
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const { page, customer } = await openForm(firm, openApp);
   await pickSlot(page, /12 January/, "10:00");
   await visible(page, "job-address").click();
   await pickTown(page, "New Delhi");
   await button(page, "Use this address").click();
   await expect(shown(page, "another time zone. We kept 10:00")).toBeVisible();
+  await expect(shown(page, "Nobody covers this address")).toBeVisible();
   await confirm(page);
   await expect(lead(page).getByRole("heading")).toHaveText(/12 Jan at 10:00$/);
   await expect(
@@ -79,6 +83,7 @@ test("a phone clock 10 minutes fast changes no slot or countdown", async ({
   openApp,
 }) => {
   await server.travelTo(TEST_START + 21 * MINUTE);
+  await firm.addProvider();
   const { page } = await openForm(firm, openApp, {
     prepare: (page) => page.clock.install({ time: TEST_START + 31 * MINUTE }),
   });
@@ -94,6 +99,7 @@ test.describe("when New York's clocks go forward", () => {
     firm,
     openApp,
   }) => {
+    await firm.addProvider({ at: NEW_YORK });
     const { page, customer } = await openForm(firm, openApp, IN_NEW_YORK);
     await pickSlot(page, /14 March/, "09:00");
     await typeTime(page, "2027-03-14", "02:30");
@@ -110,6 +116,7 @@ test.describe("when New York's clocks go forward", () => {
 test.describe("when New York's clocks go back", () => {
   test.use({ startAt: "2027-10-20T12:00:00Z" });
   test("01:30 is shown twice, told apart", async ({ firm, openApp }) => {
+    await firm.addProvider({ at: NEW_YORK });
     const { page, customer } = await openForm(firm, openApp, IN_NEW_YORK);
     await pickSlot(page, / 7 November/, "09:00");
     await button(page, "Show night times").click();
@@ -124,6 +131,7 @@ test("a reschedule opens the replacement, and Back leads Home", async ({
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const as = await firm.addCustomer();
   const { id } = await as.book({ scheduledFor: "2027-01-13T09:00:00Z" });
   const page = await openApp({ as, at: LONDON, path: `/bookings/${id}` });
@@ -141,6 +149,7 @@ test("Schedule brings every day into view, a day its slots, and Earliest takes t
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const { page, customer } = await openForm(firm, openApp);
   await radio(page, /Schedule/).click();
   await expect(radio(page, / 9 February/)).toBeInViewport({ ratio: 1 });

@@ -37,7 +37,7 @@ test("acceptance check 4: a provider accepts a cash booking, and the customer se
   await button(van, /^Accept/).click();
   await expect(visible(page, "assigned-provider")).toContainText(provider.name);
   await expect(visible(page, "assigned-provider")).toContainText(
-    provider.phone,
+    provider.phone.replace(/^(\+44)(\d{4})/, "$1 $2 "),
   );
   await expect(button(page, "Call")).toBeVisible();
 });
@@ -61,6 +61,9 @@ test("acceptance check 5: the marker follows the provider, and says when it is o
   await van.close();
   await server.advance(31 * SECOND);
   await expect(shown(page, /Last update \d+ s ago/)).toBeVisible();
+  await server.advance(3 * MINUTE);
+  await expect(shown(page, /Last update \d+ min ago/)).toBeVisible();
+  await expect(visible(page, "eta")).toBeHidden();
 });
 
 test("acceptance check 10: a booking can be cancelled on the way, but not after arrival", async ({
@@ -131,7 +134,7 @@ test("five taps book three days ahead; it is offered at 24 hours, completed, and
   await expect(button(page, "Rate this job")).toBeVisible();
 });
 
-test("when the provider drops out, the screen follows to the replacement and says why", async ({
+test("a dropped job says why, and stays one booking: one reference, one history, one row and one link", async ({
   firm,
   openApp,
 }) => {
@@ -146,16 +149,85 @@ test("when the provider drops out, the screen follows to the replacement and say
   await expect(page).toHaveURL(
     new RegExp((await customer.read(id)).replacedById),
   );
+
+  const { reference, liveId } = await customer.read(id);
+  const moved = await customer.reschedule(liveId, "2027-01-20T09:00Z");
+  await page.goto(`/app/bookings/${id}`);
+  await expect(page).toHaveURL(new RegExp(moved.id));
+  await expect(shown(page, `Reference ${reference}`)).toBeVisible();
+  await expect(visible(page, "timeline")).toContainText(
+    /Asked 1 provider.*Accepted.*can no longer come.*You moved your booking.*Requested for .*20 Jan/,
+  );
+
+  await customer.cancel(moved.id);
+  await page.goto("/app/bookings");
+  await radio(page, /Past/).click();
+  await expect(visible(page, "booking-card")).toHaveText([/20 Jan at 09:00/]);
+  await expect(shown(page, /^Today$/), "the day that it ended").toBeVisible();
 });
 
-test("a late booking offers someone else", async ({
+test("Cancel that loses to Arrived says so", async ({ firm, openApp }) => {
+  const { provider, id, page } = await watchJob(firm, openApp, "en_route");
+  await button(page, "Cancel").click();
+  await provider.progress(id, "arrived");
+  await button(page, "Cancel booking").click();
+  await expect(page.getByRole("alert")).toContainText(
+    "Not cancelled: the provider had already arrived",
+  );
+});
+
+test("with no signal after a restart, an open booking keeps its Call and unread mark, and Past has what just ended", async ({
+  firm,
+  openApp,
+}) => {
+  const { provider, customer, id, page } = await watchJob(
+    firm,
+    openApp,
+    "accepted",
+  );
+  await customer.cancel((await customer.book({ note: "Ended since" })).id);
+  await provider.call("POST /bookings/:id/messages", {
+    params: { id },
+    body: { text: "Which door?" },
+  });
+  await expect(button(page, /^Chat, 1 unread/)).toBeVisible();
+  await page.waitForFunction(() => {
+    const stored = Object.values(localStorage).join();
+    return (
+      stored.includes("Ended since") && stored.includes('"unreadMessages":1')
+    );
+  });
+
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app"),
+    (route) => route.abort(),
+  );
+  await page.goto("/app/bookings");
+  await visible(page, "booking-card").filter({ hasText: "1 unread" }).click();
+  await expect(button(page, "Call")).toBeVisible();
+  await button(page, "Back").click();
+  await radio(page, /Past/).click();
+  await expect(visible(page, "booking-card")).toContainText("Cancelled");
+});
+
+test("Now to Now keeps an on-time provider; a late one can be replaced, and can give a new time", async ({
   server,
   firm,
   openApp,
 }) => {
-  const { page } = await watchJob(firm, openApp, "accepted");
-  await server.advance(16 * MINUTE);
-  await expect(lead(page)).toContainText("running late");
+  const { provider, id, page } = await watchJob(firm, openApp, "accepted");
+  await button(page, "Reschedule").click();
+  await radio(page, /Nearest free/).click();
+  await expect(button(page, "Already booked for this time")).toBeDisabled();
+  await button(page, "Back").click();
+
+  await provider.call("POST /bookings/:id/running-late", {
+    params: { id },
+    body: { expectedAt: "2027-01-10T12:40Z" },
+  });
+  await expect(lead(page)).toContainText("expect to arrive today at 12:40");
+  await server.advance(60 * MINUTE);
+  await expect(lead(page)).toContainText(/running late\s*Call them/);
   await button(page, "Find someone else").click();
   await expect(lead(page)).toContainText("Finding your provider");
   await expect(shown(page, "You asked for another provider")).toBeVisible();

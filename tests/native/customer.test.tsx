@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { draftOf, editDraft, BLANK_DRAFT } from "@/lib/booking/drafts";
+import {
+  BLANK_DRAFT,
+  confirmOf,
+  dispatchConfirm,
+  draftOf,
+  editDraft,
+  restoreBookingDrafts,
+} from "@/lib/booking/drafts";
 import { clearPersonalData } from "@/lib/session/personal-data";
 import { SECOND, toIso } from "@/shared/durations";
 import { server, socket } from "./support/fake-server";
@@ -18,7 +25,10 @@ beforeEach(() => {
   ])
     server.on(route, () => ({ items: [] }));
   server.on("POST /bookings/quote", () => ({ ...booking, coverage: "free" }));
-  server.on("GET /schedule", () => ({
+  server.on("GET /slots", () => ({
+    items: [{ at: "2027-01-12T04:30:00Z", free: true }],
+    covered: true,
+    closed: false,
     timeZone: "Asia/Kolkata",
     offsets: [{ from: toIso(0), minutes: 330 }],
   }));
@@ -49,6 +59,7 @@ it("books the time picked on the phone's own picker, as the time at the address"
     {
       body: {
         scheduledFor: "2027-01-12T04:40:00.000Z",
+        onlyIfFree: true,
         expectedTotalMinor: 5000,
       },
     },
@@ -62,15 +73,19 @@ it("follows a trip from the socket's events, and opens Rate when the job is done
   const [{ id: bookingId, address }] = server.bookings;
   await openApp("customer");
   await tap(/On the way/);
-  await act(async () =>
-    socket.emit({
-      type: "location.ping",
-      bookingId,
-      lat: address.lat + 0.02,
-      lng: address.lng,
-      at: toIso(server.now()),
-    }),
-  );
+  // The second is what a phone reports before it has a fix.
+  for (const point of [
+    { lat: address.lat + 0.02, lng: address.lng },
+    { lat: 0, lng: 0 },
+  ])
+    await act(async () =>
+      socket.emit({
+        type: "location.ping",
+        bookingId,
+        ...point,
+        at: toIso(server.now()),
+      }),
+    );
   expect(screen.getByText("About 5 min away")).toBeOnTheScreen();
   await pass(29 * SECOND);
   expect(screen.queryByText(/Last update/)).toBeNull();
@@ -88,9 +103,17 @@ it("follows a trip from the socket's events, and opens Rate when the job is done
 });
 
 it("forgets the draft and its key when the session ends", async () => {
-  editDraft(PLUMBER.id, { note: "Side door", key: "sent" });
+  await restoreBookingDrafts();
+  editDraft(PLUMBER.id, { note: "Side door" });
+  dispatchConfirm(PLUMBER.id, {
+    type: "sent",
+    freshKey: "key",
+    request: {},
+    at: 0,
+  });
   await clearPersonalData();
   expect(draftOf(PLUMBER.id)).toEqual(BLANK_DRAFT);
+  expect(confirmOf(PLUMBER.id)).toEqual({ phase: "idle" });
 });
 
 it("says when a card's failure cancelled a booking, and books it again from the same details", async () => {

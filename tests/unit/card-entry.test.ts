@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { parseExpiry } from "@/lib/payments/card-expiry";
+import { hasRightCheckDigit } from "@/lib/payments/check-digit";
 
 test.each([
   "04/29",
@@ -27,3 +28,23 @@ test.each(["", "13/29", "00/29", "04", "04/2", "29/04", "04/1999", "April"])(
     expect(parseExpiry(typed)).toBeUndefined();
   },
 );
+
+test.each(["4242-4242 4242 4242", "4000000000000002", "٣٧٨٢٨٢٢٤٦٣١٠٠٠٥"])(
+  "%s has the right check digit",
+  (typed) => {
+    expect(hasRightCheckDigit(typed)).toBe(true);
+  },
+);
+
+test("any one wrong digit is caught", () => {
+  const number = "5555555555554444";
+  const passing = Array.from(number)
+    .flatMap((_, place) =>
+      Array.from(
+        "0123456789",
+        (digit) => number.slice(0, place) + digit + number.slice(place + 1),
+      ),
+    )
+    .filter(hasRightCheckDigit);
+  expect(new Set(passing)).toEqual(new Set([number]));
+});
