@@ -88,3 +88,5 @@ export function draftAgain(booking: Booking, when?: When): void {
       !couponText.trim() && { couponText: coupon, couponApplied: true }),
   });
 }
+
+void restoreBookingDrafts(); // PENDING

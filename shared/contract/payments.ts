@@ -2,6 +2,7 @@ import * as z from "zod";
 import { toPlainText } from "../digits";
 import { bookingSchema } from "./bookings";
 import { idField, idParams, listOf, pageQuery } from "./fields";
+import { settlementSchema } from "./operator-bookings";
 import type { RouteTable } from "./route";
 
 const savedCardSchema = z
@@ -33,7 +34,8 @@ export const paymentRoutes = {
     reply: z.object({ id: idField }),
   },
   "POST /payments/setup/:id": {
-    summary: "The local gateway's sheet: save a test card",
+    summary:
+      "The local gateway's sheet: save a test card. One that is saved already is given again",
     access: ["customer"],
     params: idParams,
     body: cardEntrySchema,
@@ -50,7 +52,8 @@ export const paymentRoutes = {
     params: idParams,
   },
   "GET /operator/unpaid": {
-    summary: "Completed jobs whose charge the card gateway refused",
+    summary:
+      "Completed jobs whose card could not be charged, or whose cash was not handed over",
     access: ["operator"],
     query: pageQuery,
     reply: listOf(bookingSchema),
@@ -59,5 +62,6 @@ export const paymentRoutes = {
     summary: "Record that an unpaid job was paid another way",
     access: ["operator"],
     params: idParams,
+    body: settlementSchema,
   },
 } as const satisfies RouteTable;

@@ -6,7 +6,7 @@ import {
   beginAddingCard,
   removeCard,
 } from "../../workflows/saved-cards";
-import { settleUnpaidJob } from "../../workflows/settle-holds";
+import { settleUnpaidJob } from "../../workflows/settle-unpaid";
 import { asList, type Handlers } from "../handler-types";
 
 export const paymentHandlers: Handlers<typeof paymentRoutes> = {
@@ -20,6 +20,6 @@ export const paymentHandlers: Handlers<typeof paymentRoutes> = {
     removeCard(runtime, caller.id, params.id),
   "GET /operator/unpaid": (runtime, { caller, query }) =>
     readUnpaidBookings(runtime, caller, query),
-  "POST /operator/unpaid/:id/settle": (runtime, { params }) =>
-    settleUnpaidJob(runtime, params.id),
+  "POST /operator/unpaid/:id/settle": (runtime, { caller, params, body }) =>
+    settleUnpaidJob(runtime, caller, params.id, body),
 };
