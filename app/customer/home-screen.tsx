@@ -4,6 +4,7 @@ import { BookingListCard } from "@/components/bookings/booking-list-card";
 import { UnsettledConfirms } from "@/components/bookings/unsettled-confirms";
 import { HomeAddress } from "@/components/home/home-address";
 import { ServiceGrid } from "@/components/home/service-grid";
+import { Notices } from "@/components/notices/notices";
 import { Button } from "@/components/ui/button";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Screen } from "@/components/ui/screen";
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <UnsettledConfirms />
+      <Notices />
       <HomeAddress />
       {next && (
         <>

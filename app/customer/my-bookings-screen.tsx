@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 import { OwnBookings } from "@/components/bookings/own-bookings";
 import { UnsettledConfirms } from "@/components/bookings/unsettled-confirms";
+import { Notices } from "@/components/notices/notices";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
 import { useT } from "@/hooks/use-language";
@@ -19,7 +20,12 @@ export function MyBookingsScreen(): ReactElement {
   return (
     <Screen title={t("common.tabs.myBookings")} scroll={false}>
       <OwnBookings
-        news={<UnsettledConfirms />}
+        news={
+          <>
+            <UnsettledConfirms />
+            <Notices />
+          </>
+        }
         onOpen={open}
         filterLabel={t("common.tabs.myBookings")}
         scopeLabel={(scope) => t(`bookings.${scope}.label`)}

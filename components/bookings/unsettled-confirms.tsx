@@ -54,7 +54,7 @@ function UnsettledConfirm({
           compact
           variant="plain"
           tone={tone}
-          label={t("booking.doubt.dismiss")}
+          label={t("common.dismiss")}
           onPress={() => dispatchConfirm(serviceTypeId, { type: "dismissed" })}
         />
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { FirmContact } from "@/components/firm/firm-contact";
+import { Notices } from "@/components/notices/notices";
 import { GroupLabel } from "@/components/ui/group-label";
 import { useT } from "@/hooks/use-language";
 import type { Booking } from "@/shared/contract";
@@ -30,6 +31,7 @@ export function StatusDetails({ booking }: { booking: Booking }): ReactElement {
     <>
       <ConfirmOutcome booking={booking} />
       {predecessor && explained && <ReplacementNote {...predecessor} />}
+      <Notices bookingId={booking.id} />
       <StatusLead booking={booking} />
       <AssignedProvider booking={booking} />
       {stuck && <FirmContact />}

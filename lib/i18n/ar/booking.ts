@@ -97,7 +97,6 @@ export const booking: Area<"booking"> = {
     editsLost:
       "لم تُطبَّق التعديلات التي أجريتها بعد ذلك. راجع موعد الحجز وتفاصيله.",
     openForm: "فتح النموذج",
-    dismiss: "تجاهل",
   },
   twin: {
     title: "هل تريد حجزه مرة ثانية؟",

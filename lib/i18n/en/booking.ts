@@ -102,7 +102,6 @@ export const booking = {
     editsLost:
       "The changes you made afterwards were not applied. Check the booking's time and details.",
     openForm: "Open the form",
-    dismiss: "Dismiss",
   },
   twin: {
     title: "Book this a second time?",

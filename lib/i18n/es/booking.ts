@@ -104,7 +104,6 @@ export const booking: Area<"booking"> = {
     editsLost:
       "Los cambios que hiciste después no se aplicaron. Revisa la hora y los datos de la reserva.",
     openForm: "Abrir el formulario",
-    dismiss: "Descartar",
   },
   twin: {
     title: "¿Reservarlo por segunda vez?",

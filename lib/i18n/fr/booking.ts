@@ -104,7 +104,6 @@ export const booking: Area<"booking"> = {
     editsLost:
       "Vos modifications ultérieures n’ont pas été appliquées. Vérifiez l’heure et les détails de la réservation.",
     openForm: "Ouvrir le formulaire",
-    dismiss: "Ignorer",
   },
   twin: {
     title: "Réserver une seconde fois ?",
