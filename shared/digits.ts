@@ -9,8 +9,12 @@ export function toLatinDigits(text: string): string {
   }).join("");
 }
 
-/** Direction marks, joiners, variation selectors, the blank Braille cell and their like, which come along with copied text. */
-const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc]/gu;
+/**
+ * Direction marks, joiners, variation selectors, the blank Braille cell and their like, which come
+ * along with copied text. Not the selector that makes a symbol an emoji: coupon codes may hold it.
+ */
+const INVISIBLE =
+  /(?!(?<=\p{So})\ufe0f)[\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc]/gu;
 
 /** Whether a text would show nothing. */
 export const isBlank = (text: string): boolean =>
@@ -18,7 +22,6 @@ export const isBlank = (text: string): boolean =>
 
 /** A number or code as it looks: Latin digits, ordinary spaces, no full-width forms, nothing unseen. */
 export function toPlainText(typed: string): string {
-  return toLatinDigits(typed.replace(INVISIBLE, "").normalize("NFKC"))
-    .replace(/\s/g, " ")
-    .trim();
+  const visible = typed.normalize("NFKC").replace(INVISIBLE, "");
+  return toLatinDigits(visible.normalize()).replace(/\s/g, " ").trim();
 }

@@ -10,10 +10,10 @@ import { Screen } from "@/components/ui/screen";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { SPACE } from "@/constants/theme";
+import { useFirmMoney } from "@/hooks/use-firm-money";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { useInstallation } from "@/lib/data/installation";
 import { REWARDS_KEY, useRewards } from "@/lib/data/rewards";
 import { copyAndTell } from "@/lib/device/copy-and-tell";
 import { shareText } from "@/lib/device/share";
@@ -91,11 +91,9 @@ function Figure({
 export function RewardsScreen(): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const currency = useInstallation().data?.currency;
+  const money = useFirmMoney();
   const rewards = useRewards();
   useRefetchOnFocus(REWARDS_KEY);
-  const money = (minor: number) =>
-    currency ? formats.money(minor, currency) : "–";
 
   return (
     <Screen title={t("common.tabs.rewards")} onRefresh={rewards.refetch}>

@@ -18,7 +18,7 @@ export function LanguageSheet({
   const pick = useMutation({ mutationFn: pickLanguage, onSuccess: onClose });
   return (
     <Sheet title={t("account.language")} onClose={onClose}>
-      {pick.isError && (
+      {pick.isError && pick.variables !== current && (
         <Banner
           tone="caution"
           message={t("account.languageWaits", {

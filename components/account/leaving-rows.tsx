@@ -9,14 +9,13 @@ import { Spinner } from "@/components/ui/spinner";
 import { useT } from "@/hooks/use-language";
 import { useDeleteAccount } from "@/lib/data/account";
 import { askToConfirm } from "@/lib/device/ask";
-import { showToast } from "@/lib/device/toast";
 import { leaveAccount } from "@/lib/session/actions";
 import { reportFailure } from "@/lib/writes/unshown-failures";
 import type { Role } from "@/shared/vocabulary";
 
 function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
-  const erase = useDeleteAccount(() => showToast(t("account.deletion.done")));
+  const erase = useDeleteAccount();
   return (
     <Sheet
       title={t("account.deletion.title")}

@@ -104,14 +104,12 @@ const sendDeletion = defineWrite<void, void>({
         if (failureCode(error) !== "unauthenticated") throw error;
       },
     ),
-  onDone: () => endSession(),
+  // Sign-in then says that the account was deleted.
+  onDone: () => endSession({ revoked: true }),
 });
 
-export const useDeleteAccount = (
-  onDeleted: () => void,
-): WriteState<void, void> =>
+export const useDeleteAccount = (): WriteState<void, void> =>
   useMutation<void>({
     mutationFn: () => whileRevokingToken("deletion", sendDeletion),
-    onSuccess: onDeleted,
     onError: reportFailure,
   });

@@ -37,7 +37,7 @@ export const whileRevokingToken = (
     try {
       await note(change);
       await send();
-      await note(null);
+      if (change === "password") await note(null);
     } catch (error) {
       if (wasRefused(error)) await note(earlier);
       throw error;

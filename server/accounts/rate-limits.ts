@@ -8,7 +8,7 @@ import {
 } from "rate-limiter-flexible";
 import { rateLimits } from "@/drizzle/schema";
 import { SECOND } from "@/shared/durations";
-import { dbOn } from "../db/database";
+import type { Tx } from "../db/tx";
 import { Failure } from "../failure";
 import { digest } from "./sessions";
 import { createTurns } from "./turns";
@@ -46,7 +46,6 @@ export type RateLimits = {
   ): Promise<boolean>;
   /** The same for someone signed in, whom nobody else's guesses can hold up. */
   guardOwnPassword(tokenHash: string, check: PasswordCheck): Promise<boolean>;
-  forgetFailedSignIns(phone: string): Promise<void>;
 };
 
 async function consume(
@@ -118,10 +117,15 @@ export function createRateLimits(pool: Pool): RateLimits {
       inTurn(tokenHash, () =>
         countedCheck([[withToken, digest(tokenHash)]], check),
       ),
-    async forgetFailedSignIns(phone) {
-      await dbOn(pool)
-        .delete(rateLimits)
-        .where(sql`strpos(${rateLimits.key}, ${digest(phone)}) > 0`);
-    },
   };
+}
+
+/** From every network. */
+export async function forgetFailedSignIns(
+  tx: Tx,
+  phone: string,
+): Promise<void> {
+  await tx.db
+    .delete(rateLimits)
+    .where(sql`strpos(${rateLimits.key}, ${digest(phone)}) > 0`);
 }

@@ -55,14 +55,21 @@ const selectForUpdate = prepared((db) =>
     .for("no key update"),
 );
 
-/**
- * For a user's own request. Lines up everything that spends their credit, counts their bookings or
- * changes their credentials, and refuses a request that a deletion or a block has overtaken.
- */
+/** Refuses a request that its sender's deletion or block has overtaken. */
+function stillAdmitted(user: UserRow | undefined): UserRow {
+  if (user?.deletionRequestedAt !== null || user.blockedAt !== null)
+    throw new Failure("unauthenticated");
+  return user;
+}
+
+export async function requireAdmitted(db: Db, id: string): Promise<void> {
+  stillAdmitted(await findUser(db, "id", id));
+}
+
+/** For a user's own request. Lines up everything that spends their credit, counts their bookings or changes their credentials. */
 export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
   const [user] = await selectForUpdate(tx.db, { id });
-  if (!user || user.blockedAt !== null) throw new Failure("unauthenticated");
-  return user;
+  return stillAdmitted(user);
 }
 
 /** The same lock on somebody else's account, which may be blocked. */

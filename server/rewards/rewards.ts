@@ -68,9 +68,12 @@ export async function rewardReferrers(
       ),
     )
     .returning();
-  for (const { referrerId, rewardMinor } of rewarded) {
-    await addCredit(tx, referrerId, rewardMinor);
-    tx.announce(referrerId, { type: "refetch" });
+  // By id, as the lock order has it.
+  rewarded.sort((a, b) => (a.referrerId < b.referrerId ? -1 : 1));
+  for (const { referrerId: userId, rewardMinor } of rewarded) {
+    await addCredit(tx, userId, rewardMinor);
+    if (rewardMinor > 0) tx.notify({ userId, kind: "reward_earned" });
+    tx.announceChange({ userId }, "me", "rewards", "prices");
   }
 }
 

@@ -3,6 +3,7 @@ import type { Account, ParsedInput } from "@/shared/contract";
 import { requireLikelyPhone } from "../accounts/phones";
 import type { Caller } from "../accounts/sessions";
 import { findUser, presentAccount, updateUser } from "../accounts/users";
+import { announcePerson } from "../bookings/announce";
 import type { Tx } from "../db/tx";
 import { found, invalidField } from "../failure";
 import { provePassword } from "./new-password";
@@ -16,7 +17,13 @@ async function saveAccount(
   userId: string,
   changes: Partial<UserRow>,
 ): Promise<Account> {
-  return presentAccount(await updateUser(tx.db, userId, changes));
+  const user = await updateUser(tx.db, userId, changes);
+  tx.announceChange({ userId }, "me");
+  if (changes.name ?? changes.phone) {
+    tx.announceChange("operators", "people", "providers");
+    await announcePerson(tx, userId);
+  }
+  return presentAccount(user);
 }
 
 /** The number is the sign-in, so a borrowed phone must not be enough to change it. */

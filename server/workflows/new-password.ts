@@ -1,12 +1,13 @@
 import type { UserRow } from "@/drizzle/schema";
 import type { SignedIn } from "@/shared/contract";
+import { recordAccountAction } from "../accounts/account-actions";
 import {
   hashPassword,
   passwordMatches,
   temporaryPassword,
 } from "../accounts/passwords";
-import { revokeSessions, type Caller } from "../accounts/sessions";
-import { findUser, lockUser, updateUser } from "../accounts/users";
+import { revokeSessions, type Caller, type Person } from "../accounts/sessions";
+import { findUser, lockAccount, lockUser, updateUser } from "../accounts/users";
 import type { Tx } from "../db/tx";
 import { Failure, found } from "../failure";
 import { goOffline } from "./provider-state";
@@ -59,30 +60,37 @@ export async function changePassword(
   });
 }
 
-/** Signs the user out everywhere, lifts any sign-in block, and gives the new password. */
+/** Signs the user out everywhere, forgets their failed sign-ins, and gives the new password. Only the command line, with no operator, may reset an operator's. */
 export async function resetPassword(
-  { limits, transact }: Runtime,
-  user: UserRow,
+  { transact }: Runtime,
+  { id }: UserRow,
+  operator?: Person,
 ): Promise<string> {
   const password = temporaryPassword();
   const passwordHash = await hashPassword(password);
   await transact(async (tx) => {
-    await setPassword(tx, user.id, passwordHash);
-    if (user.role === "provider") await goOffline(tx, user.id);
+    const { role, phone } = await lockAccount(tx, id);
+    if (operator && role === "operator")
+      throw new Failure(
+        "forbidden",
+        "An operator's password is reset on the server.",
+      );
+    if (role === "provider") await goOffline(tx, id);
+    await setPassword(tx, id, passwordHash);
+    if (phone) await forgetFailedSignIns(tx, phone);
+    await recordAccountAction(tx, id, "temporary_password", operator);
   });
-  if (user.phone) await limits.forgetFailedSignIns(user.phone);
   return password;
 }
 
 export async function issueTemporaryPassword(
   runtime: Runtime,
+  operator: Person,
   phone: string,
 ): Promise<{ name: string; password: string }> {
   const user = found(await findUser(runtime.db, "phone", phone));
-  if (user.role === "operator")
-    throw new Failure(
-      "forbidden",
-      "An operator's password is reset on the server.",
-    );
-  return { name: user.name, password: await resetPassword(runtime, user) };
+  return {
+    name: user.name,
+    password: await resetPassword(runtime, user, operator),
+  };
 }

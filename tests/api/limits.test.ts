@@ -1,4 +1,5 @@
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import fc from "fast-check";
 import sharp from "sharp";
 import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
 import { DAY, toIso } from "@/shared/durations";
@@ -177,6 +178,57 @@ describe("a photo", () => {
     expect(await statusesOf(4, () => upload(file))).toEqual(times(4, 200));
   });
 
+  test("of any shape and rotation fits in memory, and comes back square", async () => {
+    const side = (longest) =>
+      fc.oneof(
+        fc.constantFrom(1, 2, longest),
+        fc.integer({ min: 1, max: longest }),
+      );
+    const photos = fc.record({
+      long: side(16_384),
+      short: side(600),
+      upright: fc.boolean(),
+      orientation: fc.integer({ min: 1, max: 8 }),
+      format: fc.constantFrom("jpeg", "png"),
+    });
+    await fc.assert(
+      fc.asyncProperty(
+        photos,
+        async ({ long, short, upright, orientation, format }) => {
+          const picture = upright ? image(short, long) : image(long, short);
+          const { status, body } = await upload(
+            await picture
+              .toFormat(format, { compressionLevel: 1 })
+              .withMetadata({ orientation })
+              .toBuffer(),
+          );
+          expect(status).toBe(200);
+          const { bytes } = await sendRaw(server, `GET ${body.photoUrl}`);
+          expect(await sharp(bytes).metadata()).toMatchObject({
+            width: 512,
+            height: 512,
+          });
+        },
+      ),
+      {
+        seed: 1,
+        numRuns: 30,
+        endOnFailure: true,
+        examples: [
+          [
+            {
+              long: 16_384,
+              short: 1,
+              upright: true,
+              orientation: 6,
+              format: "jpeg",
+            },
+          ],
+        ],
+      },
+    );
+  });
+
   test.each([
     [
       "a 65-megapixel JPEG",
@@ -196,6 +248,7 @@ describe("a photo", () => {
       status: 413,
       body: {
         code: "too_large",
+        field: "photo",
         message: expect.stringContaining("megapixels"),
       },
     });

@@ -1,8 +1,10 @@
 import { describe, expect, test } from "vitest";
-import { HOUR, MINUTE, toIso } from "@/shared/durations";
-import { refusalOf } from "../support/people";
+import { digest } from "@/server/accounts/sessions";
+import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
+import { outcomeOf, PASSWORD, refusalOf } from "../support/people";
 import { firm, server, shareFirm } from "../support/shared-server";
 import { addCoupon, openTrade } from "../support/trade";
+import { findInDatabase } from "../support/whole-database";
 
 shareFirm();
 
@@ -52,6 +54,7 @@ describe("a referral", () => {
     await trade.job("completed");
     expect(await rewardsOf(referrer)).toEqual({
       referralCode: expect.stringMatching(/^[A-Z0-9]{8}$/),
+      referralRewardMinor: 900,
       successfulReferrals: 1,
       rewardBalanceMinor: 700,
       credits: [{ rewardMinor: 700, earnedAt: toIso(server.clock.now()) }],
@@ -173,5 +176,66 @@ describe("credit", () => {
       await customer.read(await job("completed", { paymentMethod: "card" })),
     ).toMatchObject({ totalMinor: 0, paymentStatus: "paid" });
     expect(await server.query("select * from local_gateway_holds")).toEqual([]);
+  });
+});
+
+describe("a once-per-customer coupon and a referral pay once a number", () => {
+  async function usedBoth() {
+    await setReward(500);
+    const referrer = await firm.addCustomer();
+    const { referralCode } = referrer;
+    const trade = await openTrade(firm, { customerForm: { referralCode } });
+    const couponCode = await addCoupon(server, firm, {
+      perUserLimit: 1,
+      validTo: toIso(server.clock.now() + 60 * DAY),
+    });
+    await trade.job("completed", { couponCode });
+    return {
+      ...trade,
+      referrer,
+      register: (form = { phone: trade.customer.phone }) =>
+        firm.addCustomer({ referralCode, ...form }),
+      tryCoupon: ({ call }) =>
+        outcomeOf(
+          call("POST /coupons/check", {
+            body: { code: couponCode, serviceTypeId: trade.service.id },
+          }),
+        ),
+    };
+  }
+  const changePhone = ({ call }, phone) =>
+    call("PATCH /me", { body: { phone, password: PASSWORD } });
+
+  test("however often its account is deleted, until its keyed hash goes after 30 days", async () => {
+    const { customer, referrer, job, register, tryCoupon } = await usedBoth();
+    await customer.call("DELETE /me");
+    for (let round = 0; round < 2; round++) {
+      const again = await register();
+      expect(await tryCoupon(again)).toBe("coupon_used_up");
+      await job("completed", {}, again);
+      await again.call("DELETE /me");
+    }
+    expect(await balanceOf(referrer)).toBe(500);
+    expect(
+      await findInDatabase(server, [customer.phone, digest(customer.phone)]),
+    ).toEqual([]);
+
+    const kept = () => server.query("select left_by from former_numbers");
+    await server.advance(30 * DAY - 1);
+    expect(await kept()).toEqual([{ left_by: null }]);
+    await server.advance(1);
+    expect(await kept()).toEqual([]);
+    expect(await tryCoupon(await register())).toBe("ok");
+  });
+
+  test("also when the number moves between accounts", async () => {
+    const { customer, referrer, job, register, tryCoupon } = await usedBoth();
+    await changePhone(customer, "+442079460112");
+    const second = await register({});
+    expect(await tryCoupon(second)).toBe("ok");
+    await changePhone(second, customer.phone);
+    expect(await tryCoupon(second)).toBe("coupon_used_up");
+    await job("completed", {}, second);
+    expect(await balanceOf(referrer)).toBe(500);
   });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, onTestFinished, test } from "vitest";
+import { DAY } from "@/shared/durations";
 import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
 import { PASSWORD, refusalOf, registerPerson, signIn } from "../support/people";
 import { sendRaw } from "../support/raw-http";
@@ -216,13 +217,53 @@ test("a phone has one account, however it is written and however fast", async ()
 
   const other = await firm.addCustomer();
   expect(
-    await refusalOf(other.call("PATCH /me", { body: { phone: spellings[1] } })),
+    await refusalOf(
+      other.call("PATCH /me", {
+        body: { phone: spellings[1], password: PASSWORD },
+      }),
+    ),
   ).toMatchObject({ status: 409, code: "phone_taken" });
-  await other.call("PATCH /me", { body: { phone: "+44 20 7946 0004" } });
+  await other.call("PATCH /me", {
+    body: { phone: "+44 20 7946 0004", password: PASSWORD },
+  });
   expect((await signIn(server, { phone: "+442079460004" })).user.id).toBe(
     other.id,
   );
   expect(await refusalOf(signIn(server, other))).toMatchObject(UNAUTHENTICATED);
+});
+
+test("another phone number needs the password, and nothing else of the edit is saved without it", async () => {
+  const customer = await firm.addCustomer();
+  const edit = (password?) =>
+    customer.call("PATCH /me", {
+      body: { name: "Borrower", phone: "+442079460006", password },
+    });
+  expect(await refusalOf(edit())).toMatchObject({
+    status: 400,
+    field: "password",
+  });
+  expect(await refusalOf(edit("a guess"))).toMatchObject({
+    code: "wrong_password",
+  });
+  expect(await customer.call("GET /me")).toEqual(customer.user);
+});
+
+test("an operator's or provider's token lapses after 90 days unused, and a customer's does not", async () => {
+  const [customer, provider] = [
+    await firm.addCustomer(),
+    await firm.addProvider(),
+  ];
+  const inDrawer = await signIn(server, firm.operator);
+  await server.advance(89 * DAY);
+  expect(await statusWith(firm.operator)).toBe(200);
+  await server.advance(DAY);
+  expect(
+    await Promise.all(
+      [firm.operator, customer, provider, inDrawer].map(statusWith),
+    ),
+  ).toEqual([200, 200, 401, 401]);
+  await expect(openTestSocket(server, provider)).rejects.toThrow("401");
+  expect(await statusWith(await signIn(server, provider))).toBe(200);
 });
 
 test("nobody can make themselves operator, approved or richer", async () => {

@@ -1,8 +1,11 @@
 import fc from "fast-check";
+import { getCountries, getExampleNumber } from "libphonenumber-js";
+import examples from "libphonenumber-js/mobile/examples";
 import { describe, expect, test } from "vitest";
+import { requireLikelyPhone } from "@/server/accounts/phones";
 import { codeField } from "@/shared/contract/fields";
 import { toE164 } from "@/shared/phone";
-import { LONDON, PASSWORD, refusalOf } from "../support/people";
+import { LONDON, PASSWORD, refusalOf, signIn } from "../support/people";
 import { sendRaw } from "../support/raw-http";
 import { firm, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
@@ -22,8 +25,72 @@ describe("phones", () => {
     ["FR", "0044 20 7946 0958", "+442079460958"],
     ["ES", "(+44) 20 7946 0958", "+442079460958"],
     ["US", "\u202a＋４４ (0)20 7946 0958\u202c", "+442079460958"],
+    ["US", "+52 1 222 123 4567", "+522221234567"],
+    ["GB", "020 7946\ufe0f 0958\u{e0001}", "+442079460958"],
   ])("in %s, %j is %s", (country, typed, phone) => {
     expect(toE164(typed, country)).toBe(phone);
+  });
+
+  test.each([
+    ["IN", "98765 4321"],
+    ["GB", "07400 12345"],
+    ["US", "98765 43210"],
+    ["DE", "49 171 3920012"],
+  ])(
+    "in %s, %j is doubted until it is confirmed, and then signs in",
+    async (country, typed) => {
+      const phone = toE164(typed, country);
+      const DOUBTFUL = { status: 422, code: "phone_doubtful" };
+      const edit = ({ call }, body) =>
+        call("PATCH /me", { body: { phone, ...body } });
+      expect(
+        await refusalOf(firm.addCustomer({ phone, phoneConfirmed: undefined })),
+      ).toMatchObject(DOUBTFUL);
+      expect(
+        await refusalOf(edit(await firm.addCustomer(), { password: PASSWORD })),
+      ).toMatchObject(DOUBTFUL);
+
+      const customer = await firm.addCustomer({ phone, phoneConfirmed: true });
+      expect(
+        await edit(await signIn(server, customer), { name: "Renamed" }),
+      ).toMatchObject({ phone, name: "Renamed" });
+    },
+  );
+
+  test("no region's example number is doubted", () => {
+    for (const country of getCountries())
+      expect(
+        () =>
+          requireLikelyPhone(getExampleNumber(country, examples).number, false),
+        country,
+      ).not.toThrow();
+  });
+
+  test("an emergency number may be written in any usual way, and must have digits", async () => {
+    const save = (...numbers) =>
+      firm.operator.call("PUT /operator/emergency/:country", {
+        params: { country: "US" },
+        body: {
+          contacts: numbers.map((number) => ({
+            label: `Line ${number}`,
+            number,
+          })),
+        },
+      });
+    const numbers = [
+      "(800) 555-0133",
+      "1.800.555.0133",
+      "*77",
+      "#77",
+      "+1 800 555 0133",
+    ];
+    expect((await save(...numbers)).items.map(({ number }) => number)).toEqual(
+      numbers,
+    );
+    for (const number of ["()-", "9", "call 911", "911;ext=1"])
+      expect(await refusalOf(save(number))).toMatchObject({
+        field: "contacts.0.number",
+      });
   });
 
   test("the server reads a full number in any script", async () => {
@@ -90,7 +157,7 @@ test("lengths count code points", async () => {
   expect(
     await customer.call("PATCH /me", { body: { name: emoji(100) } }),
   ).toMatchObject({ name: emoji(100) });
-  for (const name of [emoji(101), "  "])
+  for (const name of [emoji(101), "  ", "\u200f\ufe0f \u3164"])
     expect(
       await refusalOf(customer.call("PATCH /me", { body: { name } })),
     ).toMatchObject({ field: "name" });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import { apiCaller } from "@/server/demo/api-client";
-import { LONDON, PASSWORD, refusalOf } from "../support/people";
+import { formatPhone } from "@/shared/phone";
+import { LONDON, PASSWORD, refusalOf, signIn } from "../support/people";
 import { button, field } from "./support/controls";
 import {
   expect,
@@ -9,6 +9,7 @@ import {
   expectToast,
   test,
 } from "./support/fixtures";
+import { createSignal } from "./support/signal";
 
 const stored = (page: Page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -62,14 +63,30 @@ test("edits the profile, and Settings shows the change", async ({
   const page = await openApp({ as: customer, path: "/settings" });
   await button(page, /^Old name/).click();
   await field(page, "Name").fill("New %{name} <b>");
+  await expect(field(page, "Password")).toBeHidden();
   await field(page, "Phone number").fill(firm.operator.phone);
+  await button(page, "Save").click();
+  await expect(field(page, "Password")).toHaveAccessibleDescription(
+    /Enter your password/,
+  );
+  await field(page, "Password").fill(PASSWORD);
   await button(page, "Save").click();
   await expect(page.getByText("already has an account")).toBeVisible();
 
   await field(page, "Phone number").fill("020 7946 0958");
   await button(page, "Save").click();
   await expect(
-    button(page, "New %{name} <b> Customer · +442079460958"),
+    button(page, "New %{name} <b> Customer · +44 20 7946 0958"),
+  ).toBeVisible();
+
+  await button(page, /^New /).click();
+  await field(page, "Name").fill("Newer name");
+  await customer.call("PATCH /me", {
+    body: { phone: "+442079460959", password: PASSWORD },
+  });
+  await button(page, "Save").click();
+  await expect(
+    button(page, "Newer name Customer · +44 20 7946 0959"),
   ).toBeVisible();
 });
 
@@ -79,11 +96,7 @@ test("a new password keeps this phone signed in, and signs the other out", async
   openApp,
 }) => {
   const customer = await firm.addCustomer();
-  const signIn = (password: string) =>
-    apiCaller(() => server.url)("POST /auth/sign-in", {
-      body: { phone: customer.phone, password },
-    });
-  const other = await openApp({ as: await signIn(PASSWORD) });
+  const other = await openApp({ as: await signIn(server, customer) });
   await expect(other.getByRole("tab", { name: "Home" })).toBeVisible();
   const page = await openApp({ as: customer, path: "/settings/password" });
   // The socket is closed for the old token before the new one arrives.
@@ -103,8 +116,62 @@ test("a new password keeps this phone signed in, and signs the other out", async
   await expectToast(page, "Password changed");
 
   await page.goto("/app/settings");
-  await expect(page.getByText(customer.phone)).toBeVisible();
-  expect((await signIn("a new password")).user.id).toBe(customer.id);
+  await expect(page.getByText(formatPhone(customer.phone))).toBeVisible();
+  expect((await signIn(server, customer, "a new password")).user.id).toBe(
+    customer.id,
+  );
+});
+
+test("a password change whose reply was lost is explained after a restart", async ({
+  firm,
+  openApp,
+}) => {
+  const signal = createSignal();
+  const page = await openApp({
+    as: await firm.addCustomer(),
+    path: "/settings/password",
+    prepare: signal.carry,
+  });
+  await field(page, "Current password").fill(PASSWORD);
+  await field(page, "New password").fill("a new password");
+  signal.loseAfter("POST /me/password");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toHaveText(/may have gone through/);
+  await page.reload();
+  signal.regain();
+  await expect(
+    page.getByText("Your password was changed. Sign in with the new one."),
+  ).toBeVisible();
+});
+
+test("a language and a sign-out chosen with no signal are sent when it returns", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider();
+  const otherDevice = await signIn(server, provider);
+  const page = await openApp({ as: provider, at: LONDON, path: "/settings" });
+  await expect(page.getByText(formatPhone(provider.phone))).toBeVisible();
+
+  await page.context().setOffline(true);
+  await pickLanguage(page, /^Language/, "Español");
+  await expect(page.getByText("will switch to Español")).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, "Cerrar").click();
+  await expect
+    .poll(async () => (await otherDevice.call("GET /me")).language)
+    .toBe("es");
+
+  await page.context().setOffline(true);
+  await button(page, "Cerrar sesión").click();
+  await button(page.getByRole("dialog"), "Cerrar sesión").click();
+  await expect(button(page, "Iniciar sesión")).toBeVisible();
+  const online = async () =>
+    (await otherDevice.call("GET /provider/profile")).online;
+  expect(await online()).toBe(true);
+  await page.context().setOffline(false);
+  await expect.poll(online).toBe(false);
 });
 
 test("a 401 returns to Sign-in and clears personal data", async ({
@@ -157,7 +224,7 @@ test("deletion waits for open bookings, then erases the account", async ({
 
   await customer.cancel(booking.id);
   await button(page, "Delete for good").click();
-  await expectToast(page, "Your account was deleted");
+  await expect(page.getByText("Your account was deleted")).toBeVisible();
   await expect(button(page, "Sign in")).toBeVisible();
   await expect.poll(() => personalKeys(page)).toEqual([]);
   expect(
@@ -167,7 +234,7 @@ test("deletion waits for open bookings, then erases the account", async ({
   ).toEqual([]);
 });
 
-test("the app opens signed in without the server, from a cache that holds no phone number", async ({
+test("the app opens signed in without the server, from a cache that does not hold one's own number", async ({
   firm,
   openApp,
 }) => {
@@ -177,11 +244,10 @@ test("the app opens signed in without the server, from a cache that holds no pho
   ];
   await provider.accept((await customer.book()).id);
   const page = await openApp({ as: customer, path: "/settings" });
-  await expect(page.getByText(customer.phone)).toBeVisible();
+  await expect(page.getByText(formatPhone(customer.phone))).toBeVisible();
   await page.getByRole("tab", { name: "My Bookings" }).click();
   await expect.poll(() => stored(page)).toContain(provider.name);
-  for (const { phone } of [customer, provider])
-    expect(await stored(page)).not.toContain(phone.slice(3));
+  expect(await stored(page)).not.toContain(customer.phone.slice(3));
 
   await page.route(
     ({ pathname }) => !pathname.startsWith("/app"),

@@ -30,7 +30,15 @@ test("signs in with a number as people write it, and stays signed in", async ({
   openApp,
 }) => {
   await firm.addCustomer({ phone: "+442079460958" });
+  await firm.operator.call("PATCH /operator/settings", {
+    body: { name: "Sample Repairs", phone: "+442079460000" },
+  });
   const page = await openApp();
+  await expect(
+    page.getByRole("heading", { name: "Sample Repairs" }),
+  ).toBeVisible();
+  await expect(page.getByText("Forgot your password?")).toBeVisible();
+  await expect(button(page, /Sample Repairs.*\+44 20 7946 0000/)).toBeVisible();
   await expect(page.getByText("Try the demo")).toBeHidden();
 
   await signIn(page, "020 7946 0958", "not the password");
@@ -62,13 +70,23 @@ test("a link waits for the sign-in, and the next account does not open where the
   await expect(homeTab(page)).toHaveAttribute("aria-selected", "true");
 });
 
-test("reads Devanagari digits with the chosen country's help", async ({
+test("finds a country by its short name, and reads Devanagari digits with its help", async ({
   firm,
   openApp,
 }) => {
   await firm.addCustomer({ phone: "+919876543210" });
   const page = await openApp();
   await button(page, "Country: United Kingdom +44").click();
+  for (const [typed, first] of [
+    ["UK", "United Kingdom"],
+    ["usa", "United States"],
+    ["UAE", "United Arab Emirates"],
+  ]) {
+    await field(page, "Search").fill(typed);
+    await expect(
+      button(page.getByRole("dialog"), /\+\d/).first(),
+    ).toContainText(first);
+  }
   await field(page, "Search").fill("india");
   await button(page, "India +91").click();
   await signIn(page, "९८७६५४३२१०");
@@ -119,6 +137,34 @@ test("registration puts each fault beside its field and loses nothing", async ({
   ).toEqual([
     { name: "Sample person", role: "customer", referred_by: friend.id },
   ]);
+});
+
+test("a doubtful number is shown with its country and asked about, and a taken one leads to Sign-in", async ({
+  openApp,
+}) => {
+  async function registerDoubtful() {
+    const page = await openApp({ path: "/register" });
+    await fillRegistration(page, "07400 12345");
+    await button(page, "Create account").click();
+    await expect(page.getByRole("dialog")).toContainText(
+      "+44 740012345 (United Kingdom)",
+    );
+    return page;
+  }
+  const first = await registerDoubtful();
+  await button(first, "Correct it").click();
+  await expect(field(first, "Phone number")).toHaveAccessibleDescription(
+    /doesn't look right/,
+  );
+  await button(first, "Create account").click();
+  await button(first, "Yes, it's right").click();
+  await expect(homeTab(first)).toBeVisible();
+
+  const second = await registerDoubtful();
+  await button(second, "Yes, it's right").click();
+  await button(second, "Go to Sign-in").click();
+  await signIn(second, "07400 12345");
+  await expect(homeTab(second)).toBeVisible();
 });
 
 test("a new provider gets the provider's tabs", async ({ openApp }) => {

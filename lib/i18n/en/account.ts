@@ -35,7 +35,6 @@ export const account = {
       "Your name, phone number, photo, addresses, notes, messages and cards are erased at once, and any credit is lost. The amounts of past bookings stay, without your name. This can't be undone.",
     confirm: "Delete for good",
     keep: "Keep my account",
-    done: "Your account was deleted.",
   },
   about: "Version %{version} · Town names from GeoNames (CC BY 4.0)",
 } as const;

@@ -38,7 +38,6 @@ export const account: Area<"account"> = {
       "Tu nombre, teléfono, foto, direcciones, notas, mensajes y tarjetas se borran al instante y pierdes tu saldo. Los importes de reservas pasadas se conservan sin tu nombre. No se puede deshacer.",
     confirm: "Eliminar para siempre",
     keep: "Conservar mi cuenta",
-    done: "Tu cuenta se ha eliminado.",
   },
   about: "Versión %{version} · Localidades de GeoNames (CC BY 4.0)",
 };

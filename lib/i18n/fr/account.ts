@@ -41,7 +41,6 @@ export const account: Area<"account"> = {
       "Vos nom, numéro, photo, adresses, notes, messages et cartes sont effacés aussitôt, et votre crédit est perdu. Les montants des réservations passées restent, sans votre nom. C'est définitif.",
     confirm: "Supprimer définitivement",
     keep: "Garder mon compte",
-    done: "Votre compte a été supprimé.",
   },
   about: "Version %{version} · Noms de villes : GeoNames (CC BY 4.0)",
 };

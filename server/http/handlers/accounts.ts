@@ -20,7 +20,7 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     presentAccount(found(await findUser(db, "id", caller.id))),
   "PATCH /me": (runtime, { caller, body }) =>
     editAccount(runtime, caller, body),
-  "DELETE /me": (runtime, { caller }) => deleteAccount(runtime, caller.id),
+  "DELETE /me": (runtime, { caller }) => deleteAccount(runtime, caller),
   "POST /me/password": (runtime, { caller, body }) =>
     changePassword(runtime, caller, body.currentPassword, body.newPassword),
   "GET /me/rewards": async ({ db }, { caller }) =>

@@ -1,4 +1,14 @@
 import type { takingsRoutes } from "@/shared/contract/takings";
+import { readFirmTakings, readOwnTakings } from "../../takings/totals";
+import { exportTakings } from "../../workflows/export-takings";
 import type { Handlers } from "../handler-types";
 
-export const takingsHandlers: Handlers<typeof takingsRoutes> = {};
+export const takingsHandlers: Handlers<typeof takingsRoutes> = {
+  "GET /operator/takings": ({ db }, { query }) => readFirmTakings(db, query),
+  "GET /operator/takings.csv": async (runtime, { caller, query }) => ({
+    name: "takings.csv",
+    ...(await exportTakings(runtime, caller, query)),
+  }),
+  "GET /provider/takings": ({ db }, { caller, query }) =>
+    readOwnTakings(db, caller.id, query),
+};

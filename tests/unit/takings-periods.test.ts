@@ -1,0 +1,28 @@
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { periodOf } from "@/lib/takings/periods";
+
+beforeAll(() => void vi.stubEnv("TZ", "Europe/London"));
+afterAll(() => void vi.unstubAllEnvs());
+
+/** The day on which London's clocks go forward. */
+const SUNDAY = Date.parse("2027-03-28T12:00:00Z");
+
+test.each([
+  ["today", 0, 1, "2027-03-28T00", "2027-03-28T23", 1],
+  ["thisWeek", 0, 1, "2027-03-22T00", "2027-03-28T23", 7],
+  ["thisWeek", 0, 0, "2027-03-28T00", "2027-04-03T23", 7],
+  ["lastWeek", 0, 6, "2027-03-20T00", "2027-03-27T00", 7],
+  ["month", 0, 1, "2027-03-01T00", "2027-03-31T23", 31],
+  ["month", 1, 1, "2027-02-01T00", "2027-03-01T00", 28],
+  ["month", 3, 1, "2026-12-01T00", "2027-01-01T00", 31],
+])(
+  "%s, %i months back, with weeks from day %i, runs from %s to %s",
+  (kind, monthsBack, weekStart, from, to, days) => {
+    const period = periodOf({ kind, monthsBack }, SUNDAY, weekStart);
+    expect([period.from, period.to]).toEqual([
+      `${from}:00:00.000Z`,
+      `${to}:00:00.000Z`,
+    ]);
+    expect(period.dayStarts).toHaveLength(days);
+  },
+);
