@@ -1,4 +1,4 @@
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, lte } from "drizzle-orm";
 import { idempotencyKeys } from "@/drizzle/schema";
 import { DAY } from "@/shared/durations";
 import type { Db } from "../db/database";
@@ -41,13 +41,8 @@ export async function storeReply(
     .where(isKey(request));
 }
 
-/** For erasure: drops the replies given to a person, and any that hold their id or number. */
-export async function eraseReplies(tx: Tx, idOrPhone: string): Promise<void> {
-  await tx.db
-    .delete(idempotencyKeys)
-    .where(
-      sql`${idempotencyKeys.userId}::text = ${idOrPhone} or strpos(${idempotencyKeys.reply}::text, ${idOrPhone}) > 0`,
-    );
+export async function eraseReplies(tx: Tx, userId: string): Promise<void> {
+  await tx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, userId));
 }
 
 export async function forgetOldKeys(db: Db, now: number): Promise<void> {

@@ -42,7 +42,7 @@ export const bearerToken = (
 export async function authenticate(
   db: Db,
   token: string | undefined,
-  now = Date.now(), // PENDING
+  now: number,
 ): Promise<Caller> {
   if (!token) throw new Failure("unauthenticated");
   const tokenHash = digest(token);
@@ -89,14 +89,12 @@ export async function liveTokenHashes(
 
 export async function openSession(tx: Tx, userId: string): Promise<string> {
   const token = randomBytes(32).toString("base64url");
-  await tx.db
-    .insert(sessions)
-    .values({
-      tokenHash: digest(token),
-      userId,
-      createdAt: tx.now(),
-      lastUsedAt: tx.now(),
-    });
+  await tx.db.insert(sessions).values({
+    tokenHash: digest(token),
+    userId,
+    createdAt: tx.now(),
+    lastUsedAt: tx.now(),
+  });
   return token;
 }
 

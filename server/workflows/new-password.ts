@@ -6,6 +6,7 @@ import {
   passwordMatches,
   temporaryPassword,
 } from "../accounts/passwords";
+import { forgetFailedSignIns } from "../accounts/rate-limits";
 import { revokeSessions, type Caller, type Person } from "../accounts/sessions";
 import { findUser, lockAccount, lockUser, updateUser } from "../accounts/users";
 import type { Tx } from "../db/tx";
