@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from "react";
+import { AddressDetails } from "@/components/address/address-details";
 import { CancelWithReasonSheet } from "@/components/bookings/cancel-with-reason-sheet";
 import { PlaceMap } from "@/components/map/place-map";
+import { Notices } from "@/components/notices/notices";
+import { CashSheet } from "@/components/provider/cash-sheet";
 import {
-  BackgroundNotice,
-  DutyAlarm,
-} from "@/components/provider/duty-notices";
+  PocketWarning,
+  PositionWarning,
+} from "@/components/provider/duty-warnings";
 import {
-  AddressFact,
   CustomerFact,
   PaymentFact,
   ServiceFact,
@@ -41,7 +43,8 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
       <Card tone={job.late ? "bad" : STATUS_TONES[job.status]}>
         <JobLead job={job} />
       </Card>
-      {travelling && <DutyAlarm />}
+      <Notices bookingId={job.id} />
+      {travelling && <PositionWarning />}
       {job.cancelReason ? (
         <Quote label={t("provider.job.reason")} text={job.cancelReason} />
       ) : null}
@@ -61,7 +64,7 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
         {job.note ? (
           <Quote label={t("provider.job.note")} text={job.note} />
         ) : null}
-        <AddressFact job={job} />
+        <AddressDetails booking={job} />
         {job.address && isOpen(job.status) && (
           <PlaceMap
             pin={job.address}
@@ -75,7 +78,7 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
           <CustomerFact job={job} />
         </Card>
       )}
-      {travelling && <BackgroundNotice />}
+      {travelling && <PocketWarning />}
       {cancellable && (
         <Button
           label={t("provider.cancel.open")}
@@ -100,13 +103,22 @@ export function JobScreen({ route }: ScreenProps<"Job">): ReactElement {
   const t = useT();
   const booking = useBooking(route.params.bookingId);
   const job = booking.data;
+  const [cashJobId, setCashJobId] = useState<string>();
   return (
     <Screen
       title={t("provider.job.title")}
       onRefresh={booking.refetch}
-      footer={job && isOpen(job.status) && <StepButton job={job} />}
+      footer={
+        job &&
+        isOpen(job.status) && (
+          <StepButton jobId={job.id} onCashDue={setCashJobId} />
+        )
+      }
     >
       <Loaded query={booking}>{(loaded) => <JobDetails job={loaded} />}</Loaded>
+      {cashJobId && (
+        <CashSheet jobId={cashJobId} onClose={() => setCashJobId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -3,22 +3,31 @@ import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
-import { useJobCardFeed, useJobCards } from "@/hooks/provider/use-job-cards";
-import { usePositionReports } from "@/hooks/provider/use-position-reports";
+import { useDuty } from "@/hooks/provider/use-duty";
+import { useOffers } from "@/hooks/provider/use-offers";
 import { useT } from "@/hooks/use-language";
+import { useBookings } from "@/lib/data/bookings";
 import type { ProviderTabParams } from "@/lib/navigation/screens";
 import { ChatScreen } from "@/app/account/chat-screen";
 import { SettingsScreen } from "@/app/account/settings-screen";
 import { AgendaScreen } from "./agenda-screen";
+import { AlertCheckScreen } from "./alert-check-screen";
 import { JobScreen } from "./job-screen";
 import { ProviderHomeScreen } from "./provider-home-screen";
 import { ProviderProfileScreen } from "./provider-profile-screen";
+import { WorkingHoursScreen } from "./working-hours-screen";
 
 const Tabs = createBottomTabNavigator<ProviderTabParams>();
 
 function ProviderTabs(): ReactElement {
   const t = useT();
-  const { open } = useJobCards();
+  const { open } = useOffers();
+  const { items: jobs = [] } = useBookings("upcoming");
+  const { items: past = [] } = useBookings("past");
+  const unread = [...jobs, ...past].reduce(
+    (sum, job) => sum + job.unreadMessages,
+    0,
+  );
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -29,7 +38,12 @@ function ProviderTabs(): ReactElement {
       <Tabs.Screen
         name="Agenda"
         getComponent={() => AgendaScreen}
-        options={tabOptions(t("common.tabs.agenda"), "calendar-clock")}
+        options={tabOptions(
+          t("common.tabs.agenda"),
+          "calendar-clock",
+          0,
+          unread,
+        )}
       />
       <Tabs.Screen
         name="ProviderProfile"
@@ -46,8 +60,7 @@ function ProviderTabs(): ReactElement {
 }
 
 export function ProviderNavigator(): ReactElement {
-  useJobCardFeed();
-  usePositionReports();
+  useDuty();
   return (
     <StackNavigator>
       <Stack.Screen name="ProviderTabs" component={ProviderTabs} />
@@ -61,6 +74,11 @@ export function ProviderNavigator(): ReactElement {
         getComponent={() => ChatScreen}
         getId={byBookingId}
       />
+      <Stack.Screen
+        name="WorkingHours"
+        getComponent={() => WorkingHoursScreen}
+      />
+      <Stack.Screen name="AlertCheck" getComponent={() => AlertCheckScreen} />
       {ACCOUNT_SCREENS}
     </StackNavigator>
   );

@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
+import { BaseRow } from "@/components/address/base-row";
 import { IdentityCard } from "@/components/provider/identity-card";
 import { RadiusPicker } from "@/components/provider/radius-picker";
+import {
+  AlertCheckRow,
+  WorkingHoursRow,
+} from "@/components/provider/work-rows";
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { ChoiceRow } from "@/components/ui/choice-row";
@@ -8,14 +13,15 @@ import { GroupLabel } from "@/components/ui/group-label";
 import { ServiceTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
+import { useFailureText } from "@/hooks/use-failure";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import {
+  editProfile,
   useProviderProfile,
   useWorkChoices,
 } from "@/lib/data/provider-profile";
 import { useServiceTypes } from "@/lib/data/service-types";
-import { failureText } from "@/lib/api/failure";
 import { refresh } from "@/lib/query/client";
 import type { ProviderProfile } from "@/shared/contract";
 
@@ -68,6 +74,7 @@ function ProfileEditor({
 }): ReactElement {
   const t = useT();
   const { choices, change, saved, error } = useWorkChoices(profile);
+  const failure = useFailureText(error);
   return (
     <Screen
       title={t("common.tabs.profile")}
@@ -75,17 +82,20 @@ function ProfileEditor({
         saved && <Badge label={t("common.saved")} tone="good" icon="check" />
       }
       footer={
-        error ? (
+        failure ? (
           <Banner
             tone="bad"
             title={t("provider.profile.notSaved")}
-            message={failureText(error, t)}
+            message={failure}
           />
         ) : null
       }
       onRefresh={refresh}
     >
       <IdentityCard {...profile} />
+      <WorkingHoursRow hours={profile.workingHours} />
+      <BaseRow base={profile.base} onChange={(base) => editProfile({ base })} />
+      <AlertCheckRow />
       <GroupLabel label={t("provider.profile.services")} />
       <ServiceChoices
         chosen={choices.serviceTypeIds}

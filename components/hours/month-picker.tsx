@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { firstDayOfWeek } from "@/lib/device/locale";
+import { firstDayOfWeek } from "@/lib/device/week-start";
 import { dateOfDay, monthAfter } from "@/lib/hours/dates";
 import { DAY } from "@/shared/durations";
 import { weeksCovering } from "@/shared/slots";
@@ -68,6 +68,7 @@ export function MonthPicker({ today, dates, onMark }: Props): ReactElement {
         <IconButton
           icon="chevron-left"
           label={t("hours.previousMonth")}
+          repeatable
           disabled={ahead === 0}
           onPress={() => setAhead(ahead - 1)}
         />
@@ -75,6 +76,7 @@ export function MonthPicker({ today, dates, onMark }: Props): ReactElement {
         <IconButton
           icon="chevron-right"
           label={t("hours.nextMonth")}
+          repeatable
           disabled={ahead === MONTHS_AHEAD}
           onPress={() => setAhead(ahead + 1)}
         />

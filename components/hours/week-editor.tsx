@@ -8,7 +8,7 @@ import { SIZE, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { firstDayOfWeek } from "@/lib/device/locale";
+import { firstDayOfWeek } from "@/lib/device/week-start";
 import {
   daysOfWeek,
   describeSpans,
@@ -87,7 +87,9 @@ export function WeekEditor({ week, onChange, offLabel }: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>{daysOfWeek(firstDayOfWeek()).map(dayRow)}</Card>
+    <Card style={styles.card} testID="week">
+      {daysOfWeek(firstDayOfWeek()).map(dayRow)}
+    </Card>
   );
 }
 

@@ -38,7 +38,7 @@ export function CountdownRing({
     <View
       accessible
       role="timer"
-      aria-label={t("provider.card.secondsLeft", { seconds })}
+      aria-label={t("provider.offer.secondsLeft", { seconds })}
       style={styles.ring}
     >
       <View style={styles.drawing}>

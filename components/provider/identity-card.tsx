@@ -10,25 +10,24 @@ import { Card } from "@/components/ui/card";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACE } from "@/constants/theme";
 import { useAccount, useSessionUser } from "@/lib/data/account";
+import { useFailureShown } from "@/hooks/use-failure";
+import { useFormatPhone } from "@/hooks/use-format-phone";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { usePhotoChange } from "@/lib/data/provider-profile";
-import { failureCode, failureText } from "@/lib/api/failure";
-import type { Translate } from "@/lib/i18n";
+import { photoFailureText } from "@/lib/device/photo-picker";
 import type { ProviderProfile } from "@/shared/contract";
 
-function photoFailure(error: unknown, t: Translate): string {
-  if (failureCode(error) === "too_large")
-    return t("provider.profile.photoTooLarge");
-  if (failureCode(error) === "invalid_request")
-    return t("provider.profile.photoUnreadable");
-  return failureText(error, t);
-}
+const APPROVAL_TONES = {
+  approved: "good",
+  pending: "caution",
+  withdrawn: "bad",
+} as const;
 
 /** The provider as customers see them. */
 export function IdentityCard({
   photoUrl,
-  approved,
+  approval,
   ratingAvg,
   ratingCount,
 }: ProviderProfile): ReactElement {
@@ -38,6 +37,8 @@ export function IdentityCard({
   const name = useSessionUser()?.name ?? "";
   const phone = useAccount().data?.phone;
   const photo = usePhotoChange();
+  const formatPhone = useFormatPhone();
+  useFailureShown(photo.error);
   const action = {
     variant: "tinted",
     compact: true,
@@ -50,17 +51,13 @@ export function IdentityCard({
         <Avatar name={name} photoUrl={photoUrl} size={72} />
         <Column grow gap={2}>
           <AppText variant="section">{formats.userText(name)}</AppText>
-          {phone && <AppText muted>{formats.ltr(phone)}</AppText>}
+          {phone && <AppText muted>{formatPhone(phone)}</AppText>}
           <Row wrap gap={6} style={styles.badges}>
-            {approved ? (
-              <Badge
-                label={t("provider.profile.approved")}
-                tone="good"
-                icon="check-decagram"
-              />
-            ) : (
-              <Badge label={t("provider.setup.pending")} tone="caution" />
-            )}
+            <Badge
+              label={t(`provider.approval.${approval}`)}
+              tone={APPROVAL_TONES[approval]}
+              icon={approval === "approved" ? "check-decagram" : undefined}
+            />
             {ratingCount > 0 ? (
               <Badge
                 label={t("provider.profile.ratings", {
@@ -77,7 +74,7 @@ export function IdentityCard({
         </Column>
       </Row>
       {photo.error ? (
-        <Banner tone="bad" message={photoFailure(photo.error, t)} />
+        <Banner tone="bad" message={photoFailureText(photo.error, t)} />
       ) : null}
       <Row wrap>
         <Button

@@ -6,41 +6,44 @@ import { Column, Row } from "@/components/ui/layout";
 import { SPACE, STATUS_TONES } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useFormats } from "@/hooks/use-formats";
-import { useLeaveBy } from "@/hooks/provider/use-job-steps";
+import { useJobTimes } from "@/hooks/provider/use-job-times";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
-import { whyCancelled } from "@/lib/booking/cancel-cause";
 import type { Booking } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
-import { ASSIGNED_STATUSES } from "@/shared/statuses";
+import { ASSIGNED_STATUSES, isBeforeArrival } from "@/shared/statuses";
+import { RunningLate } from "./running-late";
 
 function useLead(job: Booking): [headline: string, next?: string] {
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(10 * SECOND);
-  const leaveBy = useLeaveBy(job);
+  const { leave } = useJobTimes(job);
   const { status, scheduledFor, endedAt } = job;
-  const cancelCause = whyCancelled(job);
+  const cause = job.replacementCause ?? job.cancelCause;
+  // The usual hints speak of what the customer sees in the app.
+  const forCaller = job.byPhone ? t("provider.lead.byPhone") : undefined;
 
-  if (job.late) return [t("provider.lead.late"), t("provider.lead.lateHint")];
-  if (status === "en_route" || status === "arrived" || status === "in_progress")
+  if (job.late)
+    return [t("provider.lead.late"), forCaller ?? t("provider.lead.lateHint")];
+  if (status === "en_route")
+    return [
+      t("provider.lead.en_route"),
+      forCaller ?? t("provider.lead.en_routeHint"),
+    ];
+  if (status === "arrived" || status === "in_progress")
     return [t(`provider.lead.${status}`), t(`provider.lead.${status}Hint`)];
   if (status === "completed")
     return [
       t("provider.lead.completed"),
       endedAt && formats.moment(endedAt, job, now),
     ];
-  if (cancelCause)
-    return [
-      t("provider.lead.cancelled"),
-      t(`provider.lead.cause.${cancelCause}`),
-    ];
-  if (!scheduledFor || !leaveBy || now >= Date.parse(scheduledFor))
-    return [t("provider.lead.now"), t("provider.lead.nowHint")];
+  if (cause)
+    return [t("provider.lead.cancelled"), t(`provider.lead.cause.${cause}`)];
+  if (!scheduledFor || !leave || now >= Date.parse(scheduledFor))
+    return [t("provider.lead.now"), forCaller ?? t("provider.lead.nowHint")];
   return [
-    now < leaveBy
-      ? t("provider.lead.leaveBy", { time: formats.time(leaveBy, job) })
-      : t("provider.lead.timeToLeave"),
+    leave,
     t("provider.lead.startsIn", {
       duration: formats.duration(Date.parse(scheduledFor) - now),
     }),
@@ -76,9 +79,13 @@ function Progress({ status, late }: Booking): ReactElement | null {
   );
 }
 
-/** Where a job stands, and what comes next. */
+/** How far a job has got, and what comes next. */
 export function JobLead({ job }: { job: Booking }): ReactElement {
+  const t = useT();
+  const formats = useFormats();
   const [headline, next] = useLead(job);
+  const { opens } = useJobTimes(job);
+  const awaited = isBeforeArrival(job.status) && !opens;
   return (
     <Column>
       <Column gap={2}>
@@ -90,10 +97,17 @@ export function JobLead({ job }: { job: Booking }): ReactElement {
         >
           {headline}
         </AppText>
-
         {next ? <AppText muted>{next}</AppText> : null}
+        {awaited && job.expectedAt && (
+          <AppText variant="row" tone="caution" aria-live="polite">
+            {t("provider.late.told", {
+              time: formats.time(job.expectedAt, job),
+            })}
+          </AppText>
+        )}
       </Column>
       <Progress {...job} />
+      {awaited && <RunningLate job={job} />}
     </Column>
   );
 }

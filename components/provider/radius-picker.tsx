@@ -36,6 +36,7 @@ export function RadiusPicker({ km, onChange }: Props): ReactElement {
           icon="minus"
           tone="brand"
           label={t("provider.profile.smaller")}
+          repeatable
           disabled={km <= LIMITS.minRadiusKm}
           onPress={() => onChange(km - 1)}
         />
@@ -43,6 +44,7 @@ export function RadiusPicker({ km, onChange }: Props): ReactElement {
           icon="plus"
           tone="brand"
           label={t("provider.profile.larger")}
+          repeatable
           disabled={km >= LIMITS.maxRadiusKm}
           onPress={() => onChange(km + 1)}
         />

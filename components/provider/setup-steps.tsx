@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { FirmContact } from "@/components/firm/firm-contact";
 import { Banner } from "@/components/ui/banner";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { useT } from "@/hooks/use-language";
@@ -9,6 +10,7 @@ import type { ProviderProfile } from "@/shared/contract";
 /** What stands between a provider and their first job. */
 export function SetupSteps({
   approved,
+  approval,
   serviceTypeIds,
   photoUrl,
 }: ProviderProfile): ReactElement {
@@ -20,13 +22,25 @@ export function SetupSteps({
   const openProfile = () =>
     navigation.navigate("ProviderTabs", { screen: "ProviderProfile" });
 
+  if (approval === "withdrawn")
+    return (
+      <>
+        <Banner
+          tone="bad"
+          icon="account-cancel-outline"
+          title={t("provider.approval.withdrawn")}
+          message={t("provider.setup.withdrawnHint")}
+        />
+        <FirmContact />
+      </>
+    );
   return (
     <>
       {!approved && (
         <Banner
           tone="caution"
           icon="account-clock-outline"
-          title={t("provider.setup.pending")}
+          title={t("provider.approval.pending")}
           message={t("provider.setup.pendingHint")}
         />
       )}

@@ -14,16 +14,17 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import type { CardAnswer } from "@/hooks/provider/use-job-cards";
 import { useDirection, useT } from "@/hooks/use-language";
 
 /** Long enough that a scroll gone sideways answers nothing. */
 const ANSWER_DISTANCE = 120;
 const SLACK = 16;
 
+export type OfferAnswer = "accept" | "decline";
+
 type Props = {
   enabled: boolean;
-  onAnswer: (answer: CardAnswer) => void;
+  onAnswer: (answer: OfferAnswer) => void;
   /** Attach the gesture clear of any button, which a browser would also click when the swipe ends. */
   children: (swipe: PanGesture) => ReactNode;
 };
@@ -83,7 +84,7 @@ export function SwipeToAnswer({
               tone={tone}
             />
             <AppText variant="row" tone={tone}>
-              {t(`provider.card.${answer}`)}
+              {t(`provider.offer.${answer}`)}
             </AppText>
           </Animated.View>
         );

@@ -2,12 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import {
   fetchAffectedTimes,
-  type AffectedTime,
   type HoursOwner,
   type Timetable,
 } from "@/lib/data/hours";
 import { sameHours } from "@/lib/hours/week";
-import type { Hours } from "@/shared/contract";
+import type { AffectedTime, Hours } from "@/shared/contract";
 
 type Options = {
   owner: HoursOwner;

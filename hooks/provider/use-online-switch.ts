@@ -1,18 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import { failureText } from "@/lib/api/failure";
 import { askToConfirm } from "@/lib/device/ask";
-import { findPosition } from "@/lib/device/location";
 import { askPermission } from "@/lib/device/permissions";
-import { goOffline, goOnlineAt } from "@/lib/duty/presence";
+import { locate } from "@/lib/duty/reports";
+import { switchPresence } from "@/lib/data/provider-profile";
 import { useBookings } from "@/lib/data/bookings";
 import { useT } from "@/hooks/use-language";
+import { MINUTE } from "@/shared/durations";
 
 /** Gives what stood in the way, if anything did. */
 async function goOnline(): Promise<"denied" | "noPosition" | undefined> {
   if ((await askPermission("location")) !== "granted") return "denied";
-  const fix = await findPosition();
+  const fix = await locate(MINUTE);
   if (!fix) return "noPosition";
-  await goOnlineAt(fix);
+  await switchPresence(fix);
   askPermission("notifications").catch(console.warn);
   return undefined;
 }
@@ -26,7 +27,7 @@ export function useOnlineSwitch(): {
   const count = useBookings("upcoming").total ?? 0;
   const change = useMutation({
     mutationFn: (online: boolean) =>
-      online ? goOnline() : goOffline().then(() => undefined),
+      online ? goOnline() : switchPresence(null).then(() => undefined),
   });
 
   const mayGoOffline = async () =>

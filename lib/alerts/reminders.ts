@@ -4,8 +4,10 @@ import {
   removeAllAlerts,
   scheduleAlert,
   scheduledAlertIds,
+  startNotifications,
 } from "@/lib/device/notifications";
-import { leaveBy, useJobDistances } from "@/lib/duty/leave-by";
+import type { LocalAlert } from "@/lib/device/types";
+import { leaveForJob, useJourneys } from "@/lib/duty/leave-by";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
 import { oneAtATime } from "@/lib/one-at-a-time";
@@ -25,24 +27,30 @@ const TOO_CLOSE = MINUTE;
 const inTurn = oneAtATime();
 /** A cached list may still hold these. */
 const ended = new Set<string>();
+let reconcileAgain: (() => unknown) | undefined;
 
 function reminderOf({ role }: SessionUser, booking: Booking) {
   const { id, scheduledFor, status } = booking;
   if (ended.has(id) || !scheduledFor || Date.parse(scheduledFor) <= serverNow())
     return [];
-  const reminder = (at: number, title: string) => [
-    { at, alert: bookingAlert(PREFIX + id, title, booking) },
+  const reminder = (
+    at: number,
+    title: string,
+    urgency?: LocalAlert["urgency"],
+  ) => [
+    { at, alert: { ...bookingAlert(PREFIX + id, title, booking), urgency } },
   ];
   if (role === "customer" && isBeforeArrival(status)) {
     const at = Date.parse(scheduledFor) - CUSTOMER_NOTICE;
     return reminder(at, t("notifications.reminder.customer"));
   }
-  if (role !== "provider" || status !== "accepted") return [];
-  const leave = leaveBy(scheduledFor, useJobDistances.getState().kmByJob[id]);
+  const leave = leaveForJob(booking, useJourneys.getState());
+  if (role !== "provider" || !leave) return [];
   const time = formatsFor().time(leave, booking);
   return reminder(
     leave - LEAVING_NOTICE,
     t("notifications.reminder.provider", { time }),
+    "timely",
   );
 }
 
@@ -51,9 +59,8 @@ export function reconcileReminders(
   user: SessionUser,
   upcoming: readonly Booking[],
 ): Promise<void> {
+  reconcileAgain = () => reconcileReminders(user, upcoming);
   return inTurn(async () => {
-    if (!useJobDistances.persist.hasHydrated())
-      await useJobDistances.persist.rehydrate();
     if (useSessionStore.getState().user?.id !== user.id) return;
     const wanted = upcoming.flatMap((booking) => reminderOf(user, booking));
     for (const id of await scheduledAlertIds()) {
@@ -73,7 +80,14 @@ export function dropReminder(bookingId: string): Promise<void> {
   return inTurn(() => removeAlert(PREFIX + bookingId));
 }
 
-onSessionEnd(() => {
-  ended.clear();
-  return inTurn(removeAllAlerts);
-});
+/** Call it once, before the first screen. */
+export function startReminders(): Promise<void> {
+  startNotifications();
+  useJourneys.subscribe(() => reconcileAgain?.());
+  onSessionEnd(() => {
+    ended.clear();
+    reconcileAgain = undefined;
+    return inTurn(removeAllAlerts);
+  });
+  return useJourneys.start();
+}

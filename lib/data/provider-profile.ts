@@ -1,39 +1,47 @@
-import {
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { api } from "@/lib/api";
-import { ApiFailure } from "@/lib/api/failure";
 import { pickPhoto } from "@/lib/device/photo-picker";
-import { fetchProviderProfile } from "@/lib/duty/presence";
+import { fetchProviderProfile, setPresence } from "@/lib/duty/presence";
 import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
-import type { ProviderProfile } from "@/shared/contract";
-import { LIMITS } from "@/shared/limits";
+import { defineWrite, useWrite } from "@/lib/writes";
+import type { ProviderProfile, RouteInput } from "@/shared/contract";
+import type { Point } from "@/shared/distance";
 
+type ProfileEdit = RouteInput<"PATCH /provider/profile">["body"];
 type WorkChoices = Pick<ProviderProfile, "serviceTypeIds" | "radiusKm">;
 
-export function useProviderProfile(): UseQueryResult<ProviderProfile> {
-  return useQuery({
-    ...KEPT_OFFLINE,
-    queryKey: queryKeys.providerProfile,
-    queryFn: fetchProviderProfile,
-  });
-}
+const queryKey = ["provider-profile"];
 
-/** Only what was edited: the rest of a reply may be older than what is known. */
-async function keepEdit(edit: Partial<ProviderProfile>): Promise<void> {
-  const queryKey = queryKeys.providerProfile;
-  const overtaken = queryClient.isFetching({ queryKey }) > 0;
-  await queryClient.cancelQueries({ queryKey });
+export const useProviderProfile = (): UseQueryResult<ProviderProfile> =>
+  useQuery({ ...KEPT_OFFLINE, queryKey, queryFn: fetchProviderProfile });
+
+/** Takes only what is known to be new: the rest of a reply may be older than what is shown. */
+export function storeProfile(news: Partial<ProviderProfile>): void {
   queryClient.setQueryData<ProviderProfile>(
     queryKey,
-    (profile) => profile && { ...profile, ...edit },
+    (profile) => profile && { ...profile, ...news },
   );
-  if (overtaken) void queryClient.invalidateQueries({ queryKey });
 }
+
+export const editProfile = defineWrite({
+  send: (body: ProfileEdit, client) =>
+    client("PATCH /provider/profile", { body }),
+  changes: ["provider-profile", "reservations", "offers"],
+  onDone: ({ serviceTypeIds, radiusKm, workingHours, daysOff, base }) =>
+    storeProfile({ serviceTypeIds, radiusKm, workingHours, daysOff, base }),
+});
+
+/** Online at a position, or offline with null. */
+export const switchPresence = defineWrite({
+  send: (at: Point | null, client) =>
+    setPresence(
+      at ? { online: true, lat: at.lat, lng: at.lng } : { online: false },
+      client,
+    ),
+  changes: ["offers"],
+  landed: async (at) =>
+    (await fetchProviderProfile()).online === Boolean(at) ? undefined : false,
+});
 
 /** Each change shows at once and is saved in order. A failed one goes back to what the server has. */
 export function useWorkChoices(stored: WorkChoices): {
@@ -42,51 +50,46 @@ export function useWorkChoices(stored: WorkChoices): {
   saved: boolean;
   error: unknown;
 } {
-  const [draft, setDraft] = useState<WorkChoices>();
-  const save = useMutation({
-    scope: { id: "work-choices" },
-    mutationFn: (body: WorkChoices) => api("PATCH /provider/profile", { body }),
-    onSuccess: ({ serviceTypeIds, radiusKm }) =>
-      keepEdit({ serviceTypeIds, radiusKm }),
-  });
-  const { serviceTypeIds, radiusKm } = draft ?? stored;
-  const choices = { serviceTypeIds, radiusKm };
+  const [draft, setDraft] = useState<Partial<WorkChoices>>();
+  const save = useWrite(editProfile, { scope: { id: "work-choices" } });
+  const choices = { ...stored, ...draft };
   return {
     choices,
     change: (changes) => {
-      const next = { ...choices, ...changes };
-      setDraft(next);
-      // Called for the latest save alone.
-      save.mutate(next, { onSettled: () => setDraft(undefined) });
+      setDraft({ ...draft, ...changes });
+      save.mutate(
+        { ...changes, previous: { serviceTypeIds: choices.serviceTypeIds } },
+        // Called for the latest save alone.
+        { onSettled: () => setDraft(undefined) },
+      );
     },
     saved: save.isSuccess,
     error: save.error,
   };
 }
 
+const uploadPhoto = defineWrite({
+  send: (body: ArrayBuffer, client) => client("PUT /provider/photo", { body }),
+  changes: ["provider-profile"],
+  onDone: ({ photoUrl }) => storeProfile({ photoUrl }),
+});
+
 export function usePhotoChange(): {
   choose: () => Promise<void>;
   saving: boolean;
   error: unknown;
 } {
-  const upload = useMutation({
-    mutationFn: async (body: ArrayBuffer | undefined) => {
-      if (!body) throw new ApiFailure("invalid_request");
-      if (body.byteLength > LIMITS.photoBytes)
-        throw new ApiFailure("too_large");
-      await keepEdit({
-        photoUrl: (await api("PUT /provider/photo", { body })).photoUrl,
-      });
-    },
-  });
+  const upload = useWrite(uploadPhoto);
+  const [unreadable, setUnreadable] = useState<unknown>();
   return {
     // A browser's picker may never answer if it is closed, so only the upload counts as saving.
     choose: () =>
-      pickPhoto().then(
-        (photo) => photo && upload.mutate(photo),
-        () => upload.mutate(undefined),
-      ),
+      pickPhoto().then((photo) => {
+        if (!photo) return;
+        setUnreadable(undefined);
+        upload.mutate(photo);
+      }, setUnreadable),
     saving: upload.isPending,
-    error: upload.error,
+    error: unreadable ?? upload.error,
   };
 }

@@ -26,13 +26,16 @@ export async function askBackgroundPermission(): Promise<PermissionState> {
   return toPermissionState(await Location.requestBackgroundPermissionsAsync());
 }
 
-/** Starting again changes the options. Android throws unless the app is in front. */
-export function startBackgroundUpdates({
+/**
+ * Says whether the updates now run. Location "while using" is enough for updates that start in
+ * front, and Android starts none from behind. Starting again changes the options.
+ */
+export async function startBackgroundUpdates({
   intervalMs,
   precise,
   notice,
-}: BackgroundUpdates): Promise<void> {
-  return Location.startLocationUpdatesAsync(TASK, {
+}: BackgroundUpdates): Promise<boolean> {
+  await Location.startLocationUpdatesAsync(TASK, {
     accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced,
     // Android only: iOS sends fixes at its own pace.
     timeInterval: intervalMs,
@@ -44,7 +47,8 @@ export function startBackgroundUpdates({
       notificationTitle: notice.title,
       notificationBody: notice.body,
     },
-  });
+  }).catch(console.warn);
+  return Location.hasStartedLocationUpdatesAsync(TASK);
 }
 
 export async function stopBackgroundUpdates(): Promise<void> {

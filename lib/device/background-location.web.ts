@@ -6,6 +6,6 @@ export const backgroundPermission: typeof Phone.backgroundPermission =
   async () => "denied";
 export const askBackgroundPermission = backgroundPermission;
 export const startBackgroundUpdates: typeof Phone.startBackgroundUpdates =
-  async () => {};
+  async () => false;
 export const stopBackgroundUpdates: typeof Phone.stopBackgroundUpdates =
   async () => {};

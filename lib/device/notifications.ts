@@ -5,24 +5,39 @@ import { SECOND } from "@/shared/durations";
 import { toPermissionState } from "./permission-state";
 import type { AlertTarget, LocalAlert, PermissionState } from "./types";
 
-const CHANNEL = "bookings";
+/** Copied into the native projects by app.config.ts. */
+const RING_SOUND = "offer_ring.wav";
 
-// Without a handler, nothing shows while the app is in front.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
+/** Android takes the sound from the channel, and fixes it when the channel is made. */
+const channelOf = ({ urgency }: Pick<LocalAlert, "urgency">): string =>
+  urgency === "ringing" ? "offers" : "bookings";
+
+/** Without a handler, nothing shows while the app is in front. */
+export function startNotifications(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+}
 
 /** Android 13 asks its question only once a channel exists. Setting it again renames it. */
-async function openChannel(): Promise<void> {
+async function openChannel(alert: Pick<LocalAlert, "urgency">): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+  await Notifications.setNotificationChannelAsync(channelOf(alert), {
     name: t("notifications.channel"),
     importance: Notifications.AndroidImportance.HIGH,
+    ...(alert.urgency === "ringing" && {
+      name: t("provider.alerts.channel"),
+      sound: RING_SOUND,
+      audioAttributes: {
+        usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE,
+      },
+      vibrationPattern: [0, 800, 400, 800, 400, 800],
+    }),
   });
 }
 
@@ -34,25 +49,35 @@ export async function notificationPermission(): Promise<PermissionState> {
 }
 
 export async function askNotificationPermission(): Promise<PermissionState> {
-  await openChannel();
+  await openChannel({});
   return toPermissionState(await Notifications.requestPermissionsAsync());
 }
 
 async function post(
-  { id, title, body, target }: LocalAlert,
+  alert: LocalAlert,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   if ((await notificationPermission()) !== "granted") return;
-  await openChannel();
+  const { id, title, body, target, urgency } = alert;
+  await openChannel(alert);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: target, sound: true },
+    content: {
+      title,
+      body,
+      data: target,
+      sound: urgency === "ringing" ? RING_SOUND : true,
+      ...(urgency && { interruptionLevel: "timeSensitive" }),
+    },
     trigger,
   });
 }
 
 export const showAlert = (alert: LocalAlert): Promise<void> =>
-  post(alert, Platform.OS === "android" ? { channelId: CHANNEL } : null);
+  post(
+    alert,
+    Platform.OS === "android" ? { channelId: channelOf(alert) } : null,
+  );
 
 /** Takes a delay rather than a date, so the phone's clock may be wrong. */
 export const scheduleAlert = (
@@ -62,7 +87,7 @@ export const scheduleAlert = (
   post(alert, {
     type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
     seconds: Math.max(1, Math.round(delayMs / SECOND)),
-    channelId: CHANNEL,
+    channelId: channelOf(alert),
   });
 
 export async function scheduledAlertIds(): Promise<string[]> {

@@ -14,9 +14,13 @@ export type BackgroundUpdates = {
   notice: { title: string; body: string };
 };
 
+/** `optimised` is Android's default for an app, and `saver` its switch for the whole phone. */
+export type BatteryLimit = "optimised" | "saver";
+
 /** What a tap on an alert opens. */
 export type AlertTarget =
-  { screen: "offers" } | { screen: "booking" | "chat"; bookingId: string };
+  | { screen: "home" | "offers" }
+  | { screen: "booking" | "chat"; bookingId: string };
 
 /** An alert replaces an earlier one with the same id. */
 export type LocalAlert = {

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { onSessionEnd, personalStorage } from "@/lib/session/personal-data";
+import { personalStorage } from "@/lib/session/personal-data";
 import { useSessionStore } from "@/lib/stores/session";
 import type { Booking } from "@/shared/contract";
 import type { Point } from "@/shared/distance";
@@ -16,12 +16,16 @@ type Duty = {
   onSite: boolean;
 };
 
+/** A position goes out for matching, and on a trip for the customer. */
+export type ReportKind = "presence" | "ping";
 export type ReportTrouble = "noPosition" | "unreachable";
 
 type DutyState = {
   /** Undefined until the server or the device's storage has said. */
   duty?: Duty;
-  trouble?: ReportTrouble;
+  trouble?: Partial<Record<ReportKind, ReportTrouble>>;
+  /** Background updates are needed and cannot run. */
+  frontOnly?: boolean;
   here?: Point;
 };
 
@@ -36,6 +40,10 @@ export const needsPresence = ({ online, onSite }: Duty): boolean =>
 
 export const needsPosition = (duty: Duty): boolean =>
   needsPresence(duty) || duty.tripId !== null;
+
+/** On site no position is sent, but offers of scheduled jobs still come. */
+export const isOnDuty = ({ online, tripId }: Duty): boolean =>
+  online || tripId !== null;
 
 export function dutyOfJobs(
   jobs: readonly Pick<Booking, "id" | "status">[],
@@ -61,5 +69,3 @@ export async function restoreDuty(): Promise<void> {
     duty: duty ?? (stored ? JSON.parse(stored) : undefined),
   }));
 }
-
-onSessionEnd(() => useDutyStore.setState({}, true));

@@ -1,50 +1,23 @@
 import { api } from "@/lib/api";
-import { removeAlert, scheduleAlert } from "@/lib/device/notifications";
-import { deliverLocally } from "@/lib/device/push-gateway";
-import { t } from "@/lib/i18n";
+import type { ApiClient } from "@/lib/api/client";
 import { oneAtATime } from "@/lib/one-at-a-time";
-import { queryClient, refresh } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
 import type { ProviderProfile, RouteInput } from "@/shared/contract";
-import { PRESENCE_STALE_AFTER, type Point } from "@/shared/distance";
+import type { Point } from "@/shared/distance";
 import { changeDuty, currentDuty, needsPresence } from "./duty-store";
+import { expectOpenOffers } from "./offer-store";
+import { putOffSilenceAlert } from "./silence-alerts";
 
-const SILENCE_ALERT = "silence";
+type Presence = RouteInput<"PUT /provider/presence">["body"];
 
 /** Whatever reads or sets "online" takes its turn, so a report in flight cannot undo going offline. */
 const inTurn = oneAtATime();
 
-export const cancelSilenceAlert = (): Promise<void> =>
-  removeAlert(SILENCE_ALERT).catch(console.warn);
-
-/** Every report puts it off, so it rings only once reports stop, even if the system has closed the app. */
-async function putOffSilenceAlert(): Promise<void> {
-  await cancelSilenceAlert();
-  if (!needsPresence(currentDuty())) return;
-  await scheduleAlert(
-    {
-      id: SILENCE_ALERT,
-      title: t("notifications.silence.title"),
-      body: t("notifications.silence.body"),
-      target: { screen: "offers" },
-    },
-    PRESENCE_STALE_AFTER,
-  ).catch(console.warn);
-}
-
-async function putPresence(
-  body: RouteInput<"PUT /provider/presence">["body"],
-): Promise<void> {
-  const { online, offers } = await api("PUT /provider/presence", { body });
+async function putPresence(body: Presence, client: ApiClient): Promise<void> {
+  const noteOpenOffers = expectOpenOffers();
+  const { online, offers } = await client("PUT /provider/presence", { body });
   changeDuty({ online });
-  queryClient.setQueryData<ProviderProfile>(
-    queryKeys.providerProfile,
-    (profile) => profile && { ...profile, online },
-  );
-  // In the background, where the socket may be suspended, this is how a job card arrives.
-  for (const offer of offers) deliverLocally({ type: "offer.made", ...offer });
-  if (offers.length > 0 || !online) void refresh(queryKeys.offers);
-  await putOffSilenceAlert();
+  noteOpenOffers(offers);
+  await putOffSilenceAlert("presence");
 }
 
 export const fetchProviderProfile = (): Promise<ProviderProfile> =>
@@ -54,15 +27,11 @@ export const fetchProviderProfile = (): Promise<ProviderProfile> =>
     return profile;
   });
 
-export const goOnlineAt = ({ lat, lng }: Point): Promise<void> =>
-  inTurn(() => putPresence({ online: true, lat, lng }));
-
-export const goOffline = (): Promise<void> =>
-  inTurn(() => putPresence({ online: false }));
+export const setPresence = (body: Presence, client: ApiClient): Promise<void> =>
+  inTurn(() => putPresence(body, client));
 
 export const renewPresence = ({ lat, lng }: Point): Promise<void> =>
   inTurn(async () => {
-    if (!needsPresence(currentDuty())) return;
-    const report = { online: true, renew: true, lat, lng } as const;
-    await putPresence(report);
+    if (needsPresence(currentDuty()))
+      await putPresence({ online: true, renew: true, lat, lng }, api);
   });

@@ -1,10 +1,10 @@
 import { findPosition } from "@/lib/device/location";
 import type { Fix } from "@/lib/device/types";
-import { onSessionEnd } from "@/lib/session/personal-data";
-import { placeOfDevice } from "@/lib/stores/last-country";
+import { placeOfDevice } from "@/lib/data/places";
 import {
   greatCircleKm,
   PING_INTERVAL,
+  PING_STALE_AFTER,
   PRESENCE_INTERVAL,
 } from "@/shared/distance";
 import { SECOND } from "@/shared/durations";
@@ -12,49 +12,39 @@ import {
   currentDuty,
   needsPresence,
   useDutyStore,
+  type ReportKind,
   type ReportTrouble,
 } from "./duty-store";
+import { makeReportsDue, takeTurn } from "./pace";
 import { renewPresence } from "./presence";
-import { sendPing } from "./trip-pings";
+import { putOffSilenceAlert } from "./silence-alerts";
+import { ageOf, sendPing } from "./trip-pings";
 
 const RETRY_INTERVAL = 10 * SECOND;
-/** Timers and fixes come a little early or late, and one that is early must not be skipped. */
-const EARLY_SHARE = 0.95;
 const FAILURES_TO_TELL = 2;
 const SAME_COUNTRY_KM = 1;
 
-/** On the phone's own clock, because the monotonic one stands still while it sleeps between fixes. */
-const triedAt = { presence: 0, ping: 0 };
+const failures = { presence: 0, ping: 0 };
 let latest: { fix: Fix; arrivedAt: number } | undefined;
-let failures = 0;
 let presenceUnderWay = false;
 let countryKnownAt: Fix | undefined;
 
-/** True once per interval, whoever asks. */
-function claim(kind: keyof typeof triedAt, interval: number): boolean {
-  if (Math.abs(Date.now() - triedAt[kind]) < interval * EARLY_SHARE)
-    return false;
-  triedAt[kind] = Date.now();
-  return true;
+function noteOutcome(kind: ReportKind, fault?: ReportTrouble): void {
+  failures[kind] = fault ? failures[kind] + 1 : 0;
+  const told = failures[kind] >= FAILURES_TO_TELL ? fault : undefined;
+  useDutyStore.setState(({ trouble }) => ({
+    trouble: { ...trouble, [kind]: told },
+  }));
 }
 
-export function makeReportsDue(): void {
-  triedAt.presence = triedAt.ping = 0;
-}
-
-function noteOutcome(trouble?: ReportTrouble): void {
-  failures = trouble ? failures + 1 : 0;
-  useDutyStore.setState({
-    trouble: failures >= FAILURES_TO_TELL ? trouble : undefined,
-  });
-}
-
-async function locate(maxAgeMs: number): Promise<Fix | undefined> {
+/** A receiver that has no position may report 0,0, which is none. */
+export async function locate(maxAgeMs: number): Promise<Fix | undefined> {
   const fix =
     latest && Math.abs(Date.now() - latest.arrivedAt) <= maxAgeMs
       ? latest.fix
       : await findPosition(maxAgeMs);
-  if (fix) useDutyStore.setState({ here: { lat: fix.lat, lng: fix.lng } });
+  if (!fix || (fix.lat === 0 && fix.lng === 0)) return undefined;
+  useDutyStore.setState({ here: { lat: fix.lat, lng: fix.lng } });
   return fix;
 }
 
@@ -68,26 +58,35 @@ async function keepCountry(fix: Fix): Promise<void> {
 
 async function reportPresence(): Promise<void> {
   if (presenceUnderWay || !needsPresence(currentDuty())) return;
-  if (!claim("presence", failures ? RETRY_INTERVAL : PRESENCE_INTERVAL)) return;
+  const interval = failures.presence ? RETRY_INTERVAL : PRESENCE_INTERVAL;
+  if (!takeTurn("presence", interval)) return;
   presenceUnderWay = true;
   try {
     const fix = await locate(PRESENCE_INTERVAL / 2);
     if (fix) await renewPresence(fix);
-    noteOutcome(fix ? undefined : "noPosition");
+    noteOutcome("presence", fix ? undefined : "noPosition");
     if (fix) keepCountry(fix).catch(() => undefined);
   } catch {
-    noteOutcome("unreachable");
+    noteOutcome("presence", "unreachable");
   }
   presenceUnderWay = false;
 }
 
 async function reportTrip(): Promise<void> {
-  if (!currentDuty().tripId || !claim("ping", PING_INTERVAL)) return;
+  if (!currentDuty().tripId || !takeTurn("ping", PING_INTERVAL)) return;
   const fix = await locate(PING_INTERVAL / 2);
-  // The provider may have arrived while the phone was looking.
+  // The provider may have arrived while the phone was searching.
   const { tripId } = currentDuty();
-  // A lost ping is not sent again: the next one is newer.
-  if (fix && tripId) await sendPing(tripId, fix).catch(() => undefined);
+  if (!tripId) return;
+  try {
+    if (fix) await sendPing(tripId, fix);
+    const fresh = fix && ageOf(fix) <= PING_STALE_AFTER;
+    noteOutcome("ping", fresh ? undefined : "noPosition");
+    if (fresh) await putOffSilenceAlert("ping");
+  } catch {
+    // A lost ping is not sent again: the next one is newer.
+    noteOutcome("ping", "unreachable");
+  }
 }
 
 /** Sends whatever is due, so timers and the background task may call it as often as they like. */
@@ -96,8 +95,8 @@ export async function reportPosition(fix?: Fix): Promise<void> {
   await Promise.all([reportPresence(), reportTrip()]);
 }
 
-onSessionEnd(() => {
+export function forgetReports(): void {
   latest = countryKnownAt = undefined;
-  failures = 0;
+  failures.presence = failures.ping = 0;
   makeReportsDue();
-});
+}

@@ -1,30 +1,26 @@
 import { AppState } from "react-native";
+import { checkNotices } from "@/lib/data/notices";
 import { api } from "@/lib/api";
 import { failureCode } from "@/lib/api/failure";
 import { serverNow } from "@/lib/clock/server-clock";
-import { deliverLocally } from "@/lib/device/push-gateway";
+import { fetchJob } from "@/lib/data/jobs";
 import type { Fix } from "@/lib/device/types";
-import { refreshBooking } from "@/lib/data/bookings";
+import { refreshResources } from "@/lib/query/client";
 import { liveSocket } from "@/lib/socket";
 import { changeDuty, currentDuty, dutyOfJobs } from "./duty-store";
 
 /** A fix is stamped by the phone's clock or by a satellite's, and the two differ when the phone's is wrong. */
-const ageOf = ({ takenAt }: Fix): number =>
+export const ageOf = ({ takenAt }: Fix): number =>
   Math.round(
     Math.min(Math.abs(Date.now() - takenAt), Math.abs(serverNow() - takenAt)),
   );
 
 /** With the socket suspended, a refused ping is the first sign that the customer has cancelled. */
 async function catchUpOn(id: string): Promise<void> {
-  const job = await api("GET /bookings/:id", { params: { id } });
+  const job = await fetchJob(id);
   if (currentDuty().tripId === id) changeDuty(dutyOfJobs([job]));
-  refreshBooking(id);
-  deliverLocally({
-    type: "booking.status",
-    bookingId: id,
-    status: job.status,
-    cancelCause: job.cancelCause,
-  });
+  void refreshResources(["bookings"]);
+  await checkNotices();
 }
 
 export async function sendPing(bookingId: string, fix: Fix): Promise<void> {

@@ -1,22 +1,15 @@
 import { MINUTE } from "@/shared/durations";
 import { kmNorth, LONDON } from "../support/people";
-import { button } from "./support/controls";
-import { expect, expectToast, test, untilSocketOpen } from "./support/fixtures";
-import { NEARBY } from "./support/provider";
+import { button, shown } from "./support/controls";
+import { expect, test, untilSocketOpen } from "./support/fixtures";
+import { acceptedJob, NEARBY } from "./support/provider";
 
 const TOMORROW = "2027-01-11T09:00:00Z";
 
 const heading = (page, name) =>
   page.getByRole("heading", { name, exact: true });
 
-async function acceptedJob(firm, form = {}, last = "accepted") {
-  const provider = await firm.addProvider({ at: NEARBY });
-  const customer = await firm.addCustomer();
-  if (form.paymentMethod === "card") await customer.addCard();
-  const { id } = await customer.book(form);
-  await provider.takeTo(id, last);
-  return { provider, customer, id, read: () => customer.read(id) };
-}
+const spacedPhone = ({ phone }) => phone.replace(/^(\+44)(\d{4})/, "$1 $2 ");
 
 test("a cash job goes from Start trip to Cash received, sharing the position on the way", async ({
   firm,
@@ -25,7 +18,12 @@ test("a cash job goes from Start trip to Cash received, sharing the position on 
   const { provider, customer, read } = await acceptedJob(firm);
   const page = await openApp({ as: provider, at: NEARBY });
   await expect(page.getByTestId("active-job")).toContainText(LONDON.label);
-  await expect(page.getByTestId("active-job")).toContainText(customer.phone);
+  await expect(page.getByTestId("active-job")).toContainText(
+    spacedPhone(customer),
+  );
+  await expect(page.getByTestId("active-job")).toContainText(
+    (await read()).reference,
+  );
   const sharedLat = async () => (await read()).lastPosition?.lat;
   expect(await sharedLat()).toBeUndefined();
 
@@ -56,6 +54,75 @@ test("a cash job goes from Start trip to Cash received, sharing the position on 
   await expect(page.getByText("Received in cash")).toBeVisible();
 });
 
+test("a provider who is not paid finishes the job as unpaid", async ({
+  firm,
+  openApp,
+}) => {
+  const { provider, id, read } = await acceptedJob(firm, {}, "in_progress");
+  const page = await openApp({
+    as: provider,
+    at: NEARBY,
+    path: `/bookings/${id}`,
+  });
+  await button(page, "Complete").click();
+  await button(page, "Finish unpaid").click();
+  await expect(shown(page, "Not paid. The firm follows it up")).toBeVisible();
+  expect(await read()).toMatchObject({
+    status: "completed",
+    paymentStatus: "unpaid",
+  });
+});
+
+test("Cash received after an operator's cancellation says that nothing was recorded", async ({
+  firm,
+  openApp,
+}) => {
+  const { provider, id } = await acceptedJob(firm, {}, "in_progress");
+  const page = await openApp({ as: provider, at: NEARBY });
+  await button(page, "Complete").click();
+  await page.route("**/progress", async (route) => {
+    await firm.operator.call("POST /bookings/:id/cancel", {
+      params: { id },
+      body: { reason: "Booked twice" },
+    });
+    await route.continue();
+  });
+  await button(page, "Cash received").click();
+  await expect(page.getByRole("dialog")).toContainText(
+    "no payment was recorded",
+  );
+  await button(page, "Done").click();
+  await expect(page.getByTestId("notice")).toContainText("Booked twice");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a job that the operator assigns appears with who and what is at the door", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ online: false });
+  const page = await openApp({ as: provider, at: NEARBY });
+  await untilSocketOpen(page);
+  const customer = await firm.addCustomer();
+  const { id } = await customer.book({
+    address: {
+      ...LONDON,
+      approximate: true,
+      directions: "Gate code 4821",
+      personOnSite: { name: "Sample tenant", phone: "+447400123456" },
+    },
+  });
+  await firm.operator.call("POST /operator/bookings/:id/assign", {
+    params: { id },
+    body: { providerId: provider.id },
+  });
+  await expect(page.getByTestId("notice")).toBeVisible();
+  await expect(page.getByTestId("active-job")).toContainText(
+    /Approximate.*Gate code 4821.*Sample tenant.*\+44\s7400\s123456/,
+  );
+  await expect(button(page, "Start trip")).toBeEnabled();
+});
+
 test("a card job completes without a question about cash", async ({
   firm,
   openApp,
@@ -71,12 +138,14 @@ test("a card job completes without a question about cash", async ({
   await expect.poll(async () => (await read()).paymentStatus).toBe("paid");
 });
 
-test("a scheduled job says when to leave and when Start trip opens, and then that it is late", async ({
+test("a scheduled job says when to leave and when Start trip opens, and then that it is late, when a new time can be given", async ({
   server,
   firm,
   openApp,
 }) => {
-  const { provider } = await acceptedJob(firm, { scheduledFor: TOMORROW });
+  const { provider, read } = await acceptedJob(firm, {
+    scheduledFor: TOMORROW,
+  });
   const page = await openApp({ as: provider, at: NEARBY, path: "/agenda" });
   await expect(heading(page, "Tomorrow")).toBeVisible();
   const row = page.getByTestId("booking-card");
@@ -92,8 +161,13 @@ test("a scheduled job says when to leave and when Start trip opens, and then tha
   await expect(button(page, "Start trip")).toBeEnabled();
   await server.travelTo("2027-01-11T08:31:00Z");
   await expect(heading(page, "Time to leave")).toBeVisible();
-  await server.travelTo("2027-01-11T09:01:00Z");
+  await server.travelTo("2027-01-11T09:16:00Z");
   await expect(heading(page, "You're late")).toBeVisible();
+
+  await button(page, "Running late").click();
+  await button(page, "09:40").click();
+  await expect(shown(page, "You said you'll be there at 09:40")).toBeVisible();
+  expect((await read()).expectedAt).toBe("2027-01-11T09:40:00.000Z");
 });
 
 test("a second trip cannot start while a job is under way", async ({
@@ -158,7 +232,7 @@ test("cancelling needs a reason, keeps it through a failure, and hands the job b
 
   await expect(heading(page, "Job cancelled")).toBeVisible();
   await expect(page.getByRole("main")).not.toContainText(LONDON.label);
-  await expect(page.getByRole("main")).not.toContainText(customer.phone);
+  await expect(page.getByRole("main")).not.toContainText(spacedPhone(customer));
   expect(await read()).toMatchObject({
     cancelCause: "provider_dropped",
     cancelReason: "Vehicle trouble",
@@ -178,7 +252,9 @@ test("the provider is told when the customer cancels", async ({
     .toBeDefined();
   await untilSocketOpen(page);
   await customer.cancel(id);
-  await expectToast(page, "The customer cancelled this job");
+  await expect(page.getByTestId("notice")).toContainText(
+    "The customer cancelled",
+  );
   await expect(page.getByTestId("active-job")).toHaveCount(0);
 });
 

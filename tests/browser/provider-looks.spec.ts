@@ -19,8 +19,8 @@ const PHONES = {
   },
 };
 
-for (const [look, phone] of Object.entries(PHONES)) {
-  test(`the provider's screens are accessible and fit: ${look}`, async ({
+for (const [kind, phone] of Object.entries(PHONES)) {
+  test(`the provider's screens are accessible and fit: ${kind}`, async ({
     firm,
     openApp,
   }) => {
@@ -55,6 +55,18 @@ for (const [look, phone] of Object.entries(PHONES)) {
     await check(page.getByRole("radio"));
     await page.getByRole("tab").nth(2).click();
     await check(page.getByRole("checkbox"));
+    await provider.call("PATCH /provider/profile", {
+      body: {
+        workingHours: [
+          { day: 1, from: "08:00", to: "12:00" },
+          { day: 1, from: "20:00", to: "02:00" },
+        ],
+        daysOff: ["2027-01-20"],
+      },
+    });
+    await page.goto("/app/profile/hours");
+    await page.getByTestId("week").getByRole("button").click();
+    await check(page.locator("input[type=time]"));
     await page.goto(`/app/bookings/${now.id}`);
     await check(page.getByTestId("map-provider"));
 

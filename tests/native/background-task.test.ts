@@ -9,6 +9,7 @@ import {
   sampleAccount,
   sampleBooking,
   sampleId,
+  sampleNotice,
   sampleOffer,
 } from "./support/samples";
 
@@ -53,6 +54,7 @@ it("works from storage alone when the system starts the app for the task", async
   server.bookings = [
     sampleBooking({ status: "cancelled", cancelCause: "customer" }),
   ];
+  server.notices = [sampleNotice("job_cancelled", server.bookings[0])];
   server.on("POST /bookings/:id/location", () => {
     throw refuse("invalid_transition");
   });
@@ -61,7 +63,7 @@ it("works from storage alone when the system starts the app for the task", async
   expect(pings()).toHaveLength(3);
   expect(titles()).toEqual(["Le client a annulé cette mission"]);
 
-  // A card comes with the presence reply, and is announced once.
+  // An offer is fetched, and has one alert however often it is.
   server.offers = [sampleOffer({ bookingId: sampleId(2) })];
   await wakeAfter(MINUTE);
   await wakeAfter(MINUTE);

@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { cp, mkdtemp, readFile, rm, symlink } from "node:fs/promises";
+import { cp, mkdtemp, readdir, readFile, rm, symlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
@@ -42,6 +42,7 @@ describe("the generated iOS project", () => {
   const ASKED_FOR = [
     "NSLocationAlwaysAndWhenInUseUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ];
 
@@ -60,7 +61,7 @@ describe("the generated iOS project", () => {
     ]);
   });
 
-  it("asks for location and photos, and nothing else", async () => {
+  it("explains location, photos and the motion framework that expo-location links, and nothing else", async () => {
     const keys = Object.keys(await info()).filter((key) =>
       key.endsWith("UsageDescription"),
     );
@@ -71,9 +72,24 @@ describe("the generated iOS project", () => {
     ]);
   });
 
-  it("runs in the background for location alone, with no entitlements", async () => {
+  it("runs in the background for location alone, and may only break through a Focus", async () => {
     expect((await info()).UIBackgroundModes).toEqual(["location"]);
-    expect(parsePlist(await read("HomeServices.entitlements"))).toEqual({});
+    expect(parsePlist(await read("HomeServices.entitlements"))).toEqual({
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    });
+  });
+
+  it("adopts the scene life cycle, without which iOS 27 stops it at launch", async () => {
+    const { UISceneConfigurations } = (await info()).UIApplicationSceneManifest;
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }]);
+  });
+
+  it("carries the sound of an offer, which is short enough for iOS to play", async () => {
+    const sound = await readFile(join(copy, "ios/HomeServices/offer_ring.wav"));
+    const [bytesASecond, bytes] = [28, 40].map((at) => sound.readUInt32LE(at));
+    expect(bytes / bytesASecond).toBe(14);
   });
 
   it.each(LANGUAGES)("explains each permission in %s", async (language) => {
@@ -104,7 +120,7 @@ describe("the generated Android project", () => {
       .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
       .sort();
 
-  it("asks for location, alarms, network and vibration, and nothing else", async () => {
+  it("asks for location, alarms, network, sound and vibration, and nothing else", async () => {
     expect(await permissions(false)).toEqual([
       "ACCESS_BACKGROUND_LOCATION",
       "ACCESS_COARSE_LOCATION",
@@ -112,6 +128,7 @@ describe("the generated Android project", () => {
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_LOCATION",
       "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
       "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
     ]);
@@ -127,6 +144,13 @@ describe("the generated Android project", () => {
       "USE_FINGERPRINT",
       "WRITE_EXTERNAL_STORAGE",
     ]);
+  });
+
+  it("carries the sound of an offer, and no service that plays in the background", async () => {
+    expect(await readdir(join(copy, "android/app/src/main/res/raw"))).toContain(
+      "offer_ring.wav",
+    );
+    expect((await manifest()).application[0].service).toBeUndefined();
   });
 
   it("keeps its data out of backups and off plain HTTP", async () => {

@@ -38,5 +38,17 @@ export const hours = {
       other: "This affects %{count} booked times",
     },
     saveAnyway: "Save anyway",
+    kept: "An accepted job outside the new hours. It stays as it is.",
+    job: {
+      colleague:
+        "An accepted job goes back to the search. Someone else has room.",
+      nobody:
+        "An accepted job goes back to the search, and nobody else has room.",
+    },
+    reservation: {
+      colleague: "The reservation moves to someone else.",
+      nobody:
+        "Nobody else has room. The customer goes on the waiting list and is told.",
+    },
   },
 } as const;

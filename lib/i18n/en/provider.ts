@@ -8,22 +8,24 @@ export const provider = {
       "New jobs appear here. You have 60 seconds to answer each one.",
     resting: "No jobs while you're offline",
     restingHint: "Go online when you're ready to work.",
+    leftOver: "Never started",
   },
   setup: {
-    pending: "Pending approval",
     pendingHint:
       "An operator has to approve you before you can go online. This screen changes as soon as they do.",
     services: "Choose your services",
     servicesHint: "No jobs can reach you until you pick at least one.",
     photo: "Add a photo",
     photoHint: "Customers see it when you accept their job.",
+    withdrawnHint:
+      "You can't go online or contact customers unless an operator approves you again. Your past jobs and totals stay in Agenda.",
   },
   online: {
     label: "Online",
     on: "You're online",
     off: "You're offline",
     within: "Taking jobs within %{distance}",
-    onSite: "New jobs wait until this one is done",
+    onSite: "Only jobs for later are offered until this one is done",
     offHint: "Switch on to get jobs near you",
     offWithJobs: "Your accepted jobs stay yours",
     switching: "One moment…",
@@ -36,32 +38,6 @@ export const provider = {
       other:
         "Your %{count} accepted jobs stay yours, and the customers still expect you. Only new offers stop.",
     },
-  },
-  notice: {
-    locationTitle: "Location is off for this app",
-    location:
-      "No jobs can reach you, and customers can't follow your trip, until you allow it.",
-    background: "Offers and tracking work only while the app is open.",
-    backgroundHint:
-      "Allow location all the time, and your position is also sent while the app is closed, whenever you're online or on a trip.",
-    notifications: "Notifications are off, so new jobs arrive without a sound.",
-    troubleTitle: "No jobs can arrive",
-    unreachable:
-      "Your position isn't getting through. Check your connection; we keep trying.",
-    noPosition:
-      "Your phone can't find its position. Check that location is switched on; we keep trying.",
-    allow: "Allow",
-    openSettings: "Open settings",
-  },
-  card: {
-    label: "Job offer: %{service}",
-    scheduled: "Scheduled",
-    leaveNow: "Needed right away",
-    away: "%{distance} away",
-    secondsLeft: "Seconds left to answer: %{seconds}",
-    accept: "Accept",
-    decline: "Decline",
-    added: "Added to your agenda: %{time}",
   },
   gone: {
     lapsed: "The time to answer ran out",
@@ -110,13 +86,18 @@ export const provider = {
       provider_dropped: "It was handed back, for another provider to take.",
       payment_failed: "The customer's card was declined.",
       late: "You were late, so the customer asked for someone else.",
+      moved: "An operator moved it to another time.",
+      reassigned: "An operator passed it to someone else.",
+      provider_withdrawn:
+        "It was handed back when your approval was withdrawn.",
+      provider_off: "It fell on a day off, so it was handed back.",
     },
     progress: "Step %{step} of %{steps}",
+    byPhone: "Booked by phone: the customer has no app, so call with any news.",
   },
   job: {
     title: "Job",
     details: "Job details",
-    directions: "Open in maps",
     note: "Customer's note",
     reason: "Reason given",
     rated: "Rated %{stars} out of 5",
@@ -125,12 +106,18 @@ export const provider = {
     byCard: "By card. Collect nothing",
     nothingDue: "Nothing to collect",
     completedToast: "Job completed",
+    reference: "Ref. %{reference}",
+    unpaid: "Not paid. The firm follows it up",
   },
   cash: {
     title: "Did you receive %{amount}?",
-    message: "This completes the job and marks it as paid.",
+    message:
+      "Paid or unpaid, this completes the job. The firm follows up an unpaid one.",
     received: "Cash received",
     notYet: "Not yet",
+    unpaid: "Finish unpaid",
+    cancelled:
+      "This job was cancelled before you finished it, so no payment was recorded. If you took cash, tell the firm.",
   },
   cancel: {
     open: "Cancel job",
@@ -159,9 +146,9 @@ export const provider = {
       past: "Completed and cancelled jobs are kept here.",
     },
     findJobs: "Find jobs",
+    held: "Held for a customer, not yet a job",
   },
   profile: {
-    approved: "Approved",
     noRatings: "No ratings yet",
     ratings: {
       one: "%{average} · %{count} rating",
@@ -170,16 +157,100 @@ export const provider = {
     addPhoto: "Add photo",
     changePhoto: "Change photo",
     editDetails: "Edit details",
-    photoTooLarge: "That photo is over 10 MB. Pick a smaller one.",
-    photoUnreadable:
-      "That file couldn't be read as a photo. Pick a JPEG or PNG.",
     services: "Services you offer",
     noServices: "No services available yet",
     noServicesHint: "They appear here once an operator adds them.",
     radius: "Service radius",
-    radiusHint: "In a straight line from wherever you are.",
+    radiusHint:
+      "In a straight line: from where you are for offers, and from your base for held times.",
     smaller: "Smaller radius",
     larger: "Larger radius",
     notSaved: "Not saved",
+    hours: "Working hours and days off",
+  },
+  offer: {
+    label: "Job offer: %{service}",
+    scheduled: "Scheduled",
+    leaveNow: "Needed right away",
+    away: "%{distance} away",
+    secondsLeft: "Seconds left to answer: %{seconds}",
+    accept: "Accept",
+    decline: "Decline",
+    added: "Added to your agenda: %{time}",
+    strands:
+      "A customer's time is held with you, %{time}. If you take this job, nobody is free for theirs.",
+  },
+  warning: {
+    locationTitle: "Location is off for this app",
+    location:
+      "No jobs can reach you, and customers can't follow your trip, until you allow it.",
+    background: "Offers and tracking work only while the app is open.",
+    backgroundHint:
+      "The phone refused to share your position in the background. Check that location is switched on, and allowed for this app.",
+    notifications:
+      "Notifications are off, so jobs ring only while the app is open.",
+    unreachable:
+      "Your position isn't getting through. Check your connection; we keep trying.",
+    noPosition:
+      "Your phone can't find its position. Check that location is switched on; we keep trying.",
+    allow: "Allow",
+    openSettings: "Open settings",
+    presence: "No jobs can arrive",
+    ping: "The customer can't see where you are",
+    battery: "Battery saving can hold offers back",
+    optimised:
+      "Find this app in the list of all apps, and choose Unrestricted or Don't optimise.",
+    saver: "Switch Battery Saver off while you're online.",
+    batterySettings: "Battery settings",
+    alarms:
+      "Allow this app to set alarms, or the reminder to leave may ring up to an hour late.",
+    alarmSettings: "Alarm settings",
+    tapForSound: "Tap anywhere, so that the browser lets new jobs ring.",
+  },
+  approval: {
+    pending: "Pending approval",
+    approved: "Approved",
+    withdrawn: "Approval withdrawn",
+  },
+  missed: {
+    title: "Missed jobs",
+    label: "Missed job: %{service}",
+    hint: "The time to answer ran out, but nobody has taken it yet.",
+    claim: "Take this job",
+    held: "A colleague is being asked right now. Try again in a minute.",
+  },
+  late: {
+    open: "Running late",
+    title: "When will you be there?",
+    hint: "The customer and the operator see the time that you pick.",
+    hintForCaller:
+      "The operator sees the time that you pick. This customer has no app, so call them too.",
+    told: "You said you'll be there at %{time}.",
+  },
+  alerts: {
+    title: "Test my alerts",
+    hint: "Check that you'll hear a new job.",
+    idle: "Will you hear a new job?",
+    idleHint: "An offer rings until you answer it, for up to a minute.",
+    ringing: "Ringing",
+    ringingHint: "If you hear nothing, turn the volume up.",
+    waiting: "Now lock the phone",
+    waitingHint: "It should ring in 10 seconds.",
+    ringNow: "Ring now",
+    ringLater: "Ring in 10 s",
+    stop: "Stop",
+    testTitle: "Your alerts work",
+    testBody: "A new job rings like this.",
+    settings: "In the phone's settings",
+    sound: "Notifications",
+    soundHint:
+      "Keep their sound on, and let them through Do Not Disturb. A silenced phone only vibrates in a pocket.",
+    always: "Allow location all the time",
+    alwaysHint:
+      "Optional. While you're online, your position is then sent even after Android has closed the app.",
+    channel: "Job offers",
+    onSite: "Listening for offers. Your position isn't sent during a job.",
+    tripSilence:
+      "Your position has stopped getting through. Open the app to share it again.",
   },
 } as const;

@@ -41,5 +41,17 @@ export const hours: Area<"hours"> = {
       other: "Esto afecta a %{count} horas reservadas",
     },
     saveAnyway: "Guardar de todos modos",
+    kept: "Un trabajo aceptado fuera del nuevo horario. Se mantiene.",
+    job: {
+      colleague:
+        "Un trabajo aceptado vuelve a la búsqueda. Otra persona tiene hueco.",
+      nobody:
+        "Un trabajo aceptado vuelve a la búsqueda y nadie más tiene hueco.",
+    },
+    reservation: {
+      colleague: "La reserva pasa a otra persona.",
+      nobody:
+        "Nadie más tiene hueco. El cliente pasa a la lista de espera y se le avisa.",
+    },
   },
 };

@@ -41,5 +41,17 @@ export const hours: Area<"hours"> = {
       other: "Cela touche %{count} créneaux réservés",
     },
     saveAnyway: "Enregistrer quand même",
+    kept: "Une mission acceptée hors des nouveaux horaires. Elle est maintenue.",
+    job: {
+      colleague:
+        "Une mission acceptée repart en recherche. Quelqu’un d’autre est libre.",
+      nobody:
+        "Une mission acceptée repart en recherche, et personne d’autre n’est libre.",
+    },
+    reservation: {
+      colleague: "La réservation passe à quelqu’un d’autre.",
+      nobody:
+        "Personne d’autre n’est libre. Le client passe en liste d’attente et en est informé.",
+    },
   },
 };

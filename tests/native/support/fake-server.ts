@@ -17,6 +17,8 @@ const DEFAULT_REPLIES = {
     currency: "USD",
     cardPayments: "off",
     demo: false,
+    firm: {},
+    hoursAnswered: true,
   }),
   "GET /me": () => server.account,
   "PATCH /me": ({ body }) => Object.assign(server.account, body),
@@ -28,6 +30,10 @@ const DEFAULT_REPLIES = {
     timeZone: "Europe/London",
   }),
   "GET /provider/profile": () => server.profile,
+  "GET /me/notices": () => list(server.notices),
+  "POST /me/notices/seen": ({ body }) => {
+    server.notices = server.notices.filter(({ id }) => !body.ids.includes(id));
+  },
   "GET /provider/offers": () => list(server.offers),
   "PUT /provider/presence": ({ body }) => {
     if (!body.renew) server.profile.online = body.online;
@@ -57,15 +63,20 @@ export const server = {
   profile: undefined,
   bookings: [],
   offers: [],
+  notices: [],
   down: false,
   /** Runs with the test's timers, whatever the phone's clock says. */
   now: () => START + Math.round(performance.now() - startedAt),
+  /** Moves the clock without running any timer. */
+  skip: (ms) => void (startedAt -= ms),
   on: (route, reply) => void (replies[route] = reply),
   calls: (route) => requests.filter((request) => request.route === route),
 };
 
 export const socket = {
   sent: [],
+  /** No socket opens, and one that is open gets no answers. HTTP still works. */
+  dead: false,
   emit: (event) => connection?.onmessage?.({ data: JSON.stringify(event) }),
   drop(code = 1006) {
     const dropped = connection;
@@ -81,17 +92,23 @@ export function resetServer() {
   startedAt = performance.now();
   connection = undefined;
   socket.sent = [];
+  socket.dead = false;
   Object.assign(server, {
     account: undefined,
     bookings: [],
     offers: [],
+    notices: [],
     down: false,
     profile: {
       userId: sampleAccount("provider").id,
       serviceTypeIds: [PLUMBER.id],
       radiusKm: 10,
       approved: true,
+      approval: "approved",
       online: false,
+      workingHours: null,
+      daysOff: [],
+      base: null,
       ratingAvg: 0,
       ratingCount: 0,
     },
@@ -155,7 +172,7 @@ export class ScriptedSocket {
     connection = this;
     setTimeout(() => {
       if (connection !== this) return;
-      if (server.down) return socket.drop();
+      if (server.down || socket.dead) return socket.drop();
       this.readyState = ScriptedSocket.OPEN;
       this.onopen?.();
     });
@@ -164,7 +181,7 @@ export class ScriptedSocket {
   send(text) {
     const event = JSON.parse(text);
     if (event.type !== "heartbeat") return void socket.sent.push(event);
-    if (!server.down)
+    if (!server.down && !socket.dead)
       socket.emit({ type: "heartbeat", now: toIso(server.now()) });
   }
 

@@ -1,4 +1,6 @@
 /** A stand-in for the phone behind the Expo modules, built from their types. Tests set and read `phone`. */
+import { AppState, Platform } from "react-native";
+
 const fresh = () => ({
   permissions: {
     location: "granted",
@@ -31,6 +33,13 @@ const fresh = () => ({
   picks: {},
   dialogs: [],
   appStateListeners: new Set(),
+  /** Android's notification channels, by id. */
+  channels: {},
+  /** The sounds that are playing. */
+  players: new Set(),
+  screenLocks: new Set(),
+  battery: { optimised: false, saver: false },
+  refusesBackgroundUpdates: false,
 });
 
 export const phone = fresh();
@@ -107,6 +116,10 @@ export const locationModule = {
   ),
   startLocationUpdatesAsync: withLocation((name, options) => {
     if (!tasks.has(name)) throw new Error(`Task ${name} is not defined`);
+    const behind =
+      Platform.OS === "android" && AppState.currentState !== "active";
+    if (behind || phone.refusesBackgroundUpdates)
+      throw new Error("Couldn't start the location updates");
     phone.backgroundUpdates = options;
   }),
   hasStartedLocationUpdatesAsync: async () => Boolean(phone.backgroundUpdates),
@@ -122,9 +135,11 @@ export const taskManagerModule = {
 
 export const notificationsModule = {
   AndroidImportance: { HIGH: 6 },
+  AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   setNotificationHandler: () => {},
-  setNotificationChannelAsync: async () => {
+  setNotificationChannelAsync: async (id, channel) => {
+    phone.channels[id] = channel;
     if (!phone.asked.includes("channel")) phone.asked.push("channel");
   },
   getPermissionsAsync: permission("notifications"),
@@ -148,6 +163,28 @@ export const notificationsModule = {
   clearLastNotificationResponse: () => (phone.lastTap = null),
   addNotificationResponseReceivedListener: (listener) =>
     subscribe(phone.tapListeners, listener),
+};
+
+export const audioModule = {
+  setAudioModeAsync: async () => {},
+  createAudioPlayer: () => {
+    const player = {
+      play: () => phone.players.add(player),
+      pause: () => phone.players.delete(player),
+      remove: () => {},
+    };
+    return player;
+  },
+};
+
+export const batteryModule = {
+  isBatteryOptimizationEnabledAsync: async () => phone.battery.optimised,
+  isLowPowerModeEnabledAsync: async () => phone.battery.saver,
+};
+
+export const keepAwakeModule = {
+  activateKeepAwakeAsync: async (tag) => phone.screenLocks.add(tag),
+  deactivateKeepAwake: async (tag) => phone.screenLocks.delete(tag),
 };
 
 export const secureStoreModule = {

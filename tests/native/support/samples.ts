@@ -70,6 +70,10 @@ export function sampleBooking(changes = {}) {
     address: { lat: 51.51, lng: -0.13, label: "London", countryCode: "GB" },
     timeZone: "Europe/London",
     status,
+    reference: "482913",
+    byPhone: false,
+    reserved: false,
+    unreadMessages: 0,
     late: false,
     paymentStatus: "pending",
     priceMinor: 5000,
@@ -94,3 +98,13 @@ export function sampleBooking(changes = {}) {
     ...changes,
   };
 }
+
+let noticeCount = 0;
+
+export const sampleNotice = (kind, booking) => ({
+  id: sampleId(1000 + noticeCount++),
+  kind,
+  at: toIso(START),
+  bookingId: booking?.id,
+  booking,
+});

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -7,15 +6,12 @@ import { Row } from "@/components/ui/layout";
 import { RowContent } from "@/components/ui/row-content";
 import { useInstallation } from "@/lib/data/installation";
 import { useT } from "@/hooks/use-language";
-import { api } from "@/lib/api";
+import { useSampleJob } from "@/lib/data/offers";
 
 /** In the demo alone. */
-export function SampleJobCard(): ReactElement | null {
+export function SampleJob(): ReactElement | null {
   const t = useT();
-  const sample = useMutation({
-    mutationFn: (when: "now" | "scheduled") =>
-      api("POST /demo/sample-job", { body: { when } }),
-  });
+  const sample = useSampleJob();
   if (!useInstallation().data?.demo) return null;
   return (
     <Card>

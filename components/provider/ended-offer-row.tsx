@@ -1,20 +1,33 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
+import { Column } from "@/components/ui/layout";
 import { RowContent } from "@/components/ui/row-content";
 import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { noteCardEnded, type GoneCard } from "@/lib/duty/job-cards";
+import { dismissOffer, type EndedOffer } from "@/lib/duty/offer-store";
+import type { Offer } from "@/shared/contract";
 
-export function GoneCardRow({ offer, why }: GoneCard): ReactElement {
+export function DismissOffer({ offer }: { offer: Offer }): ReactElement {
+  const t = useT();
+  return (
+    <IconButton
+      icon="close"
+      label={t("provider.gone.dismiss")}
+      onPress={() => dismissOffer(offer)}
+    />
+  );
+}
+
+export function EndedOfferRow({ offer, why }: EndedOffer): ReactElement {
   const t = useT();
   const formats = useFormats();
 
   return (
-    <View role="status" aria-live="polite">
+    <Column role="status" aria-live="polite">
       <Card style={styles.card}>
         <RowContent
           leading={
@@ -32,16 +45,10 @@ export function GoneCardRow({ offer, why }: GoneCard): ReactElement {
             service: formats.serviceName(offer.service),
           })}
           caption={t(`provider.gone.${why}`)}
-          trailing={
-            <IconButton
-              icon="close"
-              label={t("provider.gone.dismiss")}
-              onPress={() => noteCardEnded(offer.bookingId, "dismissed")}
-            />
-          }
+          trailing={<DismissOffer offer={offer} />}
         />
       </Card>
-    </View>
+    </Column>
   );
 }
 

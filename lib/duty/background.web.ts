@@ -1,0 +1,2 @@
+// A browser runs no background task, so a customer's first download needs none of its code.
+export {};
