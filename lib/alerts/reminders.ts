@@ -80,14 +80,18 @@ export function dropReminder(bookingId: string): Promise<void> {
   return inTurn(() => removeAlert(PREFIX + bookingId));
 }
 
-/** Call it once, before the first screen. */
+const followJourneys = () => reconcileAgain?.();
+
+function removeReminders(): Promise<void> {
+  ended.clear();
+  reconcileAgain = undefined;
+  return inTurn(removeAllAlerts);
+}
+
+/** A second call adds nothing. */
 export function startReminders(): Promise<void> {
   startNotifications();
-  useJourneys.subscribe(() => reconcileAgain?.());
-  onSessionEnd(() => {
-    ended.clear();
-    reconcileAgain = undefined;
-    return inTurn(removeAllAlerts);
-  });
+  useJourneys.subscribe(followJourneys);
+  onSessionEnd(removeReminders);
   return useJourneys.start();
 }
