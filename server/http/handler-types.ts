@@ -7,6 +7,7 @@ import type {
 } from "@/shared/contract";
 import type { Caller } from "../accounts/sessions";
 import type { Runtime } from "../workflows/runtime";
+import type { CsvFile } from "./send-csv";
 
 type Call<Name extends RouteName> = ParsedInput<Name> & {
   request: Request;
@@ -16,7 +17,7 @@ type Call<Name extends RouteName> = ParsedInput<Name> & {
 type Reply<Name extends RouteName> = Routes[Name] extends { image: "reply" }
   ? Buffer
   : Routes[Name] extends { csv: true }
-    ? { name: string; rows: AsyncIterable<unknown[]> }
+    ? CsvFile
     : RouteReply<Name>;
 
 /** One handler for each route of a table, typed by the contract. */
