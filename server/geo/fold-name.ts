@@ -21,7 +21,7 @@ const SHORT: Record<string, string> = {
   mt: "mount",
 };
 
-/** A place name without case, accents or punctuation: "St. John's" is "saint johns". */
+/** A place name without case, accents, punctuation or the Arabic article: "St. John's" is "saint johns". */
 export function foldName(name: string): string {
   return name
     .normalize("NFKD")
@@ -30,5 +30,6 @@ export function foldName(name: string): string {
     .replace(/[ßæœøłđðþħıəةى]/g, (letter) => PLAIN[letter]!)
     .replace(/[^\p{L}\p{N}]+/gu, " ")
     .replace(/\b(st|ste|ft|mt)(?= )/g, (word) => SHORT[word]!)
+    .replace(/(?<=^| )ال(?=\S{2})/g, "")
     .trim();
 }

@@ -8,15 +8,26 @@ import { toIso } from "@/shared/durations";
 // geo-tz keeps every map tile it has decoded, unless it is given somewhere smaller.
 setCache({ store: new LRUCache<string, object>({ max: 200 }) });
 
+/** Beside a border that follows a river, one look-up tests thousands of edges. */
+const recentZones = new LRUCache<string, string, Point>({
+  max: 2000,
+  memoMethod: (_key, _stale, { context }) => findZone(context),
+});
+
 /** The IANA zone at a point. At sea it is the nautical zone, such as Etc/GMT+2. */
-export function timeZoneAt({ lat, lng }: Point): string {
+export const timeZoneAt = (point: Point): string =>
+  recentZones.memo(`${point.lat},${point.lng}`, { context: point });
+
+function findZone({ lat, lng }: Point): string {
   const zones = find(lat, lng);
   if (zones.length === 1) return zones[0]!;
   // Where two zones overlap, as in Xinjiang, every point must give the same one.
   const country = iso1A2Code([lng, lat], { level: "territory" });
-  const national = moment.tz.zonesForCountry(country ?? "") ?? [];
-  return national.find((zone) => zones.includes(zone)) ?? zones[0]!;
+  return zonesOf(country).find((zone) => zones.includes(zone)) ?? zones[0]!;
 }
+
+export const zonesOf = (country: string | null): string[] =>
+  moment.tz.zonesForCountry(country ?? "") ?? [];
 
 /**
  * The UTC offset at `fromMs` and each change up to `toMs`. From moment-timezone's data, since

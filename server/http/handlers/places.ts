@@ -8,8 +8,11 @@ import { asList, type Handlers } from "../handler-types";
 
 export const placeHandlers: Handlers<typeof placeRoutes> = {
   "GET /geo/reverse": (_runtime, { query }) => describePoint(query),
-  "GET /geo/towns": (_runtime, { query }) =>
-    asList(findTowns(query.q, query.country)),
+  "GET /geo/towns": (_runtime, { query: { q, country, lat, lng } }) => {
+    const near =
+      lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
+    return asList(findTowns(q, country, near));
+  },
   "GET /geo/nearby": (_runtime, { query }) => asList(townsNear(query)),
   "GET /schedule": ({ clock }, { query }) => {
     const now = clock.now();
