@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { restoreChosenAddress } from "@/lib/address/chosen-address";
 import { startAlerts } from "@/lib/alerts/incoming";
 import { watchConnection } from "@/lib/api/watch-connection";
+import { restoreBookingDrafts } from "@/lib/booking/drafts";
 import { startChat, useChatStore } from "@/lib/chat/unsent";
 import { restoreServerClock } from "@/lib/clock/server-clock";
 import { watchClock } from "@/lib/clock/watch-clock";
@@ -21,7 +22,6 @@ import { keepSendingOutbox, useOutbox } from "@/lib/writes/outbox";
 import { forgetUnshownFailure } from "@/lib/writes/unshown-failures";
 
 // These read the device or start listening as they load, which must not wait for their first use.
-import "@/lib/booking/drafts";
 import "@/lib/duty/leave-by";
 
 /**
@@ -34,7 +34,7 @@ export async function startWithoutScreens(): Promise<void> {
     restoreLanguage(),
     restoreSession().finally(restoreOfflineCache).then(startAlerts),
     restoreServerClock(),
-    restoreChosenAddress(),
+    restoreChosenAddress().finally(restoreBookingDrafts),
     useOutbox.start(),
     useChatStore.start(),
   ]);

@@ -1,9 +1,9 @@
 import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/theme";
-import type { NextStep } from "@/lib/notices/next-steps";
 import type { NoticeKind } from "@/shared/contract";
+import type { Step } from "./next-step";
 
-type Presentation = [icon: IconName, tone: Tone, step: NextStep];
+type Presentation = [icon: IconName, tone: Tone, step: Step];
 
 export const NOTICE_PRESENTATION: Record<NoticeKind, Presentation> = {
   accepted: ["account-check-outline", "brand", "booking"],
@@ -38,7 +38,10 @@ export const TOLD_BY_BOOKING: readonly NoticeKind[] = [
   "accepted",
   "provider_dropped",
   "provider_changed",
+  "moved",
   "reserved",
+  "reservation_lost",
+  "no_provider_yet",
   "late",
   "running_late",
   "cancelled",

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -14,11 +13,11 @@ import { useServerNow } from "@/hooks/use-server-now";
 import { useBookings } from "@/lib/data/bookings";
 import { markNoticesSeen } from "@/lib/data/notices";
 import { bookingTime } from "@/lib/format/booking-time";
-import { takeNextStep } from "@/lib/notices/next-steps";
 import { noticeTitle, otherPartyName } from "@/lib/notices/wording";
 import { useSessionStore } from "@/lib/stores/session";
 import type { Notice } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
+import { NextStep } from "./next-step";
 import { NOTICE_PRESENTATION } from "./notice-kinds";
 
 type Props = {
@@ -66,19 +65,7 @@ export function NoticeRow({ notice, onBooking }: Props): ReactElement {
           {booking?.cancelReason ? (
             <Quote text={booking.cancelReason} folded />
           ) : null}
-          {hasStep && (
-            <Row wrap>
-              <Button
-                label={t(`notifications.step.${step}`)}
-                variant="tinted"
-                compact
-                onPress={() => {
-                  takeNextStep(step, notice);
-                  markNoticesSeen([id]);
-                }}
-              />
-            </Row>
-          )}
+          {hasStep && <NextStep notice={notice} step={step} />}
         </Column>
       </Row>
     </Card>

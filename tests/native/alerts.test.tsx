@@ -34,6 +34,20 @@ async function changeTo(booking, ...others) {
   await pass();
 }
 
+async function leaveNotices(...kinds) {
+  const [booking] = server.bookings;
+  const items = kinds.map((kind) => ({
+    id: kind,
+    kind,
+    bookingId: booking.id,
+    booking,
+    at: toIso(START),
+  }));
+  server.on("GET /me/notices", () => ({ items }));
+  socket.emit({ type: "changed", resources: ["notices"] });
+  await pass();
+}
+
 describe("the customer's reminder", () => {
   it.each([0, 10 * MINUTE, -3 * DAY])(
     "rings an hour before on a phone whose clock is off by %i ms",
@@ -108,6 +122,8 @@ describe("the customer's reminder", () => {
     );
     await setAppState("active");
     expect(reminders()).toEqual([]);
+    server.down = false;
+    await leaveNotices("cancelled");
     expect(titles()).toEqual(["Your booking was cancelled"]);
   });
 
@@ -176,12 +192,15 @@ describe("status and chat alerts", () => {
     await setAppState("background");
     await changeTo(sampleBooking());
     await changeTo(sampleBooking({ status: "accepted" }));
+    await leaveNotices("accepted");
     await changeTo(sampleBooking({ status: "accepted", late: true }));
+    await leaveNotices("late", "accepted");
     await changeTo(sampleBooking({ status: "en_route" }));
     await changeTo(sampleBooking({ status: "en_route" }));
     await changeTo(
       sampleBooking({ status: "cancelled", cancelCause: "provider_dropped" }),
     );
+    await leaveNotices("provider_dropped");
     expect(titles()).toEqual([
       "Sample provider accepted your booking",
       "Sample provider is running late",
@@ -193,6 +212,8 @@ describe("status and chat alerts", () => {
   it("open the booking or its chat, and keep quiet about what is on screen", async () => {
     await openApp("customer");
     await changeTo(sampleBooking({ status: "accepted" }));
+    await leaveNotices("accepted");
+    await leaveNotices();
     act(() => tapNotification(phone.shown[0]));
     await pass();
     expect(openScreen()).toMatchObject({
@@ -203,6 +224,7 @@ describe("status and chat alerts", () => {
 
     await say(11, "customer");
     await say(12, "provider");
+    await leaveNotices("message");
     expect(phone.shown.slice(1)).toMatchObject([
       { content: { title: "Message from Sample provider", body: "Text 12" } },
     ]);

@@ -1,6 +1,7 @@
 import type { Action } from "../support/actions";
 import { button, shown } from "../support/controls";
 import { expect } from "../support/fixtures";
+import { castOf } from "../support/news";
 
 export const actions: Action[] = [
   {
@@ -23,6 +24,26 @@ export const actions: Action[] = [
           await expect.poll(unseen).toHaveLength(1);
           await expect(notice).toBeHidden();
           await expect(shown(page, "No parts")).toBeVisible();
+        },
+      };
+    },
+  },
+  {
+    name: "Read a chat",
+    route: "POST /bookings/:id/messages/read",
+    async arrange({ server, firm, openApp }) {
+      const { customer, provider, job, say } = await castOf(server, firm);
+      const { id } = await job("en_route");
+      await say(provider, id, "Which door?");
+      const page = await openApp({ as: customer, path: `/bookings/${id}` });
+      return {
+        page,
+        button: button(page, /^Chat.*1 unread message/),
+        async done() {
+          await expect(shown(page, "Which door?")).toBeVisible();
+          await expect
+            .poll(() => customer.read(id))
+            .toMatchObject({ unreadMessages: 0 });
         },
       };
     },

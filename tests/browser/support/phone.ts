@@ -21,14 +21,16 @@ export type Phone = {
   language?: Language;
   scheme?: "light" | "dark";
   viewport?: { width: number; height: number };
+  /** What the device holds already, in place of `as` and `language`. */
+  stored?: Record<string, string>;
   /** Blocked by default, since a worker's requests get past `page.route`. */
   serviceWorkers?: "allow";
   /** Runs before the app loads, to install routes or a wrong clock. */
   prepare?: (page: Page) => Promise<unknown>;
 };
 
-function storedOnDevice({ as, language }: Phone) {
-  const stored = {
+function storedOnDevice({ as, language, stored }: Phone) {
+  stored ??= {
     language,
     "session-token": as?.token,
     "personal.user":

@@ -1,0 +1,134 @@
+import { readFileSync } from "node:fs";
+import type { Page } from "@playwright/test";
+import { DAY, SECOND } from "@/shared/durations";
+import { button, field, shown } from "./support/controls";
+import { expect, test, untilSocketOpen } from "./support/fixtures";
+import { castOf } from "./support/news";
+import { createSignal } from "./support/signal";
+
+const tab = (page: Page, name: RegExp) => page.getByRole("tab", { name });
+const onDevice = (page: Page) =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
+test("with no signal and after a restart, there are still Past, an arrived message and the open booking's number", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const { customer, provider, job, say } = await castOf(server, firm);
+  const signal = createSignal();
+  const page = await openApp({ as: customer, prepare: signal.carry });
+  await expect(shown(page, "Plumber")).toBeVisible();
+  await job("completed");
+  const { id } = await job("en_route");
+  await say(provider, id, "Which door?");
+  await expect(tab(page, /My Bookings, 1 unread message/)).toBeVisible();
+  for (const kept of ["Which door?", provider.phone, "completedAt"])
+    await expect.poll(() => onDevice(page)).toContain(kept);
+
+  signal.lose();
+  await page.goto("/app/bookings");
+  await page.getByRole("radio", { name: /Past/ }).click();
+  await expect(shown(page, "Completed")).toBeVisible();
+  await page.goto(`/app/bookings/${id}`);
+  await expect(button(page, /^Call/)).toBeVisible();
+  await button(page, /^Chat/).click();
+  await expect(shown(page, "Which door?")).toBeVisible();
+
+  signal.regain();
+  await expect
+    .poll(() => customer.read(id))
+    .toMatchObject({ unreadMessages: 0 });
+  for (const step of ["arrived", "in_progress", "completed"] as const)
+    await provider.progress(id, step);
+  await expect.poll(() => onDevice(page)).not.toContain(provider.phone);
+});
+
+test("a deleted person leaves the other party's running app and device", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const { customer, provider, job, say } = await castOf(server, firm);
+  const { id } = await job("completed");
+  await say(customer, id, "The key is under the mat");
+  const page = await openApp({ as: provider, path: `/bookings/${id}` });
+  await expect(shown(page, "Sample customer")).toBeVisible();
+  await untilSocketOpen(page);
+  await expect.poll(() => onDevice(page)).toContain("under the mat");
+
+  await customer.call("DELETE /me");
+  const traces = /Sample customer|Example Street|under the mat/;
+  await expect(page.locator("#root").getByText(traces)).toHaveCount(0);
+  await expect(button(page, "Call")).toBeHidden();
+  await expect.poll(() => onDevice(page)).not.toMatch(traces);
+});
+
+test("an open chat loses its box at closing time, with no word from the server", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const { provider, job } = await castOf(server, firm);
+  const { id } = await job("completed");
+  const signal = createSignal();
+  const page = await openApp({
+    as: provider,
+    path: `/bookings/${id}/chat`,
+    prepare: (page) => signal.carry(page).then(() => page.clock.install()),
+  });
+  await expect(field(page, "Message")).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  signal.lose();
+  await page.clock.fastForward(DAY + SECOND);
+  await expect(shown(page, "This chat is closed")).toBeVisible();
+  await expect(field(page, "Message")).toBeHidden();
+});
+
+test("what release 0.1.0 kept on a device opens whole, with no signal", async ({
+  openApp,
+}) => {
+  // A copy of `localStorage` from that release's web app.
+  const kept = JSON.parse(
+    readFileSync(
+      new URL("support/devices-0.1.0.json", import.meta.url),
+      "utf8",
+    ),
+  );
+  const openOld = (stored) =>
+    openApp({
+      stored,
+      async prepare(page) {
+        const signal = createSignal();
+        signal.lose();
+        await signal.carry(page);
+        await page.clock.install({ time: kept.at });
+      },
+    });
+
+  const customer = await openOld(kept.customer);
+  await tab(customer, /Rewards/).click();
+  await expect(shown(customer, kept.referralCode)).toBeVisible();
+  await tab(customer, /My Bookings, 1/).click();
+  await customer.getByRole("radio", { name: /Past/ }).click();
+  await shown(customer, "Completed").click();
+  await expect(shown(customer, "12 Example Street")).toBeVisible();
+  await customer.goto(`/app/bookings/${kept.bookingId}`);
+  await expect(shown(customer, "The tap drips")).toBeVisible();
+  await button(customer, /^Chat/).click();
+  await expect(shown(customer, "Not sent yet")).toBeVisible();
+  await expect(field(customer, "Message")).toHaveValue("Half a message");
+  await customer.goto(`/app/book/${kept.serviceId}`);
+  await expect(customer.locator("textarea")).toHaveValue("Half a note");
+
+  const provider = await openOld(kept.provider);
+  await expect(button(provider, "Arrived")).toBeVisible();
+  await expect(provider.getByRole("switch")).toBeChecked();
+  await tab(provider, /Profile/).click();
+  await expect(
+    provider.getByRole("checkbox", { name: /Plumber/ }),
+  ).toBeChecked();
+  await tab(provider, /Agenda/).click();
+  await provider.getByRole("radio", { name: /Past/ }).click();
+  await expect(shown(provider, "Completed")).toBeVisible();
+});
