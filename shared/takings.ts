@@ -1,14 +1,13 @@
 import type { Takings } from "./contract";
 
 /** Each completed job's total counts under exactly one of these. */
-export const SHARES = ["cash", "card", "other", "unpaid"] as const;
+export const SHARES = ["cash", "card", "unpaid"] as const;
 export type Share = (typeof SHARES)[number];
 
 export const NO_TAKINGS: Takings = {
   jobs: 0,
   cashMinor: 0,
   cardMinor: 0,
-  otherMinor: 0,
   unpaidMinor: 0,
 };
 

@@ -12,7 +12,6 @@ import { SHARES, type Share } from "@/shared/takings";
 export const SHARE_TONES: Record<Share, Tone> = {
   cash: "brand",
   card: "info",
-  other: "neutral",
   unpaid: "bad",
 };
 
@@ -21,13 +20,10 @@ export function ShareFigures({ takings }: { takings: Takings }): ReactElement {
   const t = useT();
   const money = useFirmMoney();
   const { tones } = useAppTheme();
-  const shares = SHARES.filter(
-    (share) => share !== "other" || takings.otherMinor > 0,
-  );
 
   return (
     <Row wrap gap={SPACE.sm}>
-      {shares.map((share) => {
+      {SHARES.map((share) => {
         const minor = takings[`${share}Minor`];
         return (
           <Column key={share} gap={0} accessible style={styles.figure}>

@@ -8,8 +8,9 @@ import {
 } from "@/drizzle/schema";
 import type { ServiceLabel } from "@/shared/contract";
 import type { Share } from "@/shared/takings";
+import type { SettlementMethod } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
-import { completedIn, shareOfJob, type Period } from "./totals";
+import { completedIn, paidBy, shareOfJob, type Period } from "./totals";
 
 const BATCH_SIZE = 500;
 
@@ -26,6 +27,7 @@ export type CompletedJob = Pick<
   Pick<ServiceLabel, "nameByLang"> & {
     completedAt: number;
     share: Share;
+    paidBy: SettlementMethod;
     customer: string;
     provider: string | null;
   };
@@ -51,6 +53,7 @@ export function readCompletedJobs(
       totalMinor,
       completedAt: sql`${endedAt}`.mapWith(Number),
       share: shareOfJob,
+      paidBy,
       nameByLang: serviceTypes.nameByLang,
       customer: users.name,
       provider: providers.name,

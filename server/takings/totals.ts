@@ -3,6 +3,7 @@ import { bookings, users } from "@/drizzle/schema";
 import type { RouteReply, Takings } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
 import { NO_TAKINGS, totalOf, type Share } from "@/shared/takings";
+import type { SettlementMethod } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
 
 /** As the API gives it. It ends just before `to`. */
@@ -15,11 +16,13 @@ export const completedIn = ({ from, to }: Period): SQL | undefined =>
     lt(bookings.endedAt, Date.parse(to)),
   );
 
-/** Where a completed job's total counts. A job that was unpaid counts as it was settled. */
+/** A job that was unpaid counts as it was settled. */
+export const paidBy = sql<SettlementMethod>`coalesce(${bookings.settledAs}, ${bookings.paymentMethod})`;
+
 export const shareOfJob = sql<Share>`case
   when ${bookings.paymentStatus} = 'unpaid' then 'unpaid'
-  when ${bookings.settledAs} = 'transfer' then 'other'
-  else coalesce(${bookings.settledAs}, ${bookings.paymentMethod})
+  when ${paidBy} = 'cash' then 'cash'
+  else 'card'
 end`;
 
 const sumOf = (share: Share): SQL<number> =>
@@ -31,7 +34,6 @@ const sums = {
   jobs: count(),
   cashMinor: sumOf("cash"),
   cardMinor: sumOf("card"),
-  otherMinor: sumOf("other"),
   unpaidMinor: sumOf("unpaid"),
 };
 

@@ -27,8 +27,8 @@ const HEADINGS = [
   "Total",
   "Cash",
   "Card",
-  "Other",
   "Unpaid",
+  "Paid by",
 ];
 
 /** A spreadsheet that is set to decimal commas also expects semicolons between columns. */
@@ -62,6 +62,7 @@ function cellsOf(
     ...amounts.map((minor) =>
       toDecimalText(minor, currency).replace(".", decimalMark),
     ),
+    job.share === "unpaid" ? "" : job.paidBy,
   ];
 }
 

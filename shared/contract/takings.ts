@@ -8,10 +8,11 @@ const takingsSchema = z
   .object({
     jobs: z.int(),
     cashMinor: z.int(),
-    cardMinor: z.int().describe("Charges that are still under way included."),
-    otherMinor: z
+    cardMinor: z
       .int()
-      .describe("Unpaid jobs since settled by transfer or in another way."),
+      .describe(
+        "With charges that are still under way, and unpaid jobs since settled in any way but cash.",
+      ),
     unpaidMinor: z.int(),
   })
   .meta({ id: "Takings" });

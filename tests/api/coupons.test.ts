@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
 import { allPages } from "../support/all-pages";
 import { LONDON, refusalOf } from "../support/people";
+import { sendRaw } from "../support/raw-http";
 import { firm, server, shareFirm } from "../support/shared-server";
 import { addCoupon, openTrade } from "../support/trade";
 
@@ -256,4 +257,37 @@ test("the list gives every coupon once, even across a page that ends on the long
   expect(listed).toMatchObject(
     await server.query("select code from coupons order by code"),
   );
+});
+
+test("a repeated Idempotency-Key adds one coupon: at once, after an edit and across a restart, but a refusal does not use it up", async () => {
+  const add = (code, percentOff = 10) =>
+    sendRaw(server, "POST /operator/coupons", {
+      token: firm.operator.token,
+      headers: { "idempotency-key": "one form" },
+      body: {
+        code,
+        percentOff,
+        maxUses: 1,
+        perUserLimit: 1,
+        validFrom: fromNow(0),
+        validTo: fromNow(DAY),
+        minOrderMinor: 0,
+      },
+    });
+  expect((await add(await coupon())).body.code).toBe("coupon_taken");
+
+  const copies = await Promise.all([1, 2, 3, 4].map(() => add("ONCE")));
+  expect(copies.map(({ body }) => body.code)).toEqual(Array(4).fill("ONCE"));
+  expect(
+    copies.filter(({ headers }) => !headers["idempotent-replayed"]),
+  ).toHaveLength(1);
+
+  await server.stop();
+  await server.start();
+  expect(await add("EDITED", 50)).toMatchObject({
+    body: copies[0].body,
+    headers: { "idempotent-replayed": "true" },
+  });
+  await server.advance(DAY);
+  expect((await add("EDITED")).body.code).toBe("EDITED");
 });

@@ -126,7 +126,10 @@ describe("credit", () => {
 
   test("is spent once by bookings confirmed together", async () => {
     const { book } = await tradeWithCredit(7000);
-    const booked = await Promise.all([1, 2, 3, 4].map(() => book()));
+    const scheduledFor = toIso(server.clock.now() + DAY);
+    const booked = await Promise.all(
+      [1, 2, 3, 4].map(() => book({ scheduledFor })),
+    );
     expect(booked.map(({ totalMinor }) => totalMinor).sort()).toEqual([
       0, 3000, 5000, 5000,
     ]);

@@ -47,10 +47,10 @@ test("each completed job counts once, for its provider and its day, as it was pa
   await first.customer.cancel(await first.job("en_route"));
   await server.advance(2 * DAY);
   await unpaidJob(first);
-  for (const method of ["cash", "transfer"])
+  for (const paidBy of ["cash", "transfer"])
     await firm.operator.call("POST /operator/unpaid/:id/settle", {
       params: { id: await unpaidJob(second) },
-      body: { method },
+      body: { paidBy },
     });
   await second.job("in_progress");
 
@@ -58,10 +58,9 @@ test("each completed job counts once, for its provider and its day, as it was pa
     jobs: 3,
     cashMinor: 4000,
     cardMinor: 5000,
-    otherMinor: 0,
     unpaidMinor: 5000,
   };
-  const ofSecond = { ...NO_TAKINGS, jobs: 2, cashMinor: 700, otherMinor: 700 };
+  const ofSecond = { ...NO_TAKINGS, jobs: 2, cashMinor: 700, cardMinor: 700 };
   const days = [0, 1, 2].map((day) => toIso(start + day * DAY));
   expect(await takings({ dayStarts: days.join() })).toEqual({
     items: [
@@ -115,11 +114,11 @@ test("the export has the date at the address, opens as UTF-8, and keeps users' t
   const { bytes, headers } = await exported();
   expect(headers).toMatchObject({
     "content-type": "text/csv; charset=utf-8",
-    "content-disposition": 'attachment; filename="takings.csv"',
+    "content-disposition": "attachment; filename=takings.csv",
   });
   expect(String(bytes)).toBe(
-    "\ufeffReference,Date,Time,Service,Customer,Provider,Currency,Price,Discount,Total,Cash,Card,Other,Unpaid\r\n" +
-      `${reference},${nextDate},00:30,Plumber,"'=SUM(1,2)\n""x""",سمير السبّاك,USD,19.99,0.00,19.99,19.99,0.00,0.00,0.00\r\n`,
+    "\ufeffReference,Date,Time,Service,Customer,Provider,Currency,Price,Discount,Total,Cash,Card,Unpaid,Paid by\r\n" +
+      `${reference},${nextDate},00:30,Plumber,"'=SUM(1,2)\n""x""",سمير السبّاك,USD,19.99,0.00,19.99,19.99,0.00,0.00,cash\r\n`,
   );
   expect(linesOf((await exported({ decimal: "comma" })).bytes)).toEqual([
     expect.stringContaining(';USD;"19,99";"0,00";'),

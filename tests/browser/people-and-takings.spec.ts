@@ -84,13 +84,13 @@ test("Takings follow the jobs live, export them, and show a provider their own",
   await expect(shown(page, "No completed jobs")).toBeVisible();
 
   await job("completed");
-  await expect(total).toContainText(/1 jobCash\S*50\.00Card\S*\$0\.00/);
+  await expect(total).toContainText(/1 jobCash\S*50\.00Card & other\S*\$0\.00/);
   await expect(total.getByRole("img")).toHaveCount(7);
   await expect(
     total.getByRole("img", { name: /Wed.*13 Jan.*50\.00/ }),
   ).toBeVisible();
   await page.getByRole("radio", { name: "Last week" }).click();
-  await expect(total).toContainText(/1 jobCash\S*\$0\.00Card\S*50\.00/);
+  await expect(total).toContainText(/1 jobCash\S*\$0\.00Card & other\S*50\.00/);
   await page.getByRole("radio", { name: "Month" }).click();
   await expect(total.getByRole("img")).toHaveCount(31);
   await expect(page.getByRole("group", { name: provider.name })).toContainText(

@@ -25,8 +25,7 @@ export const takings: Area<"takings"> = {
   },
   shares: {
     cash: "نقدًا",
-    card: "بطاقة",
-    other: "طريقة أخرى",
+    card: "بطاقة وغيرها",
     unpaid: "غير مدفوع",
   },
   bestDay: "أفضل يوم: %{amount}",

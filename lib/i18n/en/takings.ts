@@ -19,8 +19,7 @@ export const takings = {
   },
   shares: {
     cash: "Cash",
-    card: "Card",
-    other: "Paid another way",
+    card: "Card & other",
     unpaid: "Unpaid",
   },
   bestDay: "Best day: %{amount}",

@@ -22,8 +22,7 @@ export const takings: Area<"takings"> = {
   },
   shares: {
     cash: "Efectivo",
-    card: "Tarjeta",
-    other: "Otro medio",
+    card: "Tarjeta y otros",
     unpaid: "Sin pagar",
   },
   bestDay: "Mejor día: %{amount}",

@@ -22,8 +22,7 @@ export const takings: Area<"takings"> = {
   },
   shares: {
     cash: "Espèces",
-    card: "Carte",
-    other: "Autre moyen",
+    card: "Carte et autres",
     unpaid: "Impayé",
   },
   bestDay: "Meilleur jour : %{amount}",

@@ -21,8 +21,7 @@ export const takings: Area<"takings"> = {
   },
   shares: {
     cash: "नकद",
-    card: "कार्ड",
-    other: "दूसरे तरीके से",
+    card: "कार्ड व अन्य",
     unpaid: "बकाया",
   },
   bestDay: "सबसे अच्छा दिन: %{amount}",
