@@ -9,7 +9,12 @@ import { useBookingForm } from "@/hooks/booking/use-booking-form";
 import { useConfirmBooking } from "@/hooks/booking/use-confirm-booking";
 import { useJobAddress } from "@/hooks/places/use-job-address";
 import { useT } from "@/hooks/use-language";
-import { BLANK_DRAFT, editDraft, useDrafts } from "@/lib/booking/drafts";
+import {
+  BLANK_DRAFT,
+  editDraft,
+  unsettledAddress,
+  useDrafts,
+} from "@/lib/booking/drafts";
 import { useBooking } from "@/lib/data/bookings";
 import { useServiceTypes } from "@/lib/data/service-types";
 import type { ScreenProps } from "@/lib/navigation/screens";
@@ -26,7 +31,8 @@ function ServiceBooking({ service, earlierAddress }: Props): ReactElement {
     ({ byService }) => byService[service.id] ?? BLANK_DRAFT,
   );
   const lastPaidWith = useDrafts((drafts) => drafts.lastPaidWith);
-  const place = useJobAddress(earlierAddress);
+  const [triedAddress] = useState(() => unsettledAddress(service.id));
+  const place = useJobAddress(earlierAddress ?? triedAddress);
   const [editingAddress, setEditingAddress] = useState(false);
   const editAddress = () => setEditingAddress(true);
   const form = useBookingForm({

@@ -23,7 +23,6 @@ const Tabs = createBottomTabNavigator<CustomerTabParams>();
 function CustomerTabs(): ReactElement {
   const t = useT();
   const upcoming = useBookings("upcoming");
-  // Watched from here, so that it is current on the device when the signal goes.
   const past = useBookings("past");
   const unread = [...(upcoming.items ?? []), ...(past.items ?? [])].reduce(
     (sum, { unreadMessages }) => sum + unreadMessages,

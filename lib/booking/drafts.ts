@@ -1,6 +1,6 @@
 import { releaseAddress } from "@/lib/address/chosen-address";
 import { createPersonalStore } from "@/lib/session/personal-store";
-import type { Booking } from "@/shared/contract";
+import type { Address, Booking } from "@/shared/contract";
 import {
   IDLE,
   reduceConfirm,
@@ -41,6 +41,12 @@ export const draftOf = (serviceTypeId: string): BookingDraft =>
 
 export const confirmOf = (serviceTypeId: string): ConfirmState =>
   useDrafts.getState().confirms[serviceTypeId] ?? IDLE;
+
+/** Where an unsettled Confirm was for, which may not be where the phone is now. */
+export function unsettledAddress(serviceTypeId: string): Address | undefined {
+  const state = confirmOf(serviceTypeId);
+  return "key" in state && !state.edited ? state.request?.address : undefined;
+}
 
 export function editDraft(
   serviceTypeId: string,

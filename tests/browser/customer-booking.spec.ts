@@ -3,6 +3,7 @@ import { kmNorth, LONDON, registerPerson } from "../support/people";
 import { TEST_START } from "../support/test-server";
 import { button, field, shown } from "./support/controls";
 import {
+  addCoupon,
   bookingsOf,
   confirm,
   lead,
