@@ -1,47 +1,51 @@
-import type { ReactElement } from "react";
-import { ListedProviderCard } from "@/components/operator/provider-card";
+import { useState, type ReactElement } from "react";
+import { BookingBeside } from "@/components/booking-desk/booking-beside";
+import { ProviderRow } from "@/components/operator/provider-row";
+import { ProviderSheet } from "@/components/operator/provider-sheet";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
-import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
+import { useSteadyOrder } from "@/hooks/operator/use-steady-order";
 import { useT } from "@/hooks/use-language";
-import {
-  operatorKeys,
-  useListedProviders,
-} from "@/hooks/operator/use-operator-data";
-import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useProviders } from "@/lib/data/providers";
+import type { NamedProvider } from "@/shared/contract";
+
+const keyOf = ({ userId }: NamedProvider) => userId;
 
 export function ProvidersScreen(): ReactElement {
   const t = useT();
-  const pages = useListedProviders();
-  // Not polled: a row that moved under the thumb could get the wrong person approved.
-  useRefetchOnFocus(operatorKeys.providers);
+  const pages = useProviders();
+  const items = useSteadyOrder(pages.items, keyOf);
+  const [absent, setAbsent] = useState<NamedProvider>();
 
   return (
-    <Screen
-      title={t("operator.sections.Providers")}
-      scroll={false}
-      action={
-        <IconButton
-          icon="refresh"
-          label={t("operator.providers.refresh")}
-          onPress={pages.refetch}
+    <BookingBeside>
+      <Screen title={t("operator.sections.Providers")} scroll={false}>
+        <PagedList
+          pages={{ ...pages, items }}
+          keyOf={keyOf}
+          renderItem={(provider) => (
+            <ProviderRow
+              provider={provider}
+              onOffToday={() => setAbsent(provider)}
+            />
+          )}
+          empty={
+            <EmptyCard
+              icon={OPERATOR_ICONS.Providers}
+              title={t("operator.providers.none")}
+              message={t("operator.providers.noneHint")}
+            />
+          }
         />
-      }
-    >
-      <PagedList
-        pages={pages}
-        keyOf={({ userId }) => userId}
-        renderItem={(provider) => <ListedProviderCard provider={provider} />}
-        empty={
-          <EmptyCard
-            icon={OPERATOR_ICONS.Providers}
-            title={t("operator.providers.none")}
-            message={t("operator.providers.noneHint")}
+        {absent && (
+          <ProviderSheet
+            provider={{ ...absent, id: absent.userId }}
+            onClose={() => setAbsent(undefined)}
           />
-        }
-      />
-    </Screen>
+        )}
+      </Screen>
+    </BookingBeside>
   );
 }

@@ -1,51 +1,23 @@
 import type { ReactElement } from "react";
+import { InstantField } from "@/components/operator/instant-field";
 import { Chip } from "@/components/ui/chip";
 import { ChoiceGroup } from "@/components/ui/choice-row";
 import { FieldPair } from "@/components/ui/field-pair";
 import { FormSheet } from "@/components/ui/form-sheet";
-import { GroupLabel } from "@/components/ui/group-label";
-import { Column } from "@/components/ui/layout";
 import { TextField } from "@/components/ui/text-field";
-import { useAppTheme } from "@/hooks/use-app-theme";
 import { useForm } from "@/hooks/use-form";
 import { useT } from "@/hooks/use-language";
 import { useSharedEdit } from "@/hooks/operator/use-shared-edit";
 import { serverNow } from "@/lib/clock/server-clock";
 import { addCoupon, editCoupon } from "@/lib/data/coupons";
-import { WallTimePicker } from "@/lib/device/date-time-picker";
-import { phoneZoneAt } from "@/lib/format/time";
 import { amountError, minorOf, wholeNumberOf } from "@/lib/forms/typed-number";
 import { useWrite } from "@/lib/writes";
 import type { Coupon } from "@/shared/contract";
 import { DAY, MINUTE, toIso } from "@/shared/durations";
 import { toDecimalText } from "@/shared/money";
-import { toWallTime } from "@/shared/wall-clock";
 import { AmountField } from "./amount-field";
 
 type Props = { coupon?: Coupon; currency: string; onClose: () => void };
-
-/** An instant, edited in the phone's time zone. */
-function InstantField({
-  value,
-  labels,
-  onChange,
-}: {
-  value: string;
-  labels: { date: string; time: string };
-  onChange: (instant: string) => void;
-}): ReactElement {
-  return (
-    <WallTimePicker
-      value={toWallTime(phoneZoneAt(value).offsets, Date.parse(value))}
-      // Without its Z, an ISO date and time is read as local.
-      onChange={(wallTime) =>
-        onChange(toIso(Date.parse(toIso(wallTime).slice(0, -1))))
-      }
-      labels={labels}
-      theme={useAppTheme()}
-    />
-  );
-}
 
 function typedTerms(coupon: Coupon | undefined, currency: string) {
   const now = Math.floor(serverNow() / MINUTE) * MINUTE;
@@ -186,19 +158,18 @@ export function CouponSheet({
           {...form.field("perUserLimit")}
         />
       </FieldPair>
-      {(["validFrom", "validTo"] as const).map((end) => (
-        <Column key={end}>
-          <GroupLabel label={t(`operator.coupons.${end}.title`)} hairline />
-          <InstantField
-            value={form.values[end]}
-            labels={{
-              date: t(`operator.coupons.${end}.date`),
-              time: t(`operator.coupons.${end}.time`),
-            }}
-            onChange={(instant) => form.set(end, instant)}
-          />
-        </Column>
-      ))}
+      <InstantField
+        title={t("operator.coupons.validFrom")}
+        end="start"
+        value={form.values.validFrom}
+        onChange={(instant) => form.set("validFrom", instant)}
+      />
+      <InstantField
+        title={t("operator.coupons.validTo")}
+        end="end"
+        value={form.values.validTo}
+        onChange={(instant) => form.set("validTo", instant)}
+      />
     </FormSheet>
   );
 }

@@ -6,9 +6,10 @@ import { Card } from "@/components/ui/card";
 import { FailureBanner } from "@/components/ui/failure-banner";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { LoadingState } from "@/components/ui/states";
-import { useOpeningHoursForm } from "@/hooks/operator/use-opening-hours-form";
+import { useHoursForm } from "@/hooks/hours/use-hours-form";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { openingHoursOf } from "@/lib/data/settings";
 import { describeHours, usualWeek } from "@/lib/hours/week";
 import type { FirmSettings } from "@/shared/contract";
 
@@ -21,7 +22,7 @@ export function HoursQuestion({
   const t = useT();
   const formats = useFormats();
   const navigation = useNavigation();
-  const form = useOpeningHoursForm(settings);
+  const form = useHoursForm(openingHoursOf(settings));
 
   const answers = form.affected ? (
     <HoursFooter form={form} />

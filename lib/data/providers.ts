@@ -2,17 +2,24 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { pagesQuery, usePages, type Pages } from "@/lib/query/pages";
 import { defineWrite } from "@/lib/writes";
-import type { RouteReply } from "@/shared/contract";
+import type { NamedProvider, RouteInput, RouteReply } from "@/shared/contract";
 
-export type ListedProvider =
-  RouteReply<"GET /operator/providers">["items"][number];
+const PROVIDER_CHANGES = ["providers", "diary", "bookings"] as const;
 
 const providersQuery = pagesQuery(["providers", "list"], (cursor) =>
   api("GET /operator/providers", { query: { cursor, limit: 200 } }),
 );
 
-export const useProviders = (): Pages<ListedProvider> =>
+export const useProviders = (): Pages<NamedProvider> =>
   usePages(providersQuery);
+
+export function useProvider(userId: string): UseQueryResult<NamedProvider> {
+  return useQuery({
+    queryKey: ["providers", "one", userId],
+    queryFn: () =>
+      api("GET /operator/providers/:userId", { params: { userId } }),
+  });
+}
 
 export function useStaffing(): UseQueryResult<
   RouteReply<"GET /operator/staffing">
@@ -29,5 +36,21 @@ export const setApproval = defineWrite({
       params: { userId },
       body: { approved },
     }),
-  changes: ["providers", "diary", "bookings"],
+  changes: PROVIDER_CHANGES,
+});
+
+export const editProvider = defineWrite({
+  send: (request: RouteInput<"PATCH /operator/providers/:userId">, client) =>
+    client("PATCH /operator/providers/:userId", request),
+  changes: PROVIDER_CHANGES,
+});
+
+export const giveTodayOff = defineWrite({
+  send: async (userId: string, client) =>
+    (
+      await client("POST /operator/providers/:userId/off-today", {
+        params: { userId },
+      })
+    ).items,
+  changes: PROVIDER_CHANGES,
 });

@@ -1,4 +1,8 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { DrawerScreenProps } from "@react-navigation/drawer";
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 // Parameters appear in web addresses: ids and short flags only, never anything personal.
@@ -17,14 +21,17 @@ export type ProviderTabParams = {
   Settings: undefined;
 };
 
+/** On a desktop, a booking opens beside the screen that lists it. */
+export type BookingBesideParams = { bookingId?: string };
+
 export type OperatorDrawerParams = {
-  Attention: undefined;
-  Diary: undefined;
-  FindBookings: undefined;
-  Providers: undefined;
+  Attention: BookingBesideParams | undefined;
+  Diary: (BookingBesideParams & { date?: string }) | undefined;
+  FindBookings: BookingBesideParams | undefined;
+  Providers: BookingBesideParams | undefined;
   People: undefined;
   Takings: undefined;
-  Unpaid: undefined;
+  Unpaid: BookingBesideParams | undefined;
   ServiceTypes: undefined;
   Coupons: undefined;
   EmergencyContacts: undefined;
@@ -65,6 +72,12 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;
+
+export type SectionProps<Name extends keyof OperatorDrawerParams> =
+  CompositeScreenProps<
+    DrawerScreenProps<OperatorDrawerParams, Name>,
+    ScreenProps<"OperatorDrawer">
+  >;
 
 declare global {
   namespace ReactNavigation {

@@ -58,4 +58,12 @@ export async function setCurrency(tx: Tx, currency: string): Promise<void> {
       "currency",
       `a price, coupon or reward is too large for ${currency}`,
     );
+  tx.announceChange(
+    "everyone",
+    "installation",
+    "service-types",
+    "prices",
+    "rewards",
+  );
+  tx.announceChange("operators", "settings", "coupons");
 }

@@ -5,6 +5,7 @@ import type {
   ParsedInput,
   ServiceType,
 } from "@/shared/contract";
+import type { Resource } from "@/shared/resources";
 import { requireLikelyPhone } from "../accounts/phones";
 import {
   findService,
@@ -34,13 +35,18 @@ import {
 import type { Runtime } from "./runtime";
 import { refuseStaleEdit } from "./stale-edit";
 
-/** Operators' changes run one at a time, so each sees the last one's result. */
+/** Operators' changes run one at a time, so each sees the last one's result, and open apps hear of it. */
 function changeFirm<Result>(
   { transact }: Runtime,
+  changed: Resource,
   change: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   return transact(async (tx) => {
     await lockInstallation(tx);
+    tx.announceChange(
+      changed === "coupons" ? "operators" : "everyone",
+      changed,
+    );
     return change(tx);
   });
 }
@@ -60,7 +66,7 @@ export function editSettings(
     ...changes
   }: ParsedInput<"PATCH /operator/settings">["body"],
 ): Promise<FirmSettings> {
-  return changeFirm(runtime, async (tx) => {
+  return changeFirm(runtime, "installation", async (tx) => {
     const stored = await readFirmSettings(tx.db);
     refuseStaleEdit(stored, changes, previous);
     const { phone, currency, openingHours, closedDates } = changes;
@@ -72,6 +78,9 @@ export function editSettings(
       ...(openingHours !== undefined && { hoursAnswered: true }),
       ...(closedDates && { closedDates: [...new Set(closedDates)].sort() }),
     });
+    tx.announceChange("operators", "settings", "diary");
+    if ("referralRewardMinor" in changes)
+      tx.announceChange("everyone", "rewards");
     // PENDING: dispatch's function, when openingHours or closedDates are given.
     return showSettings(tx.db);
   });
@@ -81,7 +90,7 @@ export function addService(
   runtime: Runtime,
   service: NewServiceType,
 ): Promise<ServiceType> {
-  return changeFirm(runtime, async (tx) => {
+  return changeFirm(runtime, "service-types", async (tx) => {
     const firm = await readFirmSettings(tx.db);
     const currency = firm.currency ?? service.currency;
     if (!currency)
@@ -104,9 +113,10 @@ export function editService(
     ...changes
   }: ParsedInput<"PATCH /operator/service-types/:id">["body"],
 ): Promise<ServiceType> {
-  return changeFirm(runtime, async (tx) => {
+  return changeFirm(runtime, "service-types", async (tx) => {
     refuseStaleEdit(found(await findService(tx.db, id)), changes, previous);
     if (changes.currency) await setCurrency(tx, changes.currency);
+    tx.announceChange("everyone", "prices", "slots");
     return updateServiceType(tx, id, changes);
   });
 }
@@ -115,7 +125,7 @@ export function addCoupon(
   runtime: Runtime,
   coupon: NewCoupon,
 ): Promise<Coupon> {
-  return changeFirm(runtime, (tx) => insertCoupon(tx, coupon));
+  return changeFirm(runtime, "coupons", (tx) => insertCoupon(tx, coupon));
 }
 
 export function editCoupon(
@@ -126,7 +136,7 @@ export function editCoupon(
     ...changes
   }: ParsedInput<"PATCH /operator/coupons/:code">["body"],
 ): Promise<Coupon> {
-  return changeFirm(runtime, async (tx) => {
+  return changeFirm(runtime, "coupons", async (tx) => {
     const coupon = await readCoupon(tx, code);
     refuseStaleEdit(coupon, changes, previous);
     return updateCoupon(tx, coupon, changes);
@@ -141,7 +151,7 @@ export function editEmergencyContacts(
     previous,
   }: ParsedInput<"PUT /operator/emergency/:country">["body"],
 ): Promise<EmergencyContact[]> {
-  return changeFirm(runtime, async (tx) => {
+  return changeFirm(runtime, "emergency", async (tx) => {
     const stored = await listEmergencyContacts(tx.db, country);
     refuseStaleEdit(
       { contacts: stored.map(({ label, number }) => ({ label, number })) },

@@ -47,34 +47,32 @@ export const operator = {
   },
   bookings: {
     title: "Booking",
-    none: "No open bookings",
-    noneHint: "New ones appear here by themselves, those at risk first.",
-    atRisk: "At risk",
-    onTrack: "On track",
-    late: "The provider is late",
-    unmatched: "Due soon, with no provider yet",
     call: "Call %{name}",
-    address: "Address",
     payment: "Payment",
     note: "Note",
-    replacement: "Open the booking that replaced it",
     cancel: "Cancel booking",
     askCancel: "Cancel this booking?",
     cancelHint:
       "The customer is told why and pays nothing. This can't be undone.",
-    reason: "Reason for cancelling",
     details: "Details",
   },
   history: {
-    title: "Offers and history",
+    title: "History",
     offered: "Offered to %{name}",
     accepted: "%{name} accepted",
     declined: "%{name} declined",
     lapsed: "%{name} didn't answer",
     withdrawn: "%{name} was no longer available",
     closed: "Offer to %{name} closed",
-    noOffers: "No offers yet: nobody nearby is free.",
-    earlier: "Earlier offers: %{count}",
+    earlier: "Show earlier offers (%{count})",
+    requestedFor: "Requested for %{time}",
+    assigned: "Assigned to %{name}",
+    paymentFailed: "Cancelled: the card was declined",
+    reserved: "Time reserved with %{name}",
+    reservation_lost: "No time is reserved any more",
+    corrected: "Address or note corrected",
+    rated: "Rated",
+    dealt_with: "Marked as dealt with",
   },
   services: {
     add: "Add a service",
@@ -107,7 +105,6 @@ export const operator = {
   providers: {
     none: "No providers yet",
     noneHint: "Providers sign up in this app, then wait for your approval.",
-    refresh: "Refresh",
     pending: "Pending approval",
     approved: "Approved",
     online: "Online",
@@ -117,6 +114,8 @@ export const operator = {
     askWithdraw: "Withdraw approval from %{name}?",
     withdrawHint:
       "They get no more offers. Jobs they haven't arrived at are offered to others.",
+    withdrawn: "Withdrawn",
+    hours: "Hours, days off and base",
   },
   coupons: {
     add: "Add a coupon",
@@ -130,16 +129,6 @@ export const operator = {
     minOrder: "Minimum order",
     maxUses: "Uses in all",
     perUser: "Per customer",
-    validFrom: {
-      title: "Valid from",
-      date: "Start date",
-      time: "Start time",
-    },
-    validTo: {
-      title: "Valid until",
-      date: "End date",
-      time: "End time",
-    },
     badPercent: "Enter a whole number from 1 to 100.",
     badAmount: "Enter more than 0.",
     badCount: "Enter 1 or more, in digits only.",
@@ -152,6 +141,8 @@ export const operator = {
       usedUp: "Used up",
     },
     held: "%{held} on open bookings",
+    validFrom: "Valid from",
+    validTo: "Valid until",
   },
   contacts: {
     add: "Add a contact",
@@ -170,9 +161,9 @@ export const operator = {
   },
   unpaid: {
     none: "Nothing is unpaid",
-    hint: "Completed jobs whose card couldn't be charged are listed here.",
+    hint: "Completed jobs whose cash wasn't paid, or whose card couldn't be charged, are listed here.",
     settle: "Mark as paid",
-    ask: "Was %{amount} paid another way?",
+    ask: "How was %{amount} paid?",
   },
   firm: {
     call: "Call %{firm}",
@@ -198,5 +189,15 @@ export const operator = {
     rounds:
       "It has fewer decimals, so prices, coupons and the reward are rounded to fit.",
     change: "Change currency",
+  },
+  period: {
+    start: {
+      date: "Start date",
+      time: "Start time",
+    },
+    end: {
+      date: "End date",
+      time: "End time",
+    },
   },
 } as const;

@@ -50,34 +50,32 @@ export const operator: Area<"operator"> = {
   },
   bookings: {
     title: "Reserva",
-    none: "No hay reservas abiertas",
-    noneHint: "Las nuevas aparecen solas, primero las que están en riesgo.",
-    atRisk: "En riesgo",
-    onTrack: "Según lo previsto",
-    late: "El profesional va con retraso",
-    unmatched: "Falta poco y aún no hay profesional",
     call: "Llamar a %{name}",
-    address: "Dirección",
     payment: "Pago",
     note: "Nota",
-    replacement: "Abrir la reserva que la sustituye",
     cancel: "Cancelar reserva",
     askCancel: "¿Cancelar esta reserva?",
     cancelHint:
       "El cliente verá el motivo y no pagará nada. No se puede deshacer.",
-    reason: "Motivo de la cancelación",
     details: "Detalles",
   },
   history: {
-    title: "Ofertas e historial",
+    title: "Historial",
     offered: "Ofrecida a %{name}",
     accepted: "%{name} aceptó",
     declined: "%{name} rechazó",
     lapsed: "%{name} no respondió",
     withdrawn: "%{name} ya no estaba disponible",
     closed: "Oferta a %{name} cerrada",
-    noOffers: "Aún sin ofertas: no hay nadie libre cerca.",
-    earlier: "Ofertas anteriores: %{count}",
+    earlier: "Ver ofertas anteriores (%{count})",
+    requestedFor: "Solicitada para %{time}",
+    assigned: "Asignada a %{name}",
+    paymentFailed: "Cancelada: tarjeta rechazada",
+    reserved: "Hora reservada con %{name}",
+    reservation_lost: "Ya no hay hora reservada",
+    corrected: "Dirección o nota corregida",
+    rated: "Valorada",
+    dealt_with: "Marcada como resuelta",
   },
   services: {
     add: "Añadir servicio",
@@ -111,7 +109,6 @@ export const operator: Area<"operator"> = {
     none: "Aún no hay profesionales",
     noneHint:
       "Los profesionales se registran en esta app y esperan tu aprobación.",
-    refresh: "Actualizar",
     pending: "Pendiente de aprobación",
     approved: "Aprobado",
     online: "Conectado",
@@ -121,6 +118,8 @@ export const operator: Area<"operator"> = {
     askWithdraw: "¿Retirar la aprobación a %{name}?",
     withdrawHint:
       "No recibirá más ofertas. Los trabajos a los que no ha llegado se ofrecen a otros.",
+    withdrawn: "Aprobación retirada",
+    hours: "Horario, días libres y base",
   },
   coupons: {
     add: "Añadir cupón",
@@ -134,16 +133,6 @@ export const operator: Area<"operator"> = {
     minOrder: "Pedido mínimo",
     maxUses: "Usos en total",
     perUser: "Por cliente",
-    validFrom: {
-      title: "Válido desde",
-      date: "Fecha de inicio",
-      time: "Hora de inicio",
-    },
-    validTo: {
-      title: "Válido hasta",
-      date: "Fecha de fin",
-      time: "Hora de fin",
-    },
     badPercent: "Escribe un entero de 1 a 100.",
     badAmount: "Escribe más de 0.",
     badCount: "Escribe 1 o más, solo cifras.",
@@ -156,6 +145,8 @@ export const operator: Area<"operator"> = {
       usedUp: "Agotado",
     },
     held: "%{held} en reservas abiertas",
+    validFrom: "Válido desde",
+    validTo: "Válido hasta",
   },
   contacts: {
     add: "Añadir contacto",
@@ -174,9 +165,9 @@ export const operator: Area<"operator"> = {
   },
   unpaid: {
     none: "No hay impagos",
-    hint: "Aquí aparecen los trabajos completados cuya tarjeta no se pudo cobrar.",
+    hint: "Aquí aparecen los trabajos completados que no se cobraron, en efectivo o con tarjeta.",
     settle: "Marcar como pagado",
-    ask: "¿Se pagó %{amount} de otra forma?",
+    ask: "¿Cómo se pagó %{amount}?",
   },
   firm: {
     call: "Llamar a %{firm}",
@@ -202,5 +193,15 @@ export const operator: Area<"operator"> = {
     rounds:
       "Tiene menos decimales, así que se redondean precios, cupones y premio.",
     change: "Cambiar moneda",
+  },
+  period: {
+    start: {
+      date: "Fecha de inicio",
+      time: "Hora de inicio",
+    },
+    end: {
+      date: "Fecha de fin",
+      time: "Hora de fin",
+    },
   },
 };

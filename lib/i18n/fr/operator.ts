@@ -49,33 +49,31 @@ export const operator: Area<"operator"> = {
   },
   bookings: {
     title: "Réservation",
-    none: "Aucune réservation en cours",
-    noneHint: "Les nouvelles s'affichent ici, celles à risque en premier.",
-    atRisk: "À risque",
-    onTrack: "Comme prévu",
-    late: "Le prestataire est en retard",
-    unmatched: "Imminente, sans prestataire",
     call: "Appeler %{name}",
-    address: "Adresse",
     payment: "Paiement",
     note: "Note",
-    replacement: "Ouvrir la réservation qui la remplace",
     cancel: "Annuler la réservation",
     askCancel: "Annuler cette réservation ?",
     cancelHint: "Le client voit le motif et ne paie rien. C'est définitif.",
-    reason: "Motif de l'annulation",
     details: "Détails",
   },
   history: {
-    title: "Offres et historique",
+    title: "Historique",
     offered: "Proposée à %{name}",
     accepted: "%{name} a accepté",
     declined: "%{name} a refusé",
     lapsed: "%{name} n'a pas répondu",
     withdrawn: "%{name} n'était plus disponible",
     closed: "Offre à %{name} close",
-    noOffers: "Aucune offre pour l’instant : personne n’est libre à proximité.",
-    earlier: "Offres précédentes : %{count}",
+    earlier: "Voir les offres précédentes (%{count})",
+    requestedFor: "Demandée pour %{time}",
+    assigned: "Attribuée à %{name}",
+    paymentFailed: "Annulée : carte refusée",
+    reserved: "Créneau réservé auprès de %{name}",
+    reservation_lost: "Le créneau n'est plus réservé",
+    corrected: "Adresse ou note corrigée",
+    rated: "Notée",
+    dealt_with: "Marquée comme traitée",
   },
   services: {
     add: "Ajouter un service",
@@ -109,7 +107,6 @@ export const operator: Area<"operator"> = {
     none: "Aucun prestataire",
     noneHint:
       "Les prestataires s'inscrivent dans l'app, puis attendent votre accord.",
-    refresh: "Actualiser",
     pending: "En attente",
     approved: "Approuvé",
     online: "En ligne",
@@ -119,6 +116,8 @@ export const operator: Area<"operator"> = {
     askWithdraw: "Retirer l'approbation de %{name} ?",
     withdrawHint:
       "Plus aucune offre. Les interventions où il n'est pas arrivé sont proposées à d'autres.",
+    withdrawn: "Approbation retirée",
+    hours: "Horaires, congés et base",
   },
   coupons: {
     add: "Ajouter un coupon",
@@ -132,16 +131,6 @@ export const operator: Area<"operator"> = {
     minOrder: "Minimum",
     maxUses: "Usages au total",
     perUser: "Par client",
-    validFrom: {
-      title: "Valable du",
-      date: "Date de début",
-      time: "Heure de début",
-    },
-    validTo: {
-      title: "Valable jusqu'au",
-      date: "Date de fin",
-      time: "Heure de fin",
-    },
     badPercent: "Entrez un entier de 1 à 100.",
     badAmount: "Entrez plus de 0.",
     badCount: "Entrez 1 ou plus, en chiffres seuls.",
@@ -154,6 +143,8 @@ export const operator: Area<"operator"> = {
       usedUp: "Épuisé",
     },
     held: "dont %{held} sur des réservations en cours",
+    validFrom: "Valable du",
+    validTo: "Valable jusqu'au",
   },
   contacts: {
     add: "Ajouter un numéro",
@@ -172,9 +163,9 @@ export const operator: Area<"operator"> = {
   },
   unpaid: {
     none: "Aucun impayé",
-    hint: "Les interventions terminées dont la carte n'a pu être débitée figurent ici.",
+    hint: "Les interventions terminées et non réglées, en espèces ou par carte, figurent ici.",
     settle: "Marquer comme payé",
-    ask: "%{amount} a-t-il été payé autrement ?",
+    ask: "Comment la somme de %{amount} a-t-elle été réglée ?",
   },
   firm: {
     call: "Appeler %{firm}",
@@ -200,5 +191,15 @@ export const operator: Area<"operator"> = {
     rounds:
       "Elle a moins de décimales : prix, coupons et prime seront arrondis.",
     change: "Changer de devise",
+  },
+  period: {
+    start: {
+      date: "Date de début",
+      time: "Heure de début",
+    },
+    end: {
+      date: "Date de fin",
+      time: "Heure de fin",
+    },
   },
 };

@@ -45,34 +45,32 @@ export const operator: Area<"operator"> = {
   },
   bookings: {
     title: "बुकिंग",
-    none: "कोई चालू बुकिंग नहीं",
-    noneHint: "नई बुकिंग यहाँ अपने आप दिखेंगी, जोखिम वाली पहले।",
-    atRisk: "जोखिम में",
-    onTrack: "ठीक चल रही",
-    late: "प्रदाता को देर हो गई है",
-    unmatched: "समय पास है, अभी कोई प्रदाता नहीं",
     call: "%{name} को कॉल करें",
-    address: "पता",
     payment: "भुगतान",
     note: "नोट",
-    replacement: "इसकी जगह बनी बुकिंग खोलें",
     cancel: "बुकिंग रद्द करें",
     askCancel: "यह बुकिंग रद्द करें?",
     cancelHint:
       "ग्राहक को कारण बताया जाएगा और उसे कुछ नहीं देना होगा। इसे पलटा नहीं जा सकता।",
-    reason: "रद्द करने का कारण",
     details: "विवरण",
   },
   history: {
-    title: "ऑफ़र और इतिहास",
+    title: "इतिहास",
     offered: "%{name} को ऑफ़र किया",
     accepted: "%{name} ने स्वीकार किया",
     declined: "%{name} ने मना किया",
     lapsed: "%{name} ने जवाब नहीं दिया",
     withdrawn: "%{name} अब उपलब्ध नहीं",
     closed: "%{name} का ऑफ़र बंद हुआ",
-    noOffers: "अभी कोई ऑफ़र नहीं: आस-पास कोई खाली नहीं है।",
-    earlier: "पहले के ऑफ़र: %{count}",
+    earlier: "पहले के ऑफ़र दिखाएँ (%{count})",
+    requestedFor: "%{time} के लिए अनुरोध",
+    assigned: "%{name} को सौंपा",
+    paymentFailed: "रद्द: कार्ड अस्वीकार हुआ",
+    reserved: "%{name} का समय आरक्षित",
+    reservation_lost: "अब समय आरक्षित नहीं है",
+    corrected: "पता या नोट सुधारा",
+    rated: "रेटिंग दी",
+    dealt_with: "निपटाया गया",
   },
   services: {
     add: "सेवा जोड़ें",
@@ -105,7 +103,6 @@ export const operator: Area<"operator"> = {
   providers: {
     none: "अभी कोई प्रदाता नहीं",
     noneHint: "प्रदाता इसी ऐप में साइन अप करके आपकी मंज़ूरी का इंतज़ार करते हैं।",
-    refresh: "रीफ़्रेश करें",
     pending: "मंज़ूरी बाकी",
     approved: "मंज़ूर",
     online: "ऑनलाइन",
@@ -115,6 +112,8 @@ export const operator: Area<"operator"> = {
     askWithdraw: "%{name} की मंज़ूरी वापस लें?",
     withdrawHint:
       "उन्हें और ऑफ़र नहीं मिलेंगे। जिन कामों पर वे नहीं पहुँचे, वे दूसरों को ऑफ़र होंगे।",
+    withdrawn: "मंज़ूरी वापस ली",
+    hours: "समय, छुट्टियाँ और बेस",
   },
   coupons: {
     add: "कूपन जोड़ें",
@@ -128,16 +127,6 @@ export const operator: Area<"operator"> = {
     minOrder: "न्यूनतम ऑर्डर",
     maxUses: "कुल उपयोग",
     perUser: "प्रति ग्राहक",
-    validFrom: {
-      title: "कब से",
-      date: "शुरू की तारीख",
-      time: "शुरू का समय",
-    },
-    validTo: {
-      title: "कब तक",
-      date: "अंतिम तारीख",
-      time: "अंतिम समय",
-    },
     badPercent: "1 से 100 तक पूर्ण संख्या डालें।",
     badAmount: "0 से ज़्यादा डालें।",
     badCount: "केवल अंकों में 1 या ज़्यादा डालें।",
@@ -150,6 +139,8 @@ export const operator: Area<"operator"> = {
       usedUp: "खत्म",
     },
     held: "%{held} चालू बुकिंग पर",
+    validFrom: "कब से",
+    validTo: "कब तक",
   },
   contacts: {
     add: "नंबर जोड़ें",
@@ -168,9 +159,9 @@ export const operator: Area<"operator"> = {
   },
   unpaid: {
     none: "कुछ बकाया नहीं",
-    hint: "जिन पूरे कामों का कार्ड से भुगतान नहीं हुआ, वे यहाँ दिखते हैं।",
+    hint: "पूरे हुए वे काम यहाँ दिखते हैं जिनका नकद नहीं मिला या कार्ड से भुगतान नहीं हुआ।",
     settle: "भुगतान दर्ज करें",
-    ask: "क्या %{amount} किसी और तरीके से मिला?",
+    ask: "%{amount} का भुगतान कैसे हुआ?",
   },
   firm: {
     call: "%{firm} को कॉल करें",
@@ -193,5 +184,15 @@ export const operator: Area<"operator"> = {
     ask: "मुद्रा बदलकर %{currency} करें?",
     rounds: "इसमें दशमलव कम हैं, इसलिए दाम, कूपन और इनाम पूर्णांकित होंगे।",
     change: "मुद्रा बदलें",
+  },
+  period: {
+    start: {
+      date: "शुरू की तारीख",
+      time: "शुरू का समय",
+    },
+    end: {
+      date: "अंतिम तारीख",
+      time: "अंतिम समय",
+    },
   },
 };

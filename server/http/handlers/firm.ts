@@ -17,14 +17,14 @@ import { asList, type Handlers } from "../handler-types";
 export const firmHandlers: Handlers<
   typeof installationRoutes & typeof catalogRoutes & typeof emergencyRoutes
 > = {
-  "GET /installation": async ({ db, gateway }) => {
+  "GET /installation": async ({ db, gateway, mapboxToken }) => {
     const { name, phone, currency, hoursAnswered } = await readFirmSettings(db);
     return {
       firm: { name: name ?? undefined, phone: phone ?? undefined },
       currency,
       hoursAnswered,
       cardPayments: gateway.mode,
-      // PENDING: mapboxToken
+      mapboxToken,
       demo: false,
     };
   },
