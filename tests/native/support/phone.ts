@@ -182,6 +182,14 @@ export const batteryModule = {
   isLowPowerModeEnabledAsync: async () => phone.battery.saver,
 };
 
+export const intentLauncherModule = {
+  ActivityAction: new Proxy(
+    {},
+    { get: (_, page) => `android.settings.${String(page)}` },
+  ),
+  startActivityAsync: async (page) => phone.opened.push(page),
+};
+
 export const keepAwakeModule = {
   activateKeepAwakeAsync: async (tag) => phone.screenLocks.add(tag),
   deactivateKeepAwake: async (tag) => phone.screenLocks.delete(tag),

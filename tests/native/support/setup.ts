@@ -16,11 +16,10 @@ jest.mock("expo-image-picker", () => require("./phone").imagePickerModule);
 jest.mock("expo-audio", () => require("./phone").audioModule);
 jest.mock("expo-battery", () => require("./phone").batteryModule);
 jest.mock("expo-keep-awake", () => require("./phone").keepAwakeModule);
-jest.mock("expo-intent-launcher", () => ({
-  ...jest.requireActual("expo-intent-launcher"),
-  startActivityAsync: async (page) =>
-    require("./phone").phone.opened.push(page),
-}));
+jest.mock(
+  "expo-intent-launcher",
+  () => require("./phone").intentLauncherModule,
+);
 jest.mock("expo-haptics", () => ({
   ImpactFeedbackStyle: { Light: "light" },
   impactAsync: async (style) => require("./phone").phone.haptics.push(style),
