@@ -26,7 +26,10 @@ function join(spans: Span[]): Span[] {
   return joined;
 }
 
-function intersect(first: readonly Span[], second: readonly Span[]): Span[] {
+export function intersectSpans(
+  first: readonly Span[],
+  second: readonly Span[],
+): Span[] {
   const common: Span[] = [];
   let [i, j] = [0, 0];
   for (let a, b; (a = first[i]) && (b = second[j]);) {
@@ -78,10 +81,10 @@ export function workingSpans(
         from: Math.max(window.from, changes[index - 1] ?? -Infinity) + shift,
         until: Math.min(window.until, changes[index] ?? Infinity) + shift,
       };
-      let spans = intersect([within], [ALWAYS]);
+      let spans = intersectSpans([within], [ALWAYS]);
       for (const { hours, datesOff } of calendars) {
-        spans = intersect(spans, wallSpansOfWeek(hours, within));
-        spans = intersect(spans, wallSpansBetween(datesOff));
+        spans = intersectSpans(spans, wallSpansOfWeek(hours, within));
+        spans = intersectSpans(spans, wallSpansBetween(datesOff));
       }
       return spans.map(({ from, until }) => ({
         from: from - shift,
@@ -97,7 +100,7 @@ export const spansCover = (spans: readonly Span[], span: Span): boolean =>
 
 /** How much of `window` lies inside `spans`. */
 export const timeWithin = (spans: readonly Span[], window: Span): number =>
-  intersect(spans, [window]).reduce(
+  intersectSpans(spans, [window]).reduce(
     (total, { from, until }) => total + until - from,
     0,
   );
@@ -118,7 +121,9 @@ export function instantAfter(
   duration: number,
 ): number | undefined {
   let left = duration;
-  for (const span of intersect(spans, [{ from: start, until: Infinity }])) {
+  for (const span of intersectSpans(spans, [
+    { from: start, until: Infinity },
+  ])) {
     if (span.from + left <= span.until) return span.from + left;
     left -= span.until - span.from;
   }

@@ -13,7 +13,7 @@ export const CONTACT_AFTERLIFE = 24 * HOUR;
 export const DEFAULT_DURATION_MINUTES = 60;
 
 const MIN_PAUSE = 2 * MINUTE;
-const MAX_PAUSE = 30 * MINUTE;
+const MAX_PAUSE = 2 * HOUR;
 const START_GRACE = 15 * MINUTE;
 const ARRIVAL_GRACE = HOUR;
 
@@ -65,12 +65,19 @@ export function busySpan(
   };
 }
 
-/** When a provider whose card lapsed or was withdrawn at `endedAt` may be asked again. */
+/** When a provider whose offer lapsed or was withdrawn at `endedAt` may be asked again. */
 export function askAgainAt(scheduledFor: JobTime, endedAt: number): number {
   const halfOfTimeLeft =
     scheduledFor === null ? 0 : Math.floor((scheduledFor - endedAt) / 2);
   return endedAt + Math.max(MIN_PAUSE, Math.min(MAX_PAUSE, halfOfTimeLeft));
 }
+
+/** When a customer is told that nobody has taken their job. The search gets a little time first. */
+export const noProviderWarningAt = (
+  scheduledFor: JobTime,
+  createdAt: number,
+): number =>
+  Math.max((scheduledFor ?? Infinity) - AT_RISK_LEAD, createdAt + NOW_LIFETIME);
 
 export const tripOpensAt = (scheduledFor: number): number =>
   scheduledFor - TRIP_LEAD;

@@ -35,6 +35,24 @@ export function instantOfClockTime(
   return instantsOfWallTime(offsets, wallTime).at(secondPass ? -1 : 0);
 }
 
+/** The instants at which the wall clock shows a whole or half hour, both ends included. */
+export function halfHoursBetween(
+  offsets: Offsets,
+  from: number,
+  to: number,
+): number[] {
+  const changes = offsets.slice(1).map((offset) => Date.parse(offset.from));
+  const instants: number[] = [];
+  for (const [index, { minutes }] of offsets.entries()) {
+    const shift = minutes * MINUTE;
+    const start = Math.max(from, changes[index - 1] ?? from);
+    const end = Math.min(to + 1, changes[index] ?? Infinity);
+    let at = Math.ceil((start + shift) / SLOT_STEP) * SLOT_STEP - shift;
+    for (; at < end; at += SLOT_STEP) instants.push(at);
+  }
+  return instants;
+}
+
 /** The day's bookable half hours, in order. One exactly an hour away is left out, as it would lapse before any tap. */
 export function slotsOfDay(
   offsets: Offsets,

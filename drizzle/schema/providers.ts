@@ -1,5 +1,7 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
+  check,
   customType,
   doublePrecision,
   index,
@@ -7,6 +9,7 @@ import {
   jsonb,
   pgTable,
   primaryKey,
+  text,
   uuid,
 } from "drizzle-orm/pg-core";
 import type { Hours } from "../../shared/contract/hours";
@@ -37,11 +40,14 @@ export const providerProfiles = pgTable(
     baseLng: doublePrecision("base_lng"),
     starsTotal: integer("stars_total").notNull().default(0),
     ratingCount: integer("rating_count").notNull().default(0),
-    // Rises whenever the row is locked, so that a search can tell that what it read is out of date.
-    version: integer("version").notNull().default(0),
   },
   (table) => [
+    check(
+      "provider_profiles_one_approval",
+      sql`not (${table.approved} and ${table.withdrawn})`,
+    ),
     index("provider_profiles_listing").on(
+      table.withdrawn,
       table.approved,
       table.position.desc().nullsFirst(),
     ),
@@ -49,36 +55,49 @@ export const providerProfiles = pgTable(
 );
 export type ProviderRow = typeof providerProfiles.$inferSelect;
 
-const report = () => ({
+const point = () => ({
   lat: doublePrecision("lat").notNull(),
   lng: doublePrecision("lng").notNull(),
-  reportedAt: instant("reported_at").notNull(),
 });
 
-/** Apart from the profile, so that a position report takes no lock that an offer waits for. */
+/** Apart from the profile, since it is rewritten every minute. */
 export const providerPositions = pgTable("provider_positions", {
   providerId: uuid("provider_id")
     .primaryKey()
     .references(() => users.id),
-  ...report(),
+  ...point(),
+  reportedAt: instant("reported_at").notNull(),
 });
 export type PositionRow = typeof providerPositions.$inferSelect;
 
-/** A copy of the position for each service on the profile, so that a search reads only those who offer its own. */
-export const serviceSpots = pgTable(
-  "service_spots",
+/** Offers go by where a provider is, and reservations by their base. */
+export type PointKind = "position" | "base";
+
+/** A copy of both points for each service on the profile, so that a search reads only those who offer its own. */
+export const servicePoints = pgTable(
+  "service_points",
   {
     providerId: uuid("provider_id")
       .notNull()
-      .references(() => providerPositions.providerId, { onDelete: "cascade" }),
+      .references(() => providerProfiles.userId, { onDelete: "cascade" }),
+    kind: text("kind").$type<PointKind>().notNull(),
     serviceTypeId: uuid("service_type_id").notNull(),
     // A strip of latitude. Within one, the index is ordered by longitude, so a box costs only what is in it.
     band: integer("band").notNull(),
-    ...report(),
+    ...point(),
+    // 0 while offline. Null for a base and for a provider on site, which do not go stale.
+    heardAt: instant("heard_at"),
   },
   (table) => [
-    primaryKey({ columns: [table.providerId, table.serviceTypeId] }),
-    index("service_spots_box").on(table.serviceTypeId, table.band, table.lng),
+    primaryKey({
+      columns: [table.providerId, table.kind, table.serviceTypeId],
+    }),
+    index("service_points_box").on(
+      table.serviceTypeId,
+      table.kind,
+      table.band,
+      table.lng,
+    ),
   ],
 );
 

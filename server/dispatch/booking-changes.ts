@@ -1,38 +1,115 @@
-// PENDING: thin versions over the old search.
-import type { BookingRow } from "@/drizzle/schema";
+import { eq } from "drizzle-orm";
+import { reservations, type BookingRow } from "@/drizzle/schema";
+import { roundPin } from "@/shared/distance";
+import { isBeforeArrival } from "@/shared/statuses";
+import { updateBookings } from "../bookings/rows";
 import type { Tx } from "../db/tx";
-import { nudge } from "./nudges";
-import { closeOffers, withdrawUntenableOffers } from "./offer-endings";
-import { resumeSearch } from "./seek-provider";
+import { Failure } from "../failure";
+import { refreshServicePoints } from "../providers/positions";
+import { lockProfile, updateProfile } from "../providers/profiles";
+import { reservationsInTheWay } from "./facts";
+import { lockDispatch } from "./lock";
+import { announceNoLongerMissed } from "./missed";
+import { closeOffers, withdrawUnfitOffers } from "./offer-endings";
+import { readJob, readProvider } from "./read-facts";
+import { AT_ONCE, recheck } from "./rechecks";
+import {
+  releaseReservations,
+  reserve,
+  reviewReservations,
+} from "./reservations";
+import { contextOf } from "./timetable";
 
+// PENDING: end-booking.ts
 export { closeOffers };
 
+/* What the workflows tell dispatch about the bookings that they have locked. */
+
+/** So that Confirm does not grow with the city. The worker then tries everyone else. */
+const NEAREST_TRIED_AT_CONFIRM = 256;
+
+export async function searchAgain(tx: Tx, bookingId: string): Promise<void> {
+  tx.wakeWorker();
+  await updateBookings(tx.db, [bookingId], { dueAt: AT_ONCE });
+}
+
+/** Starts the search for a booking just stored, and says whether its time is reserved. */
 export async function bookingOpened(
   tx: Tx,
   booking: BookingRow,
-  _options: { onlyIfFree?: boolean | null } = {},
+  { onlyIfFree }: { onlyIfFree?: boolean | null } = {},
 ): Promise<boolean> {
-  await resumeSearch(tx, booking.id);
+  if (booking.offersOpenAt <= tx.now()) tx.wakeWorker();
+  if (booking.scheduledFor === null) return false;
+  const job = { ...booking, reservedWith: null, lastOffers: [] };
+  const maxDepth = onlyIfFree ? Infinity : NEAREST_TRIED_AT_CONFIRM;
+  if (await reserve(tx, await contextOf(tx), job, { maxDepth })) return true;
+  if (onlyIfFree) throw new Failure("slot_taken");
+  await searchAgain(tx, booking.id);
   return false;
 }
 
+async function leftSite(tx: Tx, providerId: string): Promise<void> {
+  if ((await lockProfile(tx, providerId))?.online)
+    await updateProfile(tx, providerId, { activeAt: tx.now() });
+  await refreshServicePoints(tx, providerId);
+}
+
+/** After their status has changed, with the rows as they were before. */
 export async function bookingsEnded(
   tx: Tx,
   ended: BookingRow[],
 ): Promise<void> {
-  await closeOffers(
-    tx,
-    ended.map(({ id }) => id),
-  );
-  await nudge(tx, {
+  for (const { providerId, status } of ended)
+    if (providerId && !isBeforeArrival(status)) await leftSite(tx, providerId);
+  const searchingIds = ended
+    .filter(({ providerId }) => !providerId)
+    .map(({ id }) => id);
+  if (searchingIds.length > 0) {
+    await releaseReservations(tx, searchingIds);
+    await announceNoLongerMissed(tx, searchingIds);
+  }
+  await recheck(tx, {
     providerIds: ended.flatMap(({ providerId }) => providerId ?? []),
   });
 }
 
-export const bookingChanged = (tx: Tx, booking: BookingRow): Promise<void> =>
-  booking.status === "requested"
-    ? resumeSearch(tx, booking.id)
-    : Promise.resolve();
+/** Its pin has moved, or its card hold has been renewed. */
+export async function bookingChanged(
+  tx: Tx,
+  { id }: BookingRow,
+): Promise<void> {
+  await lockDispatch(tx);
+  const job = await readJob(tx.db, id);
+  const providerId = job.providerId ?? job.reservedWith;
+  if (providerId) {
+    await lockProfile(tx, providerId);
+    await tx.db
+      .update(reservations)
+      .set(roundPin(job))
+      .where(eq(reservations.bookingId, id));
+    // A reservation gives way to its neighbours in the diary, and they give way to an accepted job.
+    const givingWay = job.reservedWith
+      ? [{ bookingId: id }]
+      : reservationsInTheWay(
+          await readProvider(tx.db, providerId, job),
+          job,
+          job.busyFrom,
+        );
+    await reviewReservations(
+      tx,
+      givingWay.map(({ bookingId }) => bookingId),
+    );
+    await recheck(tx, { providerIds: [providerId] });
+  }
+  if (job.status === "requested") await searchAgain(tx, id);
+}
 
-export const jobStepped = (tx: Tx, providerId: string): Promise<void> =>
-  withdrawUntenableOffers(tx, providerId);
+/** The provider has set off, which ends a Now offer, or has arrived, from where they can be offered scheduled jobs. */
+export async function jobStepped(tx: Tx, providerId: string): Promise<void> {
+  await lockDispatch(tx);
+  await lockProfile(tx, providerId);
+  await refreshServicePoints(tx, providerId);
+  await withdrawUnfitOffers(tx, providerId);
+  await recheck(tx, { providerIds: [providerId] });
+}

@@ -1,47 +1,90 @@
-import { sql, type SQL } from "drizzle-orm";
 import type { ServiceType } from "@/shared/contract";
-import type { Point } from "@/shared/distance";
-import { busySpan } from "@/shared/scheduling";
+import { PRESENCE_STALE_AFTER, roundPin, type Point } from "@/shared/distance";
+import { busySpan, searchWindow, type JobTime } from "@/shared/scheduling";
 import type { Coverage } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
-import { preparedSql } from "../db/prepared";
-import { boundJob, covers, isEligible, isRecent } from "./offerable";
-import { nearestFirst, ringsAround } from "./rings";
+import { timeZoneAt } from "../geo/zones";
+import type { Job } from "./facts";
+import { isAnyoneIn } from "./nearby";
+import { whyUnfit } from "./rule";
+import { readContext, timetableFor } from "./timetable";
 
-const anyone = (positionFilter: SQL, condition: SQL) => sql`exists (
-  select from ${nearestFirst(positionFilter)} near
-  cross join lateral (
-    select from provider_profiles provider where provider.user_id = near.provider_id and ${condition} offset 0
-  ) fit
-)`;
+/** What a customer has in mind, but for the time. */
+export type Enquiry = Point &
+  Pick<
+    Job,
+    | "id"
+    | "serviceTypeId"
+    | "durationMinutes"
+    | "timeZone"
+    | "excludedProviderIds"
+  >;
 
-const selectCoverage = preparedSql<{ coverage: Coverage }>(sql`
-  select case
-    when ${anyone(isRecent(sql`spot.reported_at`), isEligible)} then 'free'
-    when ${anyone(sql`true`, covers)} then 'busy'
-    else 'none'
-  end as coverage
-  from ${boundJob} job`);
-
-/** About a kilometre, so that probing with quotes cannot find where a provider is. */
-const coarsen = (degrees: number) => Math.round(degrees * 100) / 100;
+/** The job that confirming now would make, at the rounded pin. */
+export function jobOfEnquiry(
+  enquiry: Enquiry,
+  scheduledFor: JobTime,
+  now: number,
+): Job {
+  const { id, serviceTypeId, durationMinutes, timeZone, excludedProviderIds } =
+    enquiry;
+  const { lat, lng } = roundPin(enquiry);
+  const { busyFrom, busyUntil } = busySpan(scheduledFor, durationMinutes, now);
+  const { offersOpenAt } = searchWindow(scheduledFor, now);
+  return {
+    id,
+    serviceTypeId,
+    durationMinutes,
+    timeZone,
+    excludedProviderIds,
+    lat,
+    lng,
+    scheduledFor,
+    busyFrom,
+    busyUntil,
+    offersOpenAt,
+    reservedWith: null,
+    lastOffers: [],
+  };
+}
 
 export async function judgeCoverage(
   db: Db,
-  service: ServiceType,
+  {
+    id: serviceTypeId,
+    durationMinutes,
+  }: Pick<ServiceType, "id" | "durationMinutes">,
   pin: Point,
   now: number,
 ): Promise<Coverage> {
-  const centre = { lat: coarsen(pin.lat), lng: coarsen(pin.lng) };
-  const [row] = await selectCoverage(db, {
-    ...centre,
-    ...busySpan(null, service.durationMinutes, now),
-    rings: ringsAround(centre),
+  const place = { ...roundPin(pin), serviceTypeId };
+  const job = jobOfEnquiry(
+    {
+      ...place,
+      id: null,
+      durationMinutes,
+      timeZone: timeZoneAt(pin),
+      excludedProviderIds: [],
+    },
+    null,
     now,
-    id: null,
-    serviceTypeId: service.id,
-    scheduledFor: null,
-    excludedProviderIds: [],
-  });
-  return row?.coverage ?? "none";
+  );
+  const { busyFrom, busyUntil } = job;
+  const timetable = timetableFor(await readContext(db, now), job);
+  const isFree = await isAnyoneIn(
+    db,
+    {
+      ...place,
+      kind: "position",
+      heardSince: now - PRESENCE_STALE_AFTER,
+      busyFrom,
+      busyUntil,
+    },
+    (provider) => !whyUnfit("quote", provider, job, timetable),
+  );
+  if (isFree) return "free";
+  const isCovered =
+    (await isAnyoneIn(db, { ...place, kind: "position" })) ||
+    (await isAnyoneIn(db, { ...place, kind: "base" }));
+  return isCovered ? "busy" : "none";
 }

@@ -1,57 +1,44 @@
 import { and, eq, lte, sql } from "drizzle-orm";
-import {
-  bookings,
-  openOffer,
-  serviceTypes,
-  type BookingRow,
-} from "@/drizzle/schema";
-import type { ServiceLabel } from "@/shared/contract";
-import { serviceLabel } from "../bookings/details";
+import { bookings, isOpenOffer, type BookingRow } from "@/drizzle/schema";
 import { isOverdue } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import { arg, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { byPriority, now } from "./offerable";
+import { found } from "../failure";
+import { BY_PRIORITY, constant } from "./narrowing";
+import { AT_ONCE } from "./rechecks";
 
-const EXPIRIES_AT_ONCE = 200;
-const LOOKS_AT_ONCE = 25;
-/** Any number that no other advisory lock here uses. */
-const WORKER_LOCK = 7_240_001;
+export const EXPIRIES_AT_ONCE = 200;
+const SEARCHES_AT_ONCE = 50;
+/** Any booking is among the most urgent before it expires, so a longer queue need not be swept whole. */
+const SWEPT_AT_ONCE = 100;
 
-type Work = "lapses" | "nudges" | "looks";
+const now = arg("now");
+const isDue = lte(bookings.dueAt, now);
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
-const isDue = lte(bookings.dueAt, arg("now"));
+export type DueWork = Record<
+  "expiries" | "lapses" | "rechecks" | "searches",
+  boolean
+>;
 
-// Asked ten times a second, so it has no values to plan for, and reads one end of each index.
-const selectEarliest = preparedSql<Record<Work, number | null>>(sql`
-  select
-    (select min(expires_at) from offers where ${openOffer.byExpiry})::float8 as lapses,
-    (select min(due_at) from nudges)::float8 as nudges,
-    (select min(due_at) from bookings)::float8 as looks`);
+// Asked ten times a second. A booking is due when it or its offer runs out, so mostly this reads one end of two indexes.
+const selectDueWork = preparedSql<DueWork>(sql`
+  with due as materialized (select coalesce(min(due_at) <= ${now}, false) as searches from bookings)
+  select searches,
+    searches and exists (select from bookings where ${isDue} and ${isOverdue(now)}) as expiries,
+    searches and exists (select from offers where ${isOpenOffer} and expires_at <= ${now}) as lapses,
+    (select coalesce(min(due_at) <= ${now}, false) from rechecks) as rechecks
+  from due`);
 
-export async function findDueWork(
-  db: Db,
-  at: number,
-): Promise<Record<Work, boolean>> {
-  const [earliest] = await selectEarliest(db);
-  const has = (work: Work) => (earliest?.[work] ?? Infinity) <= at;
-  return { lapses: has("lapses"), nudges: has("nudges"), looks: has("looks") };
-}
-
-const takeLock = preparedSql(
-  sql.raw(`select pg_advisory_xact_lock(${WORKER_LOCK})`),
-);
-
-/** Servers take turns at due work. Side by side, they could serve two bookings out of order. */
-export async function takeWorkerTurn(tx: Tx): Promise<void> {
-  await takeLock(tx.db);
-}
+export const findDueWork = async (db: Db, at: number): Promise<DueWork> =>
+  found((await selectDueWork(db, { now: at }))[0]);
 
 const selectExpired = prepared((db) =>
   db
     .select()
     .from(bookings)
-    .where(and(isDue, isOverdue(arg("now"))))
+    .where(and(isDue, isOverdue(now)))
     .orderBy(bookings.dueAt)
     .limit(EXPIRIES_AT_ONCE)
     .for("no key update", { skipLocked: true }),
@@ -60,21 +47,70 @@ const selectExpired = prepared((db) =>
 export const lockExpired = (tx: Tx): Promise<BookingRow[]> =>
   selectExpired(tx.db, { now: tx.now() });
 
-// Apart from the lock, under which every due row would be sorted whole.
-const mostUrgent = sql`select id from bookings due where due_at <= ${now}
-  order by ${byPriority("due")} limit ${sql.raw(String(LOOKS_AT_ONCE))}`;
+const selectMostUrgent = preparedSql<{ id: string }>(sql`
+  select id from bookings
+  where ${isDue} and expires_at > ${now} and id = coalesce(${arg("onlyId")}, id)
+  order by ${BY_PRIORITY} limit ${constant(SEARCHES_AT_ONCE)} for no key update skip locked`);
 
-const selectDue = prepared((db) =>
-  db
-    .select({ booking: bookings, service: serviceLabel })
-    .from(bookings)
-    .innerJoin(serviceTypes, eq(serviceTypes.id, bookings.serviceTypeId))
-    .where(and(isDue, sql`${bookings.id} = any(array(${mostUrgent}))`))
-    .orderBy(byPriority("bookings"))
-    .for("no key update", { of: bookings, skipLocked: true }),
-);
-
-export const lockDue = (
+/** Gives their ids, most urgent first. */
+export const lockDue = async (
   tx: Tx,
-): Promise<{ booking: BookingRow; service: ServiceLabel }[]> =>
-  selectDue(tx.db, { now: tx.now() });
+  onlyId: string | null,
+): Promise<string[]> =>
+  idsOf(await selectMostUrgent(tx.db, { now: tx.now(), onlyId }));
+
+const updateToDue = preparedSql<{ id: string }>(sql`
+  with locked as (select id from bookings where id = any(${arg("ids")}) for no key update skip locked),
+  marked as (
+    update bookings set due_at = ${constant(AT_ONCE)}
+    where id = any(array(select id from locked)) and due_at > ${constant(AT_ONCE)})
+  select id from locked`);
+
+/** Locks those of the bookings that nobody else has locked, makes the searching ones due, and gives the ids locked. */
+export const markDue = async (tx: Tx, ids: string[]): Promise<string[]> =>
+  ids.length === 0 ? [] : idsOf(await updateToDue(tx.db, { ids }));
+
+const selectWaiting = preparedSql<{ id: string }>(sql`
+  select id from bookings where waiting order by ${BY_PRIORITY} limit ${constant(SWEPT_AT_ONCE)}`);
+
+/** Has the waiting bookings searched again, whether or not anything is known to have changed. */
+export async function sweepWaiting(tx: Tx): Promise<void> {
+  const marked = await markDue(tx, idsOf(await selectWaiting(tx.db)));
+  if (marked.length > 0) tx.wakeWorker();
+}
+
+export type SearchState = Pick<
+  BookingRow,
+  "id" | "dueAt" | "waiting" | "warnedOfNoProvider"
+>;
+
+const updateStates = preparedSql(sql`
+  update bookings set (due_at, waiting, warned_of_no_provider) = (
+    select state.due_at, state.waiting, state.warned
+    from unnest(${arg("ids")}::uuid[], ${arg("dueAts")}::bigint[], ${arg("waiting")}::boolean[], ${arg("warned")}::boolean[])
+      state(id, due_at, waiting, warned)
+    where state.id = bookings.id)
+  where id = any(${arg("ids")})`);
+
+export async function storeSearchStates(
+  tx: Tx,
+  states: SearchState[],
+): Promise<void> {
+  await updateStates(tx.db, {
+    ids: idsOf(states),
+    dueAts: states.map(({ dueAt }) => dueAt),
+    waiting: states.map(({ waiting }) => waiting),
+    warned: states.map(({ warnedOfNoProvider }) => warnedOfNoProvider),
+  });
+}
+
+export async function setAside(
+  db: Db,
+  id: string,
+  until: number,
+): Promise<void> {
+  await db
+    .update(bookings)
+    .set({ dueAt: sql`least(${until}, ${bookings.expiresAt})`, waiting: false })
+    .where(and(eq(bookings.id, id), eq(bookings.status, "requested")));
+}

@@ -1,19 +1,50 @@
 import { and, eq, lte, sql, type SQL } from "drizzle-orm";
-import { offers, openOffer, type OfferRow } from "@/drizzle/schema";
+import { isOpenOffer, offers, type OfferRow } from "@/drizzle/schema";
 import { askAgainAt } from "@/shared/scheduling";
 import type { OfferOutcome } from "@/shared/vocabulary";
-import { arg, isAnyOf, prepared, preparedSql } from "../db/prepared";
+import { recordEvents } from "../bookings/history";
+import { arg, isAnyOf, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { nudge } from "./nudges";
-import { isFree, now } from "./offerable";
+import { lockDispatch } from "./lock";
+import { constant } from "./narrowing";
+import { readJobs, readProvider, type BookedJob } from "./read-facts";
+import { recheck } from "./rechecks";
+import { whyNotGiven } from "./room";
+import { contextOf } from "./timetable";
 
 const LAPSES_AT_ONCE = 500;
 
+const now = sql`${arg("now")}::bigint`;
 const isOverdue = lte(offers.expiresAt, now);
-const heldByProvider = and(
-  openOffer.byProvider,
-  eq(offers.providerId, arg("providerId")),
-);
+
+async function reportEndings(tx: Tx, ended: OfferRow[]): Promise<void> {
+  if (ended.length === 0) return;
+  const events = ended.map(({ bookingId, providerId, ...offer }) => {
+    const outcome = offer.outcome ?? "closed";
+    tx.announce(providerId, { type: "offer.ended", bookingId, outcome });
+    if (outcome === "lapsed")
+      tx.announceChange({ userId: providerId }, "offers");
+    const isAnswer = outcome === "accepted" || outcome === "declined";
+    return {
+      kind: "offer_ended",
+      at: offer.endedAt ?? offer.expiresAt,
+      by: isAnswer
+        ? ({ id: providerId, role: "provider" } as const)
+        : undefined,
+      bookingId,
+      providerId,
+      outcome,
+    } as const;
+  });
+  tx.announceChange("operators", "bookings", "diary");
+  await recordEvents(tx, events);
+  await recheck(tx, {
+    providerIds: ended.map(({ providerId }) => providerId),
+    bookingIds: ended
+      .filter(({ outcome }) => outcome === "withdrawn")
+      .map(({ bookingId }) => bookingId),
+  });
+}
 
 /** An offer past its time has lapsed, whatever else was about to end it. */
 function endingWhere(condition: SQL | undefined) {
@@ -23,42 +54,37 @@ function endingWhere(condition: SQL | undefined) {
       .set({
         outcome: sql`case when ${isOverdue} then 'lapsed' else ${arg("outcome")} end`,
         endedAt: sql`least(${offers.expiresAt}, ${now})`,
+        askAgainAt: sql`least(${offers.askAgainAt}, ${arg("askAgainAt")})`,
       })
-      .where(condition)
+      .where(and(isOpenOffer, condition))
       .returning(),
   );
   return async (
     tx: Tx,
     outcome: OfferOutcome,
-    values: Record<string, unknown>,
+    values: Record<string, unknown> = {},
   ): Promise<OfferRow[]> => {
-    const ended = await update(tx.db, { now: tx.now(), outcome, ...values });
-    for (const offer of ended)
-      tx.announce(offer.providerId, {
-        type: "offer.ended",
-        bookingId: offer.bookingId,
-        outcome: offer.outcome ?? outcome,
-      });
-    await nudge(tx, {
-      providerIds: ended.map(({ providerId }) => providerId),
-      bookingIds: ended
-        .filter((offer) => offer.outcome === "withdrawn")
-        .map(({ bookingId }) => bookingId),
+    const ended = await update(tx.db, {
+      now: tx.now(),
+      outcome,
+      askAgainAt: null,
+      ...values,
     });
+    await reportEndings(tx, ended);
     return ended;
   };
 }
 
 const endOwn = endingWhere(
-  and(heldByProvider, eq(offers.bookingId, arg("bookingId"))),
+  and(
+    eq(offers.providerId, arg("providerId")),
+    eq(offers.bookingId, arg("bookingId")),
+  ),
 );
-const endOfBookings = endingWhere(
-  and(openOffer.byBooking, isAnyOf(offers.bookingId, "bookingIds")),
-);
-const endOverdueOfProvider = endingWhere(and(heldByProvider, isOverdue));
+const endOfBookings = endingWhere(isAnyOf(offers.bookingId, "bookingIds"));
 const endOverdue = endingWhere(sql`${offers.id} = any(array(
-  select id from offers where ${openOffer.byExpiry} and expires_at <= ${now}
-  limit ${sql.raw(String(LAPSES_AT_ONCE))} for no key update skip locked
+  select id from offers where ${isOpenOffer} and expires_at <= ${now}
+  limit ${constant(LAPSES_AT_ONCE)} for no key update skip locked
 ))`);
 
 /** Gives the offer only if the provider still held it. */
@@ -73,45 +99,43 @@ export async function answerOffer(
   );
 }
 
-export const closeOffers = (
-  tx: Tx,
-  bookingIds: string[],
-): Promise<OfferRow[]> => endOfBookings(tx, "closed", { bookingIds });
+export async function closeOffers(tx: Tx, bookingIds: string[]): Promise<void> {
+  await lockDispatch(tx);
+  await endOfBookings(tx, "closed", { bookingIds });
+}
 
-export const lapseOffersOf = (
-  tx: Tx,
-  providerId: string,
-  at: number,
-): Promise<OfferRow[]> =>
-  endOverdueOfProvider(tx, "lapsed", { providerId, now: at });
+/** Says whether there were any. */
+export async function lapseOverdueOffers(tx: Tx): Promise<boolean> {
+  await lockDispatch(tx);
+  return (await endOverdue(tx, "lapsed")).length > 0;
+}
 
-export const lapseOverdueOffers = (tx: Tx): Promise<OfferRow[]> =>
-  endOverdue(tx, "lapsed", {});
+export async function withdrawOffer(tx: Tx, job: BookedJob): Promise<void> {
+  await endOfBookings(tx, "withdrawn", {
+    bookingIds: [job.id],
+    askAgainAt: askAgainAt(job.scheduledFor, tx.now()),
+  });
+}
 
-const selectUntenable = preparedSql<{
-  bookingId: string;
-  scheduledFor: number | null;
-}>(sql`
-  select job.id as "bookingId", job.scheduled_for::float8 as "scheduledFor"
-  from offers card
-  join bookings job on job.id = card.booking_id
-  join provider_profiles provider on provider.user_id = card.provider_id
-  where card.provider_id = ${arg("providerId")} and ${openOffer.byProvider}
-    and not (provider.online and provider.approved and ${isFree(sql`card.made_at`)})`);
+const selectHeld = prepared((db) =>
+  db
+    .select({ id: offers.bookingId })
+    .from(offers)
+    .where(and(eq(offers.providerId, arg("providerId")), isOpenOffer)),
+);
 
-/** Takes back the cards that a locked provider can no longer accept. */
-export async function withdrawUntenableOffers(
+/** Under the dispatch lock, takes back the offers that the provider can no longer accept. */
+export async function withdrawUnfitOffers(
   tx: Tx,
   providerId: string,
 ): Promise<void> {
-  for (const { bookingId, scheduledFor } of await selectUntenable(tx.db, {
-    providerId,
-  })) {
-    const [offer] = await endOwn(tx, "withdrawn", { bookingId, providerId });
-    if (!offer) continue;
-    await tx.db
-      .update(offers)
-      .set({ askAgainAt: askAgainAt(scheduledFor, offer.endedAt ?? tx.now()) })
-      .where(eq(offers.id, offer.id));
+  const held = await selectHeld(tx.db, { providerId });
+  for (const job of await readJobs(
+    tx.db,
+    held.map(({ id }) => id),
+  )) {
+    const provider = await readProvider(tx.db, providerId, job);
+    if (await whyNotGiven("accept", await contextOf(tx), provider, job))
+      await withdrawOffer(tx, job);
   }
 }

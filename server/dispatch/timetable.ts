@@ -1,36 +1,101 @@
 import type { ProviderRow } from "@/drizzle/schema";
-import { workingSpans, type Calendar, type Span } from "@/shared/hours";
+import {
+  intersectSpans,
+  timeWithin,
+  workingSpans,
+  type Calendar,
+  type Span,
+} from "@/shared/hours";
+import type { Db } from "../db/database";
+import type { Tx } from "../db/tx";
 import { offsetsBetween } from "../geo/zones";
-import type { StoredSettings } from "../settings/settings";
+import { readFirmSettings, type StoredSettings } from "../settings/settings";
+import type { Job } from "./facts";
+import type { Timetable } from "./rule";
 
-export type FirmHours = Pick<StoredSettings, "openingHours" | "closedDates">;
-export type OwnHours = Pick<ProviderRow, "workingHours" | "daysOff">;
+type FirmHours = Pick<StoredSettings, "openingHours" | "closedDates">;
+type OwnHours = Pick<ProviderRow, "workingHours" | "daysOff">;
 
-export const calendarOfFirm = (firm: FirmHours): Calendar => ({
-  hours: firm.openingHours,
-  datesOff: firm.closedDates,
+/** What every judgement starts from. */
+export type Context = { db: Db; firm: FirmHours; now: number };
+
+export const readContext = async (db: Db, now: number): Promise<Context> => ({
+  db,
+  firm: await readFirmSettings(db),
+  now,
 });
 
-export const spansIn = (
-  timeZone: string,
-  calendars: Calendar[],
-  window: Span,
-): Span[] =>
-  workingSpans(
-    calendars,
-    offsetsBetween(timeZone, window.from, window.until),
-    window,
-  );
+/** Reads the time last, since a statement sent before this one may have waited for a lock. */
+export const contextOf = async (tx: Tx): Promise<Context> => ({
+  db: tx.db,
+  firm: await readFirmSettings(tx.db),
+  now: tx.now(),
+});
 
-/** A provider works when the firm's hours and their own both allow. */
-export const workingSpansOf = (
-  { workingHours, daysOff }: OwnHours,
+const spansIn = (timeZone: string, calendar: Calendar, window: Span) =>
+  calendar.hours === null && calendar.datesOff.length === 0
+    ? [window]
+    : workingSpans(
+        [calendar],
+        offsetsBetween(timeZone, window.from, window.until),
+        window,
+      );
+
+export const openingSpans = (
   firm: FirmHours,
   timeZone: string,
   window: Span,
 ): Span[] =>
   spansIn(
     timeZone,
-    [calendarOfFirm(firm), { hours: workingHours, datesOff: daysOff }],
+    { hours: firm.openingHours, datesOff: firm.closedDates },
     window,
   );
+
+const ownSpans = (own: OwnHours, timeZone: string, window: Span) =>
+  spansIn(timeZone, { hours: own.workingHours, datesOff: own.daysOff }, window);
+
+/** A provider works when the firm's hours and their own both allow. */
+export const workingSpansOf = (
+  own: OwnHours,
+  firm: FirmHours,
+  timeZone: string,
+  window: Span,
+): Span[] =>
+  intersectSpans(
+    openingSpans(firm, timeZone, window),
+    ownSpans(own, timeZone, window),
+  );
+
+/** From the opening of the job's offers to its end. Each provider's hours are worked out once, when first needed. */
+export function timetableFor(
+  { firm, now }: Context,
+  {
+    timeZone,
+    offersOpenAt,
+    busyUntil,
+  }: Pick<Job, "timeZone" | "offersOpenAt" | "busyUntil">,
+): Timetable {
+  const window = { from: offersOpenAt, until: busyUntil };
+  const byProvider = new Map<string, Span[]>();
+  let opening: Span[] | undefined;
+  return {
+    now,
+    working(provider) {
+      opening ??= openingSpans(firm, timeZone, window);
+      let spans = byProvider.get(provider.id);
+      if (!spans) {
+        spans = intersectSpans(opening, ownSpans(provider, timeZone, window));
+        byProvider.set(provider.id, spans);
+      }
+      return spans;
+    },
+    timeOutsideDaysOff({ daysOff }, span) {
+      const datesOff = [...daysOff, ...firm.closedDates];
+      return timeWithin(
+        spansIn(timeZone, { hours: null, datesOff }, span),
+        span,
+      );
+    },
+  };
+}

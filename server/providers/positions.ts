@@ -1,30 +1,39 @@
 import { eq, sql } from "drizzle-orm";
 import { providerPositions, type PositionRow } from "@/drizzle/schema";
+import { allInOrder } from "../db/database";
 import { arg, argsFor, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 
-/** About 550 m. Stored rows depend on it, so a change needs a migration. */
-export const BANDS_PER_DEGREE = 200;
+/** About 2 km. Stored rows depend on it, so a change needs a migration. */
+export const BANDS_PER_DEGREE = 50;
 
-export const bandOf = (lat: number): number =>
-  Math.floor(lat * BANDS_PER_DEGREE);
-
-const copyToSpots = preparedSql(sql`
+const copyToPoints = preparedSql(sql`
   with wanted as (
-    insert into service_spots (provider_id, service_type_id, band, lat, lng, reported_at)
-    select provider_id, unnest(service_type_ids), floor(lat * ${sql.raw(String(BANDS_PER_DEGREE))}), lat, lng, reported_at
-    from provider_positions join provider_profiles on user_id = provider_id
-    where provider_id = ${arg("providerId")}
-    on conflict (provider_id, service_type_id) do update
-      set band = excluded.band, lat = excluded.lat, lng = excluded.lng, reported_at = excluded.reported_at
-    returning service_type_id
+    insert into service_points (provider_id, kind, service_type_id, band, lat, lng, heard_at)
+    select user_id, point.kind, unnest(service_type_ids), floor(point.lat * ${sql.raw(String(BANDS_PER_DEGREE))}),
+      point.lat, point.lng, point.heard_at
+    from provider_profiles
+    left join provider_positions reported on reported.provider_id = user_id
+    left join bookings site on site.provider_id = user_id and site.status in ('arrived', 'in_progress')
+    cross join lateral (values
+      ('base', base_lat, base_lng, null),
+      ('position', coalesce(site.lat, reported.lat), coalesce(site.lng, reported.lng),
+        case when not online then 0 when site.id is null then reported.reported_at end)
+    ) point(kind, lat, lng, heard_at)
+    where user_id = ${arg("providerId")} and point.lat is not null
+    on conflict (provider_id, kind, service_type_id) do update
+      set band = excluded.band, lat = excluded.lat, lng = excluded.lng, heard_at = excluded.heard_at
+    returning kind, service_type_id
   )
-  delete from service_spots
-  where provider_id = ${arg("providerId")} and service_type_id <> all(array(select service_type_id from wanted))`);
+  delete from service_points
+  where provider_id = ${arg("providerId")} and (kind, service_type_id) not in (select * from wanted)`);
 
-/** Must follow any change of position or services, under the user's lock so that neither overtakes the other. */
-export async function refreshSpots(tx: Tx, providerId: string): Promise<void> {
-  await copyToSpots(tx.db, { providerId });
+/** Must follow any change to what the points copy, under the provider's lock. */
+export async function refreshServicePoints(
+  tx: Tx,
+  providerId: string,
+): Promise<void> {
+  await copyToPoints(tx.db, { providerId });
 }
 
 const upsertPosition = prepared((db) =>
@@ -53,20 +62,10 @@ export async function storePosition(
   tx: Tx,
   position: PositionRow,
 ): Promise<PositionRow | undefined> {
-  const [previous] = await selectPosition(tx.db, position);
-  await upsertPosition(tx.db, position);
-  await refreshSpots(tx, position.providerId);
+  const [[previous]] = await allInOrder([
+    selectPosition(tx.db, position),
+    upsertPosition(tx.db, position),
+    refreshServicePoints(tx, position.providerId),
+  ]);
   return previous;
-}
-
-/** Searches then pass over it at once, while a quote can still say that the area is covered. */
-export async function retirePosition(
-  tx: Tx,
-  providerId: string,
-): Promise<void> {
-  await tx.db
-    .update(providerPositions)
-    .set({ reportedAt: 0 })
-    .where(eq(providerPositions.providerId, providerId));
-  await refreshSpots(tx, providerId);
 }

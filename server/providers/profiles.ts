@@ -1,23 +1,14 @@
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
-import * as z from "zod";
+import { eq, inArray, sql } from "drizzle-orm";
 import {
   providerPhotos,
   providerPositions,
   providerProfiles,
   serviceTypes,
-  users,
   type ProviderRow,
 } from "@/drizzle/schema";
 import type { ProviderProfile } from "@/shared/contract";
 import type { Point } from "@/shared/distance";
 import type { Db } from "../db/database";
-import {
-  cursorParts,
-  mapPage,
-  readPage,
-  type Page,
-  type PageRequest,
-} from "../db/pages";
 import { arg, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found, invalidField } from "../failure";
@@ -70,13 +61,13 @@ export async function insertProfile(tx: Tx, userId: string): Promise<void> {
   await tx.db
     .insert(providerProfiles)
     .values({ userId, serviceTypeIds: [], radiusKm: DEFAULT_RADIUS_KM });
+  tx.announceChange("operators", "providers");
 }
 
+const byUserId = eq(providerProfiles.userId, arg("userId"));
+
 const selectProfile = prepared((db) =>
-  db
-    .select()
-    .from(providerProfiles)
-    .where(eq(providerProfiles.userId, arg("userId"))),
+  db.select().from(providerProfiles).where(byUserId),
 );
 
 export async function readProfile(
@@ -86,22 +77,34 @@ export async function readProfile(
   return found((await selectProfile(db, { userId }))[0]);
 }
 
-/**
- * Locks the provider, with or without changing anything. Whatever could make them less offerable
- * must come through here: the new version makes a search that read the old one start again.
- */
-export async function lockProvider(
+const selectForUpdate = prepared((db) =>
+  db.select().from(providerProfiles).where(byUserId).for("no key update"),
+);
+
+/** Whatever adds to a provider's diary, or changes their service points, holds this lock. */
+export const lockProfile = async (
   tx: Tx,
   userId: string,
-  changes: Partial<ProviderRow> = {},
+): Promise<ProviderRow | undefined> =>
+  (await selectForUpdate(tx.db, { userId }))[0];
+
+export async function updateProfile(
+  tx: Tx,
+  userId: string,
+  changes: Partial<ProviderRow>,
 ): Promise<ProviderRow> {
+  if (Object.values(changes).every((value) => value === undefined))
+    return readProfile(tx.db, userId);
   const [row] = await tx.db
     .update(providerProfiles)
-    .set({ ...changes, version: sql`${providerProfiles.version} + 1` })
+    .set(changes)
     .where(eq(providerProfiles.userId, userId))
     .returning();
   return found(row);
 }
+
+// PENDING: photos.ts
+export const lockProvider = updateProfile;
 
 export async function knownServiceTypeIds(
   db: Db,
@@ -144,39 +147,4 @@ export async function eraseProvider(tx: Tx, userId: string): Promise<void> {
   await tx.db
     .delete(providerPositions)
     .where(eq(providerPositions.providerId, userId));
-}
-
-export async function listProviders(
-  db: Db,
-  request: PageRequest,
-): Promise<Page<ProviderProfile & { name: string; phone: string }>> {
-  const { approved, position } = providerProfiles;
-  const page = await readPage(
-    request,
-    z.tuple([cursorParts.flag, cursorParts.number]),
-    (after, limit) =>
-      db
-        .select({
-          profile: providerProfiles,
-          name: users.name,
-          phone: users.phone,
-        })
-        .from(providerProfiles)
-        .innerJoin(users, eq(users.id, providerProfiles.userId))
-        .where(
-          and(
-            eq(users.role, "provider"),
-            after &&
-              sql`${approved} >= ${after[0]} and (${approved} > ${after[0]} or ${position} < ${after[1]})`,
-          ),
-        )
-        .orderBy(approved, desc(position))
-        .limit(limit),
-    ({ profile }): [boolean, number] => [profile.approved, profile.position],
-  );
-  return mapPage(page, ({ profile, name, phone }) => ({
-    ...presentProfile(profile),
-    name,
-    phone: phone ?? "",
-  }));
 }

@@ -1,78 +1,106 @@
-import type { OfferRow } from "@/drizzle/schema";
 import type { Booking } from "@/shared/contract";
-import { busySpan, lateAt } from "@/shared/scheduling";
 import type { Person } from "../accounts/sessions";
 import { lockBooking } from "../bookings/rows";
-import { changeStatus } from "../bookings/status";
+import { statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
-import { offersOfBookings } from "../dispatch/job-cards";
-import { nudge } from "../dispatch/nudges";
+import { giveJob, lockMatch, type Match } from "../dispatch/assign";
+import { searchAgain } from "../dispatch/booking-changes";
+import { lastOfferTo, openOfferOf } from "../dispatch/facts";
+import { findLapsed } from "../dispatch/missed";
 import {
   answerOffer,
-  withdrawUntenableOffers,
+  closeOffers,
+  withdrawOffer,
 } from "../dispatch/offer-endings";
-import { resumeSearch } from "../dispatch/seek-provider";
+import { reviewReservations } from "../dispatch/reservations";
+import { whyNotGiven } from "../dispatch/room";
 import { Failure, found } from "../failure";
-import { lockProvider } from "../providers/profiles";
 import { viewBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 
-async function answerOrRefuse(
+/** To a provider who was never asked, the booking does not exist. */
+async function lockIfAsked(
   tx: Tx,
-  provider: Person,
+  caller: Person,
   bookingId: string,
-  answer: "accepted" | "declined",
-): Promise<OfferRow> {
-  const offer = await answerOffer(tx, bookingId, provider.id, answer);
-  if (offer) return offer;
-  const wasAsked = (await offersOfBookings(tx.db, [bookingId])).some(
-    ({ providerId }) => providerId === provider.id,
-  );
-  throw new Failure(wasAsked ? "offer_gone" : "not_found");
+): Promise<Match> {
+  found(await lockBooking(tx, bookingId));
+  const match = found(await lockMatch(tx, bookingId, caller.id));
+  if (match.job.providerId !== caller.id)
+    found(lastOfferTo(match.provider, match.job));
+  return match;
 }
 
-export function acceptOffer(
-  { transact }: Runtime,
-  provider: Person,
-  bookingId: string,
-): Promise<Booking> {
-  return transact(async (tx) => {
-    const booking = found(await lockBooking(tx, bookingId));
-    const isRepeat =
-      booking.status === "accepted" && booking.providerId === provider.id;
-    if (!isRepeat) {
-      await lockProvider(tx, provider.id);
-      const offer = await answerOrRefuse(tx, provider, bookingId, "accepted");
-      const acceptedAt = offer.endedAt ?? tx.now();
-      const span = busySpan(
-        booking.scheduledFor,
-        booking.durationMinutes,
-        offer.madeAt,
-      );
-      const dueAt = lateAt("accepted", booking.scheduledFor, acceptedAt);
-      await changeStatus(tx, [booking], "accepted", provider, {
-        providerId: provider.id,
-        acceptedAt,
-        ...span,
-        dueAt,
-      });
-      await withdrawUntenableOffers(tx, provider.id);
-      // A scheduled job that is never started stops standing in the way of Now jobs when its span runs out.
-      if (booking.scheduledFor !== null)
-        await nudge(tx, { providerIds: [provider.id] }, span.busyUntil);
-    }
-    return viewBooking(tx.db, provider, bookingId, tx.now());
-  });
+function holderOfOffer({ job, context }: Match): string | undefined {
+  const open = openOfferOf(job);
+  return open && context.now < open.expiresAt ? open.providerId : undefined;
 }
+
+/** Says whether the caller got the job. */
+type Attempt = (tx: Tx, match: Match, caller: Person) => Promise<boolean>;
+
+const accept: Attempt = async (tx, match, caller) => {
+  const { context, provider, job } = match;
+  if (holderOfOffer(match) !== caller.id) return false;
+  if (await whyNotGiven("accept", context, provider, job)) {
+    await withdrawOffer(tx, job);
+    return false;
+  }
+  const offer = await answerOffer(tx, job.id, caller.id, "accepted");
+  if (offer) await giveJob(tx, match, caller, offer);
+  return offer !== undefined;
+};
+
+const claim: Attempt = async (tx, match, caller) => {
+  const { context, provider, job } = match;
+  if (holderOfOffer(match)) return accept(tx, match, caller);
+  if (statusAt(job, context.now) !== "requested") return false;
+  // One that has run out, and that the worker has yet to reach.
+  await closeOffers(tx, [job.id]);
+  const wasMissed = (await findLapsed(tx.db, caller.id, context.now)).includes(
+    job.id,
+  );
+  if (!wasMissed || (await whyNotGiven("claim", context, provider, job)))
+    return false;
+  await giveJob(tx, match, caller);
+  return true;
+};
+
+function takingJobBy(attempt: Attempt) {
+  return async (
+    { transact }: Runtime,
+    caller: Person,
+    bookingId: string,
+  ): Promise<Booking> => {
+    const booking = await transact(async (tx) => {
+      const match = await lockIfAsked(tx, caller, bookingId);
+      const isRepeat =
+        match.job.status === "accepted" && match.job.providerId === caller.id;
+      return (
+        (isRepeat || (await attempt(tx, match, caller))) &&
+        viewBooking(tx.db, caller, bookingId, tx.now())
+      );
+    });
+    // Outside the transaction, so that an offer which had to be withdrawn stays so.
+    if (!booking) throw new Failure("offer_gone");
+    return booking;
+  };
+}
+
+export const acceptOffer = takingJobBy(accept);
+export const claimMissedJob = takingJobBy(claim);
 
 export function declineOffer(
   { transact }: Runtime,
-  provider: Person,
+  caller: Person,
   bookingId: string,
 ): Promise<void> {
   return transact(async (tx) => {
-    found(await lockBooking(tx, bookingId));
-    await answerOrRefuse(tx, provider, bookingId, "declined");
-    await resumeSearch(tx, bookingId);
+    const { job } = await lockIfAsked(tx, caller, bookingId);
+    if (!(await answerOffer(tx, bookingId, caller.id, "declined")))
+      throw new Failure("offer_gone");
+    if (job.reservedWith === caller.id)
+      await reviewReservations(tx, [bookingId]);
+    await searchAgain(tx, bookingId);
   });
 }

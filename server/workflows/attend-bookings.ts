@@ -1,28 +1,26 @@
 import { MINUTE } from "@/shared/durations";
-import { updateBookings } from "../bookings/rows";
-import { announceStatus, becomesLateAt, isLate } from "../bookings/status";
+import { allInOrder } from "../db/database";
 import type { Tx } from "../db/tx";
 import { isDatabaseUnreachable } from "../db/unreachable";
+import { CLOCK_TOLERANCE, followClockBack } from "../dispatch/clock-set-back";
 import {
   findDueWork,
   lockDue,
   lockExpired,
-  takeWorkerTurn,
+  setAside,
+  sweepWaiting,
+  type DueWork,
 } from "../dispatch/due-work";
-import { offersOfBookings } from "../dispatch/job-cards";
-import { followNudges } from "../dispatch/nudges";
+import { dropDueRechecks, followRechecks } from "../dispatch/follow-rechecks";
+import { lockDispatch } from "../dispatch/lock";
 import { lapseOverdueOffers } from "../dispatch/offer-endings";
-import {
-  makeNextOffer,
-  storeLooks,
-  type BookingLook,
-} from "../dispatch/seek-provider";
+import { searchFor } from "../dispatch/search";
+import { contextOf } from "../dispatch/timetable";
 import { expireBookings } from "./end-booking";
 import type { Runtime } from "./runtime";
 
 const SET_ASIDE_FOR = MINUTE;
-/** A search that finds nobody reads every provider in range, and a batch of those must not hold up other deadlines. */
-const LONGEST_BATCH_MS = 50;
+const SWEEP_INTERVAL = MINUTE;
 
 async function expireBatch(tx: Tx): Promise<boolean> {
   const expired = await lockExpired(tx);
@@ -30,73 +28,85 @@ async function expireBatch(tx: Tx): Promise<boolean> {
   return expired.length > 0;
 }
 
-async function lookAtBatch(
-  tx: Tx,
-  onBooking: (id: string | undefined) => void,
-): Promise<boolean> {
-  const due = await lockDue(tx);
-  const offers = await offersOfBookings(
-    tx.db,
-    due.map(({ booking }) => booking.id),
-  );
-  const looks: BookingLook[] = [];
-  const stopAt = performance.now() + LONGEST_BATCH_MS;
-  for (const { booking, service } of due) {
-    const { id } = booking;
-    onBooking(id);
-    if (booking.status === "requested") {
-      const earlier = offers.filter(({ bookingId }) => bookingId === id);
-      looks.push({
-        id,
-        ...(await makeNextOffer(tx, booking, service, earlier)),
-      });
-    } else {
-      const late = isLate(booking, tx.now());
-      if (late) announceStatus(tx, booking);
-      looks.push({
-        id,
-        dueAt: late ? null : becomesLateAt(booking),
-        waiting: false,
-      });
-    }
-    if (performance.now() > stopAt) break;
-  }
-  onBooking(undefined);
-  await storeLooks(tx, looks);
-  return due.length > 0;
-}
-
-/** Does one batch of what is due, and says whether there was any. Whatever has run out ends before anything is offered. */
-export async function attendDueBookings({
+async function recheckBatch({
   db,
-  transact,
   clock,
+  transact,
 }: Runtime): Promise<boolean> {
-  const inTurn = (work: (tx: Tx) => Promise<boolean>) =>
-    transact((tx) => takeWorkerTurn(tx).then(() => work(tx)));
-
-  const due = await findDueWork(db, clock.now());
-  if (due.looks && (await inTurn(expireBatch))) return true;
-  if (
-    due.lapses &&
-    (await inTurn(async (tx) => (await lapseOverdueOffers(tx)).length > 0))
-  )
-    return true;
-  if (!due.nudges && !due.looks) return false;
-
-  let current: string | undefined;
   try {
-    return await inTurn(async (tx) => {
-      const nudged = due.nudges && (await followNudges(tx));
-      return (await lookAtBatch(tx, (id) => (current = id))) || nudged;
-    });
+    return await transact(followRechecks);
   } catch (error) {
-    // One booking that keeps failing must not hold up all those behind it.
-    if (current && !isDatabaseUnreachable(error))
-      await updateBookings(db, [current], {
-        dueAt: clock.now() + SET_ASIDE_FOR,
-        waiting: false,
-      });
+    if (!isDatabaseUnreachable(error)) await dropDueRechecks(db, clock.now());
     throw error;
   }
+}
+
+/** A batch that fails is tried a booking at a time, so that one which keeps failing holds up no other. */
+async function searchBatch(
+  runtime: Runtime,
+  onlyId: string | null = null,
+): Promise<boolean> {
+  let ids: string[] = [];
+  try {
+    await runtime.transact(async (tx) => {
+      const [, locked, context] = await allInOrder([
+        lockDispatch(tx),
+        lockDue(tx, onlyId),
+        contextOf(tx),
+      ]);
+      ids = locked;
+      if (ids.length > 0) await searchFor(tx, context, ids);
+    });
+  } catch (error) {
+    if (isDatabaseUnreachable(error) || ids.length === 0) throw error;
+    runtime.logger.error({ err: error, bookingIds: ids }, "A search failed");
+    if (onlyId)
+      await setAside(runtime.db, onlyId, runtime.clock.now() + SET_ASIDE_FOR);
+    else for (const id of ids) await searchBatch(runtime, id);
+  }
+  return ids.length > 0;
+}
+
+/** Lapses come first and rechecks next, so that a new booking cannot take a provider whom an older one waits for. */
+export async function advanceSearches(
+  runtime: Runtime,
+  due: DueWork,
+): Promise<boolean> {
+  if (due.lapses && (await runtime.transact(lapseOverdueOffers))) return true;
+  const followed = due.rechecks && (await recheckBatch(runtime));
+  return (
+    ((followed || due.searches) && (await searchBatch(runtime))) || followed
+  );
+}
+
+/** Does one batch of what is due, and says whether there was any. */
+export async function attendDueBookings(runtime: Runtime): Promise<boolean> {
+  const due = await findDueWork(runtime.db, runtime.clock.now());
+  return (
+    (due.expiries && (await runtime.transact(expireBatch))) ||
+    advanceSearches(runtime, due)
+  );
+}
+
+export const recoverFromClockChange = (
+  { transact }: Runtime,
+  lastReading: number | null = null,
+): Promise<void> => transact((tx) => followClockBack(tx, lastReading));
+
+/** A chore that follows a clock which is set back, and sweeps each minute, so a forgotten wake-up costs no more. */
+export function createClockWatch(): (runtime: Runtime) => Promise<boolean> {
+  let lastReading: number | null = null;
+  let sweptAt = -Infinity;
+  return async function watchClock(runtime) {
+    const now = runtime.clock.now();
+    // At the start too, since it may have been set while no server was running.
+    if (now + CLOCK_TOLERANCE < (lastReading ?? Infinity))
+      await recoverFromClockChange(runtime, lastReading);
+    lastReading = now;
+    if (now < sweptAt || now >= sweptAt + SWEEP_INTERVAL) {
+      await runtime.transact(sweepWaiting);
+      sweptAt = now;
+    }
+    return false;
+  };
 }

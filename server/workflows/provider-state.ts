@@ -1,47 +1,64 @@
-import type { ProviderRow } from "@/drizzle/schema";
+import type { PositionRow, ProviderRow } from "@/drizzle/schema";
 import type {
   ParsedInput,
   ProviderProfile,
   RouteReply,
 } from "@/shared/contract";
-import { isBeforeArrival } from "@/shared/statuses";
+import { PRESENCE_STALE_AFTER } from "@/shared/distance";
 import type { Person } from "../accounts/sessions";
-import { lockUser } from "../accounts/users";
+import { lockAccount } from "../accounts/users";
+import { announcePerson } from "../bookings/announce";
+import type { Actor } from "../bookings/history";
 import { lockJobsOfProvider } from "../bookings/rows";
 import type { Tx } from "../db/tx";
-import { openJobCards } from "../dispatch/job-cards";
-import { nudge, nudgeAfterReport } from "../dispatch/nudges";
-import { withdrawUntenableOffers } from "../dispatch/offer-endings";
-import { reencodePhoto, replacePhoto } from "../providers/photos";
+import { lockDispatch } from "../dispatch/lock";
+import { withdrawUnfitOffers } from "../dispatch/offer-endings";
+import { listOpenOffers } from "../dispatch/offers";
+import { recheck, recheckAfterMove } from "../dispatch/rechecks";
+import { Failure } from "../failure";
+import { refreshServicePoints, storePosition } from "../providers/positions";
 import {
-  refreshSpots,
-  retirePosition,
-  storePosition,
-} from "../providers/positions";
-import {
-  knownServiceTypeIds,
-  lockProvider,
+  baseOf,
+  lockProfile,
   presentProfile,
   readProfile,
+  updateProfile,
 } from "../providers/profiles";
-import { replaceDroppedJob } from "./end-booking";
+import { announceProfile, changeProvider } from "./change-provider";
 import type { Runtime } from "./runtime";
 
-async function changeProvider(
-  tx: Tx,
-  providerId: string,
-  changes: Partial<ProviderRow>,
-): Promise<ProviderRow> {
-  const profile = await lockProvider(tx, providerId, changes);
-  if (profile.online && profile.approved)
-    await nudge(tx, { providerIds: [providerId] });
-  else await withdrawUntenableOffers(tx, providerId);
-  return profile;
-}
+/* Whether a provider is online, and whether they are approved. */
+
+/** After a gap this short, no search on any server can have passed the provider over as silent. */
+const UNBROKEN_PRESENCE = PRESENCE_STALE_AFTER / 2;
+
+export const offlineFrom = (
+  { online }: ProviderRow,
+  now: number,
+): Partial<ProviderRow> => (online ? { online: false, activeAt: now } : {});
 
 export async function goOffline(tx: Tx, providerId: string): Promise<void> {
-  await changeProvider(tx, providerId, { online: false });
-  await retirePosition(tx, providerId);
+  await lockDispatch(tx);
+  const profile = await lockProfile(tx, providerId);
+  if (!profile?.online) return;
+  await updateProfile(tx, providerId, offlineFrom(profile, tx.now()));
+  await refreshServicePoints(tx, providerId);
+  await withdrawUnfitOffers(tx, providerId);
+  announceProfile(tx, providerId);
+}
+
+async function recheckAfterReport(
+  tx: Tx,
+  position: PositionRow,
+  previous: PositionRow | undefined,
+): Promise<void> {
+  const { providerId, lat, lng, reportedAt } = position;
+  const gap = reportedAt - (previous?.reportedAt ?? -Infinity);
+  if (!previous || gap < 0 || gap >= UNBROKEN_PRESENCE) {
+    tx.announceChange("operators", "diary");
+    await recheck(tx, { providerIds: [providerId] });
+  } else if (lat !== previous.lat || lng !== previous.lng)
+    await recheckAfterMove(tx, providerId, previous);
 }
 
 export function reportPresence(
@@ -50,54 +67,51 @@ export function reportPresence(
   presence: ParsedInput<"PUT /provider/presence">["body"],
 ): Promise<RouteReply<"PUT /provider/presence">> {
   return transact(async (tx) => {
-    // So that a report that races the account's deletion leaves no position behind.
-    await lockUser(tx, id);
     if (!presence.online) {
       await goOffline(tx, id);
       return { online: false, offers: [] };
     }
-    // The report of each minute leaves the profile unlocked, so no offer waits for it.
-    if (!(await readProfile(tx.db, id)).online) {
-      // A routine report that arrives late must not undo going offline.
-      if (presence.renew) return { online: false, offers: [] };
-      await changeProvider(tx, id, { online: true });
-    }
+    const profile = await lockProfile(tx, id);
+    // The report has lost a race with the account's deletion.
+    if (!profile) throw new Failure("unauthenticated");
+    // A routine report that arrives late must not undo going offline.
+    if (presence.renew && !profile.online) return { online: false, offers: [] };
+
     const { lat, lng } = presence;
+    if (!profile.online) {
+      const base = baseOf(profile) ?? presence;
+      await updateProfile(tx, id, {
+        online: true,
+        baseLat: base.lat,
+        baseLng: base.lng,
+      });
+      announceProfile(tx, id);
+    }
     const position = { providerId: id, lat, lng, reportedAt: tx.now() };
-    await nudgeAfterReport(tx, position, await storePosition(tx, position));
-    return { online: true, offers: await openJobCards(tx.db, id, tx.now()) };
+    const previous = await storePosition(tx, position);
+    await recheckAfterReport(
+      tx,
+      position,
+      profile.online ? previous : undefined,
+    );
+    return { online: true, offers: await listOpenOffers(tx.db, id, tx.now()) };
   });
 }
 
-export function editProviderProfile(
-  { transact }: Runtime,
-  { id }: Person,
-  changes: ParsedInput<"PATCH /provider/profile">["body"],
-): Promise<ProviderProfile> {
-  return transact(async (tx) => {
-    const serviceTypeIds =
-      changes.serviceTypeIds &&
-      (await knownServiceTypeIds(tx.db, changes.serviceTypeIds));
-    await lockUser(tx, id);
-    const profile = await changeProvider(tx, id, {
-      ...changes,
-      serviceTypeIds,
-    });
-    await refreshSpots(tx, id);
-    return presentProfile(profile);
-  });
-}
+const withdraw = (tx: Tx, providerId: string, by: Actor) =>
+  changeProvider(tx, providerId, by, () => ({
+    fields: { approved: false, withdrawn: true },
+    handBack: { cause: "provider_withdrawn", which: () => true },
+  }));
 
-export async function changeProviderPhoto(
-  { transact }: Runtime,
-  { id }: Person,
-  upload: Buffer,
-): Promise<ProviderProfile> {
-  const jpeg = await reencodePhoto(upload);
-  return transact(async (tx) => {
-    await lockUser(tx, id);
-    return presentProfile(await replacePhoto(tx, id, jpeg));
-  });
+/** For an account that is blocked, deleted or made an operator. Their jobs must have been locked before their account. */
+export async function retireProvider(
+  tx: Tx,
+  providerId: string,
+  by: Actor,
+): Promise<void> {
+  await goOffline(tx, providerId);
+  await withdraw(tx, providerId, by);
 }
 
 export function setApproval(
@@ -107,16 +121,24 @@ export function setApproval(
   approved: boolean,
 ): Promise<ProviderProfile> {
   return transact(async (tx) => {
-    // Once to keep the lock order, and again below for a job accepted in between.
-    if (!approved) await lockJobsOfProvider(tx, providerId);
-    const profile = await changeProvider(tx, providerId, { approved });
-    for (const job of approved
-      ? []
-      : await lockJobsOfProvider(tx, providerId)) {
-      if (isBeforeArrival(job.status))
-        await replaceDroppedJob(tx, job, operator);
-    }
-    tx.announce(providerId, { type: "refetch" });
+    await lockJobsOfProvider(tx, providerId);
+    const { role, blockedAt } = await lockAccount(tx, providerId);
+    if (role !== "provider") throw new Failure("not_found");
+    if (approved && blockedAt !== null) throw new Failure("account_blocked");
+
+    const before = await readProfile(tx.db, providerId);
+    if (approved ? before.approved : before.withdrawn)
+      return presentProfile(before);
+    const { profile } = await (approved
+      ? changeProvider(tx, providerId, operator, () => ({
+          fields: { approved, withdrawn: false, activeAt: tx.now() },
+        }))
+      : withdraw(tx, providerId, operator));
+    tx.notify({
+      userId: providerId,
+      kind: approved ? "approved" : "approval_withdrawn",
+    });
+    await announcePerson(tx, providerId);
     return presentProfile(profile);
   });
 }

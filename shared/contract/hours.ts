@@ -23,4 +23,5 @@ export const hoursSchema = z
   });
 export type Hours = z.infer<typeof hoursSchema>;
 
-export const datesSchema = z.array(z.iso.date()).max(400);
+export const MAX_DATES = 400;
+export const datesSchema = z.array(z.iso.date()).max(MAX_DATES);

@@ -73,6 +73,12 @@ const offerSchema = z
       .boolean()
       .optional()
       .describe("The pin is not the door, so the distance is rough."),
+    strands: z
+      .array(instantField)
+      .optional()
+      .describe(
+        "On a Now job: the held times that accepting would leave with nobody.",
+      ),
     scheduledFor: instantField.nullable(),
     offsets: offsetsSchema,
     note: z.string(),

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { kmAway, LONDON } from "../support/people";
 import {
   askedFor,
-  cardsOf,
+  offeredTo,
   customer,
   firm,
   shareServer,
@@ -21,7 +21,7 @@ const PLACES = {
 };
 
 /** Pairs around the edge of each search box: one just inside its corner, and a nearer one just past its side. */
-const SPOTS = [
+const PLACINGS = [
   [0.26, 90],
   [0.34, 45],
   [1.01, 180],
@@ -41,18 +41,18 @@ describe.each(Object.entries(PLACES))("%s", (_name, { lat, lng }) => {
 
   test("providers are asked strictly by distance, out to 50 km and no farther", async () => {
     const providers = await Promise.all(
-      SPOTS.map(([km, bearing]) =>
+      PLACINGS.map(([km, bearing]) =>
         firm.addProvider({ at: kmAway(km, bearing, address), radiusKm: 50 }),
       ),
     );
     const { id } = await customer.book({ address });
     for (const [index, provider] of providers.slice(0, -2).entries()) {
       expect(await provider.offers()).toMatchObject([
-        { distanceKm: Math.round(SPOTS[index][0] * 10) / 10 },
+        { distanceKm: Math.round(PLACINGS[index][0] * 10) / 10 },
       ]);
       await provider.decline(id);
     }
-    expect(await askedFor(id)).toHaveLength(SPOTS.length - 2);
+    expect(await askedFor(id)).toHaveLength(PLACINGS.length - 2);
   });
 
   test("a waiting booking finds a provider who turns up at the edge of their radius, on any side", async () => {
@@ -60,9 +60,9 @@ describe.each(Object.entries(PLACES))("%s", (_name, { lat, lng }) => {
     for (const bearing of [0, 90, 180, 270]) {
       await provider.report(kmAway(50.01, bearing, address));
       const { id } = await customer.book({ address });
-      expect(await cardsOf(provider)).toEqual([]);
+      expect(await offeredTo(provider)).toEqual([]);
       await provider.report(kmAway(49.99, bearing, address));
-      expect(await cardsOf(provider)).toEqual([id]);
+      expect(await offeredTo(provider)).toEqual([id]);
       await customer.cancel(id);
     }
   });

@@ -5,7 +5,7 @@ import { kmNorth, LONDON, outcomeOf } from "../support/people";
 import {
   addProviders,
   askedFor,
-  cardsOf,
+  offeredTo,
   customer,
   firm,
   historyOf,
@@ -26,7 +26,7 @@ async function holderOfJob(scheduledFor: string | null) {
 
 async function isOffered(provider, form = {}) {
   const { id } = await customer.book(form);
-  const offered = (await cardsOf(provider)).includes(id);
+  const offered = (await offeredTo(provider)).includes(id);
   await customer.cancel(id);
   return offered;
 }
@@ -66,9 +66,9 @@ describe("a provider holding a 60-minute job at 14:00", () => {
     const { provider } = await holderOfJob(today("14:00"));
     await travelWith(today("14:57"), provider);
     const { id } = await customer.book();
-    expect(await cardsOf(provider)).toEqual([]);
+    expect(await offeredTo(provider)).toEqual([]);
     await server.travelTo(today("15:00"));
-    expect(await cardsOf(provider)).toEqual([id]);
+    expect(await offeredTo(provider)).toEqual([id]);
   });
 
   test.each([
@@ -79,9 +79,9 @@ describe("a provider holding a 60-minute job at 14:00", () => {
     async (_name, end) => {
       const { provider, id } = await holderOfJob(today("14:00"));
       const waiting = await customer.book({ scheduledFor: today("14:00") });
-      expect(await cardsOf(provider)).toEqual([]);
+      expect(await offeredTo(provider)).toEqual([]);
       await end(provider, id);
-      expect(await cardsOf(provider)).toEqual([waiting.id]);
+      expect(await offeredTo(provider)).toEqual([waiting.id]);
       expect(await outcomeOf(provider.accept(waiting.id))).toBe("ok");
     },
   );
@@ -132,10 +132,10 @@ test("an unfinished Now job keeps Now offers away long after its span, but not s
   );
 });
 
-test("a started job withdraws a Now card and keeps others away, though their spans would fit", async () => {
+test("a started job withdraws a Now offer and keeps others away, though their spans would fit", async () => {
   const { provider, id } = await holderOfJob(today("14:00"));
   const now = await customer.book();
-  expect(await cardsOf(provider)).toEqual([now.id]);
+  expect(await offeredTo(provider)).toEqual([now.id]);
   for (const step of ["en_route", "arrived", "in_progress"]) {
     await provider.progress(id, step);
     expect(await provider.offers()).toEqual([]);
@@ -149,7 +149,7 @@ test.each([
   [0, "14:00", "kept"],
   [1, "14:00", "kept"],
 ])(
-  "of a Now card and one for later, accepting number %i leaves the other (%s) %s",
+  "of a Now offer and one for later, accepting number %i leaves the other (%s) %s",
   async (taken, time, fate) => {
     const [near, far] = await addProviders(1, 2);
     const ids = [
@@ -162,7 +162,7 @@ test.each([
     expect(await outcomeOf(near.accept(other))).toBe(
       fate === "kept" ? "ok" : "offer_gone",
     );
-    expect(await cardsOf(far)).toEqual(fate === "kept" ? [] : [other]);
+    expect(await offeredTo(far)).toEqual(fate === "kept" ? [] : [other]);
   },
 );
 
@@ -212,7 +212,7 @@ describe("a quote", () => {
   });
 });
 
-test("a batch of bookings whose cards were withdrawn does not keep a later one from being offered", async () => {
+test("a batch of bookings whose offers were withdrawn does not keep a later one from being offered", async () => {
   const providers = await addProviders(...Array(25).fill(1));
   for (let count = 0; count < providers.length; count++) {
     const other = await firm.addCustomer();
@@ -223,8 +223,10 @@ test("a batch of bookings whose cards were withdrawn does not keep a later one f
   expect(await askedFor(evening.id)).toEqual([]);
 
   for (const provider of providers) {
-    const cards = await provider.offers();
-    await provider.accept(cards.find((card) => !card.scheduledFor).bookingId);
+    const offers = await provider.offers();
+    await provider.accept(
+      offers.find((offer) => !offer.scheduledFor).bookingId,
+    );
   }
   // A fixed number of batches, since `settle` would never return from a worker that goes round in circles.
   for (let batch = 0; batch < 200; batch++)

@@ -10,7 +10,7 @@ import {
   refusalOf,
 } from "../support/people";
 import {
-  cardsOf,
+  offeredTo,
   customer,
   firm,
   holdCount,
@@ -129,7 +129,7 @@ test.each([
     scheduledFor: toIso(TEST_START + lead),
   });
   expect(offersOpenAt).toBe(toIso(TEST_START + wait));
-  expect(await cardsOf(provider)).toHaveLength(wait ? 0 : 1);
+  expect(await offeredTo(provider)).toHaveLength(wait ? 0 : 1);
 });
 
 describe("the time at the address", () => {
@@ -156,10 +156,10 @@ describe("the time at the address", () => {
       const provider = await firm.addProvider({ at: kmNorth(1, address) });
       const booking = await customer.book({ address, scheduledFor });
       await travelWith(booking.offersOpenAt, provider);
-      const [card] = await provider.offers();
+      const [offer] = await provider.offers();
       expect(booking.timeZone).toBe(timeZone);
       expect(
-        [booking, card].map((one) => shown(one, one.scheduledFor)),
+        [booking, offer].map((one) => shown(one, one.scheduledFor)),
       ).toEqual(["2027-01-12T10:00", "2027-01-12T10:00"]);
     },
   );

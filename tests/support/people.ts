@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { apiCaller, Refusal } from "@/server/demo/api-client";
 import type { RouteInput } from "@/shared/contract";
 import { EARTH_RADIUS_KM, type Point } from "@/shared/distance";
@@ -8,6 +9,8 @@ import { SETUP_CODE } from "./test-server";
 type Server = { url: string };
 type Registration = Partial<RouteInput<"POST /auth/register">["body"]>;
 type BookingForm = Partial<RouteInput<"POST /bookings">["body"]>;
+
+const PATIENCE = 30_000;
 
 export const PASSWORD = "correct horse battery";
 
@@ -186,6 +189,26 @@ export async function setUpTrade(
       read: (id: string) => call("GET /bookings/:id", { params: { id } }),
       accept: (id: string) =>
         call("POST /bookings/:id/accept", { params: { id } }),
+      claim: (id: string) =>
+        call("POST /bookings/:id/claim", { params: { id } }),
+      missed: async () => (await call("GET /provider/missed")).items,
+      heldTimes: async () =>
+        (await call("GET /provider/reservations")).items.map(({ at }) => at),
+      edit: (body: RouteInput<"PATCH /provider/profile">["body"]) =>
+        call("PATCH /provider/profile", { body }),
+      /** For a server in another process, whose worker makes the offer just after Confirm has replied. */
+      async untilOffered(id: string) {
+        for (
+          const end = performance.now() + PATIENCE;
+          performance.now() < end;
+          await sleep(20)
+        )
+          if (
+            (await provider.offers()).some(({ bookingId }) => bookingId === id)
+          )
+            return;
+        throw new Error(`${person.name} was not offered ${id}`);
+      },
       decline: (id: string) =>
         call("POST /bookings/:id/decline", { params: { id } }),
       cancel: (id: string, reason = "The van broke down") =>
@@ -193,6 +216,7 @@ export async function setUpTrade(
       progress,
       /** Accepts the offer, and marks every step up to and including `last`. */
       async takeTo(id: string, last: ProgressStep | "accepted") {
+        if (!("settle" in server)) await provider.untilOffered(id);
         let booking = await provider.accept(id);
         for (const step of PROGRESS_STEPS.slice(
           0,

@@ -52,7 +52,7 @@ export async function addProviders(...kms: number[]) {
   return providers;
 }
 
-/** Jumps, has these providers report their positions, and only then lets the worker look. */
+/** Jumps, has these providers report their positions, and only then lets the worker run. */
 export async function travelWith(
   instant: number | string,
   ...providers: TestProvider[]
@@ -62,11 +62,14 @@ export async function travelWith(
   await server.settle();
 }
 
-/** The ids of the bookings whose cards the provider holds, once the worker has caught up. */
-export async function cardsOf(provider: TestProvider) {
+/** The ids of the bookings whose offers the provider holds, once the worker has caught up. */
+export async function offeredTo(provider: TestProvider) {
   await server.settle();
   return (await provider.offers()).map(({ bookingId }) => bookingId);
 }
+
+// PENDING: others' tests
+export const cardsOf = offeredTo;
 
 export async function historyOf(
   id: string,
@@ -79,9 +82,11 @@ export async function historyOf(
 /** The ids of the providers who have been offered the booking, in order. */
 export async function askedFor(id: string) {
   await server.settle();
-  return (await historyOf(id))
-    .filter(({ kind }) => kind === "offer_made")
-    .map(({ person }) => person.id);
+  const offers = await server.query(
+    "select provider_id from offers where booking_id = $1 order by id",
+    [id],
+  );
+  return offers.map((offer) => offer.provider_id);
 }
 
 /** As stored. The API calls a booking expired from its deadline on, so it cannot show that the worker came. */

@@ -6,6 +6,7 @@ import {
   type RunningServer,
   type ServerOptions,
 } from "@/server/start-server";
+import { searchBeforeReplying } from "./prompt-search";
 import { createTestDatabase } from "./test-database";
 
 export const TEST_START = Date.parse("2027-01-10T12:00:00Z");
@@ -15,12 +16,16 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /**
  * The real server on a fresh database. By default its clock stands still at TEST_START and its
- * worker is off, so that nothing happens until the test calls `settle`, `advance` or `travelTo`.
+ * worker is off, so that no deadline is acted on until the test calls `settle`, `advance` or `travelTo`.
  * Browser tests pass `{ worker: true, clock: createSkippableClock(…), webRoot }`.
  */
-export async function startTestServer(
-  options: Partial<ServerOptions> & { clock?: MovableClock } = {},
-) {
+export async function startTestServer({
+  promptSearch = true,
+  ...options
+}: Partial<ServerOptions> & {
+  clock?: MovableClock;
+  promptSearch?: boolean;
+} = {}) {
   const clock = options.clock ?? createManualClock(TEST_START);
   const database = await createTestDatabase();
   let connection: Connection;
@@ -42,6 +47,7 @@ export async function startTestServer(
       ...options,
       clock,
     });
+    if (promptSearch) searchBeforeReplying(running.runtime);
     port = Number(new URL(running.url).port);
   }
 

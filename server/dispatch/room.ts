@@ -1,0 +1,96 @@
+import { roundPin } from "@/shared/distance";
+import type { UnfitReason } from "@/shared/unfit";
+import {
+  isReachable,
+  reservationsInTheWay,
+  type Job,
+  type Provider,
+} from "./facts";
+import { providersIn } from "./nearby";
+import { readJobs, type BookedJob } from "./read-facts";
+import { whyUnfit, type Timetable } from "./rule";
+import { timetableFor, type Context } from "./timetable";
+
+export type RoomOptions = {
+  onlineOnly?: boolean;
+  /** A booking whose reservation counts as released. */
+  releasedId?: string | null;
+  /** How many of the nearest providers to consider. */
+  maxDepth?: number;
+};
+
+/** Those who could be given the job's reservation, other than its holder, best first. */
+export async function* providersWithRoom(
+  context: Context,
+  job: Job,
+  { onlineOnly, releasedId, maxDepth }: RoomOptions,
+): AsyncGenerator<Provider> {
+  const { serviceTypeId, busyFrom, busyUntil } = job;
+  const area = {
+    ...roundPin(job),
+    kind: "base",
+    serviceTypeId,
+    busyFrom,
+    busyUntil,
+    releasedId,
+  } as const;
+  const timetable = timetableFor(context, job);
+  for await (const page of providersIn(context.db, area, [job], maxDepth))
+    for (const provider of page) {
+      if (provider.id === job.reservedWith) continue;
+      if (onlineOnly && !isReachable(provider, context.now)) continue;
+      const reservations = provider.reservations.filter(
+        ({ bookingId }) => bookingId !== releasedId,
+      );
+      if (!whyUnfit("reserve", { ...provider, reservations }, job, timetable))
+        yield provider;
+    }
+}
+
+/** The bookings that would be left with nobody if the provider took the job. */
+export async function strandedBy(
+  context: Context,
+  provider: Provider,
+  job: Job,
+  onlineOnly = false,
+): Promise<BookedJob[]> {
+  const displaced = await readJobs(
+    context.db,
+    reservationsInTheWay(provider, job, context.now).map(
+      ({ bookingId }) => bookingId,
+    ),
+  );
+  const stranded: BookedJob[] = [];
+  for (const other of displaced) {
+    // Expired, though the worker has yet to release its time.
+    if (other.expiresAt <= context.now) continue;
+    const colleagues = providersWithRoom(context, other, {
+      onlineOnly,
+      releasedId: job.id,
+    });
+    if ((await colleagues.next()).done) stranded.push(other);
+  }
+  return stranded;
+}
+
+/**
+ * The rule, except that a reservation is not in the way if a colleague who is online has room for
+ * it. Once an offer is made, a colleague who has gone offline since will do.
+ */
+export async function whyNotGiven(
+  purpose: "offer" | "accept" | "claim" | "suggest",
+  context: Context,
+  provider: Provider,
+  job: Job,
+  timetable: Timetable = timetableFor(context, job),
+): Promise<UnfitReason | undefined> {
+  const reason = whyUnfit(purpose, provider, job, timetable);
+  if (reason !== "reserved") return reason;
+  const stranded = await strandedBy(
+    context,
+    provider,
+    job,
+    purpose !== "accept",
+  );
+  return stranded.length > 0 ? reason : undefined;
+}
