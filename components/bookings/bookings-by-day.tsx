@@ -14,8 +14,6 @@ import { BookingListCard } from "./booking-list-card";
 type RowProps = {
   /** Keep it stable (`useCallback`), so that rows are not redrawn while scrolling. */
   onOpen: (booking: Booking) => void;
-  /** More lines at the foot of each card. */
-  renderExtra?: (booking: Booking) => ReactNode;
 };
 
 type Props = RowProps & {
@@ -40,7 +38,6 @@ const DayRow = memo(function DayRow({
   dayCount,
   now,
   onOpen,
-  renderExtra,
 }: RowProps & {
   booking: Booking;
   dayLabel?: string;
@@ -50,9 +47,7 @@ const DayRow = memo(function DayRow({
   return (
     <Column>
       {dayLabel && <ListStrip label={dayLabel} count={dayCount} />}
-      <BookingListCard booking={booking} now={now} onPress={onOpen}>
-        {renderExtra?.(booking)}
-      </BookingListCard>
+      <BookingListCard booking={booking} now={now} onPress={onOpen} />
     </Column>
   );
 });
@@ -62,7 +57,7 @@ export function BookingsByDay({
   pages,
   empty,
   header,
-  ...row
+  onOpen,
 }: Props): ReactElement {
   const formats = useFormats();
   const now = useServerNow(DAY_LABEL_STEP);
@@ -97,7 +92,7 @@ export function BookingsByDay({
               : now
           }
           {...stripOf(booking, index)}
-          {...row}
+          onOpen={onOpen}
         />
       )}
     />

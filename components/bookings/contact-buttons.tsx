@@ -10,12 +10,15 @@ type Props = {
   bookingId: string;
   phone?: string; /** Messages waiting in the chat. */
   unread?: number;
+  /** False where the other person has no chat. */
+  chat?: boolean;
 };
 
 export function ContactButtons({
   bookingId,
   phone,
   unread,
+  chat = true,
 }: Props): ReactElement {
   const t = useT();
   const navigation = useNavigation();
@@ -42,18 +45,20 @@ export function ContactButtons({
           />
         </>
       )}
-      <Button
-        {...shape}
-        icon="chat-outline"
-        label={t("common.contact.chat")}
-        count={unread}
-        accessibilityLabel={
-          unread
-            ? `${t("common.contact.chat")}, ${t("chat.unread", { count: unread })}`
-            : undefined
-        }
-        onPress={() => navigation.navigate("Chat", { bookingId })}
-      />
+      {chat && (
+        <Button
+          {...shape}
+          icon="chat-outline"
+          label={t("common.contact.chat")}
+          count={unread}
+          accessibilityLabel={
+            unread
+              ? `${t("common.contact.chat")}, ${t("chat.unread", { count: unread })}`
+              : undefined
+          }
+          onPress={() => navigation.navigate("Chat", { bookingId })}
+        />
+      )}
     </Row>
   );
 }

@@ -26,6 +26,8 @@ type Options = {
   draft: BookingDraft;
   onEdit: (changes: Partial<BookingDraft>) => void;
   cashOnly?: boolean;
+  /** In E.164, once the operator has it. */
+  callerPhone?: string;
   sender: BookingSender;
 };
 
@@ -61,6 +63,7 @@ export function useBookingForm({
   draft,
   onEdit,
   cashOnly = false,
+  callerPhone,
   sender,
 }: Options): BookingForm {
   function edit(changes: Partial<BookingDraft>): void {
@@ -69,7 +72,7 @@ export function useBookingForm({
   }
 
   const offline = useConnection() === "offline";
-  const pricing = useBookingPrice(serviceTypeId, address, draft);
+  const pricing = useBookingPrice(serviceTypeId, address, draft, callerPhone);
   const payment = usePaymentChoice(draft.payWith, cashOnly);
   const time = useTimeChoice({
     serviceTypeId,

@@ -17,10 +17,15 @@ export function useBookingPrice(
   serviceTypeId: string,
   address: Address | undefined,
   { couponApplied, couponText }: BookingDraft,
+  callerPhone?: string,
 ): BookingPrice {
   const code = (couponApplied && couponText.trim()) || undefined;
   const quote = useQuote(serviceTypeId, address);
-  const coupon = useCouponPrice(serviceTypeId, code);
+  const coupon = useCouponPrice(
+    serviceTypeId,
+    code,
+    callerPhone && address ? { callerPhone, address } : undefined,
+  );
   const discounted = coupon.error ? undefined : coupon.data;
 
   return {

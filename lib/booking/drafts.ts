@@ -94,5 +94,3 @@ export function draftAgain(booking: Booking, when?: When): void {
       !couponText.trim() && { couponText: coupon, couponApplied: true }),
   });
 }
-
-void restoreBookingDrafts(); // PENDING

@@ -5,12 +5,7 @@ import {
 } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { jobTimeIn } from "@/lib/booking/when";
-import {
-  KEPT_OFFLINE,
-  queryClient,
-  refresh,
-  refreshResources,
-} from "@/lib/query/client";
+import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
 import { pagesQuery, usePages, type Pages } from "@/lib/query/pages";
 import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
 import type { Booking, HistoryEntry, RouteInput } from "@/shared/contract";
@@ -33,7 +28,7 @@ export const BOOKING_CHANGES: readonly Resource[] = [
   "diary",
 ];
 
-const fetchBooking = (id: string): Promise<Booking> =>
+export const fetchBooking = (id: string): Promise<Booking> =>
   api("GET /bookings/:id", { params: { id } });
 
 export function useBooking(id: string): UseQueryResult<Booking> {
@@ -84,23 +79,6 @@ export function listedBooking(id: string): Booking | undefined {
 
 export function rememberBooking(booking: Booking): void {
   queryClient.setQueryData(bookingKey(booking.id), booking);
-}
-
-/** Refetches the booking and the lists that hold it. */
-export function refreshBooking(id: string): void {
-  for (const queryKey of [
-    bookingKey(id),
-    LISTS_KEY,
-    ["rewards"],
-    ["addresses"],
-  ])
-    void refresh(queryKey);
-}
-
-/** For a changed booking that arrives other than as the reply to a write. */
-export function storeBooking(booking: Booking): void {
-  rememberBooking(booking);
-  void refreshResources(BOOKING_CHANGES);
 }
 
 type WithId<Body> = { id: string } & Body;

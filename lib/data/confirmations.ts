@@ -8,7 +8,7 @@ import { refreshResources } from "@/lib/query/client";
 import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
 import type { Booking } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
-import { BOOKING_CHANGES, rememberBooking, storeBooking } from "./bookings";
+import { BOOKING_CHANGES, rememberBooking } from "./bookings";
 
 const ASK_EVERY = 3 * SECOND;
 
@@ -52,8 +52,10 @@ export async function lookUpConfirm(
   const askedAt = serverNow();
   try {
     const booking = await api("GET /confirmations/:key", { params: { key } });
-    if (dispatchConfirm(serviceTypeId, { type: "found", key, booking }))
-      storeBooking(booking);
+    if (dispatchConfirm(serviceTypeId, { type: "found", key, booking })) {
+      rememberBooking(booking);
+      void refreshResources(BOOKING_CHANGES);
+    }
     return true;
   } catch (error) {
     if (failureCode(error) !== "not_found") throw error;

@@ -23,9 +23,20 @@ export function useQuote(
   });
 }
 
-async function checkCoupon(serviceTypeId: string, code: string) {
+/** Whose earlier uses of a coupon count, when an operator books. */
+type Caller = { callerPhone: string; address: Address };
+
+async function checkCoupon(
+  serviceTypeId: string,
+  code: string,
+  caller?: Caller,
+) {
   try {
-    return await api("POST /coupons/check", { body: { serviceTypeId, code } });
+    return await (caller
+      ? api("POST /bookings/quote", {
+          body: { serviceTypeId, couponCode: code, ...caller },
+        })
+      : api("POST /coupons/check", { body: { serviceTypeId, code } }));
   } catch (error) {
     // Text that could not be a code is an unknown code to the person who typed it.
     throw failureCode(error) === "invalid_request"
@@ -37,10 +48,11 @@ async function checkCoupon(serviceTypeId: string, code: string) {
 export function useCouponPrice(
   serviceTypeId: string,
   code: string | undefined,
+  caller?: Caller,
 ): UseQueryResult<RouteReply<"POST /coupons/check">> {
   return useQuery({
-    queryKey: ["prices", "coupon", serviceTypeId, code],
-    queryFn: code ? () => checkCoupon(serviceTypeId, code) : skipToken,
+    queryKey: ["prices", "coupon", serviceTypeId, code, caller],
+    queryFn: code ? () => checkCoupon(serviceTypeId, code, caller) : skipToken,
     gcTime: 0,
   });
 }
