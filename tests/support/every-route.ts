@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { apiCaller } from "@/server/demo/api-client";
-import { DAY, toIso } from "@/shared/durations";
+import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
 import { LONDON, PASSWORD, PLUMBER, type TestFirm } from "./people";
 import type { TestServer } from "./test-server";
 import { addCoupon, openTrade } from "./trade";
@@ -33,7 +33,18 @@ export async function setScene(server: TestServer, firm: TestFirm) {
   const order = { serviceTypeId: service.id, address: LONDON };
   const contacts = [{ label: "Police", number: "999" }];
   const page = { limit: 5 };
+  const today = toIso(server.clock.now()).slice(0, 10);
+  const span = { from: toIso(server.clock.now() - DAY), to: tomorrow };
+  const hours = [{ day: 1, from: "08:00", to: "18:00" }];
+  const dates = ["2027-02-01"];
   serial++;
+  const phoneCall = {
+    ...order,
+    caller: {
+      name: "Caller",
+      phone: `+4420794${String(serial).padStart(5, "0")}`,
+    },
+  };
 
   const onJob =
     (stage, parts = {}) =>
@@ -50,6 +61,24 @@ export async function setScene(server: TestServer, firm: TestFirm) {
     await provider.progress(id, "completed");
     return id;
   }
+  async function missedJob() {
+    const { id } = await book();
+    await server.settle();
+    await server.advance(MINUTE);
+    return { id };
+  }
+  async function earlierCaller() {
+    const params = await operator.call("POST /operator/bookings", {
+      body: phoneCall,
+    });
+    await operator.call("POST /bookings/:id/cancel", {
+      params,
+      body: { reason: "Mended" },
+    });
+    return { id: params.customerId };
+  }
+  const afterJob = (query) => () => job("completed").then(() => ({ query }));
+  const bystander = async () => ({ id: (await firm.addCustomer()).id });
 
   const requests = {
     "GET /health": {},
@@ -183,6 +212,81 @@ export async function setScene(server: TestServer, firm: TestFirm) {
       params: { country: "GB" },
       body: { contacts },
     },
+    "GET /me/notices": () => job("accepted").then(() => ({})),
+    "POST /me/notices/seen": async () => {
+      await job("accepted");
+      const { items } = await customer.call("GET /me/notices");
+      return { body: { ids: items.map(({ id }) => id) } };
+    },
+    "POST /bookings/:id/messages/read": onJob("accepted", {
+      body: { upToId: service.id },
+    }),
+    "PATCH /bookings/:id": onJob("accepted", {
+      body: { address: LONDON, note: "Ring twice" },
+    }),
+    "POST /bookings/:id/running-late": onJob("accepted", {
+      body: { expectedAt: toIso(server.clock.now() + HOUR) },
+    }),
+    "GET /slots": { query: { ...POINT, serviceTypeId: service.id } },
+    "POST /hours/preview": { body: { hours, dates } },
+    "GET /provider/reservations": () =>
+      book({ scheduledFor: tomorrow }).then(() => ({})),
+    "GET /provider/missed": () => missedJob().then(() => ({})),
+    "POST /bookings/:id/claim": async () => ({ params: await missedJob() }),
+    "GET /provider/takings": afterJob(span),
+    "GET /operator/takings": afterJob(span),
+    "GET /operator/takings.csv": afterJob(span),
+    "GET /operator/staffing": {},
+    "GET /operator/providers/:userId": { params: { userId: provider.id } },
+    "PATCH /operator/providers/:userId": {
+      params: { userId: provider.id },
+      body: { workingHours: hours, daysOff: dates, base: POINT },
+    },
+    "POST /operator/providers/:userId/off-today": () =>
+      job("accepted").then(() => ({ params: { userId: provider.id } })),
+    "POST /operator/bookings": {
+      headers: { "idempotency-key": `call ${serial}` },
+      body: phoneCall,
+    },
+    "GET /operator/bookings/:id/providers": onJob("offered"),
+    "POST /operator/bookings/:id/assign": onJob("offered", {
+      body: { providerId: provider.id },
+    }),
+    "POST /operator/bookings/:id/find-someone-else": onJob("accepted"),
+    "GET /operator/callers": () =>
+      earlierCaller().then(() => ({
+        query: { phone: phoneCall.caller.phone },
+      })),
+    "DELETE /operator/callers/:id": async () => ({
+      params: await earlierCaller(),
+    }),
+    "GET /operator/diary": afterJob({ date: today, timeZone: "Europe/London" }),
+    "GET /operator/diary/days": afterJob({ from: today, days: 7 }),
+    "GET /operator/attention": () => unpaidJob().then(() => ({ query: page })),
+    "POST /operator/attention/:id/dealt-with": async () => ({
+      params: { id: await unpaidJob() },
+      body: { concerns: ["unpaid"] },
+    }),
+    "GET /operator/accounts": {
+      query: { ...page, q: "test", role: "customer" },
+    },
+    "GET /operator/accounts/:id": { params: { id: customer.id } },
+    "POST /operator/accounts/:id/block": async () => ({
+      params: await bystander(),
+      body: { blocked: true },
+    }),
+    "POST /operator/accounts/:id/make-operator": async () => ({
+      params: await bystander(),
+    }),
+    "DELETE /operator/accounts/:id": async () => {
+      const params = await bystander();
+      await operator.call("POST /operator/accounts/:id/block", {
+        params,
+        body: { blocked: true },
+      });
+      return { params };
+    },
+    "GET /operator/account-actions": { query: page },
 
     heartbeat: { type: "heartbeat" },
     "location.ping": async () => ({

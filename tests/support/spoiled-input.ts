@@ -91,6 +91,7 @@ const EXTREME_CURSORS = [2 ** 53 - 1, 1 - 2 ** 53].flatMap((number) =>
     number,
     [number, ID],
     [true, number],
+    [number, number],
     { atRisk: true, jobAt: number, id: ID },
     "\0",
     "'",
