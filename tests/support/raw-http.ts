@@ -14,13 +14,13 @@ export type RawParts = {
 
 async function readReply(response: IncomingMessage) {
   const bytes = await buffer(response);
-  const isJson =
-    response.headers["content-type"]?.includes("json") && bytes.length > 0;
+  const type = bytes.length > 0 ? response.headers["content-type"] : "";
+  const text = type?.includes("csv") ? String(bytes) : undefined;
   return {
     status: response.statusCode,
     headers: response.headers,
     bytes,
-    body: isJson ? JSON.parse(String(bytes)) : undefined,
+    body: type?.includes("json") ? JSON.parse(String(bytes)) : text,
   };
 }
 
