@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { MINUTE, SECOND } from "@/shared/durations";
+import { STATUS_CHAIN } from "@/shared/statuses";
 import { allPages } from "../support/all-pages";
 import { outcomeOf } from "../support/people";
 import {
@@ -7,6 +8,7 @@ import {
   customer,
   firm,
   historyOf,
+  ownBookings,
   server,
   shareServer,
   today,
@@ -25,6 +27,7 @@ describe("history", () => {
     const [a, b, c, d] = providers;
     const { id } = await customer.book();
     await a.decline(id);
+    await server.settle();
     await server.advance(70 * SECOND);
     await c.goOffline();
     await server.advance(10 * SECOND);
@@ -62,27 +65,86 @@ describe("history", () => {
     const anonymous = full.map((entry) => ({
       ...entry,
       person: undefined,
+      provider: undefined,
       distanceKm: undefined,
     }));
-    expect(await historyOf(id, customer)).toEqual(anonymous);
-    expect(await historyOf(id, d)).toEqual(
-      anonymous.filter(({ kind }) => kind === "status"),
+    const statuses = anonymous.filter(({ kind }) => kind === "status");
+    expect(await historyOf(id, customer)).toEqual(
+      statuses.toSpliced(1, 0, {
+        kind: "search",
+        at: today("12:00"),
+        by: "system",
+        providersAsked: 4,
+      }),
     );
+    expect(await historyOf(id, d)).toEqual(statuses);
     expect(await outcomeOf(historyOf(id, a))).toBe("not_found");
   });
 
   test("closes the open offer of a booking that is cancelled", async () => {
     await firm.addProvider();
     const { id } = await customer.book();
+    await server.settle();
     await customer.cancel(id);
     expect((await historyOf(id)).slice(2)).toMatchObject([
       { outcome: "closed" },
       { status: "cancelled", by: "customer" },
     ]);
   });
+
+  test("is one, with one reference and one row, through every replacement, and includes the payment", async () => {
+    const [first, second] = await addProviders(1, 2);
+    const paymentCard = await customer.addCard();
+    const original = await customer.book({ paymentMethod: "card" });
+    await first.accept(original.id);
+    await first.cancel(original.id, "Flat tyre");
+    const dropped = await customer.read(original.id);
+    const live = await customer.reschedule(dropped.liveId, today("13:30"));
+    await second.takeTo(live.id, "completed");
+    await customer.call("DELETE /payments/methods/:id", {
+      params: paymentCard,
+    });
+
+    expect(original.reference).toMatch(/^\d{6}$/);
+    expect(await ownBookings()).toMatchObject([
+      {
+        id: live.id,
+        reference: original.reference,
+        paymentCard: { brand: "Visa", last4: "4242" },
+      },
+    ]);
+    expect(await customer.read(original.id)).toMatchObject({
+      liveId: live.id,
+      replacementCause: "provider_dropped",
+    });
+    expect((await customer.book()).reference).not.toBe(original.reference);
+
+    const history = await historyOf(live.id);
+    expect(await historyOf(original.id)).toEqual(history);
+    expect(
+      history.filter(({ kind }) => kind === "status" || kind === "payment"),
+    ).toMatchObject([
+      { status: "requested", scheduledFor: null },
+      { paymentStatus: "authorized" },
+      { status: "accepted" },
+      {
+        replacementCause: "provider_dropped",
+        reason: "Flat tyre",
+        person: { id: first.id },
+      },
+      { status: "requested" },
+      { replacementCause: "rescheduled", by: "customer" },
+      { status: "requested", scheduledFor: today("13:30") },
+      ...STATUS_CHAIN.slice(1).map((status) => ({ status })),
+      { paymentStatus: "paid", paidBy: "card" },
+    ]);
+    expect(
+      (await historyOf(live.id, second)).map(({ status }) => status),
+    ).toEqual(STATUS_CHAIN);
+  });
 });
 
-test("upcoming bookings come soonest first and past ones latest first, once each across pages", async () => {
+test("upcoming bookings come soonest first and past ones by when they ended, once each across pages", async () => {
   const bookings = [];
   for (const time of [
     "18:00",
@@ -96,7 +158,10 @@ test("upcoming bookings come soonest first and past ones latest first, once each
     "17:00",
   ])
     bookings.push(await customer.book({ scheduledFor: time && today(time) }));
-  for (const { id } of bookings.slice(6)) await customer.cancel(id);
+  for (const index of [7, 6, 8]) {
+    server.clock.advance(SECOND);
+    await customer.cancel(bookings[index].id);
+  }
 
   const upcoming = await inPairs(customer, "GET /bookings", {
     scope: "upcoming",
@@ -108,7 +173,7 @@ test("upcoming bookings come soonest first and past ones latest first, once each
   ]);
   expect(
     idsOf(await inPairs(customer, "GET /bookings", { scope: "past" })),
-  ).toEqual(idsOf([7, 8, 6].map((index) => bookings[index])));
+  ).toEqual(idsOf([8, 6, 7].map((index) => bookings[index])));
   expect(
     (await customer.call("GET /bookings", { query: { limit: 2 } })).total,
   ).toBe(9);
@@ -128,7 +193,7 @@ test("a booking made between two pages neither repeats nor hides another", async
   expect(second.nextCursor).toBeUndefined();
 });
 
-test("a provider's list has accepted jobs, and no cards", async () => {
+test("a provider's list has accepted jobs, and no offers", async () => {
   const provider = await firm.addProvider();
   const [done, ahead] = [
     await customer.book(),
@@ -176,4 +241,20 @@ test("the operator's list puts first the late jobs, and those within 2 hours tha
     [taken, false],
     ...[farOff, ...evening].map((id) => [id, false]),
   ]);
+});
+
+test.each([
+  ["status = 'lost'", "23514"],
+  ["status = 'completed'", "23514"],
+  ["status = 'accepted'", "23514"],
+  ["payment_status = 'owed'", "23514"],
+  ["total_minor = 1", "23514"],
+  ["customer_id = gen_random_uuid()", "23503"],
+  ["service_type_id = gen_random_uuid()", "23503"],
+  ["hold_id = gen_random_uuid()", "23503"],
+])("the database refuses a booking with %s", async (change, code) => {
+  const { id } = await customer.book();
+  await expect(
+    server.query(`update bookings set ${change} where id = $1`, [id]),
+  ).rejects.toMatchObject({ code });
 });

@@ -42,7 +42,7 @@ describe("a hold", () => {
       (id) => Promise.all([customer.cancel(id), customer.cancel(id)]),
     ],
     [
-      "the provider cancels on the spot",
+      "the provider cancels on site",
       (id) =>
         provider.takeTo(id, "in_progress").then(() => provider.cancel(id)),
     ],
@@ -165,7 +165,7 @@ describe("renewal", () => {
     expect(bank.holds()).toEqual(["5000 held released", "5000 held"]);
   });
 
-  test("waits out a long outage too, and gives up 2 hours before the job with no hold standing", async () => {
+  test("waits out a long outage too, and gives up 2 hours before the job with no hold left", async () => {
     const { id } = await bookAhead(20 * DAY);
     bank.faults.authorize = "reply lost";
     await expect(server.advance(20 * DAY - 2 * HOUR - 1)).rejects.toThrow(
@@ -197,7 +197,7 @@ describe("renewal", () => {
     ]);
   });
 
-  test("that a cancellation overtakes leaves no hold standing", async () => {
+  test("that a cancellation overtakes leaves no hold", async () => {
     const { id } = await bookAhead(20 * DAY);
     bank.during.authorize = () => customer.cancel(id);
     await server.advance(19 * DAY);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { DAY, toIso } from "@/shared/durations";
 import { allPages } from "../support/all-pages";
-import { firm, server, shareFirm } from "../support/shared-server";
+import { firm, historyOf, server, shareFirm } from "../support/shared-server";
 import { openTestSocket } from "../support/test-socket";
 import { openTrade } from "../support/trade";
 
@@ -92,7 +92,7 @@ test("messages sent again after a lost connection or a restart are neither lost 
   // A twin can hear of a message before its first sender's commit has been announced.
   await expect
     .poll(async () =>
-      (await answering.heardSoFar()).map(({ text }) => text).sort(),
+      (await answering.newsSoFar()).map(({ text }) => text).sort(),
     )
     .toEqual([...texts].sort());
 
@@ -157,4 +157,66 @@ test("cancelling closes the chat, and a replacement's starts empty and closed", 
     });
   }
   expect(await textsOf(customer, replacedById)).toEqual([]);
+});
+
+test("messages stay unread, with one notice, until their reader has seen the last", async () => {
+  const { id, customer, provider, asking, answering } = await openChat();
+  const markRead = (upToId?) =>
+    customer.call("POST /bookings/:id/messages/read", {
+      params: { id },
+      body: { upToId },
+    });
+  const unread = async (person) => [
+    (await person.read(id)).unreadMessages,
+    (await person.call("GET /me/notices")).items.filter(
+      ({ kind }) => kind === "message",
+    ).length,
+  ];
+  for (const text of ["Which bell?", "Hello?"]) answering.say(text);
+  const [first] = [
+    await asking.next("chat.message"),
+    await asking.next("chat.message"),
+  ];
+  expect([await unread(customer), await unread(provider)]).toEqual([
+    [2, 1],
+    [0, 0],
+  ]);
+
+  await markRead(first.id);
+  expect(await unread(customer)).toEqual([1, 1]);
+  const tablet = await connect(customer, id);
+  await markRead();
+  expect(await unread(customer)).toEqual([0, 0]);
+  expect(await tablet.changedSoFar()).toEqual(["bookings", "notices"]);
+});
+
+test("a provider's deletion erases only what is theirs, and the customer's app hears of it", async () => {
+  const { id, customer, provider, asking, answering, job } =
+    await openChat("completed");
+  asking.say("You left a mess");
+  await answering.next("chat.message");
+  answering.say("Ring me at home");
+  await answering.next("chat.message");
+  const rating = { stars: 1, comment: "Rude" };
+  await customer.call("POST /bookings/:id/rating", {
+    params: { id },
+    body: rating,
+  });
+  const dropped = await job("accepted");
+  await provider.cancel(dropped, "My son is ill");
+
+  const tablet = await connect(customer, id);
+  await provider.call("DELETE /me");
+  expect(await textsOf(customer, id)).toEqual(["You left a mess"]);
+  expect(await customer.read(id)).toMatchObject({
+    rating,
+    provider: { name: "" },
+    chatOpen: false,
+  });
+  expect(
+    JSON.stringify([await customer.read(dropped), await historyOf(dropped)]),
+  ).not.toContain("My son");
+  expect(await tablet.changedSoFar()).toEqual(
+    expect.arrayContaining(["bookings", "messages"]),
+  );
 });

@@ -44,7 +44,8 @@ describe("an idempotency key", () => {
       couponCode: await addCoupon(server, firm, { maxUses: 1 }),
     };
     const original = await customer.book(form, "draft");
-    for (let count = 1; count < 20; count++) await customer.book();
+    for (let count = 1; count < 20; count++)
+      await customer.book({ scheduledFor: today("18:00") });
     await firm.operator.call("PATCH /operator/service-types/:id", {
       params: firm.service,
       body: { active: false },
@@ -110,7 +111,7 @@ describe("an idempotency key", () => {
   });
 });
 
-test("the price at Confirm is the one on the card, on the hold and on the receipt", async () => {
+test("the price at Confirm is the one on the offer, on the hold and on the receipt", async () => {
   const edit = (body) =>
     firm.operator.call("PATCH /operator/service-types/:id", {
       params: firm.service,
@@ -147,4 +148,57 @@ test("the price at Confirm is the one on the card, on the hold and on the receip
       [receipt.cardPaymentId],
     ),
   ).toEqual([{ amount_minor: 5000 }]);
+});
+
+test("at most 3 of a customer's open bookings are made for Now", async () => {
+  const [first] = [
+    await customer.book(),
+    await customer.book(),
+    await customer.book(),
+  ];
+  const later = await customer.book({ scheduledFor: today("18:00") });
+  expect(await outcomeOf(customer.book())).toBe("too_many_bookings");
+  expect(await outcomeOf(customer.reschedule(later.id, null))).toBe(
+    "too_many_bookings",
+  );
+
+  await customer.cancel((await customer.reschedule(first.id, null)).id);
+  expect(await outcomeOf(customer.reschedule(later.id, null))).toBe("ok");
+  server.clock.advance(10 * MINUTE);
+  expect(await outcomeOf(customer.book())).toBe("ok");
+});
+
+test("a time that is taken changes nothing with onlyIfFree, and joins the waiting list without it", async () => {
+  await firm.addProvider();
+  await customer.addCard();
+  const atFour = { scheduledFor: today("16:00"), onlyIfFree: true };
+  const move = (id, body) =>
+    customer.call("POST /bookings/:id/reschedule", { params: { id }, body });
+  expect(await (await firm.addCustomer()).book(atFour)).toMatchObject({
+    reserved: true,
+  });
+
+  expect(
+    await outcomeOf(customer.book({ ...atFour, paymentMethod: "card" })),
+  ).toBe("slot_taken");
+  expect(await ownBookings()).toEqual([]);
+  await server.settle();
+  expect(
+    await server.query(
+      "select state from holds join cards on cards.id = card_id where user_id = $1",
+      [customer.id],
+    ),
+  ).toEqual([{ state: "released" }]);
+
+  const own = await customer.book({ ...atFour, scheduledFor: today("19:00") });
+  expect(await outcomeOf(move(own.id, atFour))).toBe("slot_taken");
+  expect(await ownBookings()).toMatchObject([{ id: own.id, reserved: true }]);
+  const overlapping = await move(own.id, {
+    ...atFour,
+    scheduledFor: today("19:30"),
+  });
+  expect(overlapping.reserved).toBe(true);
+  expect(
+    await customer.reschedule(overlapping.id, atFour.scheduledFor),
+  ).toMatchObject({ status: "requested", reserved: false });
 });

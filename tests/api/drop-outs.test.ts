@@ -61,10 +61,12 @@ describe("a provider who drops out", () => {
     });
     await provider.cancel(id);
     await provider.cancel(id);
-    expect((await ownBookings()).map(({ status }) => status).sort()).toEqual([
-      "cancelled",
-      "requested",
-    ]);
+    expect(
+      await server.query(
+        "select status from bookings where customer_id = $1 order by id",
+        [customer.id],
+      ),
+    ).toEqual([{ status: "cancelled" }, { status: "requested" }]);
   });
 
   test("takes the chat and the position along", async () => {
@@ -86,7 +88,9 @@ describe("a provider who drops out", () => {
       (await second.call("GET /bookings/:id/messages", { params })).items,
     ).toEqual([]);
     expect(
-      (await ownBookings()).map(({ lastPosition }) => lastPosition),
+      [await customer.read(id), ...(await ownBookings())].map(
+        ({ lastPosition }) => lastPosition,
+      ),
     ).toEqual([undefined, undefined]);
     expect(await outcomeOf(first.read(params.id))).toBe("not_found");
   });
@@ -110,7 +114,7 @@ describe("a provider who drops out", () => {
     expect(await holdState(original)).toBe("captured");
   });
 
-  test("by losing approval hands back cards and jobs not yet reached, and keeps the job in hand", async () => {
+  test("by losing approval hands back offers and jobs not yet reached, and keeps the job in hand", async () => {
     const [first, second] = await addProviders(1, 2);
     const [inHand, later] = [
       await customer.book(),
@@ -118,9 +122,10 @@ describe("a provider who drops out", () => {
     ];
     await first.accept(later.id);
     await first.takeTo(inHand.id, "arrived");
-    const card = await customer.book({ scheduledFor: today("20:00") });
+    const offered = await customer.book({ scheduledFor: today("20:00") });
+    await server.settle();
     await first.setApproval(false);
-    expect(await outcomeOf(first.accept(card.id))).toBe("offer_gone");
+    expect(await outcomeOf(first.accept(offered.id))).toBe("offer_gone");
 
     await first.setApproval(true);
     const replacement = await replacementOf(later.id);

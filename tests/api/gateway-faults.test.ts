@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { absentGateway } from "@/server/payments/gateway";
-import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
+import { DAY, HOUR, MINUTE, SECOND, toIso } from "@/shared/durations";
 import { refusalOf } from "../support/people";
 import {
   bank,
@@ -15,15 +15,18 @@ import {
   releaseIntentsInNextAuthorization,
   shareBank,
 } from "../support/scripted-cards";
-import { firm, server } from "../support/shared-server";
+import { firm, historyOf, server, travelWith } from "../support/shared-server";
 import { openTrade } from "../support/trade";
 
 shareBank();
 
 const unpaidIds = async () =>
   (await firm.operator.call("GET /operator/unpaid")).items.map(({ id }) => id);
-const markPaid = (id) =>
-  firm.operator.call("POST /operator/unpaid/:id/settle", { params: { id } });
+const markPaid = (id, paidBy?) =>
+  firm.operator.call("POST /operator/unpaid/:id/settle", {
+    params: { id },
+    body: { paidBy },
+  });
 
 async function expectNotCollectable(id) {
   expect(await customer.read(id)).toMatchObject({
@@ -87,7 +90,13 @@ describe("a failing gateway", () => {
       await unpaidIds(),
       (await customer.read(id)).paymentStatus,
     ]).toEqual([[], "paid"]);
-    expect(await refusalOf(markPaid(id))).toMatchObject({ status: 409 });
+    await markPaid(id);
+    expect(await refusalOf(markPaid(id, "cash"))).toMatchObject({
+      status: 409,
+    });
+    expect(
+      (await historyOf(id)).flatMap(({ paymentStatus }) => paymentStatus ?? []),
+    ).toEqual(["authorized", "unpaid", "paid"]);
   });
 
   test("that refuses the capture and then goes down has the hold released once it is back", async () => {
@@ -152,6 +161,36 @@ describe("a failing gateway", () => {
     await server.settle();
     expect(await customer.read(id)).toMatchObject({ paymentStatus: "paid" });
     expect(bank.holds()).toEqual(["5000 held captured", "5000 held released"]);
+  });
+
+  test("that is switched off declines no renewal, and refuses no capture", async () => {
+    const { id, offersOpenAt, scheduledFor } = await bookAhead(20 * DAY);
+    const switchOn = () => void (server.runtime.gateway = bank.gateway);
+    onTestFinished(switchOn);
+    server.runtime.gateway = absentGateway;
+    await travelWith(offersOpenAt, provider);
+    await provider.accept(id);
+    await server.travelTo(scheduledFor);
+    await provider.takeTo(id, "completed");
+    await expectNotCollectable(id);
+
+    switchOn();
+    await server.advance(MINUTE);
+    expect(bank.holds()).toEqual(["5000 held captured"]);
+  });
+
+  test("is asked again as soon as ever after the clock is set back", async () => {
+    await customer.cancel((await book(BY_CARD)).id);
+    Object.assign(bank.faults, { authorize: "reply lost", release: "down" });
+    await refusalOf(book(BY_CARD));
+    await server.settle();
+    delete bank.faults.release;
+
+    await server.advance(-DAY);
+    await server.advance(30 * SECOND);
+    expect(bank.holds()).toEqual(["5000 held released", "5000 held"]);
+    await server.advance(90 * SECOND);
+    expect(bank.holds()).toEqual(Array(2).fill("5000 held released"));
   });
 
   test("does not stop a cancellation, and is asked to release until it does", async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { DAY, HOUR, MINUTE, SECOND } from "@/shared/durations";
-import { outcomeOf, refusalOf } from "../support/people";
+import { kmNorth, outcomeOf, refusalOf } from "../support/people";
 import {
   addProviders,
   cardsOf,
@@ -62,12 +62,12 @@ test("statuses never skip or go back, and repeating the last changes nothing", a
     expect([await customer.read(id), await historyOf(id)]).toEqual(before);
     if (status !== "completed") await provider.progress(id, CHAIN[index + 1]);
   }
-  expect((await socket.heardSoFar()).map(({ status }) => status)).toEqual(
+  expect((await socket.newsSoFar()).map(({ status }) => status)).toEqual(
     CHAIN.slice(2),
   );
 });
 
-test("a card cannot be worked on before it is accepted", async () => {
+test("an offer cannot be worked on before it is accepted", async () => {
   const { id, provider } = await jobAt("requested");
   for (const status of ["accepted", "en_route"])
     expect(await outcomeOf(provider.progress(id, status))).toBe("not_found");
@@ -180,18 +180,19 @@ describe("cancelling", () => {
 });
 
 test.each([
-  ["accepted", null, "12:00", "12:15"],
-  ["en_route", null, "12:00", "13:15"],
-  ["accepted", "14:00", "12:00", "14:00"],
-  ["en_route", "14:00", "12:00", "15:00"],
-  ["accepted", "14:00", "13:55", "14:10"],
-  ["en_route", "14:00", "13:55", "15:10"],
+  ["accepted", null, "12:00", 1, "12:15"],
+  ["en_route", null, "12:00", 1, "12:17"],
+  ["en_route", null, "12:00", 45, "13:45"],
+  ["accepted", "14:00", "12:00", 1, "14:00"],
+  ["en_route", "14:00", "12:00", 1, "14:15"],
+  ["accepted", "14:00", "13:55", 1, "14:10"],
+  ["en_route", "14:00", "13:55", 10, "14:30"],
 ])(
-  "still %s, for %s and accepted at %s, a job is late from %s for all three roles",
-  async (status, time, acceptedAt, lateAt) => {
+  "still %s, for %s, accepted at %s from %i km, a job is late from %s for all three roles",
+  async (status, time, acceptedAt, km, lateAt) => {
     const { id } = await customer.book({ scheduledFor: time && today(time) });
     await server.travelTo(today(acceptedAt));
-    const provider = await firm.addProvider();
+    const provider = await firm.addProvider({ at: kmNorth(km), radiusKm: 50 });
     await server.settle();
     await provider.takeTo(id, status);
     const sockets = [
@@ -212,7 +213,7 @@ test.each([
     await server.advance(3 * DAY);
     expect(await views()).toMatchObject(Array(3).fill({ late: true, status }));
     for (const socket of sockets)
-      expect(await socket.heardSoFar()).toEqual([
+      expect(await socket.newsSoFar()).toEqual([
         { type: "booking.status", bookingId: id, status, late: true },
       ]);
   },
@@ -220,10 +221,46 @@ test.each([
 
 test("moving on ends lateness", async () => {
   const { id, provider } = await jobAt("accepted");
-  await server.advance(20 * MINUTE);
+  await server.advance(16 * MINUTE);
   expect((await provider.progress(id, "en_route")).late).toBe(false);
   await server.advance(5 * HOUR);
   expect((await provider.progress(id, "arrived")).late).toBe(false);
+});
+
+test("Running late gives the customer and the operator a new time, once", async () => {
+  const { id, provider } = await jobAt("en_route", {
+    scheduledFor: today("14:00"),
+  });
+  const runLate = (time) =>
+    provider.call("POST /bookings/:id/running-late", {
+      params: { id },
+      body: { expectedAt: today(time) },
+    });
+  expect(await refusalOf(runLate("13:50"))).toMatchObject({
+    field: "expectedAt",
+  });
+  await runLate("14:40");
+  await runLate("14:40");
+
+  const expectedAt = today("14:40");
+  for (const { call } of [customer, firm.operator])
+    expect(await call("GET /bookings/:id", { params: { id } })).toMatchObject({
+      expectedAt,
+      dueAtDoor: today("14:00"),
+    });
+  expect(
+    (await historyOf(id, customer)).filter(
+      ({ kind }) => kind === "running_late",
+    ),
+  ).toMatchObject([{ expectedAt }]);
+  await server.travelTo(today("14:20"));
+  expect((await customer.read(id)).late).toBe(true);
+  expect((await customer.call("GET /me/notices")).items).toMatchObject([
+    { kind: "running_late", booking: { expectedAt } },
+  ]);
+
+  expect((await provider.progress(id, "arrived")).expectedAt).toBeUndefined();
+  expect(await outcomeOf(runLate("15:00"))).toBe("invalid_transition");
 });
 
 test("the socket tells each side what concerns them, in order", async () => {
@@ -238,7 +275,7 @@ test("the socket tells each side what concerns them, in order", async () => {
   await providers[2].takeTo(id, "en_route");
   await customer.cancel(id);
 
-  const heard = await Promise.all(sockets.map((socket) => socket.heardSoFar()));
+  const heard = await Promise.all(sockets.map((socket) => socket.newsSoFar()));
   expect(heard.flat().every(({ bookingId }) => bookingId === id)).toBe(true);
   expect(
     heard.map((events) =>

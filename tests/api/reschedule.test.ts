@@ -79,7 +79,21 @@ describe("rescheduling", () => {
     expect(await provider.offers()).toMatchObject([{ bookingId: moved.id }]);
   });
 
-  test("to a later day closes the open card, and offers nothing until a day before", async () => {
+  test.each([null, today("14:00")])(
+    "from %s to the same time keeps a provider who is on time",
+    async (scheduledFor) => {
+      const [provider] = await addProviders(1);
+      const { id } = await customer.book({ scheduledFor });
+      await provider.accept(id);
+      expect(await customer.reschedule(id, scheduledFor)).toMatchObject({
+        id,
+        status: "accepted",
+        providerId: provider.id,
+      });
+    },
+  );
+
+  test("to a later day closes the open offer, and offers nothing until a day before", async () => {
     const [provider] = await addProviders(1);
     const { id } = await customer.book();
     const moved = await customer.reschedule(id, toIso(TEST_START + 3 * DAY));
@@ -124,12 +138,14 @@ describe("rescheduling", () => {
     expect(await outcomeOf(customer.reschedule(id, today("16:00")))).toBe(
       "invalid_transition",
     );
-    expect(await ownBookings()).toHaveLength(2);
+    expect(await ownBookings()).toMatchObject([{ id: copies[0].id }]);
   });
 
   test("works for a customer who has 20 open bookings", async () => {
     const bookings = await Promise.all(
-      Array.from({ length: 20 }, () => customer.book()),
+      Array.from({ length: 20 }, () =>
+        customer.book({ scheduledFor: today("18:00") }),
+      ),
     );
     expect(
       await outcomeOf(customer.reschedule(bookings[0].id, today("15:00"))),
@@ -150,7 +166,7 @@ describe("rescheduling", () => {
 
   test.each([
     ["accepted", "12:15"],
-    ["en_route", "13:15"],
+    ["en_route", "12:17"],
   ])(
     "a late booking that is %s excludes its provider",
     async (status, lateAt) => {
@@ -159,6 +175,7 @@ describe("rescheduling", () => {
       await late.takeTo(id, status);
       await travelWith(today(lateAt), late, other);
       const moved = await customer.reschedule(id, null);
+      expect((await late.read(id)).replacementCause).toBe("late");
       await other.decline(moved.id);
       expect(await askedFor(moved.id)).toEqual([other.id]);
     },

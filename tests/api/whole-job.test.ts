@@ -23,6 +23,7 @@ test("a Now booking goes from Confirm to a rated job", async () => {
   ];
 
   const { id } = await customer.book({ note: "Leaking tap" });
+  await server.settle();
   expect(await providerSocket.next("offer.made")).toMatchObject({
     bookingId: id,
     distanceKm: 2,

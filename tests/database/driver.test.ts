@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { inTransaction, pipelined } from "@/server/db/database";
+import { allInOrder, inTransaction } from "@/server/db/database";
 import { inLongTransaction } from "@/server/db/long-transaction";
 import { isDatabaseUnreachable } from "@/server/db/unreachable";
 import { createTestDatabase } from "../support/test-database";
@@ -94,7 +94,7 @@ test("several statements give a result each, and fail together", async () => {
 test("pipelined queries run in order, and fail with the first error, leaving nothing", async () => {
   const send = (...texts) =>
     inTransaction(pool, (db) =>
-      pipelined(db, () => texts.map((text) => db.$client.query(text, [40]))),
+      allInOrder(texts.map((text) => db.$client.query(text, [40]))),
     );
   const [insert, select] = [
     "insert into notes values ($1)",

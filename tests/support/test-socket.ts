@@ -35,16 +35,25 @@ export async function openTestSocket(
     }
   }
 
+  /** Everything heard, once the server has dealt with all that was sent. For showing that an event did not come. */
+  async function heardSoFar() {
+    send({ type: "heartbeat" });
+    await next("heartbeat");
+    return heard.filter(({ type }) => type !== "heartbeat");
+  }
+
   return {
     socket,
     closed,
     send,
     next,
-    /** Everything heard, once the server has dealt with all that was sent. For showing that an event did not come. */
-    async heardSoFar() {
-      send({ type: "heartbeat" });
-      await next("heartbeat");
-      return heard.filter(({ type }) => type !== "heartbeat");
-    },
+    heardSoFar,
+    /** The same without `changed`, which carries no data. */
+    newsSoFar: async () =>
+      (await heardSoFar()).filter(({ type }) => type !== "changed"),
+    changedSoFar: async () =>
+      (await heardSoFar()).flatMap((event) =>
+        event.type === "changed" ? event.resources : [],
+      ),
   };
 }
