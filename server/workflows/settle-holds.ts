@@ -2,7 +2,7 @@ import type { HoldRow } from "@/drizzle/schema";
 import { setPaymentStatus } from "../bookings/payment-status";
 import { lockBooking } from "../bookings/rows";
 import { announceStatus } from "../bookings/status";
-import { Failure, found } from "../failure";
+import { found } from "../failure";
 import { askGateway } from "../payments/gateway";
 import { leaseDueHolds, moveHolds, releaseHolds } from "../payments/holds";
 import type { Runtime } from "./runtime";
@@ -65,17 +65,4 @@ export async function settleDueHolds(runtime: Runtime): Promise<boolean> {
   );
   await Promise.all(due.map((hold) => settleHold(runtime, hold)));
   return due.length > 0;
-}
-
-// PENDING: goes when the handler calls settle-unpaid.ts.
-export function settleUnpaidJob(
-  { transact }: Runtime,
-  bookingId: string,
-): Promise<void> {
-  return transact(async (tx) => {
-    const booking = found(await lockBooking(tx, bookingId));
-    if (booking.paymentStatus !== "unpaid")
-      throw new Failure("invalid_transition", "This job is not unpaid.");
-    await setPaymentStatus(tx, booking, { paidBy: "other" });
-  });
 }

@@ -1,8 +1,8 @@
 import { expect, test, vi } from "vitest";
-import { MINUTE } from "@/shared/durations";
+import { DAY, MINUTE, toIso } from "@/shared/durations";
 import { kmNorth, outcomeOf, setUpTrade } from "../support/people";
 import { addCoupon } from "../support/trade";
-import { cardIds, offered, race, ROUNDS } from "./race";
+import { offeredIds, offered, race, ROUNDS } from "./race";
 import { startTwoServers, times } from "./two-servers";
 
 vi.setConfig({ testTimeout: ROUNDS * MINUTE });
@@ -53,11 +53,18 @@ test("Confirms", async () => {
   await query("update users set reward_balance_minor = 7000 where id = $1", [
     customer.id,
   ]);
-  const outcomes = await times(30, () => outcomeOf(customer.book()));
-  expect(outcomes.sort(), "the limit of open bookings").toEqual([
-    ...Array(20).fill("ok"),
-    ...Array(10).fill("too_many_bookings"),
-  ]);
+  for (const [scheduledFor, room] of [
+    [null, 3],
+    [toIso(now() + DAY), 17],
+  ]) {
+    const outcomes = await times(room + 10, () =>
+      outcomeOf(customer.book({ scheduledFor })),
+    );
+    expect(outcomes.sort(), "the limits of open bookings").toEqual([
+      ...Array(room).fill("ok"),
+      ...Array(10).fill("too_many_bookings"),
+    ]);
+  }
   expect(
     await query("select sum(credit_used_minor)::int as spent from bookings"),
   ).toEqual([{ spent: 7000 }]);
@@ -68,18 +75,18 @@ test("Confirms", async () => {
 test("bookings and providers arriving together", async () => {
   const { firm, balancer, query, expectNoErrorsLogged } =
     await startTwoServers();
-  const customers = await times(10, () => firm.addCustomer());
+  const customers = await times(20, () => firm.addCustomer());
   const providers = await times(4, (index) =>
     firm.addProvider({ at: kmNorth(index + 1) }),
   );
 
-  const bookings = await times(40, (index) => customers[index % 10].book());
+  const bookings = await times(40, (index) => customers[index % 20].book());
   await expect
-    .poll(async () => (await Promise.all(providers.map(cardIds))).flat())
+    .poll(async () => (await Promise.all(providers.map(offeredIds))).flat())
     .toHaveLength(4);
   const done = [];
   const work = async (provider) => {
-    for (const id of await cardIds(provider))
+    for (const id of await offeredIds(provider))
       done.push((await provider.takeTo(id, "completed")).id);
   };
   while (done.length < bookings.length) {
@@ -113,7 +120,7 @@ test("bookings and providers arriving together", async () => {
       await race(round, provider.goOffline, book),
       "going offline against a booking",
     ).toEqual(["ok", "ok"]);
-    expect(await cardIds(provider)).toEqual([]);
+    expect(await offeredIds(provider)).toEqual([]);
     await customer.cancel(booking.id);
   }
 

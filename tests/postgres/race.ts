@@ -14,10 +14,10 @@ export const race = (round: number, ...requests: (() => Promise<unknown>)[]) =>
     }),
   );
 
-export const cardIds = async (provider) =>
+export const offeredIds = async (provider) =>
   (await provider.offers()).map(({ bookingId }) => bookingId).sort();
 
 export async function offered(provider, booking) {
-  await expect.poll(() => cardIds(provider)).toContain(booking.id);
+  await expect.poll(() => offeredIds(provider)).toContain(booking.id);
   return booking;
 }

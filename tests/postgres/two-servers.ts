@@ -59,13 +59,15 @@ export async function startTwoServers() {
           )
         ).map(Object.values),
       ),
-    /** A worker's failure reaches no client, so the logs must show that there was none. */
+    /** A worker's failure, or a deadlock that is retried, reaches no client, so the logs must show that there was none. */
     expectNoErrorsLogged() {
       const logs = [first, second].flatMap(({ output }) =>
         `${output.stdout}\n${output.stderr}`.split("\n"),
       );
       expect(
-        logs.filter((line) => /"level":(50|60|"error"|"fatal")/.test(line)),
+        logs.filter((line) =>
+          /"level":(50|60|"error"|"fatal")|40P01/.test(line),
+        ),
       ).toEqual([]);
     },
   };
