@@ -69,6 +69,7 @@ export function sendChatMessage(
     if (!isChatOpen(details, tx.now()) || !providerId)
       throw new Failure("invalid_transition", "This chat is closed.");
     const message = await insertMessage(tx, draft);
+    tx.announceChange("operators", "messages");
     for (const userId of [customerId, providerId]) {
       tx.announce(userId, { type: "chat.message", ...message });
       if (userId === sender.id) continue;

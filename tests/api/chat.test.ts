@@ -56,7 +56,9 @@ test("a message is stored, and reaches every device of both people and nobody el
   });
   for (const device of [asking, tablet])
     expect(await device.heardSoFar()).toEqual([{ type, ...message }]);
-  expect(await operator.heardSoFar()).toEqual([]);
+  expect(await operator.heardSoFar()).toEqual([
+    { type: "changed", resources: ["messages"] },
+  ]);
   expect(await threadOf(provider, id)).toEqual([message]);
 });
 
