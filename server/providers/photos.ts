@@ -6,7 +6,7 @@ import { LIMITS } from "@/shared/limits";
 import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
 import { Failure, found, invalidField } from "../failure";
-import { lockProvider } from "./profiles";
+import { updateProfile } from "./profiles";
 
 const SIDE_PIXELS = 512;
 /** An 8-bit JPEG or PNG is shrunk as it is read, unless it is progressive. Anything else takes far more memory. */
@@ -97,7 +97,7 @@ export async function replacePhoto(
   jpeg: Buffer,
 ): Promise<ProviderRow> {
   const id = randomUUID();
-  const profile = await lockProvider(tx, providerId, { photoId: id });
+  const profile = await updateProfile(tx, providerId, { photoId: id });
   await tx.db
     .insert(providerPhotos)
     .values({ id, providerId, jpeg })

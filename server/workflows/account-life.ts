@@ -23,10 +23,8 @@ import { eraseProvider } from "../providers/profiles";
 import { lockInstallation } from "../settings/settings";
 import { cancelBookingsOfBlocked, expireOverdueOf } from "./leave-bookings";
 import { giveUpNumber } from "./once-a-number";
-import { goOffline } from "./provider-state";
+import { goOffline, retireProvider } from "./provider-state";
 import type { Runtime } from "./runtime";
-
-const retireProvider = (tx: Tx, id: string, _by: Actor) => goOffline(tx, id); // PENDING
 
 type LockedAccount = UserRow & { phone: string };
 
