@@ -35,6 +35,11 @@ for (const [name, create] of Object.entries(DATABASES)) {
 console.table(tallies);
 
 const faults = Object.values(tallies).map(
-  (tally) => tally.lost + tally.doubled + tally.stranded + tally["wrong holds"],
+  (tally) =>
+    tally.lost +
+    tally.doubled +
+    tally.stranded +
+    tally["wrong holds"] +
+    tally["leaked reservations"],
 );
 process.exit(faults.some(Boolean) ? 1 : 0);

@@ -60,10 +60,10 @@ export async function countStranded({ operator }: Cast): Promise<number> {
   return open;
 }
 
-/** Lets the retries of dead requests fall due, then holds the gateway's books against the bookings. */
+/** Lets the retries of dead requests fall due, then holds the gateway's books and the reservations against the bookings. */
 export async function readFinalBooks(
   target: DatabaseTarget,
-): Promise<{ confirmed: number; wrongHolds: number }> {
+): Promise<{ confirmed: number; wrongHolds: number; leaked: number }> {
   const connection = await openDatabase(target);
   try {
     const clock = createSkippableClock(Date.now() + 5 * MINUTE);
@@ -78,6 +78,7 @@ export async function readFinalBooks(
     const { rows } = await connection.pool.query(`
       select
         (select count(*)::int from bookings where replaces_id is null) as confirmed,
+        (select count(*)::int from reservations join bookings on id = booking_id where status <> 'requested') as leaked,
         (select count(*)::int from local_gateway_holds hold
           full join (select * from bookings where status = 'completed' and payment_method = 'card') job on job.hold_id = hold.key
           where case when job.id is null then hold.state <> 'released'

@@ -17,7 +17,7 @@ export type Cast = {
   customers: CallApi[];
   /** A reliable one never declines or drops out, so every booking can be done in the end. */
   providers: { call: CallApi; reliable: boolean }[];
-  /** Apart, so that no card is withdrawn and no booking has to sit out a pause. */
+  /** Apart, so that no offer is withdrawn and no booking has to sit out a pause. */
   services: { now: string; scheduled: string };
 };
 
@@ -29,6 +29,7 @@ export async function registerCast(serverUrl: () => string): Promise<Cast> {
         role,
         name: `Sample ${role}`,
         phone: `+4477000000${String(++serial).padStart(2, "0")}`,
+        phoneConfirmed: true,
         password: "sample password",
         setupCode: role === "operator" ? SETUP_CODE : undefined,
       },

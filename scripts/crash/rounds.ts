@@ -26,7 +26,8 @@ export type Tally = Record<
   | "lost"
   | "doubled"
   | "stranded"
-  | "wrong holds",
+  | "wrong holds"
+  | "leaked reservations",
   number
 >;
 
@@ -72,6 +73,7 @@ export async function playRounds(
     doubled: 0,
     stranded: 0,
     "wrong holds": 0,
+    "leaked reservations": 0,
   };
 
   let server = await start();
@@ -115,8 +117,8 @@ export async function playRounds(
   }
   await server.kill();
 
-  const { confirmed, wrongHolds } = await readFinalBooks(database);
+  const { confirmed, wrongHolds, leaked } = await readFinalBooks(database);
   tally.doubled += Math.max(0, confirmed - tally.bookings);
   tally.lost += Math.max(0, tally.bookings - confirmed);
-  return { ...tally, "wrong holds": wrongHolds };
+  return { ...tally, "wrong holds": wrongHolds, "leaked reservations": leaked };
 }

@@ -74,7 +74,7 @@ export async function actAsCustomer(
     );
 }
 
-/** Finishes the job in hand, or answers a card. */
+/** Finishes the job in hand, or answers an offer. */
 export async function actAsProvider(
   { call, reliable }: Cast["providers"][number],
   journal: Journal,
@@ -82,9 +82,9 @@ export async function actAsProvider(
   let [job] = (await call("GET /bookings", { query: { scope: "upcoming" } }))
     .items;
   if (!job) {
-    const [card] = (await call("GET /provider/offers")).items;
-    if (!card) return sleep(IDLE_PAUSE);
-    const params = { id: card.bookingId };
+    const [offer] = (await call("GET /provider/offers")).items;
+    if (!offer) return sleep(IDLE_PAUSE);
+    const params = { id: offer.bookingId };
     if (!reliable && oneIn(6))
       return call("POST /bookings/:id/decline", { params });
     job = note(journal, await call("POST /bookings/:id/accept", { params }));
