@@ -52,6 +52,7 @@ export function CustomerFact({ job }: Props): ReactElement | null {
         <ContactButtons
           bookingId={job.id}
           phone={phoneAtDoor(job)}
+          chat={!job.byPhone}
           unread={job.unreadMessages}
         />
       )}

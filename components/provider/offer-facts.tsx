@@ -58,11 +58,7 @@ export function OfferWhen({ offer, tone, trailing }: WhenProps): ReactElement {
   );
 }
 
-export function OfferWhat({
-  offer,
-}: {
-  offer: Offer & { strands?: string[] }; /* PENDING */
-}): ReactElement {
+export function OfferWhat({ offer }: { offer: Offer }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);

@@ -1,4 +1,3 @@
-import { api } from "@/lib/api";
 import { askPermission } from "@/lib/device/permissions";
 import { showToast } from "@/lib/device/toast";
 import { changeDuty, dutyOfJobs } from "@/lib/duty/duty-store";
@@ -8,7 +7,7 @@ import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
 import type { Booking } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
 import type { ProgressStep } from "@/shared/statuses";
-import { bookingsQuery, rememberBooking } from "./bookings";
+import { bookingsQuery, fetchBooking, rememberBooking } from "./bookings";
 
 // A job is a booking as its provider sees it, so it is read through ./bookings.
 
@@ -20,15 +19,12 @@ type Step = {
 };
 type NewArrival = { id: string; at: number };
 
-export const fetchJob = (id: string): Promise<Booking> =>
-  api("GET /bookings/:id", { params: { id } });
-
 const markStep = defineWrite({
   send: ({ id, ...body }: Step, client) =>
     client("POST /bookings/:id/progress", { params: { id }, body }),
   changes: ["bookings", "takings"],
   landed: async ({ id, status }) => {
-    const job = await fetchJob(id);
+    const job = await fetchBooking(id);
     return job.status === status && job;
   },
   onDone: async (job) => {

@@ -15,8 +15,7 @@ import { t } from "@/lib/i18n";
 import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
 import { markFailureShown } from "@/lib/writes/unshown-failures";
 import type { Booking, Offer } from "@/shared/contract";
-import { rememberBooking } from "./bookings";
-import { fetchJob } from "./jobs";
+import { fetchBooking, rememberBooking } from "./bookings";
 
 /** Screens read the offer store, which this fills, as the socket and presence replies do. */
 export async function fetchOffers(signal?: AbortSignal): Promise<Offer[]> {
@@ -49,7 +48,7 @@ const takeJobBy = (
     },
     changes: ["bookings", "offers", "reservations"],
     // A provider can read a booking only once it is theirs.
-    landed: ({ bookingId }) => fetchJob(bookingId),
+    landed: ({ bookingId }) => fetchBooking(bookingId),
     onDone: (job) => {
       rememberBooking(job);
       noteOfferEnded(job.id, "accepted");

@@ -3,7 +3,7 @@ import { checkNotices } from "@/lib/data/notices";
 import { api } from "@/lib/api";
 import { failureCode } from "@/lib/api/failure";
 import { serverNow } from "@/lib/clock/server-clock";
-import { fetchJob } from "@/lib/data/jobs";
+import { fetchBooking } from "@/lib/data/bookings";
 import type { Fix } from "@/lib/device/types";
 import { refreshResources } from "@/lib/query/client";
 import { liveSocket } from "@/lib/socket";
@@ -17,7 +17,7 @@ export const ageOf = ({ takenAt }: Fix): number =>
 
 /** With the socket suspended, a refused ping is the first sign that the customer has cancelled. */
 async function catchUpOn(id: string): Promise<void> {
-  const job = await fetchJob(id);
+  const job = await fetchBooking(id);
   if (currentDuty().tripId === id) changeDuty(dutyOfJobs([job]));
   void refreshResources(["bookings"]);
   await checkNotices();
