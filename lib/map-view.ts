@@ -7,7 +7,7 @@ export type MapView = {
   width: number;
   height: number;
 };
-export type Spot = { x: number; y: number };
+export type ScreenPoint = { x: number; y: number };
 
 const KM_PER_DEGREE = toRadians(1) * EARTH_RADIUS_KM;
 const wrapLng = (lng: number): number => ((lng + 540) % 360) - 180;
@@ -28,7 +28,7 @@ export function shiftPoint(from: Point, east: number, north: number): Point {
   };
 }
 
-export function spotOf(view: MapView, point: Point): Spot {
+export function onScreen(view: MapView, point: Point): ScreenPoint {
   const { east, north } = kmBetween(view.centre, point);
   return {
     x: view.width / 2 + east / view.kmPerPoint,
@@ -36,7 +36,7 @@ export function spotOf(view: MapView, point: Point): Spot {
   };
 }
 
-export function pointAt(view: MapView, { x, y }: Spot): Point {
+export function pointAt(view: MapView, { x, y }: ScreenPoint): Point {
   return shiftPoint(
     view.centre,
     (x - view.width / 2) * view.kmPerPoint,
@@ -45,8 +45,8 @@ export function pointAt(view: MapView, { x, y }: Spot): Point {
 }
 
 export const isInside = (
-  view: MapView,
-  { x, y }: Spot,
+  view: Pick<MapView, "width" | "height">,
+  { x, y }: ScreenPoint,
   margin: number,
 ): boolean =>
   x >= margin &&
@@ -83,8 +83,8 @@ export function roundKmWithin(view: MapView, points: number): number {
   return ([5, 2].find((step) => step * power <= km) ?? 1) * power;
 }
 
-type Box = Spot & { width: number; height: number };
-type TownLabel = Spot & { name: string };
+type Box = ScreenPoint & { width: number; height: number };
+type TownLabel = ScreenPoint & { name: string };
 
 const overlaps = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
@@ -98,7 +98,7 @@ export function placeTownLabels(
 ): TownLabel[] {
   const boxes = [...taken];
   return towns.flatMap((town) => {
-    const { x, y } = spotOf(view, town);
+    const { x, y } = onScreen(view, town);
     const box = {
       x,
       y: y + 9,

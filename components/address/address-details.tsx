@@ -1,5 +1,7 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/layout";
@@ -11,6 +13,8 @@ import { useT } from "@/hooks/use-language";
 import { useSessionUser } from "@/lib/data/account";
 import { handOver, openDialler, openInMaps } from "@/lib/device/links";
 import type { Booking } from "@/shared/contract";
+import { isBeforeArrival } from "@/shared/statuses";
+import { CorrectionSheet } from "./correction-sheet";
 
 const TILE = 40;
 
@@ -24,10 +28,13 @@ export function AddressDetails({
   const formats = useFormats();
   const formatPhone = useFormatPhone();
   const role = useSessionUser()?.role;
+  const [correcting, setCorrecting] = useState(false);
   const { address } = booking;
   if (!address) return null;
   const { personOnSite: person } = address;
   const isStaff = role !== "customer";
+  const toBeFound = isBeforeArrival(booking.status);
+  const mayCorrect = toBeFound && role !== "provider";
 
   return (
     <>
@@ -37,23 +44,46 @@ export function AddressDetails({
         }
         title={formats.userText(address.label)}
         trailing={
-          isStaff && (
-            <IconButton
-              icon="directions"
-              tone="brand"
-              label={t("address.openInMaps")}
-              onPress={() => handOver(openInMaps(address))}
-            />
-          )
+          <Row gap={0}>
+            {mayCorrect && (
+              <IconButton
+                icon="pencil-outline"
+                tone="brand"
+                label={t("address.correct.title")}
+                onPress={() => setCorrecting(true)}
+              />
+            )}
+            {isStaff && (
+              <IconButton
+                icon="directions"
+                tone="brand"
+                label={t("address.openInMaps")}
+                onPress={() => handOver(openInMaps(address))}
+              />
+            )}
+          </Row>
         }
       />
       {address.approximate && (
-        <Row>
+        <Row wrap spread>
           <Badge
             tone="caution"
             icon="map-marker-question-outline"
             label={t("address.approximate")}
           />
+          {mayCorrect && (
+            <Button
+              compact
+              variant="plain"
+              label={t("address.pin.place")}
+              onPress={() => setCorrecting(true)}
+            />
+          )}
+          {toBeFound && !mayCorrect && (
+            <AppText variant="caption" muted>
+              {t("address.goByAddress")}
+            </AppText>
+          )}
         </Row>
       )}
       {address.directions ? (
@@ -84,6 +114,13 @@ export function AddressDetails({
               />
             ) : null
           }
+        />
+      )}
+      {correcting && (
+        <CorrectionSheet
+          booking={booking}
+          address={address}
+          onClose={() => setCorrecting(false)}
         />
       )}
     </>

@@ -25,7 +25,7 @@ export function PinField({ form }: { form: PlaceForm }): ReactElement | null {
       <PlaceMap
         pin={{ ...form.pin, approximate: form.approximate }}
         height={hasStreets ? 220 : 150}
-        onMovePin={(pin) => form.movePin(pin, hasStreets)}
+        onMovePin={form.movePin}
       />
       {!form.approximate && (
         <AppText variant="caption" muted>

@@ -7,7 +7,7 @@ import { useNearbyTowns } from "@/lib/data/places";
 import {
   placeTownLabels,
   roundKmWithin,
-  spotOf,
+  onScreen,
   type MapView,
 } from "@/lib/map-view";
 import { MARKER_SIZE, type MapProps } from "./markers";
@@ -25,14 +25,14 @@ export function PlainGround({
   const { colors, tones, scheme } = useAppTheme();
   const towns = useNearbyTowns(pin);
   const { width, height } = view;
-  const pinSpot = spotOf(view, pin);
-  const providerSpot = provider && spotOf(view, provider);
+  const pinAt = onScreen(view, pin);
+  const providerAt = provider && onScreen(view, provider);
   const scaleKm = roundKmWithin(view, 90);
   const step = scaleKm / view.kmPerPoint;
   const marker = { width: MARKER_SIZE - 12, height: MARKER_SIZE };
   const labels = placeTownLabels(view, towns, [
-    { ...marker, x: pinSpot.x, y: pinSpot.y - MARKER_SIZE / 2 },
-    ...(providerSpot ? [{ ...marker, ...providerSpot }] : []),
+    { ...marker, x: pinAt.x, y: pinAt.y - MARKER_SIZE / 2 },
+    ...(providerAt ? [{ ...marker, ...providerAt }] : []),
     // The corners hold the scale, the credit and the buttons.
     { x: 24, y: 24, width: 48, height: 48 },
     { x: 55, y: height - 20, width: 110, height: 40 },
@@ -54,27 +54,28 @@ export function PlainGround({
     <Svg width={width} height={height} style={styles.ground}>
       <G fill={colors.highlight} opacity={scheme === "dark" ? 0.06 : 0.14}>
         {towns.map((town, index) => {
-          const { x, y } = spotOf(view, town);
+          const { x, y } = onScreen(view, town);
           const r = Math.max(12, TOWN_RADIUS_KM / view.kmPerPoint);
           return <Circle key={index} cx={x} cy={y} r={r} />;
         })}
       </G>
       <Path d={grid} stroke={colors.brand} strokeOpacity={0.13} />
       <Circle
-        cx={pinSpot.x}
-        cy={pinSpot.y}
-        r={26}
+        cx={pinAt.x}
+        cy={pinAt.y}
+        r={pin.approximate ? 52 : 26}
+        strokeDasharray={pin.approximate ? "4 4" : undefined}
         fill={colors.brand}
         fillOpacity={0.12}
         stroke={colors.brand}
         strokeOpacity={0.35}
       />
-      {providerSpot && (
+      {providerAt && (
         <Line
-          x1={providerSpot.x}
-          y1={providerSpot.y}
-          x2={pinSpot.x}
-          y2={pinSpot.y}
+          x1={providerAt.x}
+          y1={providerAt.y}
+          x2={pinAt.x}
+          y2={pinAt.y}
           stroke={tones.info.ink}
           strokeWidth={3}
           strokeDasharray="0.1 7"

@@ -1,28 +1,17 @@
 import { useState, type ReactElement } from "react";
-import {
-  Platform,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { useT } from "@/hooks/use-language";
 import {
   isInside,
+  onScreen,
   pointAt,
-  spotOf,
   viewOfBoth,
   type MapView,
-  type Spot,
+  type ScreenPoint,
 } from "@/lib/map-view";
-import { MapButton } from "./map-button";
-import {
-  MARKER_SIZE,
-  PIN_TIP,
-  PinMarker,
-  ProviderMarker,
-  type MapProps,
-} from "./markers";
+import { ZoomButtons } from "./map-button";
+import { MarkerLayer, touchOnPage } from "./marker-layer";
+import { MARKER_SIZE, type MapProps } from "./markers";
 import { PlainGround } from "./plain-ground";
 
 /** Kilometres a point, closest first. */
@@ -30,50 +19,31 @@ const ZOOMS = [0.002, 0.008, 0.03, 0.1, 0.3];
 const FIRST_ZOOM = 2;
 const TAP_SLACK = 10;
 
-const onPage = ({ nativeEvent }: GestureResponderEvent): Spot => ({
-  x: nativeEvent.pageX,
-  y: nativeEvent.pageY,
-});
-
-/** Positions are physical, left and top, so the map is not mirrored in a right-to-left language. */
+/** Towns and a scale, from our own data. With no streets, it never takes a pin for a door. */
 export function PlainMap({ pin, onMovePin, provider }: MapProps): ReactElement {
   const t = useT();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(FIRST_ZOOM);
   const [centre, setCentre] = useState(pin);
-  const [touch, setTouch] = useState<{ from: Spot; to?: Spot }>();
+  const [touchedAt, setTouchedAt] = useState<ScreenPoint>({ x: 0, y: 0 });
 
   const view: MapView = provider
     ? viewOfBoth(pin, provider, size.width, size.height, MARKER_SIZE + 4)
     : { ...size, centre, kmPerPoint: ZOOMS[zoom] ?? 1 };
-  const pinSpot = spotOf(view, pin);
+  const pinAt = onScreen(view, pin);
   // The ground stays still under a moving pin until the pin nears an edge.
   const offCentre = centre.lat !== pin.lat || centre.lng !== pin.lng;
-  if (!provider && offCentre && !isInside(view, pinSpot, MARKER_SIZE)) {
+  if (!provider && offCentre && !isInside(view, pinAt, MARKER_SIZE)) {
     setCentre(pin);
   }
-  const dragged = ({ x, y }: Spot): Spot => ({
-    x: pinSpot.x + x - (touch?.from.x ?? x),
-    y: pinSpot.y + y - (touch?.from.y ?? y),
-  });
-  const shownPin = touch?.to ? dragged(touch.to) : pinSpot;
 
-  const touchable = {
-    onStartShouldSetResponder: () => Boolean(onMovePin),
-    onResponderTerminate: () => setTouch(undefined),
-  };
+  const moveTo = (at: ScreenPoint): void =>
+    onMovePin?.(pointAt(view, at), false);
 
   function endTap(event: GestureResponderEvent): void {
-    const { x, y } = dragged(onPage(event));
-    const { locationX, locationY } = event.nativeEvent;
-    setTouch(undefined);
-    if (Math.hypot(x - pinSpot.x, y - pinSpot.y) > TAP_SLACK) return;
-    onMovePin?.(pointAt(view, { x: locationX, y: locationY }));
-  }
-
-  function endDrag(event: GestureResponderEvent): void {
-    setTouch(undefined);
-    if (touch?.to) onMovePin?.(pointAt(view, dragged(onPage(event))));
+    const { x, y } = touchOnPage(event);
+    if (Math.hypot(x - touchedAt.x, y - touchedAt.y) > TAP_SLACK) return;
+    moveTo({ x: event.nativeEvent.locationX, y: event.nativeEvent.locationY });
   }
 
   function zoomTo(level: number): void {
@@ -94,8 +64,8 @@ export function PlainMap({ pin, onMovePin, provider }: MapProps): ReactElement {
         role="img"
         aria-label={t(provider ? "map.withProvider" : "map.withPin")}
         style={styles.fill}
-        {...touchable}
-        onResponderGrant={(event) => setTouch({ from: onPage(event) })}
+        onStartShouldSetResponder={() => Boolean(onMovePin)}
+        onResponderGrant={(event) => setTouchedAt(touchOnPage(event))}
         onResponderRelease={endTap}
       >
         {size.width > 0 && (
@@ -103,67 +73,23 @@ export function PlainMap({ pin, onMovePin, provider }: MapProps): ReactElement {
         )}
       </View>
       {size.width > 0 && (
-        <View
-          testID="map-pin"
-          style={[
-            styles.marker,
-            onMovePin && styles.grip,
-            at(shownPin, PIN_TIP),
-          ]}
-          {...touchable}
-          onResponderGrant={(event) => {
-            setTouch({ from: onPage(event) });
-            // Keeps a surrounding scroll view from taking the drag.
-            return true;
-          }}
-          onResponderMove={(event) =>
-            touch && setTouch({ from: touch.from, to: onPage(event) })
-          }
-          onResponderTerminationRequest={() => false}
-          onResponderRelease={endDrag}
-        >
-          <PinMarker />
-        </View>
-      )}
-      {provider && size.width > 0 && (
-        <View
-          testID="map-provider"
-          style={[styles.marker, at(spotOf(view, provider), MARKER_SIZE / 2)]}
-        >
-          <ProviderMarker />
-        </View>
+        <MarkerLayer
+          pinAt={pinAt}
+          approximate={pin.approximate}
+          providerAt={provider && onScreen(view, provider)}
+          onDrop={onMovePin && moveTo}
+        />
       )}
       {onMovePin && (
-        <View style={styles.zoom}>
-          <MapButton
-            icon="plus"
-            label={t("map.zoomIn")}
-            disabled={zoom === 0}
-            onPress={() => zoomTo(zoom - 1)}
-          />
-          <MapButton
-            icon="minus"
-            label={t("map.zoomOut")}
-            disabled={zoom === ZOOMS.length - 1}
-            onPress={() => zoomTo(zoom + 1)}
-          />
-        </View>
+        <ZoomButtons
+          onIn={zoom > 0 ? () => zoomTo(zoom - 1) : undefined}
+          onOut={zoom < ZOOMS.length - 1 ? () => zoomTo(zoom + 1) : undefined}
+        />
       )}
     </View>
   );
 }
 
-const at = ({ x, y }: Spot, above: number): ViewStyle => ({
-  left: x - MARKER_SIZE / 2,
-  top: y - above,
-});
-
 const styles = StyleSheet.create({
   fill: { ...StyleSheet.absoluteFill, userSelect: "none" },
-  marker: { position: "absolute" },
-  grip: Platform.select<object>({
-    web: { cursor: "grab", touchAction: "none" },
-    default: {},
-  }),
-  zoom: { position: "absolute", top: 2, right: 2 },
 });

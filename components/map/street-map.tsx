@@ -1,54 +1,64 @@
 import Mapbox from "@rnmapbox/maps";
-import type { ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { Point } from "@/shared/distance";
+import { MARKER_SIZE, PIN_TIP, PinMarker, ProviderMarker } from "./markers";
 import {
-  MARKER_SIZE,
-  PIN_TIP,
-  PinMarker,
-  ProviderMarker,
-  type MapProps,
-} from "./markers";
-
-const TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
-const STREET_ZOOM = 15;
-const MARGIN = 48;
-
-if (TOKEN) {
-  void Mapbox.setAccessToken(TOKEN).then(() =>
-    Mapbox.setTelemetryEnabled(false),
-  );
-}
-
-const toPosition = ({ lat, lng }: Point): number[] => [lng, lat];
+  boundsOfBoth,
+  firstZoom,
+  MAP_MARGIN,
+  toLngLat,
+  ZOOM,
+  type StreetMapProps,
+} from "./street-view";
 
 function cameraOn(pin: Point, provider: Point | undefined) {
-  if (!provider) return { centerCoordinate: toPosition(pin) };
-  // Beyond ±180 where the two lie on either side of that meridian, so the view does not span the globe.
-  const lng = provider.lng + 360 * Math.round((pin.lng - provider.lng) / 360);
+  if (!provider) return { centerCoordinate: toLngLat(pin) };
   return {
-    bounds: {
-      ne: [Math.max(pin.lng, lng), Math.max(pin.lat, provider.lat)],
-      sw: [Math.min(pin.lng, lng), Math.min(pin.lat, provider.lat)],
-    },
+    bounds: boundsOfBoth(pin, provider),
     padding: {
-      paddingTop: MARGIN,
-      paddingBottom: MARGIN,
+      paddingTop: MAP_MARGIN,
+      paddingBottom: MAP_MARGIN,
       /* eslint-disable no-restricted-syntax -- Mapbox's own names */
-      paddingLeft: MARGIN,
-      paddingRight: MARGIN,
+      paddingLeft: MAP_MARGIN,
+      paddingRight: MAP_MARGIN,
       /* eslint-enable no-restricted-syntax */
     },
   };
 }
 
-function MapboxMap({ pin, onMovePin, provider }: MapProps): ReactElement {
+/** A map that is mounted before Mapbox has its token crashes on Android. */
+function useTokenSet(token: string, onFail: () => void): boolean {
+  const [current, setCurrent] = useState<string>();
+  useEffect(() => {
+    Mapbox.setAccessToken(token).then(() => {
+      Mapbox.setTelemetryEnabled(false);
+      setCurrent(token);
+    }, onFail);
+  }, [token, onFail]);
+  return current === token;
+}
+
+export function StreetMap({
+  token,
+  pin,
+  onMovePin,
+  provider,
+  onFail,
+}: StreetMapProps): ReactElement | null {
   const { scheme } = useAppTheme();
+  const camera = useRef<Mapbox.Camera>(null);
+  const zoom = useRef(firstZoom(pin));
+  const hasStyle = useRef(false);
+  if (!useTokenSet(token, onFail)) return null;
 
   function moveTo({ geometry }: { geometry: { coordinates: number[] } }): void {
+    if (!onMovePin) return;
     const [lng = pin.lng, lat = pin.lat] = geometry.coordinates;
-    onMovePin?.({ lat, lng });
+    const isDoor = zoom.current >= ZOOM.doors;
+    if (!isDoor) camera.current?.zoomTo(ZOOM.street, 0);
+    onMovePin({ lat, lng }, isDoor);
   }
 
   return (
@@ -60,38 +70,42 @@ function MapboxMap({ pin, onMovePin, provider }: MapProps): ReactElement {
       }
       rotateEnabled={false}
       pitchEnabled={false}
+      // On Android, the sheet or screen around the map would take the drag and scroll.
+      requestDisallowInterceptTouchEvent
       onPress={moveTo}
+      onCameraChanged={({ properties }) => (zoom.current = properties.zoom)}
+      onDidFinishLoadingStyle={() => (hasStyle.current = true)}
+      // A tile that is lost later leaves a map that can still be used.
+      onMapLoadingError={() => hasStyle.current || onFail()}
     >
       <Mapbox.Camera
+        ref={camera}
         defaultSettings={{
-          centerCoordinate: toPosition(pin),
-          zoomLevel: STREET_ZOOM,
+          centerCoordinate: toLngLat(pin),
+          zoomLevel: firstZoom(pin),
         }}
-        maxZoomLevel={STREET_ZOOM + 3}
+        maxZoomLevel={ZOOM.closest}
         animationMode="none"
         {...cameraOn(pin, provider)}
       />
-      {/* An annotation is drawn once as a picture, so a new scheme needs a new one. */}
+      {/* An annotation is drawn once as a picture, so new colours need a new one. */}
       <Mapbox.PointAnnotation
-        key={scheme}
+        key={`${scheme} ${pin.approximate}`}
         id="pin"
-        coordinate={toPosition(pin)}
+        coordinate={toLngLat(pin)}
         anchor={{ x: 0.5, y: PIN_TIP / MARKER_SIZE }}
         draggable={Boolean(onMovePin)}
         onDragEnd={moveTo}
       >
-        <PinMarker />
+        <PinMarker approximate={pin.approximate} />
       </Mapbox.PointAnnotation>
       {provider && (
-        <Mapbox.MarkerView coordinate={toPosition(provider)} allowOverlap>
+        <Mapbox.MarkerView coordinate={toLngLat(provider)} allowOverlap>
           <ProviderMarker />
         </Mapbox.MarkerView>
       )}
     </Mapbox.MapView>
   );
 }
-
-/** Undefined without a Mapbox token. */
-export const StreetMap = TOKEN ? MapboxMap : undefined;
 
 const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -1,26 +1,19 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useDirection } from "@/hooks/use-language";
+import { Glyph, type IconName } from "./glyph";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export { loadIconFont, type IconName } from "./glyph";
 
 type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
 
 const POINTS_ALONG_THE_TEXT = /^(arrow|chevron)-(left|right)$|^(send|logout)/;
 
-/** Call before the first icon is drawn. Left to the icons, each would wait for the font and none would catch its failure. */
-export function loadIconFont(): void {
-  MaterialCommunityIcons.loadFont().catch(console.warn);
-}
-
-/** An operator may have stored any name. */
+/** An operator may have stored any name. `Glyph` copes with one that the set lacks. */
 export const serviceIcon = ({ icon }: { icon: string }): IconName =>
-  Object.hasOwn(MaterialCommunityIcons.glyphMap, icon)
-    ? (icon as IconName)
-    : "tools";
+  icon as IconName;
 
 /** Decorative, so screen readers skip it. Name arrows as in English: they flip by themselves. */
 export function Icon({ name, size = 22, tone, color }: Props): ReactElement {
@@ -35,7 +28,7 @@ export function Icon({ name, size = 22, tone, color }: Props): ReactElement {
         flipped && styles.flipped,
       ]}
     >
-      <MaterialCommunityIcons
+      <Glyph
         name={name}
         size={size}
         color={color ?? (tone ? tones[tone].ink : colors.muted)}

@@ -15,7 +15,7 @@ import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
 import { rememberCountry } from "@/lib/stores/last-country";
 import type { Address, FoundTown, RouteReply } from "@/shared/contract";
 import type { Point } from "@/shared/distance";
-import { HOUR, MINUTE } from "@/shared/durations";
+import { MINUTE } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
 
 type NamedPoint = RouteReply<"GET /geo/reverse">;
@@ -86,18 +86,6 @@ export function useNearbyTowns(pin: Point): Address[] {
     placeholderData: keepPreviousData,
   });
   return data?.items ?? [];
-}
-
-/** Never another pin's zone, not even while loading: a time must not be read in the wrong one. */
-export function useZoneAt(
-  pin: Point | undefined,
-): UseQueryResult<RouteReply<"GET /schedule">> {
-  const query = pin && pinOf(pin);
-  return useQuery({
-    queryKey: ["places", "zone-at", query],
-    queryFn: query ? () => api("GET /schedule", { query }) : skipToken,
-    refetchInterval: HOUR,
-  });
 }
 
 /** Names the device's own position, and remembers its country. */

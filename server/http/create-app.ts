@@ -40,7 +40,8 @@ export function createApp(
   );
   extend?.(app, runtime);
   mountRoutes(app, runtime, routes, apiHandlers);
-  if (webRoot) app.use(serveWebApp(webRoot));
+  if (webRoot)
+    app.use(serveWebApp(webRoot, { withMapbox: Boolean(runtime.mapboxToken) }));
   app.use((_request, _response, next) => next(new Failure("not_found")));
   app.use(replyWithFailure(runtime));
   return app;

@@ -6,7 +6,7 @@ import {
   pointAt,
   roundKmWithin,
   shiftPoint,
-  spotOf,
+  onScreen,
   viewOfBoth,
 } from "@/lib/map-view";
 import { greatCircleKm } from "@/shared/distance";
@@ -21,7 +21,7 @@ const viewAt = (centre) => ({
 });
 
 describe("the plain map's view", () => {
-  it("puts a tapped spot at its true distance, and draws it back under the finger", () => {
+  it("puts a tapped at at its true distance, and draws it back under the finger", () => {
     fc.assert(
       fc.property(
         anywhere,
@@ -34,7 +34,7 @@ describe("the plain map's view", () => {
             Math.hypot(x - 180, y - 100) * 0.02,
             2,
           );
-          expect(spotOf(viewAt(centre), point)).toEqual({
+          expect(onScreen(viewAt(centre), point)).toEqual({
             x: expect.closeTo(x, 3),
             y: expect.closeTo(y, 3),
           });
@@ -45,12 +45,12 @@ describe("the plain map's view", () => {
   });
 
   it("has north up and east right, across the 180th meridian too", () => {
-    const spot = spotOf(viewAt({ lat: -16.8, lng: 179.999 }), {
+    const at = onScreen(viewAt({ lat: -16.8, lng: 179.999 }), {
       lat: -16.79,
       lng: -179.99,
     });
-    expect(spot.x).toBeCloseTo(238.5, 0);
-    expect(spot.y).toBeCloseTo(44.4, 0);
+    expect(at.x).toBeCloseTo(238.5, 0);
+    expect(at.y).toBeCloseTo(44.4, 0);
   });
 
   it("keeps pin and provider in sight at any distance", () => {
@@ -62,8 +62,8 @@ describe("the plain map's view", () => {
         (pin, east, north) => {
           const provider = shiftPoint(pin, east, north);
           const view = viewOfBoth(pin, provider, 288, 220, 48);
-          expect(isInside(view, spotOf(view, pin), 44)).toBe(true);
-          expect(isInside(view, spotOf(view, provider), 44)).toBe(true);
+          expect(isInside(view, onScreen(view, pin), 44)).toBe(true);
+          expect(isInside(view, onScreen(view, provider), 44)).toBe(true);
         },
       ),
       { seed: 2 },

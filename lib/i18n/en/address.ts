@@ -69,6 +69,14 @@ export const address = {
   openInMaps: "Open in maps",
   correct: {
     title: "Edit address and note",
+    tooLate:
+      "It can't be changed any more: the provider has arrived, or the booking has ended.",
+    changedMeanwhile:
+      "Somebody else has just changed this. Close it to see their change, then edit again.",
+    tooFar:
+      "The pin can move up to %{km} km. For another place, make a new booking.",
+    stayExact:
+      "Place the pin exactly, within %{km} km of where it was. For another place, make a new booking.",
     providerTold: "The provider will be told of the change.",
   },
   base: {

@@ -71,6 +71,14 @@ export const address: Area<"address"> = {
   openInMaps: "Abrir en mapas",
   correct: {
     title: "Editar dirección y nota",
+    tooLate:
+      "Ya no se puede cambiar: el profesional ha llegado o la reserva ha terminado.",
+    changedMeanwhile:
+      "Otra persona acaba de cambiarlo. Cierra para ver su cambio y vuelve a editar.",
+    tooFar:
+      "El marcador puede moverse hasta %{km} km. Para otro lugar, haz una nueva reserva.",
+    stayExact:
+      "Coloca el marcador con exactitud, a menos de %{km} km de donde estaba. Para otro lugar, haz una nueva reserva.",
     providerTold: "Avisaremos del cambio al profesional.",
   },
   base: {

@@ -73,6 +73,14 @@ export const address: Area<"address"> = {
   openInMaps: "Ouvrir la carte",
   correct: {
     title: "Modifier l’adresse et la note",
+    tooLate:
+      "Modification impossible : le prestataire est arrivé ou la réservation est terminée.",
+    changedMeanwhile:
+      "Quelqu’un vient de le modifier. Fermez pour voir ce changement, puis recommencez.",
+    tooFar:
+      "Le repère peut bouger de %{km} km au plus. Pour un autre lieu, refaites une réservation.",
+    stayExact:
+      "Placez le repère précisément, à %{km} km au plus de l’ancien. Pour un autre lieu, refaites une réservation.",
     providerTold: "Le prestataire sera prévenu du changement.",
   },
   base: {
