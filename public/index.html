@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-maskable.png" />
     <style>
       html,
       body,
@@ -21,6 +23,13 @@
       #root {
         display: flex;
       }
+      #starting {
+        margin: auto;
+        font:
+          700 20px system-ui,
+          sans-serif;
+        text-align: center;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0d1b2a;
@@ -30,6 +39,33 @@
   </head>
   <body>
     <noscript>Home Services needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown until the script has arrived. -->
+      <div id="starting">
+        <svg
+          width="88"
+          height="88"
+          viewBox="0 0 100 100"
+          stroke-linecap="round"
+          stroke-linejoin="round"
+          aria-hidden="true"
+        >
+          <rect width="100" height="100" rx="23" fill="#4a7c59" />
+          <path
+            d="M50 24L75 45V73H25V45Z"
+            fill="#fff"
+            stroke="#fff"
+            stroke-width="8"
+          />
+          <path
+            d="M39.5 56l8 8 14-16"
+            fill="none"
+            stroke="#4a7c59"
+            stroke-width="6.5"
+          />
+        </svg>
+        <p>Home Services</p>
+      </div>
+    </div>
   </body>
 </html>

@@ -1,4 +1,4 @@
-/** Renders the app's icons into assets/. Run with `npx tsx scripts/draw-icons.ts`. */
+/** Renders the app's icons into assets/ and public/. Run with `npx tsx scripts/draw-icons.ts`. */
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 
@@ -30,10 +30,26 @@ const ICONS = [
   { name: "favicon", size: 48, drawing: ground(23) + mark(1.1) },
 ];
 
-for (const { name, size, drawing, opaque } of ICONS) {
+/** For the web app's manifest and alerts. A palette keeps them small. */
+const WEB_ICONS: typeof ICONS = [
+  { name: "icon-192", size: 192, drawing: ground(23) + mark(0.92) },
+  { name: "icon-512", size: 512, drawing: ground(23) + mark(0.92) },
+  {
+    name: "icon-maskable",
+    size: 512,
+    drawing: ground(0) + mark(0.8),
+    opaque: true,
+  },
+  { name: "alert-badge", size: 96, drawing: mark(1.35) },
+];
+
+for (const icon of [...ICONS, ...WEB_ICONS]) {
+  const { name, size, drawing, opaque } = icon;
+  const forWeb = WEB_ICONS.includes(icon);
+  const path = `../${forWeb ? "public" : "assets"}/${name}.png`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${drawing}</svg>`;
   const image = sharp(Buffer.from(svg));
   await (opaque ? image.removeAlpha() : image)
-    .png({ compressionLevel: 9 })
-    .toFile(fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url)));
+    .png({ compressionLevel: 9, palette: forWeb })
+    .toFile(fileURLToPath(new URL(path, import.meta.url)));
 }

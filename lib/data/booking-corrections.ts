@@ -1,6 +1,6 @@
 import { defineWrite, useWrite, type WriteState } from "@/lib/writes";
 import type { Address, Booking } from "@/shared/contract";
-import { storeBooking } from "./bookings";
+import { rememberBooking } from "./bookings";
 
 type Details = { address: Address; note: string };
 type Correction = { id: string; before: Details; after: Details };
@@ -36,7 +36,7 @@ const correctBooking = defineWrite({
     });
   },
   changes: ["bookings", "addresses"],
-  onDone: storeBooking,
+  onDone: rememberBooking,
 });
 
 export const useCorrectBooking = (): WriteState<Correction, Booking> =>

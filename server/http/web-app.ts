@@ -6,7 +6,7 @@ import { contentSecurityPolicy, referrerPolicy } from "helmet";
 import { serveIcon } from "./icon-files";
 
 /** Expo puts a hash of the content in the name of every script and asset. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** The map's styles and tiles, and the count of map loads that its licence requires. */
 const MAPBOX_HOSTS = [

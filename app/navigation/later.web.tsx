@@ -1,0 +1,83 @@
+import {
+  useEffect,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { StyleSheet, View } from "react-native";
+import { create } from "zustand";
+import { ErrorState, LoadingState } from "@/components/ui/states";
+import { SPACE } from "@/constants/theme";
+import { useConnection } from "@/hooks/use-connection";
+import { ApiFailure } from "@/lib/api/failure";
+import { startServiceWorker } from "@/lib/device/service-worker";
+import { loadFormRules } from "@/lib/forms/load-rules";
+import { SECOND } from "@/shared/durations";
+import type { LaterParts } from "./later";
+
+/** Leaves a slow line to the first screen's own requests. */
+const HEAD_START = SECOND;
+
+const useDownload = create<{ parts?: LaterParts; failed?: boolean }>(
+  () => ({}),
+);
+
+async function download(): Promise<void> {
+  const parts = await import("./later-parts").catch(() => undefined);
+  useDownload.setState({ parts, failed: !parts });
+}
+
+function Downloading(): ReactElement {
+  const failed = useDownload((state) => state.failed);
+  const connection = useConnection();
+  useEffect(() => void download(), [connection]);
+  return (
+    <View style={styles.waiting}>
+      {failed ? (
+        <ErrorState
+          error={new ApiFailure("unreachable")}
+          // With the server in reach, the file is gone because there is a new release.
+          onRetry={connection === "online" ? () => location.reload() : download}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </View>
+  );
+}
+
+export function WithLaterParts({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return useDownload(({ parts }) => parts) ? children : <Downloading />;
+}
+
+const wrappers = new Map<string, ComponentType<object>>();
+
+export function later<Name extends keyof LaterParts>(
+  name: Name,
+): LaterParts[Name] {
+  if (!wrappers.has(name))
+    wrappers.set(name, function Later(props) {
+      const Part = useDownload(({ parts }) => parts?.[name]) as
+        ComponentType<object> | undefined;
+      return Part ? <Part {...props} /> : <Downloading />;
+    });
+  return wrappers.get(name) as LaterParts[Name];
+}
+
+/** One after another, the most needed first, so that the app is whole before the signal goes. */
+export function startLaterDownloads(): (() => void) | undefined {
+  const timer = setTimeout(async () => {
+    await download();
+    await loadFormRules().catch(() => undefined);
+    await startServiceWorker();
+  }, HEAD_START);
+  return () => clearTimeout(timer);
+}
+
+const styles = StyleSheet.create({
+  waiting: { flexGrow: 1, justifyContent: "center", padding: SPACE.gutter },
+});
