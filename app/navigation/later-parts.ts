@@ -1,8 +1,6 @@
 // Everything that a first screen does not need, as one download: Metro would move whatever
 // two downloads share, such as the calendar and the map, into the first.
-export { ChangePasswordScreen } from "@/app/account/change-password-screen";
 export { ChatScreen } from "@/app/account/chat-screen";
-export { EditProfileScreen } from "@/app/account/edit-profile-screen";
 export { SettingsScreen } from "@/app/account/settings-screen";
 export { BookingScreen } from "@/app/customer/booking-screen";
 export { BookingStatusScreen } from "@/app/customer/booking-status-screen";

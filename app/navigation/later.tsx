@@ -3,7 +3,7 @@ import * as parts from "./later-parts";
 
 export type LaterParts = typeof parts;
 
-/** A screen or sheet that a browser downloads after its first screen. Call it while rendering, not at import. */
+/** A screen or sheet that a browser downloads after its first screen. */
 export const later = <Name extends keyof LaterParts>(
   name: Name,
 ): LaterParts[Name] => parts[name];

@@ -51,7 +51,12 @@ function FirstAddress({ place }: { place: JobAddress }): ReactElement {
   );
 }
 
-export function HomeAddress(): ReactElement {
+type Props = {
+  /** `AddressSheet`, handed in so that a browser can download it, with its map, after Home. */
+  Sheet?: typeof AddressSheet;
+};
+
+export function HomeAddress({ Sheet = AddressSheet }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const place = useJobAddress();
@@ -111,9 +116,7 @@ export function HomeAddress(): ReactElement {
           ))}
         </Row>
       )}
-      {editing && (
-        <AddressSheet place={place} onClose={() => setEditing(false)} />
-      )}
+      {editing && <Sheet place={place} onClose={() => setEditing(false)} />}
     </>
   );
 }

@@ -12,5 +12,3 @@ export async function rememberCountry(code: string): Promise<void> {
   if (code !== NO_COUNTRY)
     await AsyncStorage.setItem(KEY, code).catch(console.warn);
 }
-
-export { placeOfDevice } from "@/lib/data/places"; // PENDING
