@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { restoreChosenAddress } from "@/lib/address/chosen-address";
 import { startAlerts } from "@/lib/alerts/incoming";
+import { startReminders } from "@/lib/alerts/reminders";
 import { watchConnection } from "@/lib/api/watch-connection";
 import { restoreBookingDrafts } from "@/lib/booking/drafts";
 import { startChat, useChatStore } from "@/lib/chat/unsent";
@@ -21,9 +22,6 @@ import { restoreSession, useSessionStore } from "@/lib/stores/session";
 import { keepSendingOutbox, useOutbox } from "@/lib/writes/outbox";
 import { forgetUnshownFailure } from "@/lib/writes/unshown-failures";
 
-// These read the device or start listening as they load, which must not wait for their first use.
-import "@/lib/duty/leave-by";
-
 /**
  * Reads what the device remembers, and starts what needs no screen. The background task calls it
  * too, so it may run twice. Nothing here waits for the server, and no part can stop the others.
@@ -35,6 +33,7 @@ export async function startWithoutScreens(): Promise<void> {
     restoreSession().finally(restoreOfflineCache).then(startAlerts),
     restoreServerClock(),
     restoreChosenAddress().finally(restoreBookingDrafts),
+    startReminders(),
     useOutbox.start(),
     useChatStore.start(),
   ]);

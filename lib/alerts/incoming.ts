@@ -2,12 +2,7 @@ import { AppState } from "react-native";
 import { api } from "@/lib/api";
 import { listedBooking } from "@/lib/data/bookings";
 import { checkNotices } from "@/lib/data/notices";
-import { lightHaptic } from "@/lib/device/haptics";
-import {
-  notificationPermission,
-  removeAlert,
-  showAlert,
-} from "@/lib/device/notifications";
+import { notificationPermission, showAlert } from "@/lib/device/notifications";
 import {
   localPushGateway,
   type PushGateway,
@@ -34,13 +29,7 @@ import { SECOND } from "@/shared/durations";
 import { isOpen } from "@/shared/statuses";
 import { dropReminder } from "./reminders";
 import { isOnScreen } from "./targets";
-import {
-  chatAlert,
-  noticeAlert,
-  offerAlert,
-  offerAlertId,
-  progressAlert,
-} from "./wording";
+import { chatAlert, noticeAlert, progressAlert } from "./wording";
 
 /** After a long absence the rest wait on Home without ringing. */
 const MOST_RUNG_AT_ONCE = 3;
@@ -66,10 +55,9 @@ async function tell(
 ): Promise<void> {
   const allowed = (await notificationPermission()) === "granted";
   if (useSessionStore.getState().user?.id !== user.id) return;
-  if (allowed && alert.target.screen === "offers") return showAlert(alert);
   if (isOnScreen(alert.target, user.role)) return;
   if (allowed) return showAlert(alert);
-  const inSight = standsOnHome && isOnScreen({ screen: "offers" }, user.role);
+  const inSight = standsOnHome && isOnScreen({ screen: "home" }, user.role);
   if (!inSight && AppState.currentState === "active") showToast(alert.title);
 }
 
@@ -136,17 +124,6 @@ async function receive(user: SessionUser, message: PushMessage): Promise<void> {
   if (message.type === "notices") await tellNotices(user, message.notices);
   if (message.type === "booking.status") await tellProgress(user, message);
   if (message.type === "chat.message") await tellMessage(user, message);
-  // OFFERS
-  if (message.type === "offer.ended")
-    await removeAlert(offerAlertId(message.bookingId));
-  if (
-    message.type === "offer.made" &&
-    lastStatus.get(message.bookingId) !== message.offeredAt
-  ) {
-    lastStatus.set(message.bookingId, message.offeredAt);
-    lightHaptic();
-    await tell(user, offerAlert(message));
-  }
 }
 
 function onPush(message: PushMessage): void {

@@ -2,10 +2,8 @@ import type { LocalAlert } from "@/lib/device/types";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
 import { noticeTitle } from "@/lib/notices/wording";
-import type { Booking, ChatMessage, Notice, Offer } from "@/shared/contract";
+import type { Booking, ChatMessage, Notice } from "@/shared/contract";
 import type { Role } from "@/shared/vocabulary";
-
-export const offerAlertId = (bookingId: string): string => `offer:${bookingId}`;
 
 /** With the date rather than "Today", since an alert may be read on another day. */
 export function bookingAlert(
@@ -23,24 +21,6 @@ export function bookingAlert(
       .filter(Boolean)
       .join(" · "),
     target: { screen: "booking", bookingId: booking.id },
-  };
-}
-
-export function offerAlert(offer: Offer): LocalAlert {
-  const formats = formatsFor();
-  return {
-    id: offerAlertId(offer.bookingId),
-    title: offer.scheduledFor
-      ? t("notifications.offer.scheduled", {
-          time: formats.moment(offer.scheduledFor, offer),
-        })
-      : t("notifications.offer.now"),
-    body: [
-      formats.serviceName(offer.service),
-      formats.distance(offer.distanceKm),
-      formats.money(offer.totalMinor, offer.currency),
-    ].join(" · "),
-    target: { screen: "offers" },
   };
 }
 
@@ -84,7 +64,7 @@ export function noticeAlert(notice: Notice, otherName?: string): LocalAlert {
       id: `notice:${id}`,
       title,
       body: "",
-      target: { screen: "offers" },
+      target: { screen: "home" },
     };
   const alert = bookingAlert(`status:${bookingId}`, title, {
     ...booking,

@@ -24,10 +24,5 @@ export function uses24HourClock(): boolean {
   );
 }
 
-/** 0 is Sunday, as in `Date.getUTCDay`. */
-export function firstDayOfWeek(): number {
-  return (getCalendars()[0]?.firstWeekday ?? 2) - 1;
-}
-
 export const usesDecimalComma = (): boolean =>
   getLocales()[0]?.decimalSeparator === ",";

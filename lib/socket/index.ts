@@ -2,7 +2,6 @@ import { create } from "zustand";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/api/server-url";
 import { refresh, refreshAfterFetches } from "@/lib/query/client";
-import { queryKeys } from "@/lib/query/keys";
 import { dropUnusedCopies, noteChanged } from "@/lib/query/stale-data";
 import {
   noteTokenRefused,
@@ -26,13 +25,8 @@ function refreshAfter(event: ServerEvent): void {
   if (event.type === "changed") noteChanged(event.resources);
   if (event.type === "booking.status")
     noteChanged(["bookings", "rewards", "addresses"]);
-  // OLDKEYS
-  if (event.type === "booking.status") {
-    void refresh(queryKeys.booking(event.bookingId));
-    void refresh(queryKeys.bookingLists);
-  }
   if (event.type === "offer.made" || event.type === "offer.ended")
-    void refresh(queryKeys.offers);
+    noteChanged(["offers"]);
   if (event.type === "refetch") void refresh();
 }
 
