@@ -15,12 +15,11 @@ import { loadIconFont } from "@/components/ui/icon";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLanguage } from "@/hooks/use-language";
 import { setPageLanguage } from "@/lib/device/page-language";
-import { loadFormRules } from "@/lib/forms/load-rules";
 import { queryClient } from "@/lib/query/client";
 import { startWithoutScreens, startServices } from "@/lib/start-up";
 import { useSessionStore } from "@/lib/stores/session";
-import { SECOND } from "@/shared/durations";
 import { prefetchHome } from "./customer/prefetch-home";
+import { startLaterDownloads } from "./navigation/later";
 import { toPaperTheme } from "./navigation/library-themes";
 import { RootNavigator } from "./navigation/root-navigator";
 
@@ -41,14 +40,9 @@ export function AppRoot(): ReactElement {
 
   useEffect(() => {
     void (earlyStart ?? prepareFirstScreen()).then(() => setRestored(true));
-    // Once the first screen is up, so that forms still work if the connection drops.
-    const timer = setTimeout(
-      () => loadFormRules().catch(() => undefined),
-      2 * SECOND,
-    );
-    return () => clearTimeout(timer);
   }, []);
   useEffect(() => (restored ? startServices() : undefined), [restored]);
+  useEffect(() => (restored ? startLaterDownloads() : undefined), [restored]);
   useEffect(() => setPageLanguage(language), [language]);
 
   return (

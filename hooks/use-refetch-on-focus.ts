@@ -3,8 +3,8 @@ import type { QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { queryClient } from "@/lib/query/client";
 
-/** For tabs and drawer screens, which stay mounted while others change their data. `every` also polls while in view. */
-export function useRefetchOnFocus(queryKey: QueryKey, every?: number): void {
+/** For tabs and drawer screens, which stay mounted while others change their data. */
+export function useRefetchOnFocus(queryKey: QueryKey): void {
   const focused = useIsFocused();
   const refetch = useEffectEvent(
     () =>
@@ -14,10 +14,6 @@ export function useRefetchOnFocus(queryKey: QueryKey, every?: number): void {
       ),
   );
   useEffect(() => {
-    if (!focused) return;
-    refetch();
-    if (!every) return;
-    const timer = setInterval(() => refetch(), every);
-    return () => clearInterval(timer);
-  }, [focused, every]);
+    if (focused) refetch();
+  }, [focused]);
 }

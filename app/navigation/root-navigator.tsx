@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { lazy, Suspense, useMemo, type ReactElement } from "react";
+import { Fragment, useMemo, type ReactElement } from "react";
 import { SignedOutNavigator } from "@/app/auth/signed-out-navigator";
 import { CustomerNavigator } from "@/app/customer/customer-navigator";
 import { useSessionUser } from "@/lib/data/account";
@@ -9,14 +9,12 @@ import { useDirection, useT } from "@/hooks/use-language";
 import { linkingFor } from "@/lib/navigation/linking";
 import { navigationRef } from "@/lib/navigation/navigation-ref";
 import type { Role } from "@/shared/vocabulary";
+import { later, WithLaterParts } from "./later";
 import { toNavigationTheme } from "./library-themes";
 import { SignedInEffects } from "./signed-in-effects";
 
-const staffNavigator = (name: "ProviderNavigator" | "OperatorNavigator") =>
-  lazy(async () => ({ default: (await import("./staff-navigators"))[name] }));
-
-const ProviderNavigator = staffNavigator("ProviderNavigator");
-const OperatorNavigator = staffNavigator("OperatorNavigator");
+const ProviderNavigator = later("ProviderNavigator");
+const OperatorNavigator = later("OperatorNavigator");
 
 function navigatorFor(role: Role | undefined): ReactElement {
   if (role === "customer") return <CustomerNavigator />;
@@ -33,9 +31,11 @@ export function RootNavigator(): ReactElement {
   const role = user?.role;
   const linking = useMemo(() => linkingFor(role), [role]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const isStaff = role === "provider" || role === "operator";
+  const WhenReady = isStaff ? WithLaterParts : Fragment;
 
   return (
-    <Suspense>
+    <WhenReady>
       <NavigationContainer
         // Nothing of one account's screens carries over to the next.
         key={`${user?.id} ${role}`}
@@ -49,6 +49,6 @@ export function RootNavigator(): ReactElement {
         <KeepEmergencyContacts />
         {user && <SignedInEffects user={user} />}
       </NavigationContainer>
-    </Suspense>
+    </WhenReady>
   );
 }

@@ -26,3 +26,5 @@ export function uses24HourClock(): boolean {
 
 export const usesDecimalComma = (): boolean =>
   getLocales()[0]?.decimalSeparator === ",";
+
+export { firstDayOfWeek } from "./week-start";

@@ -1,10 +1,8 @@
-import { notifyManager } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import type { AnyCall, ApiClient } from "@/lib/api/client";
 import {
   ApiFailure,
   EarlierTryLanded,
-  failureStatus,
   gotNoReply,
   UnansweredWrite,
   wasRefused,
@@ -14,9 +12,6 @@ import { refreshResources } from "@/lib/query/client";
 import { useConnectionStore } from "@/lib/stores/connection";
 import { useSessionStore } from "@/lib/stores/session";
 import type { Resource } from "@/shared/resources";
-
-/** These refusals mean that the screen was out of date. */
-const STALE_STATUSES = [403, 404, 409];
 
 type WriteSpec<Input, Result> = {
   /** Make the requests with the client given here, which adds the idempotency key. */
@@ -35,8 +30,12 @@ type WriteSpec<Input, Result> = {
 /** A try whose outcome is unknown. Trying again with its key cannot do the thing twice. */
 type OpenTry = { key: string; fingerprint: string };
 
-/** One form's memory of its open try, so that the key outlasts edits to the form. */
-export type FormTries = { open?: OpenTry };
+export type FormTries = {
+  /** Kept by the form, so that the key outlasts edits to it. */
+  open?: OpenTry;
+  /** The refetch that followed its last refusal. */
+  refreshed?: Promise<void>;
+};
 
 export type Write<Input, Result> = {
   (input: Input): Promise<Result>;
@@ -61,17 +60,12 @@ function keyedClient(key: string, onReplay: () => void): ApiClient {
             },
             onReplay: () => {
               request?.onReplay?.();
+              // A step without a body carried no edits, and one with its own key words them itself.
               if (request?.body && !request.headers) onReplay();
             },
           },
     );
   return call as ApiClient;
-}
-
-/** Waits until the screens have been redrawn, so that a refusal is not handed to a button that is about to go. */
-async function catchUp(changes: readonly Resource[]): Promise<void> {
-  await refreshResources(changes);
-  await new Promise<void>((drawn) => notifyManager.schedule(drawn));
 }
 
 /** The one way to change anything on the server. Call the result, or give it to `useWrite`. */
@@ -94,7 +88,7 @@ export function defineWrite<Input = void, Result = void>(
     }
   }
 
-  async function fromForm(input: Input, tries: FormTries): Promise<Result> {
+  async function attempt(input: Input, tries: FormTries): Promise<Result> {
     const fingerprint = JSON.stringify([
       useSessionStore.getState().user?.id,
       input,
@@ -112,34 +106,28 @@ export function defineWrite<Input = void, Result = void>(
     openTries.set(thisTry.fingerprint, thisTry);
     tries.open = thisTry;
 
-    let result: Result;
     try {
-      result = await sendOrFind(input, client, earlier !== undefined);
-    } catch (error) {
-      // A refusal settles this request, and says nothing of an earlier one.
-      if (wasRefused(error) && !earlier) closeTry();
-      if (STALE_STATUSES.includes(failureStatus(error) ?? 0))
-        await catchUp(spec.changes);
-      else if (!gotNoReply(error)) void refreshResources(spec.changes);
-      const inDoubt = spec.changes.length > 0 && (mayLeave || earlier);
-      throw error instanceof ApiFailure && gotNoReply(error) && inDoubt
-        ? new UnansweredWrite(error.code)
-        : error;
-    }
-
-    closeTry();
-    try {
+      const result = await sendOrFind(input, client, earlier !== undefined);
+      closeTry();
       if (replayed && thisTry.fingerprint !== fingerprint)
         throw new EarlierTryLanded();
       await spec.onDone?.(result, input);
-      return result;
-    } finally {
       void refreshResources(spec.changes);
+      return result;
+    } catch (error) {
+      if (error instanceof ApiFailure && gotNoReply(error)) {
+        const inDoubt = spec.changes.length > 0 && (mayLeave || earlier);
+        throw inDoubt ? new UnansweredWrite(error.code) : error;
+      }
+      // A refusal settles this request, and says nothing of an earlier one.
+      if (wasRefused(error) && !earlier) closeTry();
+      tries.refreshed = refreshResources(spec.changes);
+      throw error;
     }
   }
 
-  return Object.assign((input: Input) => fromForm(input, {}), {
-    fromForm,
+  return Object.assign((input: Input) => attempt(input, {}), {
+    fromForm: attempt,
     hasLanded: async (input: Input) => (await find(input)) !== false,
   });
 }

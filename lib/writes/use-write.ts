@@ -1,15 +1,25 @@
 import {
+  notifyManager,
   useMutation,
   type UseMutationOptions,
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { UnansweredWrite } from "@/lib/api/failure";
+import { failureStatus, UnansweredWrite } from "@/lib/api/failure";
 import { useConnectionStore } from "@/lib/stores/connection";
 import type { FormTries, Write } from "./define-write";
 import { reportFailure } from "./unshown-failures";
 
 export type WriteState<Input, Result> = UseMutationResult<Result, Error, Input>;
+
+/** These refusals mean that the screen was out of date. */
+const STALE_STATUSES = [403, 404, 409];
+
+/** Waits until the screens have been redrawn, so that a refusal is not handed to a button that is about to go. */
+async function untilCaughtUp({ refreshed }: FormTries): Promise<void> {
+  await refreshed;
+  await new Promise<void>((drawn) => notifyManager.schedule(drawn));
+}
 
 /** A write as a mutation. A failure that no component goes on to show is shown by `FailureHost`. */
 export function useWrite<Input, Result>(
@@ -21,6 +31,8 @@ export function useWrite<Input, Result>(
     ...options,
     mutationFn: (input) => write.fromForm(input, tries),
     onSettled: async (result, error, ...rest) => {
+      if (STALE_STATUSES.includes(failureStatus(error) ?? 0))
+        await untilCaughtUp(tries);
       await options?.onSettled?.(result, error, ...rest);
       reportFailure(error);
     },

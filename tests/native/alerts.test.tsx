@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import "@/lib/duty/background";
 import { navigationRef } from "@/lib/navigation/navigation-ref";
 import { endSession } from "@/lib/stores/session";
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@/shared/durations";
@@ -9,6 +10,7 @@ import {
   sampleAccount,
   sampleBooking,
   sampleId,
+  sampleNotice,
   sampleOffer,
   START,
 } from "./support/samples";
@@ -16,8 +18,8 @@ import {
 const scheduledIn = (ms, changes = {}) =>
   sampleBooking({ scheduledFor: toIso(START + ms), ...changes });
 const reminders = () =>
-  [...phone.scheduled.values()].filter(
-    ({ identifier }) => identifier !== "silence",
+  [...phone.scheduled.values()].filter(({ identifier }) =>
+    identifier.startsWith("reminder:"),
   );
 /** In minutes after the test's start, on the server's clock. */
 const ringTimes = () =>
@@ -36,14 +38,11 @@ async function changeTo(booking, ...others) {
 
 async function leaveNotices(...kinds) {
   const [booking] = server.bookings;
-  const items = kinds.map((kind) => ({
-    id: kind,
-    kind,
-    bookingId: booking.id,
-    booking,
-    at: toIso(START),
-  }));
-  server.on("GET /me/notices", () => ({ items }));
+  server.notices = kinds.map(
+    (kind) =>
+      server.notices.find((one) => one.kind === kind) ??
+      sampleNotice(kind, booking),
+  );
   socket.emit({ type: "changed", resources: ["notices"] });
   await pass();
 }
