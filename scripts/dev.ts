@@ -20,9 +20,10 @@ const serverSegments = new Set(
   [...Object.keys({ ...routes, ...demoRoutes }), "/ws"].map(firstSegment),
 );
 const targetOf = ({ url }: IncomingMessage): { target: string } => ({
-  target: serverSegments.has(firstSegment(url))
-    ? `http://127.0.0.1:${serverPort}`
-    : `http://localhost:${metroPort}`,
+  target:
+    serverSegments.has(firstSegment(url)) || url?.startsWith("/app/icons/")
+      ? `http://127.0.0.1:${serverPort}`
+      : `http://localhost:${metroPort}`,
 });
 
 const proxy = createProxyServer();

@@ -13,6 +13,7 @@ import { apiCaller } from "@/server/demo/api-client";
 import { startServer } from "@/server/start-server";
 import { HOUR } from "@/shared/durations";
 import { BOOKING_STATUSES, nextStep } from "@/shared/statuses";
+import { offsetAt } from "@/shared/wall-clock";
 import { kmNorth } from "../support/people";
 import { temporaryFolder } from "../support/temporary-folder";
 import { createTestDatabase } from "../support/test-database";
@@ -61,7 +62,10 @@ async function expectFirmToCarryOn(
   );
   for (const { booking, history, messages } of bookings) {
     const params = { id: booking.id };
-    expect(await read(booking.id)).toMatchObject(booking);
+    const { offsets, ...stored } = booking;
+    const upgraded = await read(booking.id);
+    expect(upgraded).toMatchObject(stored);
+    expect(offsetAt(upgraded.offsets, now)).toBe(offsetAt(offsets, now));
     expectInOrder(
       (await operator("GET /bookings/:id/history", { params })).items,
       history,

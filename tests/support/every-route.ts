@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { apiCaller } from "@/server/demo/api-client";
 import { DAY, HOUR, MINUTE, toIso } from "@/shared/durations";
-import { LONDON, PASSWORD, PLUMBER, type TestFirm } from "./people";
+import { kmNorth, LONDON, PASSWORD, PLUMBER, type TestFirm } from "./people";
 import type { TestServer } from "./test-server";
 import { addCoupon, openTrade } from "./trade";
 
@@ -62,7 +62,8 @@ export async function setScene(server: TestServer, firm: TestFirm) {
     return id;
   }
   async function missedJob() {
-    const { id } = await book();
+    // Beyond the reach of any provider further north.
+    const { id } = await book({ address: { ...LONDON, ...kmNorth(-7) } });
     await server.settle();
     await server.advance(MINUTE);
     return { id };
