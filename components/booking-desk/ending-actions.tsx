@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { CancelWithReasonSheet } from "@/components/bookings/cancel-with-reason-sheet";
 import { Button } from "@/components/ui/button";
+import { FailureBanner } from "@/components/ui/failure-banner";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { eraseCaller } from "@/lib/data/callers";
@@ -32,6 +33,7 @@ export function EndingActions({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <>
+      <FailureBanner error={erase.error} />
       {isOpen(booking.status) ? (
         <Button
           {...QUIET}

@@ -3,6 +3,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { FailureBanner } from "@/components/ui/failure-banner";
 import { Column, Row } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/states";
 import { SPACE } from "@/constants/theme";
@@ -104,6 +105,7 @@ export function ProviderChoices({
       <AppText variant="group" muted heading>
         {t(booking.provider ? "diary.assign.whoElse" : "diary.assign.who")}
       </AppText>
+      <FailureBanner error={assign.error} />
       <Loaded query={query}>
         {(choices) => {
           const others = choices.filter(({ current }) => !current);

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { DealtWithButton } from "@/components/attention/dealt-with-button";
 import { Button } from "@/components/ui/button";
+import { FailureBanner } from "@/components/ui/failure-banner";
 import { Row } from "@/components/ui/layout";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
@@ -48,6 +49,7 @@ export function RescueActions({
   return (
     <>
       {canRescue && choosing && <ProviderChoices booking={booking} now={now} />}
+      <FailureBanner error={search.error} />
       <Row wrap>
         {canRescue && !choosing && (
           <Button

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { server } from "./support/fake-server";
+import { Dimensions } from "react-native";
+import { server, socket } from "./support/fake-server";
 import { openApp, pass, tap } from "./support/open-app";
 import { phone } from "./support/phone";
 import { PLUMBER, sampleBooking } from "./support/samples";
@@ -12,16 +13,45 @@ test("a tap on an emergency number opens the phone's dialler", async () => {
   expect(phone.opened).toEqual(["tel:112"]);
 });
 
-test("the operator's list asks the server again by itself", async () => {
+test("the operator's diary follows events, and does not poll for them", async () => {
+  const booking = sampleBooking();
   const items = [];
+  const diary = {
+    date: "2027-01-10",
+    today: "2027-01-10",
+    from: "2027-01-10T00:00:00Z",
+    to: "2027-01-11T00:00:00Z",
+    offsets: booking.offsets,
+    providers: [{ id: "ana", name: "Ana", state: "silent", working: [] }],
+    entries: [],
+  };
   server.on("GET /operator/service-types", () => ({ items: [PLUMBER] }));
+  server.on("GET /operator/settings", () => ({ hoursAnswered: true }));
+  server.on("GET /operator/staffing", () => ({
+    approvedProviders: 1,
+    serviceTypeIds: [PLUMBER.id],
+  }));
   server.on("GET /operator/providers", () => ({ items: [] }));
-  server.on("GET /operator/bookings", () => ({ items: [...items] }));
+  server.on("GET /operator/diary", () => diary);
+  server.on("GET /operator/diary/days", () => ({ items: [] }));
+  server.on("GET /operator/attention", () => ({
+    items: [...items],
+    total: items.length,
+  }));
+  // A tablet, so that the timeline is drawn with native scrollers.
+  Dimensions.set({
+    window: { width: 820, height: 1180, scale: 2, fontScale: 1 },
+  });
   await openApp("operator");
   await pass(100);
-  expect(screen.getByText("No open bookings")).toBeTruthy();
+  expect(screen.getByLabelText("The day, by provider")).toHaveTextContent(
+    /AnaSilent/,
+  );
 
-  items.push({ ...sampleBooking(), atRisk: true });
+  items.push({ booking, concerns: ["no_provider"] });
   await pass(6000);
-  expect(screen.getByText("At risk")).toBeTruthy();
+  expect(screen.queryByText("Due soon, with no provider")).toBeNull();
+  socket.emit({ type: "changed", resources: ["diary"] });
+  await pass(100);
+  expect(screen.getByText("Due soon, with no provider")).toBeTruthy();
 });

@@ -64,6 +64,9 @@ export async function fillFirm(server: TestServer, firm: TestFirm) {
       paths: [
         "/",
         `/bookings/${later.id}`,
+        "/attention",
+        "/bookings",
+        "/book",
         "/providers",
         "/unpaid",
         "/firm",
