@@ -55,6 +55,7 @@ function CallerForm({ service, services, onService }: Props): ReactElement {
     address,
     draft,
     cashOnly: true,
+    callerPhone: caller.phone,
     onEdit: (changes) => setDraft((before) => ({ ...before, ...changes })),
     sender: useCallerBooking(caller, (booking) => {
       booked.current = booking;

@@ -21,6 +21,7 @@ import {
 } from "../coupons/coupon-list";
 import type { Db } from "../db/database";
 import type { Tx } from "../db/tx";
+import { firmHoursChanged } from "../dispatch/firm-hours";
 import {
   listEmergencyContacts,
   replaceEmergencyContacts,
@@ -81,7 +82,7 @@ export function editSettings(
     tx.announceChange("operators", "settings", "diary");
     if ("referralRewardMinor" in changes)
       tx.announceChange("everyone", "rewards");
-    // PENDING: dispatch's function, when openingHours or closedDates are given.
+    if (openingHours !== undefined || closedDates) await firmHoursChanged(tx);
     return showSettings(tx.db);
   });
 }

@@ -102,7 +102,7 @@ test("the one currency is the first service type's, and is fixed by the first bo
         paymentMethod: "cash",
       },
     }),
-  ).toMatchObject({ currency: "KWD", totalMinor: 5000 });
+  ).toMatchObject({ currency: "KWD", totalMinor: 50_000 });
   expect(
     await refusalOf(editService(second, { currency: "USD" }, { operator })),
   ).toMatchObject(wrongCurrency);
