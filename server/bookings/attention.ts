@@ -5,7 +5,7 @@ import { MINUTE } from "@/shared/durations";
 import { AT_RISK_LEAD, TRAVEL_ALLOWANCE } from "@/shared/scheduling";
 import { STARTED_STATUSES } from "@/shared/statuses";
 import { CONCERNS, type Concern } from "@/shared/vocabulary";
-import { isOpenAt, isReserved } from "../db/booking-filters";
+import { isAssigned, isOpenAt, isReserved } from "../db/booking-filters";
 import type { Db } from "../db/database";
 import { arg, preparedSql } from "../db/prepared";
 
@@ -98,3 +98,22 @@ export const findConcernChanges = (
   db: Db,
   at: number,
 ): Promise<ConcernChange[]> => selectChanges(db, { now: at });
+
+const rewindNowJobs = preparedSql(sql`
+  update bookings set accepted_at = ${now}, job_at = least(job_at, ${now}),
+    due_at_door = due_at_door - (accepted_at - ${now}),
+    late_at = late_at - (accepted_at - ${now}),
+    expected_at = expected_at - (accepted_at - ${now})
+  where id = any(array(
+    select id from bookings
+    where ${isAssigned} and scheduled_for is null and late_at is not null and accepted_at > ${arg("after")}
+    for no key update skip locked))`);
+
+/** After the clock is set back, a Now job that seems accepted in the future must not take as much longer to be late. */
+export async function rewindLateness(
+  db: Db,
+  at: number,
+  tolerance: number,
+): Promise<void> {
+  await rewindNowJobs(db, { now: at, after: at + tolerance });
+}

@@ -25,10 +25,6 @@ export function statusAt(
     : booking.status;
 }
 
-// PENDING: goes with the worker's late branch.
-export const becomesLateAt = (booking: BookingRow): number | null =>
-  booking.lateAt;
-
 export const isLate = (
   { lateAt }: Pick<BookingRow, "lateAt">,
   now: number,

@@ -6,6 +6,7 @@ import type { Person } from "../accounts/sessions";
 import {
   findConcernChanges,
   listNeedingAttention,
+  rewindLateness,
   type ConcernChange,
   type NeedsAttention,
 } from "../bookings/attention";
@@ -20,6 +21,7 @@ import { lockUnlocked } from "../bookings/rows";
 import { announceStatus, statusAt } from "../bookings/status";
 import { cursorParts, readPage, type PageRequest } from "../db/pages";
 import type { Tx } from "../db/tx";
+import { CLOCK_TOLERANCE } from "../dispatch/clock-set-back";
 import { lockOwnBooking, presentBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 import { searchStateOf } from "./search-state";
@@ -120,6 +122,7 @@ export async function reviewAttention({
   clock,
   transact,
 }: Runtime): Promise<boolean> {
+  await rewindLateness(db, clock.now(), CLOCK_TOLERANCE);
   const noticed = (await findConcernChanges(db, clock.now())).slice(
     0,
     CHANGES_AT_ONCE,

@@ -68,7 +68,7 @@ describe("a correction", () => {
       note: "Bring a ladder",
     });
     expect([await noticesOf(provider), await noticesOf(customer)]).toEqual([
-      ["job_corrected"],
+      ["job_corrected", "approved"],
       ["corrected"],
     ]);
     expect(

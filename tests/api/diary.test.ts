@@ -60,7 +60,7 @@ test("the diary shows a day on the firm's own clock, with each provider's state,
   const book = (time?) =>
     customer.book({ address, scheduledFor: time && local(time) });
   const overrun = await onJob.takeTo((await book()).id, "in_progress");
-  const trip = await travelling.takeTo((await book("11T11:00")).id, "en_route");
+  const trip = await travelling.takeTo((await book("11T10:30")).id, "en_route");
   const [afterHours, reserved] = [
     await book("11T22:00"),
     await book("13T10:00"),
@@ -92,8 +92,8 @@ test("the diary shows a day on the firm's own clock, with each provider's state,
       {
         id: trip.id,
         late: true,
-        from: local("11T11:00"),
-        to: local("11T12:00"),
+        from: local("11T10:30"),
+        to: local("11T11:30"),
       },
       { id: afterHours.id, status: "requested", reserved: false },
     ],
@@ -146,7 +146,7 @@ test("the diary shows a day on the firm's own clock, with each provider's state,
     afterHours.id,
   ]);
   expect(
-    await search({ from: local("11T11:00"), to: local("11T15:00") }),
+    await search({ from: local("11T10:30"), to: local("11T15:00") }),
   ).toEqual([trip.id]);
   await server.travelTo(local("12T09:00"));
   expect(await search({ status: "expired" })).toEqual([afterHours.id]);

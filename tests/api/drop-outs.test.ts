@@ -3,7 +3,7 @@ import { kmNorth, outcomeOf, refusalOf } from "../support/people";
 import {
   addProviders,
   askedFor,
-  cardsOf,
+  offeredTo,
   customer,
   holdState,
   ownBookings,
@@ -156,7 +156,7 @@ describe("a provider who drops out", () => {
       status: "cancelled",
       cancelCause: "customer",
     });
-    expect(await cardsOf(second)).toEqual([]);
+    expect(await offeredTo(second)).toEqual([]);
     expect(await holdState(original)).toBe("released");
   });
 });

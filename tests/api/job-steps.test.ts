@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from "@/shared/durations";
 import { kmNorth, outcomeOf, refusalOf } from "../support/people";
 import {
   addProviders,
-  cardsOf,
+  offeredTo,
   customer,
   firm,
   historyOf,
@@ -145,7 +145,7 @@ describe("cancelling", () => {
 
       await cancelAs(person, job.id, "Fixed itself");
       await cancelAs(person, job.id, "Pressed twice");
-      expect(await cardsOf(job.provider)).toEqual([]);
+      expect(await offeredTo(job.provider)).toEqual([]);
       expect(await ownBookings()).toMatchObject([
         {
           status: "cancelled",
@@ -291,4 +291,12 @@ test("the socket tells each side what concerns them, in order", async () => {
     ["offer.made", "offer.ended accepted", "accepted", "en_route", "cancelled"],
     [],
   ]);
+});
+
+test("a Now job becomes late as soon as ever after the clock is set back", async () => {
+  const { id } = await jobAt("accepted");
+  await server.advance(-DAY);
+  await server.advance(15 * MINUTE);
+  expect((await customer.read(id)).late).toBe(true);
+  expect((await customer.call("GET /me/notices")).items[0].kind).toBe("late");
 });

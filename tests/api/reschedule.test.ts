@@ -4,7 +4,7 @@ import { LONDON, outcomeOf, refusalOf } from "../support/people";
 import {
   addProviders,
   askedFor,
-  cardsOf,
+  offeredTo,
   customer,
   firm,
   holdState,
@@ -97,9 +97,9 @@ describe("rescheduling", () => {
     const [provider] = await addProviders(1);
     const { id } = await customer.book();
     const moved = await customer.reschedule(id, toIso(TEST_START + 3 * DAY));
-    expect(await cardsOf(provider)).toEqual([]);
+    expect(await offeredTo(provider)).toEqual([]);
     await travelWith(TEST_START + 2 * DAY, provider);
-    expect(await cardsOf(provider)).toEqual([moved.id]);
+    expect(await offeredTo(provider)).toEqual([moved.id]);
   });
 
   test.each([
@@ -124,7 +124,7 @@ describe("rescheduling", () => {
     await server.query("alter table bookings drop constraint no_replacements");
     expect(refusal.status).toBe(500);
     expect(await ownBookings()).toMatchObject([original]);
-    expect(await cardsOf(provider)).toEqual([original.id]);
+    expect(await offeredTo(provider)).toEqual([original.id]);
   });
 
   test("repeated gives the same replacement, even once that time is too soon", async () => {
