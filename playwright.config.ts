@@ -18,6 +18,7 @@ const patience = process.env.QUICK_FAIL ? 12_000 : 40_000;
 export default defineConfig({
   testDir: "tests/browser",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 240_000,

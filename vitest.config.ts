@@ -11,6 +11,7 @@ export default defineConfig(({ mode }) => ({
       ...(process.env.TEST_DATABASE_URL ? [] : ["tests/postgres/**"]),
       ...(mode === "package" ? [] : ["tests/package/**"]),
     ],
+    maxWorkers: "100%",
     // Only a hang should reach these, even on a slow machine that starts several servers in one test.
     testTimeout: 300_000,
     hookTimeout: 300_000,
