@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
-import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { dayNumber, type Zone } from "@/lib/format/time";
 
@@ -27,7 +25,7 @@ export function FreeTimeChips({
     (time) => wanted && dayNumber(time, zone) === dayNumber(wanted, zone),
   );
   return (
-    <Row wrap grow gap={0} style={styles.chips} testID="free-times">
+    <Row wrap grow testID="free-times">
       {times.map((time) => (
         <Chip
           key={time}
@@ -42,5 +40,3 @@ export function FreeTimeChips({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACE.sm } });

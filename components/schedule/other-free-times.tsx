@@ -36,7 +36,6 @@ function BookEarliest({ booking }: Props): ReactElement | null {
       {earliest !== undefined && (
         <Button
           compact
-          icon="clock-fast"
           label={t("booking.when.earliest", {
             time: formats.moment(earliest, known, now),
           })}

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { LARGE_TEXT } from "@/constants/theme";
@@ -66,23 +67,32 @@ export function TimePicker({
   const [earliest] = free;
   const chosen = choice.jobTime ?? undefined;
   const first = dayOf(range.first);
+  const last = dayOf(range.last);
   const opening = opensOn ?? earliest ?? availability.slots[0]?.at ?? now;
   // A chosen time always shows its own day, even one outside the calendar.
   const day = chosen
     ? dayOf(chosen)
     : Math.max(first, tappedDay ?? dayOf(opening));
   const slots = byDay.get(day) ?? [];
-  const state = dayStateOf(slots);
   const sample =
     slots[Math.floor(slots.length / 2)]?.at ??
     range.suggested + (day - dayOf(range.suggested)) * DAY;
   const nextFree = free.find((time) => time > sample);
   const zoneNote = formats.zoneNote(sample, availability);
 
+  /** Why the day has no free time, unless that is said already. */
+  function lackOfDay(): "over" | "closed" | "full" | undefined {
+    const state = dayStateOf(slots);
+    if (state === "free" || day < first || day > last) return undefined;
+    if (state === "closed") return day === dayOf(now) ? "over" : state;
+    return earliest === undefined ? undefined : state;
+  }
+  const lack = lackOfDay();
+
   return (
     <>
       <ChosenTimeNote choice={choice} timeZone={availability.timeZone} />
-      {earliest === undefined && (
+      {earliest === undefined ? (
         <Banner
           tone="caution"
           message={t(
@@ -91,27 +101,19 @@ export function TimePicker({
               : "booking.coverage.none",
           )}
         />
-      )}
-      <Row wrap>
-        {earliest !== undefined && (
-          <Chip
-            icon="clock-fast"
-            role="button"
-            selected={earliest === chosen}
-            label={t("booking.when.earliest", { time: label(earliest) })}
-            onPress={() => choose(earliest)}
-          />
-        )}
-        <Chip
-          icon="clock-edit-outline"
-          label={t("booking.when.other")}
-          onPress={() => setPickingOther(true)}
+      ) : (
+        <Button
+          compact
+          variant="tinted"
+          icon={earliest === chosen ? "check" : "clock-fast"}
+          label={t("booking.when.earliest", { time: label(earliest) })}
+          onPress={() => choose(earliest)}
         />
-      </Row>
+      )}
       <View ref={calendar} collapsable={false}>
         <DayCalendar
           first={first}
-          last={dayOf(range.last)}
+          last={last}
           today={dayOf(now)}
           chosen={day}
           stateOf={(each) => dayStateOf(byDay.get(each))}
@@ -124,35 +126,36 @@ export function TimePicker({
         />
       </View>
       <View ref={heading} collapsable={false}>
-        <AppText variant="strong" heading testID="chosen-day">
-          {formats.wall(day * DAY, "fullDay")}
-        </AppText>
+        <Row wrap spread gap={0}>
+          <AppText variant="strong" heading>
+            {formats.wall(day * DAY, "fullDay")}
+          </AppText>
+          <Chip
+            icon="clock-edit-outline"
+            label={t("booking.when.other")}
+            onPress={() => setPickingOther(true)}
+          />
+        </Row>
         {zoneNote && (
           <AppText variant="caption" tone="info">
             {zoneNote}
           </AppText>
         )}
       </View>
-      {day >= first &&
-        day <= dayOf(range.last) &&
-        (state === "closed" || (state === "full" && earliest)) && (
-          <Banner
-            tone="neutral"
-            icon="calendar-remove-outline"
-            message={t(
-              state === "closed" && day === dayOf(now)
-                ? "booking.day.overHint"
-                : `booking.day.${state}Hint`,
-            )}
-          >
-            {nextFree !== undefined && (
-              <Chip
-                label={t("booking.day.nextFree", { time: label(nextFree) })}
-                onPress={() => choose(nextFree)}
-              />
-            )}
-          </Banner>
-        )}
+      {lack && (
+        <Banner
+          tone="neutral"
+          icon="calendar-remove-outline"
+          message={t(`booking.day.${lack}Hint`)}
+        >
+          {nextFree !== undefined && (
+            <Chip
+              label={t("booking.day.nextFree", { time: label(nextFree) })}
+              onPress={() => choose(nextFree)}
+            />
+          )}
+        </Banner>
+      )}
       <SlotGrid
         slots={slots}
         zone={availability}

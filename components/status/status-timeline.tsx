@@ -12,6 +12,7 @@ import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
 import { timelineOf, type TimelineStep } from "@/lib/booking/timeline";
 import { useBookingHistory } from "@/lib/data/bookings";
+import { dayNumber } from "@/lib/format/time";
 import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { isOpen } from "@/shared/statuses";
@@ -43,6 +44,11 @@ export function StatusTimeline({
     ahead: { name: "circle-outline", color: colors.outline },
   };
 
+  const timeText = (at: string, before?: string): string =>
+    before && dayNumber(before, booking) === dayNumber(at, booking)
+      ? formats.time(at, booking)
+      : formats.dayAndTime(at, booking, now);
+
   return (
     <Card testID="timeline">
       <View role="list">
@@ -71,7 +77,7 @@ export function StatusTimeline({
                 </AppText>
                 {at && (
                   <AppText variant="caption" muted>
-                    {formats.dayAndTime(at, booking, now)}
+                    {timeText(at, steps[index - 1]?.at)}
                   </AppText>
                 )}
               </Row>

@@ -100,7 +100,7 @@ export const status = {
   reserved: {
     badge: "Reserved",
     title: "Your time is reserved",
-    next: "We settle who is coming from %{time}, and will tell you.",
+    next: "We start asking providers %{time}, and will tell you who is coming.",
     asking: "We're asking providers now, and will tell you who is coming.",
     unanswered: "No provider has accepted yet. We keep asking until your time.",
   },

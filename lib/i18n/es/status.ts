@@ -102,7 +102,7 @@ export const status: Area<"status"> = {
   reserved: {
     badge: "Reservada",
     title: "Tu hora está reservada",
-    next: "Te diremos quién irá. Empezamos a asignarlo: %{time}.",
+    next: "Te diremos quién irá. Empezamos a preguntar: %{time}.",
     asking: "Estamos preguntando a los profesionales y te diremos quién irá.",
     unanswered:
       "Aún no ha aceptado nadie. Seguiremos preguntando hasta tu cita.",

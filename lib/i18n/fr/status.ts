@@ -102,7 +102,7 @@ export const status: Area<"status"> = {
   reserved: {
     badge: "Réservé",
     title: "Votre créneau est réservé",
-    next: "Nous vous dirons qui viendra. Début de l’attribution : %{time}.",
+    next: "Nous vous dirons qui viendra. Début de la recherche : %{time}.",
     asking: "Nous sollicitons les prestataires et vous dirons qui viendra.",
     unanswered:
       "Aucun prestataire n’a encore accepté. Nous cherchons jusqu’à votre rendez-vous.",
