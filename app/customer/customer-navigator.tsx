@@ -1,22 +1,15 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
+import { later } from "@/app/navigation/later";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { renderTabBar, tabOptions } from "@/app/navigation/tab-bar";
 import { useBookings } from "@/lib/data/bookings";
 import { useSettleConfirms } from "@/lib/data/confirmations";
 import { useT } from "@/hooks/use-language";
 import type { CustomerTabParams } from "@/lib/navigation/screens";
-import { ChatScreen } from "@/app/account/chat-screen";
-import { SettingsScreen } from "@/app/account/settings-screen";
-import { BookingScreen } from "./booking-screen";
-import { BookingStatusScreen } from "./booking-status-screen";
 import { HomeScreen } from "./home-screen";
 import { MyBookingsScreen } from "./my-bookings-screen";
-import { PaymentMethodsScreen } from "./payment-methods-screen";
-import { RateScreen } from "./rate-screen";
-import { RescheduleScreen } from "./reschedule-screen";
-import { RewardsScreen } from "./rewards-screen";
 
 const Tabs = createBottomTabNavigator<CustomerTabParams>();
 
@@ -48,12 +41,12 @@ function CustomerTabs(): ReactElement {
       />
       <Tabs.Screen
         name="Rewards"
-        getComponent={() => RewardsScreen}
+        getComponent={() => later("RewardsScreen")}
         options={tabOptions(t("common.tabs.rewards"), "gift")}
       />
       <Tabs.Screen
         name="Settings"
-        getComponent={() => SettingsScreen}
+        getComponent={() => later("SettingsScreen")}
         options={tabOptions(t("common.tabs.settings"), "cog")}
       />
     </Tabs.Navigator>
@@ -64,30 +57,33 @@ export function CustomerNavigator(): ReactElement {
   return (
     <StackNavigator>
       <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
-      <Stack.Screen name="Booking" getComponent={() => BookingScreen} />
+      <Stack.Screen
+        name="Booking"
+        getComponent={() => later("BookingScreen")}
+      />
       <Stack.Screen
         name="BookingStatus"
-        getComponent={() => BookingStatusScreen}
+        getComponent={() => later("BookingStatusScreen")}
         getId={byBookingId}
       />
       <Stack.Screen
         name="Reschedule"
-        getComponent={() => RescheduleScreen}
+        getComponent={() => later("RescheduleScreen")}
         getId={byBookingId}
       />
       <Stack.Screen
         name="Chat"
-        getComponent={() => ChatScreen}
+        getComponent={() => later("ChatScreen")}
         getId={byBookingId}
       />
       <Stack.Screen
         name="Rate"
-        getComponent={() => RateScreen}
+        getComponent={() => later("RateScreen")}
         getId={byBookingId}
       />
       <Stack.Screen
         name="PaymentMethods"
-        getComponent={() => PaymentMethodsScreen}
+        getComponent={() => later("PaymentMethodsScreen")}
       />
       {ACCOUNT_SCREENS}
     </StackNavigator>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { later } from "@/app/navigation/later";
 import { BookingListCard } from "@/components/bookings/booking-list-card";
 import { UnsettledConfirms } from "@/components/bookings/unsettled-confirms";
 import { HomeAddress } from "@/components/home/home-address";
@@ -45,7 +46,7 @@ export function HomeScreen(): ReactElement {
     >
       <UnsettledConfirms />
       <Notices />
-      <HomeAddress />
+      <HomeAddress Sheet={later("AddressSheet")} />
       {next && (
         <>
           <GroupLabel label={t("home.next")} />

@@ -3,7 +3,7 @@ import { Badge } from "@/components/ui/badge";
 import { STATUS_TONES } from "@/constants/theme";
 import { useHoursAnswered } from "@/hooks/booking/use-hours-answered";
 import { useT } from "@/hooks/use-language";
-import { waitingKind } from "@/lib/booking/status-story";
+import { waitingKind } from "@/lib/booking/waiting-kind";
 import type { Booking } from "@/shared/contract";
 
 type Props = {

@@ -2,6 +2,7 @@ import type { Formats } from "@/lib/format/formats";
 import type { Translate } from "@/lib/i18n";
 import type { Booking } from "@/shared/contract";
 import { AT_RISK_LEAD } from "@/shared/scheduling";
+import { waitingKind } from "./waiting-kind";
 
 type StatusStory = {
   /** What is happening. */
@@ -24,16 +25,6 @@ type Telling = {
   t: Translate;
   formats: Formats;
 };
-
-/** What a scheduled booking without a provider can be promised. */
-export function waitingKind(
-  booking: Pick<Booking, "status" | "scheduledFor" | "reserved">,
-  hoursAnswered: boolean,
-): "reserved" | "waitingList" | undefined {
-  if (!hoursAnswered || booking.status !== "requested" || !booking.scheduledFor)
-    return undefined;
-  return booking.reserved ? "reserved" : "waitingList";
-}
 
 function wordingFor(booking: Booking, { formats, now }: Telling) {
   const zoneNote = booking.scheduledFor

@@ -1,7 +1,7 @@
 import { MINUTE } from "@/shared/durations";
 import { LONDON, NEW_YORK } from "../support/people";
 import { TEST_START } from "../support/test-server";
-import { button, shown } from "./support/controls";
+import { button, field, shown } from "./support/controls";
 import {
   bookingsOf,
   confirm,
@@ -65,6 +65,7 @@ test("a phone in London books for Delhi, keeping the clock time", async ({
   const { page, customer } = await openForm(firm, openApp);
   await pickSlot(page, /12 January/, "10:00");
   await visible(page, "job-address").click();
+  await field(page, "Enter address").fill("5 Janpath");
   await pickTown(page, "New Delhi");
   await button(page, "Use this address").click();
   await expect(shown(page, "another time zone. We kept 10:00")).toBeVisible();

@@ -125,9 +125,11 @@ test("an expired Now booking leads with the earliest free time, with its coupon 
     totalMinor: 4000,
   });
 
+  await button(page, "Back").click();
   await server.travelTo("2027-01-11T07:00Z");
-  await expect(freeTimes(lead(page))).toHaveCount(3);
-  await page.goto("/app/");
-  await freeTimes(page.getByTestId("notice")).last().click();
+  await expect(freeTimes(page.getByTestId("notice"))).toHaveCount(3);
+  await visible(page, "booking-card").click();
+  await expect(lead(page)).toContainText("No provider has accepted yet");
+  await freeTimes(lead(page)).last().click();
   await expect(button(page, "Confirm new time")).toBeEnabled();
 });
