@@ -27,4 +27,5 @@ export function uses24HourClock(): boolean {
 export const usesDecimalComma = (): boolean =>
   getLocales()[0]?.decimalSeparator === ",";
 
-export { firstDayOfWeek } from "./week-start";
+export const firstDayOfWeek = (): number =>
+  (getCalendars()[0]?.firstWeekday ?? 2) - 1;
