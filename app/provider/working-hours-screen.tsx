@@ -25,7 +25,6 @@ export function WorkingHoursScreen(): ReactElement {
         editProfile({
           workingHours: hours,
           daysOff: dates,
-          previous: { workingHours, daysOff },
         })
       }
     />

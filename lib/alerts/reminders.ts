@@ -4,7 +4,6 @@ import {
   removeAllAlerts,
   scheduleAlert,
   scheduledAlertIds,
-  startNotifications,
 } from "@/lib/device/notifications";
 import type { LocalAlert } from "@/lib/device/types";
 import { leaveForJob, useJourneys } from "@/lib/duty/leave-by";
@@ -90,7 +89,6 @@ function removeReminders(): Promise<void> {
 
 /** A second call adds nothing. */
 export function startReminders(): Promise<void> {
-  startNotifications();
   useJourneys.subscribe(followJourneys);
   onSessionEnd(removeReminders);
   return useJourneys.start();

@@ -23,12 +23,29 @@ export function storeProfile(news: Partial<ProviderProfile>): void {
   );
 }
 
+const editableParts = ({
+  serviceTypeIds,
+  radiusKm,
+  workingHours,
+  daysOff,
+  base,
+}: ProviderProfile) => ({
+  serviceTypeIds,
+  radiusKm,
+  workingHours,
+  daysOff,
+  base,
+});
+
+/** Refused if it would overwrite a change that this device has not heard of. */
 export const editProfile = defineWrite({
-  send: (body: ProfileEdit, client) =>
-    client("PATCH /provider/profile", { body }),
+  send: (edit: ProfileEdit, client) => {
+    const known = queryClient.getQueryData<ProviderProfile>(queryKey);
+    const previous = known && editableParts(known);
+    return client("PATCH /provider/profile", { body: { ...edit, previous } });
+  },
   changes: ["provider-profile", "reservations", "offers"],
-  onDone: ({ serviceTypeIds, radiusKm, workingHours, daysOff, base }) =>
-    storeProfile({ serviceTypeIds, radiusKm, workingHours, daysOff, base }),
+  onDone: (profile) => storeProfile(editableParts(profile)),
 });
 
 /** Online at a position, or offline with null. */
@@ -58,7 +75,7 @@ export function useWorkChoices(stored: WorkChoices): {
     change: (changes) => {
       setDraft({ ...draft, ...changes });
       save.mutate(
-        { ...changes, previous: { serviceTypeIds: choices.serviceTypeIds } },
+        changes,
         // Called for the latest save alone.
         { onSettled: () => setDraft(undefined) },
       );

@@ -13,7 +13,7 @@ const channelOf = ({ urgency }: Pick<LocalAlert, "urgency">): string =>
   urgency === "ringing" ? "offers" : "bookings";
 
 /** Without a handler, nothing shows while the app is in front. */
-export function startNotifications(): void {
+function allowAlertsInFront(): void {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -59,6 +59,7 @@ async function post(
 ): Promise<void> {
   if ((await notificationPermission()) !== "granted") return;
   const { id, title, body, target, urgency } = alert;
+  allowAlertsInFront();
   await openChannel(alert);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
