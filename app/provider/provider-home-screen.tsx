@@ -94,9 +94,6 @@ export function ProviderHomeScreen(): ReactElement {
               {profile.approved && <PositionWarning />}
               <SetupSteps {...profile} />
               <Notices />
-              {ended.slice(0, ENDED_OFFERS_SHOWN).map((each) => (
-                <EndedOfferRow key={each.offer.bookingId} {...each} />
-              ))}
               <Loaded query={{ ...upcoming, data: upcoming.items }}>
                 {() =>
                   active && (
@@ -107,6 +104,9 @@ export function ProviderHomeScreen(): ReactElement {
                   )
                 }
               </Loaded>
+              {ended.slice(0, ENDED_OFFERS_SHOWN).map((each) => (
+                <EndedOfferRow key={each.offer.bookingId} {...each} />
+              ))}
               {missed.length > 0 && (
                 <GroupLabel label={t("provider.missed.title")} />
               )}

@@ -20,8 +20,8 @@ export function ActiveJobCard({ id }: { id: string }): ReactElement | null {
     <Card testID="active-job">
       <Column gap={SPACE.md}>
         <JobLead job={job} />
-        <ServiceFact job={job} />
         <AddressDetails booking={job} />
+        <ServiceFact job={job} />
         <PaymentFact job={job} />
         {job.note ? (
           <Quote label={t("provider.job.note")} text={job.note} folded />

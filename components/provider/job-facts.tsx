@@ -19,14 +19,11 @@ type Props = { job: Booking };
 const TILE = 40;
 
 export function ServiceFact({ job }: Props): ReactElement {
-  const t = useT();
   const formats = useFormats();
   const now = useServerNow(MINUTE);
   const when =
     formats.nowSince(job) ?? formats.moment(bookingTime(job), job, now);
-  const reference =
-    job.reference &&
-    t("provider.job.reference", { reference: formats.ltr(job.reference) });
+  const reference = job.reference && formats.ltr(`#${job.reference}`);
   return (
     <RowContent
       leading={<ServiceTile service={job.service} size={TILE} />}

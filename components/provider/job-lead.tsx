@@ -88,15 +88,18 @@ export function JobLead({ job }: { job: Booking }): ReactElement {
   const awaited = isBeforeArrival(job.status) && !opens;
   return (
     <Column>
-      <Column gap={2}>
-        <AppText
-          variant="section"
-          heading
-          aria-live="polite"
-          tone={job.late ? "bad" : undefined}
-        >
-          {headline}
-        </AppText>
+      <Column gap={SPACE.xs}>
+        <Row wrap spread gap={SPACE.xs}>
+          <AppText
+            variant="section"
+            heading
+            aria-live="polite"
+            tone={job.late ? "bad" : undefined}
+          >
+            {headline}
+          </AppText>
+          {awaited && <RunningLate job={job} />}
+        </Row>
         {next ? <AppText muted>{next}</AppText> : null}
         {awaited && job.expectedAt && (
           <AppText variant="row" tone="caution" aria-live="polite">
@@ -107,7 +110,6 @@ export function JobLead({ job }: { job: Booking }): ReactElement {
         )}
       </Column>
       <Progress {...job} />
-      {awaited && <RunningLate job={job} />}
     </Column>
   );
 }

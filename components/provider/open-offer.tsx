@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -10,6 +9,7 @@ import { SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useAcceptOffer, useDeclineOffer } from "@/lib/data/offers";
+import { SwipeArea } from "@/lib/device/swipe";
 import type { Offer } from "@/shared/contract";
 import { CountdownRing } from "./countdown-ring";
 import { offerTone, OfferWhat, OfferWhen } from "./offer-facts";
@@ -38,16 +38,14 @@ export function OpenOffer({ offer }: { offer: Offer }): ReactElement {
           style={styles.box}
           testID="job-card"
         >
-          <GestureDetector gesture={swipe} touchAction="pan-y">
-            <View collapsable={false}>
-              <OfferWhen
-                offer={offer}
-                tone={tone}
-                trailing={<CountdownRing until={offer.expiresAt} tone={tone} />}
-              />
-              <OfferWhat offer={offer} />
-            </View>
-          </GestureDetector>
+          <SwipeArea {...swipe}>
+            <OfferWhen
+              offer={offer}
+              tone={tone}
+              trailing={<CountdownRing until={offer.expiresAt} tone={tone} />}
+            />
+            <OfferWhat offer={offer} />
+          </SwipeArea>
           <Column gap={SPACE.md} style={styles.foot}>
             <Divider />
             <FailureBanner error={accept.error ?? decline.error} />

@@ -53,9 +53,8 @@ export function RunningLate({ job }: Props): ReactElement {
     <>
       <Button
         label={t("provider.late.open")}
-        icon="clock-alert-outline"
-        variant="outlined"
-        tone={job.late ? "bad" : "neutral"}
+        variant="tinted"
+        tone={job.late ? "bad" : "caution"}
         compact
         onPress={() => setOpen(true)}
       />

@@ -1,32 +1,28 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import {
-  Gesture,
-  GestureHandlerRootView,
-  type PanGesture,
-} from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Animated, Platform, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useDirection, useT } from "@/hooks/use-language";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
+import { SwipeFrame } from "@/lib/device/swipe";
+import type { SwipeAreaProps } from "@/lib/device/types";
 
 /** Long enough that a scroll gone sideways answers nothing. */
 const ANSWER_DISTANCE = 120;
 const SLACK = 16;
+const RETURN_TIME = 250;
 
 export type OfferAnswer = "accept" | "decline";
+
+type Swipe = Omit<SwipeAreaProps, "children">;
 
 type Props = {
   enabled: boolean;
   onAnswer: (answer: OfferAnswer) => void;
-  /** Attach the gesture clear of any button, which a browser would also click when the swipe ends. */
-  children: (swipe: PanGesture) => ReactNode;
+  /** Give it to a `SwipeArea` that is clear of any button, which a browser would also click when the swipe ends. */
+  children: (swipe: Swipe) => ReactNode;
 };
 
 /** Along the reading direction accepts; against it declines. */
@@ -38,33 +34,32 @@ export function SwipeToAnswer({
   const t = useT();
   const { tones } = useAppTheme();
   const forward = useDirection() === "rtl" ? -1 : 1;
-  const shift = useSharedValue(0);
-  const sliding = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift.get() }],
-  }));
-  const revealed = {
-    accept: useAnimatedStyle(() => ({
-      opacity: shift.get() * forward > 0 ? 1 : 0,
-    })),
-    decline: useAnimatedStyle(() => ({
-      opacity: shift.get() * forward < 0 ? 1 : 0,
-    })),
+  const still = useReducedMotion();
+  const [shift] = useState(() => new Animated.Value(0));
+  const revealedBy = (direction: number) =>
+    shift.interpolate({
+      inputRange: [-1, 0, 1],
+      outputRange: direction > 0 ? [0, 0, 1] : [1, 0, 0],
+      extrapolate: "clamp",
+    });
+
+  const swipe: Swipe = {
+    enabled,
+    slack: SLACK,
+    onMove: (distance) => shift.setValue(distance),
+    onEnd: (distance) => {
+      if (Math.abs(distance) >= ANSWER_DISTANCE)
+        onAnswer(distance * forward > 0 ? "accept" : "decline");
+      Animated.timing(shift, {
+        toValue: 0,
+        duration: still ? 0 : RETURN_TIME,
+        useNativeDriver: Platform.OS !== "web",
+      }).start();
+    },
   };
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(enabled)
-    .activeOffsetX([-SLACK, SLACK])
-    .failOffsetY([-SLACK, SLACK])
-    .onUpdate(({ translationX }) => shift.set(translationX))
-    .onEnd(({ translationX }, finished) => {
-      if (finished && Math.abs(translationX) >= ANSWER_DISTANCE)
-        onAnswer(translationX * forward > 0 ? "accept" : "decline");
-    })
-    .onFinalize(() => shift.set(withTiming(0)));
-
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <SwipeFrame style={styles.frame}>
       {(["accept", "decline"] as const).map((answer) => {
         const tone = answer === "accept" ? "good" : "bad";
         return (
@@ -75,7 +70,7 @@ export function SwipeToAnswer({
               styles.underneath,
               styles[answer],
               { backgroundColor: tones[tone].tint },
-              revealed[answer],
+              { opacity: revealedBy(answer === "accept" ? forward : -forward) },
             ]}
           >
             <Icon
@@ -89,8 +84,10 @@ export function SwipeToAnswer({
           </Animated.View>
         );
       })}
-      <Animated.View style={sliding}>{children(swipe)}</Animated.View>
-    </GestureHandlerRootView>
+      <Animated.View style={{ transform: [{ translateX: shift }] }}>
+        {children(swipe)}
+      </Animated.View>
+    </SwipeFrame>
   );
 }
 

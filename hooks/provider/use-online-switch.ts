@@ -5,6 +5,7 @@ import { askPermission } from "@/lib/device/permissions";
 import { locate } from "@/lib/duty/reports";
 import { switchPresence } from "@/lib/data/provider-profile";
 import { useBookings } from "@/lib/data/bookings";
+import { markNoticesSeen, useNotices } from "@/lib/data/notices";
 import { useT } from "@/hooks/use-language";
 import { MINUTE } from "@/shared/durations";
 
@@ -25,6 +26,7 @@ export function useOnlineSwitch(): {
 } {
   const t = useT();
   const count = useBookings("upcoming").total ?? 0;
+  const approvals = useNotices().filter(({ kind }) => kind === "approved");
   const change = useMutation({
     mutationFn: (online: boolean) =>
       online ? goOnline() : switchPresence(null).then(() => undefined),
@@ -43,6 +45,7 @@ export function useOnlineSwitch(): {
     change.data === "noPosition" ? t("provider.online.noPosition") : undefined;
   return {
     set: async (online) => {
+      markNoticesSeen(approvals.map(({ id }) => id));
       if (online || (await mayGoOffline())) change.mutate(online);
     },
     switching: change.isPending,

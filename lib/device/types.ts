@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import type { AppTheme } from "@/constants/theme";
 import type { Point } from "@/shared/distance";
 
@@ -19,8 +20,7 @@ export type BatteryLimit = "optimised" | "saver";
 
 /** What a tap on an alert opens. */
 export type AlertTarget =
-  | { screen: "home" | "offers" }
-  | { screen: "booking" | "chat"; bookingId: string };
+  { screen: "home" } | { screen: "booking" | "chat"; bookingId: string };
 
 /** An alert replaces an earlier one with the same id. */
 export type LocalAlert = {
@@ -46,4 +46,14 @@ export type TimeOfDayPickerProps = {
   onChange: (time: string) => void;
   label: string;
   theme: AppTheme;
+};
+
+export type SwipeAreaProps = {
+  enabled: boolean;
+  /** How far a finger moves sideways before it counts as a swipe. */
+  slack: number;
+  onMove: (distance: number) => void;
+  /** With 0 if the swipe was interrupted. */
+  onEnd: (distance: number) => void;
+  children: ReactNode;
 };

@@ -104,7 +104,6 @@ export const provider: Area<"provider"> = {
     byCard: "بالبطاقة، لا تحصّل شيئًا",
     nothingDue: "لا شيء للتحصيل",
     completedToast: "اكتملت المهمة",
-    reference: "المرجع %{reference}",
     unpaid: "لم تُدفع، وستتابعها الشركة",
   },
   cash: {

@@ -106,7 +106,6 @@ export const provider = {
     byCard: "By card. Collect nothing",
     nothingDue: "Nothing to collect",
     completedToast: "Job completed",
-    reference: "Ref. %{reference}",
     unpaid: "Not paid. The firm follows it up",
   },
   cash: {

@@ -108,7 +108,6 @@ export const provider: Area<"provider"> = {
     byCard: "Con tarjeta. No cobres nada",
     nothingDue: "Nada que cobrar",
     completedToast: "Trabajo finalizado",
-    reference: "Ref. %{reference}",
     unpaid: "Sin pagar. La empresa se encarga",
   },
   cash: {

@@ -112,7 +112,6 @@ export const provider: Area<"provider"> = {
     byCard: "Par carte. Rien à encaisser",
     nothingDue: "Rien à encaisser",
     completedToast: "Mission terminée",
-    reference: "Réf. %{reference}",
     unpaid: "Impayée. L’entreprise s’en occupe",
   },
   cash: {

@@ -105,7 +105,6 @@ export const provider: Area<"provider"> = {
     byCard: "कार्ड से। कुछ न लें",
     nothingDue: "कुछ नहीं लेना है",
     completedToast: "काम पूरा हुआ",
-    reference: "संदर्भ %{reference}",
     unpaid: "भुगतान नहीं हुआ। कंपनी इसे देखेगी",
   },
   cash: {
