@@ -28,15 +28,17 @@ import { forgetUnshownFailure } from "@/lib/writes/unshown-failures";
  */
 export async function startWithoutScreens(): Promise<void> {
   onSessionEnd(forgetUnshownFailure);
-  await Promise.allSettled([
-    restoreLanguage(),
-    restoreSession().finally(restoreOfflineCache).then(startAlerts),
-    restoreServerClock(),
-    restoreChosenAddress().finally(restoreBookingDrafts),
-    startReminders(),
-    useOutbox.start(),
-    useChatStore.start(),
-  ]);
+  const parts = [
+    restoreLanguage,
+    () => restoreSession().finally(restoreOfflineCache).then(startAlerts),
+    restoreServerClock,
+    () => restoreChosenAddress().finally(restoreBookingDrafts),
+    startReminders,
+    useOutbox.start,
+    useChatStore.start,
+  ];
+  const starting = parts.map(async (start) => start());
+  await Promise.all(starting.map((started) => started.catch(console.warn)));
 }
 
 function followAccount(): () => void {
