@@ -6,6 +6,7 @@ import {
   notices,
   ratings,
 } from "@/drizzle/schema";
+import { involves } from "../db/booking-filters";
 import type { Tx } from "../db/tx";
 import { storedAddress } from "./address";
 import { announcePerson } from "./announce";
@@ -75,5 +76,14 @@ export async function eraseFromBookings(tx: Tx, userId: string): Promise<void> {
   await eraseAsCustomer(tx, userId);
   await eraseAsProvider(tx, userId);
   await tx.db.delete(notices).where(eq(notices.userId, userId));
+  const shared = tx.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(involves(userId));
+  await tx.db
+    .delete(notices)
+    .where(
+      and(inArray(notices.bookingId, shared), eq(notices.kind, "message")),
+    );
   await announcePerson(tx, userId);
 }

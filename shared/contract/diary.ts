@@ -8,6 +8,7 @@ import {
   idParams,
   instantField,
   listOf,
+  optionalText,
   pageQuery,
   queryNumber,
 } from "./fields";
@@ -104,9 +105,7 @@ const attentionItemSchema = z
 export type AttentionItem = z.infer<typeof attentionItemSchema>;
 
 const zoneQuery = z.object({
-  timeZone: z
-    .string()
-    .max(64)
+  timeZone: optionalText(64)
     .optional()
     .describe(
       "Days are those of the firm's recent bookings, or else of its providers' bases. This zone serves until there are any.",
