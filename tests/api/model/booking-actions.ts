@@ -1,10 +1,11 @@
 /** Each action asks the server, holds its answer against the oracle's, and applies the rule to the oracle. */
 import { expect } from "vitest";
-import { HOUR, MINUTE, toIso } from "@/shared/durations";
+import { HOUR, toIso } from "@/shared/durations";
 import type { Day } from "./day";
 import { BEFORE_ARRIVAL, OPEN } from "./oracle";
-
-const QUARTER = 15 * MINUTE;
+import { isNow } from "./oracle-geometry";
+import { QUARTER } from "./oracle-hours";
+import { thoseWithRoom } from "./oracle-matching";
 
 export const choose = (items, pick: number) => items[pick % items.length];
 
@@ -27,28 +28,38 @@ function timeOf(when, now: number) {
     : (Math.ceil(now / QUARTER) + when.quarters) * QUARTER;
 }
 
+const liveOf = (booking) =>
+  booking.replacement ? liveOf(booking.replacement) : booking;
+
 const isoOrNull = (instant) => (instant === null ? null : toIso(instant));
+
+/** With `released` out of its provider's diary, as it is when it is moved. */
+function slotFault({ oracle }: Day, terms, released?) {
+  const isTaken =
+    terms.onlyIfFree &&
+    !isNow(terms) &&
+    thoseWithRoom(oracle, oracle.draft(terms), released).length === 0;
+  return isTaken ? "slot_taken" : undefined;
+}
+
+const formOf = ({ service, coupon, scheduledFor, at, card, onlyIfFree }) => ({
+  serviceTypeId: service.id,
+  address: { ...at, label: "Somewhere", countryCode: "ZZ" },
+  scheduledFor: isoOrNull(scheduledFor),
+  paymentMethod: card ? "card" : "cash",
+  couponCode: coupon?.code,
+  onlyIfFree,
+});
 
 async function confirm(day: Day, draft) {
   const { oracle, bank } = day;
-  const { customer, service, coupon, scheduledFor, at, card, key } = draft;
+  const { customer, service, coupon, scheduledFor, card, key } = draft;
   const price = oracle.price(customer, service, coupon);
   const refusal =
     oracle.timeFault(scheduledFor) ??
-    (oracle.having(OPEN).filter((booking) => booking.customer === customer)
-      .length >= 20
-      ? "too_many_bookings"
-      : coupon && oracle.isUsedUp(coupon, customer)
-        ? "coupon_used_up"
-        : undefined);
-  const form = {
-    serviceTypeId: service.id,
-    address: { ...at, label: "Somewhere", countryCode: "ZZ" },
-    scheduledFor: isoOrNull(scheduledFor),
-    paymentMethod: card ? "card" : "cash",
-    couponCode: coupon?.code,
-    expectedTotalMinor: price.totalMinor,
-  };
+    oracle.limitFault(customer, scheduledFor) ??
+    (coupon && oracle.couponFault(coupon, customer));
+  const form = { ...formOf(draft), expectedTotalMinor: price.totalMinor };
 
   const before = bank.strikes.length;
   let reply;
@@ -61,7 +72,9 @@ async function confirm(day: Day, draft) {
     { refuse: "card_declined", error: "unavailable", crash: "crashed" }[
       fault.split(" ")[0]
     ];
-  expect(outcome, "confirm").toBe(refusal ?? failure ?? "ok");
+  expect(outcome, "confirm").toBe(
+    refusal ?? failure ?? slotFault(day, draft) ?? "ok",
+  );
   day.reach(`confirm: ${outcome}`);
   if (fault && fault !== "refuse") day.unanswered = draft;
   if (outcome !== "ok") return;
@@ -70,31 +83,35 @@ async function confirm(day: Day, draft) {
     card && price.totalMinor > 0,
   );
   if (price.creditUsedMinor > 0) day.reach("credit spent");
-  const { durationMinutes } = service;
-  oracle.open({
+  const booking = oracle.open({
     ...draft,
     ...price,
-    durationMinutes,
     id: reply.id,
     holdId: reply.cardPaymentId,
   });
+  expect(reply.reserved, "reserved at Confirm").toBe(
+    !isNow(booking) && thoseWithRoom(oracle, booking).length > 0,
+  );
+  if (customer === day.caller) day.reach("booked for a caller");
 }
 
 export const bookingActions = {
   book: (
     day: Day,
-    { pick, when, spot, service, card, coupon },
+    { pick, when, place, service, card, coupon, onlyIfFree, byPhone },
     serial: number,
   ) =>
     confirm(day, {
       key: `draft-${serial}`,
-      customer: choose(day.oracle.customers, pick),
+      customer: byPhone ? day.caller : choose(day.oracle.customers, pick),
       service: day.services[service],
+      durationMinutes: day.services[service].durationMinutes,
       coupon:
         coupon === undefined ? undefined : choose(day.oracle.coupons, coupon),
       scheduledFor: timeOf(when, day.oracle.now),
-      at: day.locate(spot),
-      card,
+      ...day.addressAt(day.locate(place)),
+      card: card && !byPhone,
+      onlyIfFree,
     }),
 
   async confirmAgain(day: Day, { pick }) {
@@ -107,22 +124,22 @@ export const bookingActions = {
     );
     if (!booking) return;
     const again = await booking.customer.api.book(
-      { scheduledFor: toIso(day.oracle.now - HOUR) },
+      { ...formOf(booking), scheduledFor: toIso(day.oracle.now - HOUR) },
       booking.key,
     );
     expect(again.id, "the booking of a repeated Confirm").toBe(booking.id);
     day.reach("confirm repeated");
   },
 
-  async cancel(day: Day, { pick, astray, by }) {
+  async cancel(day: Day, { pick, astray, by: wanted }) {
     const { oracle } = day;
     const named = choose(
       astray ? oracle.bookings.slice(-8) : oracle.having(OPEN),
       pick,
     );
     if (!named) return;
-    let live = named;
-    while (live.replacement) live = live.replacement;
+    const by = named.customer === day.caller ? "operator" : wanted;
+    const live = liveOf(named);
     const allowed = [
       "cancelled",
       ...(by === "customer" ? BEFORE_ARRIVAL : OPEN),
@@ -144,7 +161,7 @@ export const bookingActions = {
     oracle.end(live, "cancelled", by);
   },
 
-  async reschedule(day: Day, { pick, astray, when }) {
+  async reschedule(day: Day, { pick, astray, when, onlyIfFree, by }) {
     const { oracle } = day;
     const late = oracle.bookings.filter(oracle.isLate);
     const booking = choose(
@@ -160,19 +177,45 @@ export const bookingActions = {
     const scheduledFor = isRepeat
       ? booking.replacement.scheduledFor
       : timeOf(when, oracle.now);
+    const byOperator = by === "operator" || booking.customer === day.caller;
     const request = () =>
-      booking.customer.api.reschedule(booking.id, isoOrNull(scheduledFor));
-    if (isRepeat)
-      return expect((await request()).id, "a repeated reschedule").toBe(
-        booking.replacement.id,
+      (byOperator ? day.operator : booking.customer.api).call(
+        "POST /bookings/:id/reschedule",
+        {
+          params: { id: booking.id },
+          body: { scheduledFor: isoOrNull(scheduledFor), onlyIfFree },
+        },
+      );
+    const isLate = oracle.isLate(booking);
+    const isOnTimeAlready =
+      booking.status === "accepted" &&
+      !isLate &&
+      scheduledFor === booking.scheduledFor;
+    if (isRepeat || isOnTimeAlready)
+      return expect((await request()).id, "a needless reschedule").toBe(
+        liveOf(booking).id,
       );
 
-    const isLate = oracle.isLate(booking);
+    const excludes = isLate && !byOperator;
+    const excluded = [
+      ...booking.excluded,
+      ...(excludes ? [booking.provider] : []),
+    ];
+    const nowCount = oracle
+      .having(OPEN)
+      .filter((one) => one.customer === booking.customer && isNow(one)).length;
     const movable =
       isLate || ["requested", "accepted"].includes(booking.status);
-    const refusal = movable
-      ? oracle.timeFault(scheduledFor)
-      : "invalid_transition";
+    const refusal = !movable
+      ? "invalid_transition"
+      : scheduledFor === null && !isNow(booking) && nowCount >= 3
+        ? "too_many_bookings"
+        : (oracle.timeFault(scheduledFor) ??
+          slotFault(
+            day,
+            { ...booking, scheduledFor, excluded, onlyIfFree },
+            booking,
+          ));
     let reply;
     if (
       !(await attempt(
@@ -184,7 +227,8 @@ export const bookingActions = {
     )
       return;
     if (isLate) day.reach("late booking rescheduled");
-    oracle.replace(booking, reply.id, scheduledFor, "rescheduled", isLate);
+    if (byOperator) day.reach("moved by the operator");
+    oracle.replace(booking, reply.id, scheduledFor, "rescheduled", excludes);
   },
 
   async changePrice(day: Day, { pick, priceMinor }) {

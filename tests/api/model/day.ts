@@ -1,9 +1,11 @@
 import { pino } from "pino";
 import { createManualClock } from "@/server/clock";
+import { timeZoneAt } from "@/server/geo/zones";
 import { DAY, toIso } from "@/shared/durations";
 import { kmAway, outcomeOf, setUpFirm, setUpTrade } from "../../support/people";
 import { startTestServer, TEST_START } from "../../support/test-server";
 import { createBank } from "./bank";
+import { JOURNAL_SQL } from "./journal";
 import { Oracle } from "./oracle";
 
 const REWARD_MINOR = 2500;
@@ -11,6 +13,17 @@ const COUPONS = [
   { code: "FEW", percentOff: 29, maxUses: 3, perUserLimit: 3 },
   { code: "ONCE-EACH", amountOffMinor: 4000, maxUses: 100, perUserLimit: 1 },
 ];
+
+/** Someone who books by phone, and does everything through the operator. */
+const callerVia = ({ call }) => ({
+  call,
+  read: (id: string) => call("GET /bookings/:id", { params: { id } }),
+  book: (form, key: string) =>
+    call("POST /operator/bookings", {
+      headers: { "idempotency-key": key },
+      body: { ...form, caller: { name: "A caller", phone: "+442079460958" } },
+    }),
+});
 
 export type Day = Awaited<ReturnType<typeof beginDay>>;
 
@@ -20,9 +33,11 @@ export async function beginDay(plan, reach: (state: string) => void) {
   const bank = createBank(clock);
   const server = await startTestServer({
     clock,
+    promptSearch: false,
     cardGateway: bank.gateway,
     logger: pino({ level: "silent" }),
   });
+  for (const statement of JOURNAL_SQL) await server.query(statement);
   const oracle = new Oracle(TEST_START, REWARD_MINOR);
   const firm = await setUpFirm(server);
   const { operator } = firm;
@@ -70,9 +85,9 @@ export async function beginDay(plan, reach: (state: string) => void) {
     );
     oracle.customers.push({ api, referrer, openingCredit });
   }
-  for (const { spot, radiusKm, services: chosen } of plan.providers) {
+  for (const { place, radiusKm, hours, services: chosen } of plan.providers) {
     const [at, offered] = [
-      locate(spot),
+      locate(place),
       chosen.map((index) => services[index]),
     ];
     const api = await firm.addProvider({
@@ -80,9 +95,13 @@ export async function beginDay(plan, reach: (state: string) => void) {
       radiusKm,
       serviceTypeIds: offered.map(({ id }) => id),
     });
+    await api.edit({ workingHours: hours });
     oracle.providers.push({
       api,
       at,
+      base: at,
+      calendar: { hours, dates: [] },
+      activeAt: TEST_START,
       radiusKm,
       services: offered,
       approved: true,
@@ -107,7 +126,10 @@ export async function beginDay(plan, reach: (state: string) => void) {
     oracle,
     operator,
     services,
+    caller: { api: callerVia(operator), openingCredit: 0 },
+    timeZone: timeZoneAt(plan.centre),
     locate,
+    addressAt: (at) => ({ at, timeZone: timeZoneAt(at) }),
     reach,
     /** The last Confirm that got no answer, which the customer's app would send again. */
     unanswered: undefined,

@@ -1,14 +1,15 @@
 import { expect } from "vitest";
-import { HOUR, MINUTE } from "@/shared/durations";
+import { HOUR, MINUTE, toIso } from "@/shared/durations";
 import type { Fault } from "./bank";
 import type { Day } from "./day";
-import { OPEN, spanOf } from "./oracle";
+import { OPEN } from "./oracle";
+import { visitOf } from "./oracle-geometry";
 
 /** How long after an unanswered call a hold may stay unsettled. */
 export const RETRY_GRACE = 3 * MINUTE;
 
 const outlasts = (hold, booking) =>
-  hold.lapsesAt >= spanOf(booking, booking.createdAt).until + 48 * HOUR;
+  hold.lapsesAt >= visitOf(booking, booking.createdAt).end + 48 * HOUR;
 
 /** Brings the oracle up to date with the renewals that were due, each of which must have worked or cancelled. */
 export function followRenewals(
@@ -111,4 +112,39 @@ export async function checkMoney(day: Day, rows) {
     );
     expect(uses.length, "a coupon's uses").toBeLessThanOrEqual(coupon.maxUses);
   }
+}
+
+/** The operator's takings must be the sum of the receipts, as each job's customer reads them. */
+export async function checkTakings({ oracle, operator, reach }: Day) {
+  const sums = {};
+  for (const job of oracle.having(["completed"])) {
+    const { providerId, totalMinor, paymentMethod, paymentStatus } =
+      await job.customer.api.read(job.id);
+    if (paymentMethod === "cash")
+      expect(paymentStatus, "a cash job's payment").toBe(
+        job.unpaid && totalMinor > 0 ? "unpaid" : "paid",
+      );
+    const column = paymentStatus === "unpaid" ? "unpaid" : paymentMethod;
+    sums[providerId] ??= {
+      jobs: 0,
+      cashMinor: 0,
+      cardMinor: 0,
+      unpaidMinor: 0,
+    };
+    sums[providerId].jobs++;
+    sums[providerId][`${column}Minor`] += totalMinor;
+    reach(`takings: ${paymentMethod}, ${paymentStatus}`);
+  }
+  const { items } = await operator.call("GET /operator/takings", {
+    query: { from: toIso(0), to: toIso(oracle.now + 1) },
+  });
+  expect(
+    Object.fromEntries(
+      items.map(({ providerId, name: _name, ...takings }) => [
+        providerId,
+        takings,
+      ]),
+    ),
+    "takings",
+  ).toEqual(sums);
 }

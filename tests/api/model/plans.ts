@@ -20,7 +20,11 @@ const within = (metres: number) =>
     north: between(-metres, metres),
     east: between(-metres, metres),
   });
-const spot = weighted([2, within(300)], [6, within(3000)], [1, within(30_000)]);
+const place = weighted(
+  [2, within(300)],
+  [6, within(3000)],
+  [1, within(30_000)],
+);
 const radiusKm = fc.constantFrom(10, 50, 50, 20, 4, 2);
 const services = fc.constantFrom([0, 1], [0, 1], [0, 1], [0], [1]);
 
@@ -38,18 +42,44 @@ const when = weighted(
   ],
 );
 
+const on = (days: number[], ...spans: [string, string][]) =>
+  days.flatMap((day) => spans.map(([from, to]) => ({ day, from, to })));
+const ALL_WEEK = [1, 2, 3, 4, 5, 6, 7];
+
+const hours = weighted(
+  [4, fc.constant(null)],
+  [1, fc.constant(on([1, 2, 3, 4, 5], ["08:00", "18:00"]))],
+  [
+    2,
+    fc.constant(
+      on(
+        ALL_WEEK,
+        ["00:00", "02:15"],
+        ["03:00", "14:00"],
+        ["15:00", "17:30"],
+        ["18:00", "24:00"],
+      ),
+    ),
+  ],
+  [1, fc.constant(on([3, 5, 6, 7], ["14:45", "04:00"]))],
+);
+const by = fc.constantFrom("customer", "customer", "operator");
+const onlyIfFree = oneIn(3);
+
 const doing = (name: string, fields = {}) =>
   fc.record({ name: fc.constant(name), pick, ...fields });
 
 const action = weighted(
   [
-    24,
+    32,
     doing("book", {
       when,
-      spot,
+      place,
       service: between(0, 1),
       card: fc.boolean(),
       coupon: seldom(3, pick),
+      onlyIfFree,
+      byPhone: oneIn(8),
     }),
   ],
   [2, doing("confirmAgain")],
@@ -61,21 +91,35 @@ const action = weighted(
       astray,
       steps: fc.constantFrom(1, 1, 2, 4, 4),
       target: pick,
+      unpaid: oneIn(3),
     }),
   ],
   [
     4,
     doing("cancel", {
       astray: oneIn(3),
-      by: fc.constantFrom("customer", "customer", "operator"),
+      by,
     }),
   ],
   [4, doing("dropOut", { astray })],
-  [5, doing("reschedule", { astray: oneIn(4), when })],
-  [6, doing("move", { spot })],
+  [5, doing("reschedule", { astray: oneIn(4), when, onlyIfFree, by })],
+  [6, doing("move", { place })],
   [3, doing("goOffline")],
   [2, doing("toggleApproval")],
-  [1, doing("editProfile", { radiusKm, services })],
+  [1, doing("editProfile", { radiusKm, services, place })],
+  [5, doing("claim", { astray })],
+  [
+    5,
+    doing("setHours", {
+      whose: fc.constantFrom("own", "own", "another's", "firm"),
+      hours,
+      daysAhead: fc.constantFrom([], [], [], [0], [1], [0, 1], [4, 5, 6, 7]),
+    }),
+  ],
+  [3, doing("readSlots", { place, service: between(0, 1), moving: oneIn(3) })],
+  [4, doing("assign", { target: pick })],
+  [2, doing("findSomeoneElse", { astray })],
+  [1, doing("offToday")],
   [1, doing("changePrice", { priceMinor: between(0, 9999) })],
   [1, doing("restart")],
   [3, doing("wait")],
@@ -120,7 +164,7 @@ const CENTRES = [
 export const dayPlan = fc.noBias(
   fc.record({
     centre: fc.constantFrom(...CENTRES),
-    providers: fc.array(fc.record({ spot, radiusKm, services }), {
+    providers: fc.array(fc.record({ place, radiusKm, services, hours }), {
       minLength: 2,
       maxLength: 6,
     }),

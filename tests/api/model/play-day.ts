@@ -1,15 +1,23 @@
 import { bookingActions, choose } from "./booking-actions";
 import { beginDay, type Day } from "./day";
+import { checkAtRest, checkViews, readBookings } from "./dispatch-checks";
+import { hoursActions } from "./hours-actions";
+import { followJournal } from "./journal";
 import {
-  checkAtRest,
-  checkNewOffers,
-  checkViews,
-  readBookings,
-} from "./dispatch-checks";
-import { checkMoney, followRenewals, RETRY_GRACE } from "./money-checks";
+  checkMoney,
+  checkTakings,
+  followRenewals,
+  RETRY_GRACE,
+} from "./money-checks";
+import { operatorActions } from "./operator-actions";
 import { providerActions, reportPosition } from "./provider-actions";
 
-const ACTIONS = { ...bookingActions, ...providerActions };
+const ACTIONS = {
+  ...bookingActions,
+  ...providerActions,
+  ...hoursActions,
+  ...operatorActions,
+};
 
 async function sweepAndCheck(day: Day) {
   const before = day.bank.strikes.length;
@@ -19,7 +27,7 @@ async function sweepAndCheck(day: Day) {
     .find(({ call }) => call === "authorize");
   const rows = await readBookings(day);
   followRenewals(day, rows, failedRenewal?.fault);
-  await checkNewOffers(day, { byWorker: true });
+  await followJournal(day, { byWorker: true });
   await checkAtRest(day, rows);
   await checkMoney(day, rows);
 }
@@ -50,7 +58,7 @@ async function playStep(day: Day, { jump, action, faults }, serial: number) {
   if (jump && !jump.unswept) await sweepAndCheck(day);
 
   await ACTIONS[action.name](day, action, serial);
-  await checkNewOffers(day, { byWorker: false });
+  await followJournal(day, { byWorker: false });
   await checkViews(day, action.pick);
   await sweepAndCheck(day);
 }
@@ -69,6 +77,7 @@ export async function playDay(plan, reach: (state: string) => void) {
       },
       ++serial,
     );
+    await checkTakings(day);
     for (const { call, fault } of day.bank.strikes)
       reach(`bank: ${fault} ${call}`);
     day.oracle.having(["expired"]).forEach(() => reach("booking expired"));

@@ -7,9 +7,11 @@ import {
   BEFORE_ARRIVAL,
   CHAIN,
   OPEN,
-  spanOf,
   STARTED,
+  type Oracle,
 } from "./oracle";
+import { visitOf } from "./oracle-geometry";
+import { causesToWithdraw, kmTo, missedBy } from "./oracle-matching";
 
 function chooseOffer({ oracle }: Day, { pick, astray }) {
   const open = oracle.openOffers();
@@ -20,7 +22,7 @@ function chooseOffer({ oracle }: Day, { pick, astray }) {
   const live =
     named &&
     oracle
-      .cardsOf(named.provider)
+      .offersOf(named.provider)
       .find(({ booking }) => booking === named.booking);
   return { ...named, live };
 }
@@ -34,20 +36,53 @@ function chooseJob({ oracle }: Day, { pick, astray }) {
   );
 }
 
-async function handBack(day: Day, job) {
+export const timeAfterHandBack = ({ now }: Oracle, { scheduledFor }) =>
+  scheduledFor !== null && scheduledFor - now >= 10 * MINUTE
+    ? scheduledFor
+    : null;
+
+export async function handBack(day: Day, job, why: string) {
   const { oracle } = day;
   const { replacedById } = await job.customer.api.read(job.id);
-  const keepsTime =
-    job.scheduledFor !== null && job.scheduledFor - oracle.now >= 10 * MINUTE;
   if (job.excluded.length > 0)
     day.reach("second provider dropped out of a chain");
   oracle.replace(
     job,
     replacedById,
-    keepsTime ? job.scheduledFor : null,
+    timeAfterHandBack(oracle, job),
     "provider_dropped",
-    true,
+    why !== "day off",
   );
+  if (why === "day off") job.replacement.handedBackBy = job.provider;
+  day.reach(`job handed back: ${why}`);
+}
+
+/** By accepting `offer`, or without one. */
+export function takeJob({ oracle, reach }: Day, booking, provider, offer?) {
+  const km = offer?.km ?? Math.round(kmTo(oracle, provider, booking) * 10) / 10;
+  oracle.endOffer(oracle.offerFor(booking), offer ? "accepted" : "closed");
+  oracle.setStatus(booking, "accepted");
+  Object.assign(booking, {
+    provider,
+    km,
+    acceptedAt: oracle.now,
+    visit: visitOf(booking, offer?.madeAt ?? oracle.now),
+  });
+  if (oracle.jobsOf(provider).length > 1) reach("provider holds several jobs");
+}
+
+async function tryToTake(day: Day, how: "accept" | "claim", booking, provider) {
+  const { oracle } = day;
+  const open = oracle.offerFor(booking);
+  const succeeds = open
+    ? open.provider === provider && causesToWithdraw(oracle, open).length === 0
+    : how === "claim" && missedBy(oracle, provider).includes(booking);
+  const isRepeat =
+    booking.status === "accepted" && booking.provider === provider;
+  await attempt(day, how, succeeds || isRepeat ? undefined : "offer_gone", () =>
+    provider.api[how](booking.id),
+  );
+  if (succeeds) takeJob(day, booking, provider, open);
 }
 
 function stepRefusal({ oracle }: Day, job, status: string) {
@@ -67,10 +102,13 @@ function stepRefusal({ oracle }: Day, job, status: string) {
     : undefined;
 }
 
-async function markStep(day: Day, job, status: string) {
+async function markStep(day: Day, job, status: string, unpaid = false) {
   const refusal = stepRefusal(day, job, status);
   const outcome = await day.send(() =>
-    job.provider.api.progress(job.id, status),
+    job.provider.api.call("POST /bookings/:id/progress", {
+      params: { id: job.id },
+      body: { status, unpaid, cashReceived: !unpaid },
+    }),
   );
   // A crash comes at the capture, by when the job is complete.
   expect(
@@ -80,22 +118,17 @@ async function markStep(day: Day, job, status: string) {
   day.reach(`${status}: ${outcome}`);
   if (refusal || status === job.status) return;
   day.oracle.setStatus(job, status);
-  withdrawCards(day, job.provider);
+  job.unpaid = unpaid;
   // Jobs are on site too briefly for a random cancel to find them there.
-  if (!BEFORE_ARRIVAL.includes(status))
+  if (!BEFORE_ARRIVAL.includes(status) && job.customer !== day.caller)
     await attempt(day, "cancel after arrival", "invalid_transition", () =>
       job.customer.api.cancel(job.id),
     );
 }
 
-function withdrawCards(day: Day, provider) {
-  const cause =
-    provider.online && provider.approved
-      ? "no longer free"
-      : "offline or unapproved";
-  day.oracle
-    .withdrawCards(provider)
-    .forEach(() => day.reach(`card withdrawn: ${cause}`));
+export function setOffline({ oracle }: Day, provider) {
+  if (provider.online)
+    Object.assign(provider, { online: false, activeAt: oracle.now });
 }
 
 export async function reportPosition(
@@ -109,28 +142,18 @@ export async function reportPosition(
 
 export const providerActions = {
   async accept(day: Day, action) {
-    const { oracle } = day;
-    const { booking, provider, live } = chooseOffer(day, action);
-    if (!booking) return;
-    const isRepeat =
-      booking.status === "accepted" && booking.provider === provider;
-    await attempt(
-      day,
-      "accept",
-      live || isRepeat ? undefined : "offer_gone",
-      () => provider.api.accept(booking.id),
+    const { booking, provider } = chooseOffer(day, action);
+    if (booking) await tryToTake(day, "accept", booking, provider);
+  },
+
+  async claim(day: Day, { pick, astray }) {
+    const { offers } = day.oracle;
+    const lapsed = offers.filter(
+      ({ outcome, booking }) =>
+        outcome === "lapsed" && booking.status === "requested",
     );
-    if (!live) return;
-    oracle.endOffer(live, "accepted");
-    oracle.setStatus(booking, "accepted");
-    Object.assign(booking, {
-      provider,
-      acceptedAt: oracle.now,
-      span: spanOf(booking, live.madeAt),
-    });
-    if (oracle.jobsOf(provider).length > 1)
-      day.reach("provider holds several jobs");
-    withdrawCards(day, provider);
+    const named = choose(astray ? offers.slice(-5) : lapsed, pick);
+    if (named) await tryToTake(day, "claim", named.booking, named.provider);
   },
 
   async decline(day: Day, action) {
@@ -149,7 +172,7 @@ export const providerActions = {
       return markStep(day, job, choose(CHAIN.slice(2), action.target));
     const ahead = CHAIN.slice(CHAIN.indexOf(job.status) + 1);
     for (const status of ahead.slice(0, action.steps))
-      await markStep(day, job, status);
+      await markStep(day, job, status, action.unpaid);
   },
 
   async dropOut(day: Day, action) {
@@ -160,23 +183,23 @@ export const providerActions = {
     await attempt(day, "drop out", refusal, () =>
       job.provider.api.cancel(job.id),
     );
-    if (BEFORE_ARRIVAL.includes(job.status)) await handBack(day, job);
+    if (BEFORE_ARRIVAL.includes(job.status))
+      await handBack(day, job, "dropped");
     else if (OPEN.includes(job.status))
       day.oracle.end(job, "cancelled", "provider");
   },
 
-  move(day: Day, { pick, spot }) {
+  move(day: Day, { pick, place }) {
     const { providers } = day.oracle;
     const provider =
       providers.find(({ online }) => !online) ?? choose(providers, pick);
-    return reportPosition(day, provider, day.locate(spot));
+    return reportPosition(day, provider, day.locate(place));
   },
 
   async goOffline(day: Day, { pick }) {
     const provider = choose(day.oracle.providers, pick);
     await provider.api.goOffline();
-    provider.online = false;
-    withdrawCards(day, provider);
+    setOffline(day, provider);
   },
 
   async toggleApproval(day: Day, { pick }) {
@@ -186,20 +209,25 @@ export const providerActions = {
       choose(oracle.providers, pick);
     provider.approved = !provider.approved;
     await provider.api.setApproval(provider.approved);
-    if (provider.approved) return;
-    withdrawCards(day, provider);
+    if (provider.approved) return void (provider.activeAt = oracle.now);
     for (const job of oracle.jobsOf(provider))
-      if (BEFORE_ARRIVAL.includes(job.status)) await handBack(day, job);
+      if (BEFORE_ARRIVAL.includes(job.status))
+        await handBack(day, job, "withdrawn");
   },
 
-  async editProfile(day: Day, { pick, radiusKm, services }) {
+  async editProfile(day: Day, { pick, radiusKm, services, place }) {
     const provider = choose(day.oracle.providers, pick);
     Object.assign(provider, {
       radiusKm,
+      base: day.locate(place),
       services: services.map((index) => day.services[index]),
     });
     await provider.api.call("PATCH /provider/profile", {
-      body: { radiusKm, serviceTypeIds: provider.services.map(({ id }) => id) },
+      body: {
+        radiusKm,
+        base: provider.base,
+        serviceTypeIds: provider.services.map(({ id }) => id),
+      },
     });
   },
 };
