@@ -67,14 +67,13 @@ function wallSpansBetween(datesOff: readonly string[]): Span[] {
     .filter(({ from, until }) => from < until);
 }
 
-/** The instants of `window` at which the wall clock shows a time that the calendar allows. */
+/** The instants of `window` at which the wall clock shows a time that every calendar allows. */
 export function workingSpans(
-  { hours, datesOff }: Calendar,
+  calendars: readonly Calendar[],
   offsets: Offsets,
   window: Span,
 ): Span[] {
   const changes = offsets.slice(1).map(({ from }) => Date.parse(from));
-  const otherDates = wallSpansBetween(datesOff);
   return join(
     offsets.flatMap(({ minutes }, index) => {
       const shift = minutes * MINUTE;
@@ -82,10 +81,11 @@ export function workingSpans(
         from: Math.max(window.from, changes[index - 1] ?? -Infinity) + shift,
         until: Math.min(window.until, changes[index] ?? Infinity) + shift,
       };
-      const spans = intersectSpans(
-        intersectSpans([within], otherDates),
-        wallSpansOfWeek(hours, within),
-      );
+      let spans = intersectSpans([within], [ALWAYS]);
+      for (const { hours, datesOff } of calendars) {
+        spans = intersectSpans(spans, wallSpansOfWeek(hours, within));
+        spans = intersectSpans(spans, wallSpansBetween(datesOff));
+      }
       return spans.map(({ from, until }) => ({
         from: from - shift,
         until: until - shift,

@@ -6,7 +6,7 @@ import { arg, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found } from "../failure";
 import { BY_PRIORITY, constant } from "./narrowing";
-import { AT_ONCE } from "./rechecks";
+import { AT_ONCE, recheck } from "./rechecks";
 
 export const EXPIRIES_AT_ONCE = 200;
 const SEARCHES_AT_ONCE = 50;
@@ -75,8 +75,7 @@ const selectWaiting = preparedSql<{ id: string }>(sql`
 
 /** Has the waiting bookings searched again, whether or not anything is known to have changed. */
 export async function sweepWaiting(tx: Tx): Promise<void> {
-  const marked = await markDue(tx, idsOf(await selectWaiting(tx.db)));
-  if (marked.length > 0) tx.wakeWorker();
+  await recheck(tx, { bookingIds: idsOf(await selectWaiting(tx.db)) });
 }
 
 export type SearchState = Pick<

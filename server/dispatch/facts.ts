@@ -66,6 +66,12 @@ export const lastOfferTo = (
 export const openOfferOf = (job: Job): LastOffer | undefined =>
   job.lastOffers.find(({ outcome }) => outcome === null);
 
+/** The deadline decides, whether or not the worker has reached the offer. */
+export function liveOfferOf(job: Job, now: number): LastOffer | undefined {
+  const open = openOfferOf(job);
+  return open && now < open.expiresAt ? open : undefined;
+}
+
 /** A provider on site sends no positions, so the job's address speaks for them. */
 const siteOf = ({ jobs }: Provider): Point | undefined =>
   jobs.find(({ status }) => !isBeforeArrival(status));
@@ -92,12 +98,12 @@ export const kmToJob = (provider: Provider, job: Job): number | undefined =>
 /** A Now job takes up its provider from the moment it is offered. */
 export function visitBy(provider: Provider, job: Job, now: number): Visit {
   if (job.scheduledFor !== null) return job;
-  const offer = lastOfferTo(provider, job);
-  const isOpen = offer?.outcome === null && now < offer.expiresAt;
+  const offer = liveOfferOf(job, now);
+  const offeredAt = offer?.providerId === provider.id ? offer.madeAt : now;
   return {
     lat: job.lat,
     lng: job.lng,
-    ...busySpan(null, job.durationMinutes, isOpen ? offer.madeAt : now),
+    ...busySpan(null, job.durationMinutes, offeredAt),
   };
 }
 

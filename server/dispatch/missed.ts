@@ -1,11 +1,11 @@
-import { and, eq, gte } from "drizzle-orm";
-import { bookings, isLapsedOffer, offers } from "@/drizzle/schema";
+import { and, eq, gte, lte, or } from "drizzle-orm";
+import { bookings, isLapsedOffer, isOpenOffer, offers } from "@/drizzle/schema";
 import type { Offer } from "@/shared/contract";
 import { OFFER_LEAD } from "@/shared/scheduling";
 import type { Db } from "../db/database";
 import { arg, isAnyOf, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
-import { lastOfferTo } from "./facts";
+import { lastOfferTo, liveOfferOf } from "./facts";
 import { draftOffer, presentOffer } from "./offers";
 import { readJobs, readProviders } from "./read-facts";
 import { whyNotGiven } from "./room";
@@ -19,7 +19,7 @@ const selectLapsed = prepared((db) =>
     .where(
       and(
         eq(offers.providerId, arg("providerId")),
-        isLapsedOffer,
+        or(isLapsedOffer, and(isOpenOffer, lte(offers.expiresAt, arg("now")))),
         gte(offers.madeAt, arg("since")),
         eq(bookings.status, "requested"),
       ),
@@ -33,9 +33,9 @@ export async function findLapsed(
   providerId: string,
   now: number,
 ): Promise<string[]> {
-  return (await selectLapsed(db, { providerId, since: now - OFFER_LEAD })).map(
-    ({ id }) => id,
-  );
+  return (
+    await selectLapsed(db, { providerId, now, since: now - OFFER_LEAD })
+  ).map(({ id }) => id);
 }
 
 export async function listMissedJobs(
@@ -51,7 +51,8 @@ export async function listMissedJobs(
   const missed: Offer[] = [];
   for (const job of jobs) {
     const last = lastOfferTo(provider, job);
-    if (!last?.outcome || job.expiresAt <= now) continue;
+    if (!last || job.expiresAt <= now) continue;
+    if (liveOfferOf(job, now)?.providerId === providerId) continue;
     if (await whyNotGiven("claim", context, provider, job)) continue;
     const { terms } = await draftOffer(context, provider, job);
     missed.push(

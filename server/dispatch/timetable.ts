@@ -36,7 +36,7 @@ const spansIn = (timeZone: string, calendar: Calendar, window: Span) =>
   calendar.hours === null && calendar.datesOff.length === 0
     ? [window]
     : workingSpans(
-        calendar,
+        [calendar],
         offsetsBetween(timeZone, window.from, window.until),
         window,
       );

@@ -5,13 +5,9 @@ import { statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
 import { giveJob, lockMatch, type Match } from "../dispatch/assign";
 import { searchAgain } from "../dispatch/booking-changes";
-import { lastOfferTo, openOfferOf } from "../dispatch/facts";
+import { lastOfferTo, liveOfferOf } from "../dispatch/facts";
 import { findLapsed } from "../dispatch/missed";
-import {
-  answerOffer,
-  closeOffers,
-  withdrawOffer,
-} from "../dispatch/offer-endings";
+import { answerOffer, withdrawOffer } from "../dispatch/offer-endings";
 import { reviewReservations } from "../dispatch/reservations";
 import { whyNotGiven } from "../dispatch/room";
 import { Failure, found } from "../failure";
@@ -31,17 +27,12 @@ async function lockIfAsked(
   return match;
 }
 
-function holderOfOffer({ job, context }: Match): string | undefined {
-  const open = openOfferOf(job);
-  return open && context.now < open.expiresAt ? open.providerId : undefined;
-}
-
 /** Says whether the caller got the job. */
 type Attempt = (tx: Tx, match: Match, caller: Person) => Promise<boolean>;
 
 const accept: Attempt = async (tx, match, caller) => {
   const { context, provider, job } = match;
-  if (holderOfOffer(match) !== caller.id) return false;
+  if (liveOfferOf(job, context.now)?.providerId !== caller.id) return false;
   if (await whyNotGiven("accept", context, provider, job)) {
     await withdrawOffer(tx, job);
     return false;
@@ -53,10 +44,8 @@ const accept: Attempt = async (tx, match, caller) => {
 
 const claim: Attempt = async (tx, match, caller) => {
   const { context, provider, job } = match;
-  if (holderOfOffer(match)) return accept(tx, match, caller);
+  if (liveOfferOf(job, context.now)) return accept(tx, match, caller);
   if (statusAt(job, context.now) !== "requested") return false;
-  // One that has run out, and that the worker has yet to reach.
-  await closeOffers(tx, [job.id]);
   const wasMissed = (await findLapsed(tx.db, caller.id, context.now)).includes(
     job.id,
   );

@@ -56,6 +56,9 @@ test("it renews a hold, opens offers 29 days on, passes a lapsed offer along, an
 
 test("after a restart it expires what is overdue, more than a batch of it, and offers what is left", async () => {
   await customer.book({ paymentMethod: "card" });
+  const { id } = await customer.book({
+    scheduledFor: toIso(TEST_START + DAY + 5 * MINUTE),
+  });
   const original = await customer.book();
   await server.query(
     `insert into bookings select copy.* from bookings original, generate_series(1, $2::int) n,
@@ -63,9 +66,6 @@ test("after a restart it expires what is overdue, more than a batch of it, and o
      where original.id = $1`,
     [original.id, EXPIRIES_AT_ONCE],
   );
-  const { id } = await customer.book({
-    scheduledFor: toIso(TEST_START + DAY + 5 * MINUTE),
-  });
   await server.stop();
   server.clock.advance(11 * MINUTE);
   await server.start();

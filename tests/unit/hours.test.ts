@@ -23,7 +23,7 @@ function spansOf(
     until: Date.parse(from) + days * DAY,
   };
   return workingSpans(
-    { hours, datesOff },
+    [{ hours, datesOff }],
     offsetsBetween(zone, window.from, window.until),
     window,
   ).map((span) =>
@@ -112,7 +112,11 @@ test.each([
     );
     fc.assert(
       fc.property(anyHours, anyDates, (hours, dates) => {
-        const spans = workingSpans({ hours, datesOff: dates }, offsets, window);
+        const spans = workingSpans(
+          [{ hours, datesOff: dates }],
+          offsets,
+          window,
+        );
         expect(
           quarters.filter((at) => nextInstantIn(spans, at) === at),
         ).toEqual(
