@@ -1,5 +1,4 @@
 import { HOUR, MINUTE, SECOND } from "./durations";
-import type { BookingStatus } from "./statuses";
 
 const MIN_LEAD = HOUR;
 const MAX_LEAD = 720 * HOUR;
@@ -9,13 +8,10 @@ export const OFFER_LIFETIME = 60 * SECOND;
 export const TRAVEL_ALLOWANCE = 30 * MINUTE;
 const TRIP_LEAD = 2 * HOUR;
 export const AT_RISK_LEAD = 2 * HOUR;
-export const CONTACT_AFTERLIFE = 24 * HOUR;
 export const DEFAULT_DURATION_MINUTES = 60;
 
 const MIN_PAUSE = 2 * MINUTE;
 const MAX_PAUSE = 2 * HOUR;
-const START_GRACE = 15 * MINUTE;
-const ARRIVAL_GRACE = HOUR;
 
 /** An instant, or null for a Now booking. */
 export type JobTime = number | null;
@@ -81,18 +77,6 @@ export const noProviderWarningAt = (
 
 export const tripOpensAt = (scheduledFor: number): number =>
   scheduledFor - TRIP_LEAD;
-
-/** The instant from which a booking is late if it stays in this status, or null if it cannot be. */
-export function lateAt(
-  status: BookingStatus,
-  scheduledFor: JobTime,
-  acceptedAt: number | null,
-): number | null {
-  if (acceptedAt === null) return null;
-  const dueToStart = Math.max(scheduledFor ?? 0, acceptedAt + START_GRACE);
-  if (status === "accepted") return dueToStart;
-  return status === "en_route" ? dueToStart + ARRIVAL_GRACE : null;
-}
 
 /** The time of the booking that replaces one whose provider dropped out. */
 export function timeAfterDropOut(scheduledFor: JobTime, now: number): JobTime {

@@ -10,7 +10,7 @@ import { lockProfile, updateProfile } from "../providers/profiles";
 import { reservationsInTheWay } from "./facts";
 import { lockDispatch } from "./lock";
 import { announceNoLongerMissed } from "./missed";
-import { closeOffers, withdrawUnfitOffers } from "./offer-endings";
+import { withdrawUnfitOffers } from "./offer-endings";
 import { readJob, readProvider } from "./read-facts";
 import { AT_ONCE, recheck } from "./rechecks";
 import {
@@ -19,9 +19,6 @@ import {
   reviewReservations,
 } from "./reservations";
 import { contextOf } from "./timetable";
-
-// PENDING: end-booking.ts
-export { closeOffers };
 
 /* What the workflows tell dispatch about the bookings that they have locked. */
 

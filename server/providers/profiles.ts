@@ -103,9 +103,6 @@ export async function updateProfile(
   return found(row);
 }
 
-// PENDING: photos.ts
-export const lockProvider = updateProfile;
-
 export async function knownServiceTypeIds(
   db: Db,
   ids: string[],

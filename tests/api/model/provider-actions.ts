@@ -2,6 +2,7 @@ import { expect } from "vitest";
 import { HOUR, MINUTE } from "@/shared/durations";
 import { attempt, choose } from "./booking-actions";
 import type { Day } from "./day";
+import { followJournal } from "./journal";
 import {
   ASSIGNED,
   BEFORE_ARRIVAL,
@@ -119,6 +120,7 @@ async function markStep(day: Day, job, status: string, unpaid = false) {
   if (refusal || status === job.status) return;
   day.oracle.setStatus(job, status);
   job.unpaid = unpaid;
+  await followJournal(day, { byWorker: false });
   // Jobs are on site too briefly for a random cancel to find them there.
   if (!BEFORE_ARRIVAL.includes(status) && job.customer !== day.caller)
     await attempt(day, "cancel after arrival", "invalid_transition", () =>
