@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { firstDayOfWeek } from "@/lib/device/locale";
+import { firstDayOfWeek } from "@/lib/device/week-start";
 import {
   periodOf,
   type Period,

@@ -14,9 +14,8 @@ import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { PEOPLE_KEY, usePeople, type PeopleFilter } from "@/lib/data/people";
 import type { ListedAccount } from "@/shared/contract";
-import { ROLES } from "@/shared/vocabulary";
 
-const FILTERS: PeopleFilter[] = ["all", ...ROLES, "blocked"];
+const FILTERS: PeopleFilter[] = ["all", "provider", "operator", "blocked"];
 
 export function PeopleScreen(): ReactElement {
   const t = useT();
@@ -29,7 +28,7 @@ export function PeopleScreen(): ReactElement {
 
   return (
     <Screen
-      title={t("people.title")}
+      title={t("operator.sections.People")}
       scroll={false}
       action={
         <IconButton

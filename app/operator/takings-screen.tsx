@@ -61,7 +61,7 @@ export function TakingsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t("takings.title")}
+      title={t("operator.sections.Takings")}
       wide={wide}
       onRefresh={takings.refetch}
       action={

@@ -68,4 +68,6 @@ export function PeriodPicker({
   );
 }
 
-const styles = StyleSheet.create({ dates: { minHeight: SIZE.target } });
+const styles = StyleSheet.create({
+  dates: { minHeight: SIZE.target, maxWidth: 360 },
+});

@@ -17,7 +17,7 @@ import type { Role } from "@/shared/vocabulary";
 
 export const PEOPLE_KEY = ["people"] as const;
 
-export type PeopleFilter = "all" | Role | "blocked";
+export type PeopleFilter = "all" | "provider" | "operator" | "blocked";
 
 const personKey = (id: string) => [...PEOPLE_KEY, "one", id];
 

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { wasRefused } from "@/lib/api/failure";
 import { whileReplacingToken } from "@/lib/stores/session";
+import { markFailureShown } from "@/lib/writes/unshown-failures";
+import { onSessionEnd } from "./personal-data";
 
 /*
  * A new password and a deletion both revoke this device's token. If the reply is lost, the app
@@ -27,6 +29,14 @@ export async function forgetUnansweredChange(): Promise<void> {
   if (!changing) await note(null);
 }
 
+/** Once the session ends, Sign-in says what happened, and the failure would only contradict it. */
+function leaveToSignIn(failure: unknown): void {
+  const stop = onSessionEnd(() => {
+    markFailureShown(failure);
+    stop();
+  });
+}
+
 export const whileRevokingToken = (
   change: AccountChange,
   send: () => Promise<unknown>,
@@ -40,6 +50,7 @@ export const whileRevokingToken = (
       if (change === "password") await note(null);
     } catch (error) {
       if (wasRefused(error)) await note(earlier);
+      leaveToSignIn(error);
       throw error;
     } finally {
       changing = false;

@@ -13,6 +13,7 @@ import {
   requireAdmitted,
   updateUser,
 } from "../accounts/users";
+import { announcePerson } from "../bookings/announce";
 import { eraseFromBookings } from "../bookings/erasure";
 import { SYSTEM, type Actor } from "../bookings/history";
 import { hasOpenBooking, lockBookingsOf } from "../bookings/rows";
@@ -132,7 +133,7 @@ export function setBlocked(
     if (blocked) {
       await keepLastOperator(tx, user);
       await shutOut(tx, user, operator);
-    }
+    } else await announcePerson(tx, userId);
     await recordAccountAction(
       tx,
       userId,

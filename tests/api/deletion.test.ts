@@ -162,6 +162,10 @@ test("nothing personal is left of a deleted customer, and the provider keeps the
       ]),
     ).toEqual([]);
 
+  expect(
+    await firm.operator.call("GET /bookings/:id", { params: { id: done } }),
+  ).not.toHaveProperty("paymentCard");
+
   await expectScreensToLoad(provider, await provider.call("GET /bookings"));
   const job = await provider.read(done);
   expect(job).toMatchObject({ totalMinor: 4000, chatOpen: false, note: "" });

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
+import sharp from "sharp";
 import { formatPhone } from "@/shared/phone";
 import { LONDON, PASSWORD, refusalOf, signIn } from "../support/people";
-import { button, field } from "./support/controls";
+import { button, field, fillIn } from "./support/controls";
 import {
   expect,
   expectAccessible,
@@ -9,6 +10,7 @@ import {
   expectToast,
   test,
 } from "./support/fixtures";
+import { choosePhoto, samplePhoto } from "./support/provider";
 import { createSignal } from "./support/signal";
 
 const stored = (page: Page) =>
@@ -90,6 +92,27 @@ test("edits the profile, and Settings shows the change", async ({
   ).toBeVisible();
 });
 
+test("a photo with more pixels than the server takes is shrunk before it is sent", async ({
+  firm,
+  openApp,
+}) => {
+  const provider = await firm.addProvider({ online: false });
+  const body = await sharp(await samplePhoto())
+    .resize(4000, 4000)
+    .jpeg({ progressive: true })
+    .toBuffer();
+  expect(
+    await refusalOf(provider.call("PUT /provider/photo", { body })),
+  ).toMatchObject({ code: "too_large" });
+
+  const page = await openApp({ as: provider, path: "/profile" });
+  await choosePhoto(page, body);
+  await expect(button(page, "Change photo")).toBeVisible();
+  expect(await provider.call("GET /provider/profile")).toHaveProperty(
+    "photoUrl",
+  );
+});
+
 test("a new password keeps this phone signed in, and signs the other out", async ({
   firm,
   server,
@@ -122,18 +145,35 @@ test("a new password keeps this phone signed in, and signs the other out", async
   );
 });
 
-test("a password change whose reply was lost is explained after a restart", async ({
+test("a password change whose reply was lost is found out at once, or with no signal explained after a restart", async ({
   firm,
   openApp,
 }) => {
   const signal = createSignal();
   const page = await openApp({
     as: await firm.addCustomer(),
-    path: "/settings/password",
+    path: "/settings",
     prepare: signal.carry,
   });
-  await field(page, "Current password").fill(PASSWORD);
-  await field(page, "New password").fill("a new password");
+  await expect(page.getByText("+44")).toBeVisible();
+  await button(page, "Change password").click();
+  await fillIn(page, {
+    "Current password": PASSWORD,
+    "New password": "a new password",
+  });
+  await page.route(
+    "**/me/password",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(page, "Save").click();
+  await expectToast(page, "Password changed");
+
+  await button(page, "Change password").click();
+  await fillIn(page, {
+    "Current password": "a new password",
+    "New password": "a newer password",
+  });
   signal.loseAfter("POST /me/password");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText(/may have gone through/);

@@ -1,12 +1,10 @@
 import type { Area } from "../types";
 
 export const people: Area<"people"> = {
-  title: "الأشخاص",
   search: "ابحث بالاسم أو الرقم",
   show: "من يُعرض",
   filters: {
     all: "الكل",
-    customer: "العملاء",
     provider: "مقدّمو الخدمة",
     operator: "المشغّلون",
     blocked: "المحظورون",

@@ -1,7 +1,6 @@
 import type { Area } from "../types";
 
 export const takings: Area<"takings"> = {
-  title: "الإيرادات",
   own: "إيراداتي",
   ownWeek: "%{amount} هذا الأسبوع",
   inCash: "%{amount} نقدًا",
@@ -16,12 +15,12 @@ export const takings: Area<"takings"> = {
   laterMonth: "الشهر التالي",
   total: "الإجمالي",
   jobs: {
-    zero: "%{count} عمل",
-    one: "عمل واحد",
-    two: "عملان",
-    few: "%{count} أعمال",
-    many: "%{count} عملًا",
-    other: "%{count} عمل",
+    zero: "%{count} مهمة",
+    one: "مهمة واحدة",
+    two: "مهمتان",
+    few: "%{count} مهام",
+    many: "%{count} مهمة",
+    other: "%{count} مهمة",
   },
   shares: {
     cash: "نقدًا",
@@ -31,6 +30,6 @@ export const takings: Area<"takings"> = {
   bestDay: "أفضل يوم: %{amount}",
   byProvider: "حسب مقدّم الخدمة",
   export: "تصدير",
-  none: "لا أعمال مكتملة",
-  noneHint: "يُحتسب العمل في يوم اكتماله. جرّب فترة أخرى.",
+  none: "لا مهام مكتملة",
+  noneHint: "تُحتسب المهمة في يوم اكتمالها. جرّب فترة أخرى.",
 };

@@ -1,10 +1,8 @@
 export const people = {
-  title: "People",
   search: "Search by name or number",
   show: "Who to show",
   filters: {
     all: "All",
-    customer: "Customers",
     provider: "Providers",
     operator: "Operators",
     blocked: "Blocked",

@@ -1,5 +1,4 @@
 export const takings = {
-  title: "Takings",
   own: "My takings",
   ownWeek: "%{amount} this week",
   inCash: "%{amount} in cash",

@@ -1,12 +1,10 @@
 import type { Area } from "../types";
 
 export const people: Area<"people"> = {
-  title: "Personas",
   search: "Buscar por nombre o número",
   show: "A quién mostrar",
   filters: {
     all: "Todos",
-    customer: "Clientes",
     provider: "Profesionales",
     operator: "Operadores",
     blocked: "Bloqueados",

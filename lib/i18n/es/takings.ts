@@ -1,7 +1,6 @@
 import type { Area } from "../types";
 
 export const takings: Area<"takings"> = {
-  title: "Recaudación",
   own: "Mi recaudación",
   ownWeek: "%{amount} esta semana",
   inCash: "%{amount} en efectivo",

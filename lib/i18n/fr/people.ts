@@ -1,12 +1,10 @@
 import type { Area } from "../types";
 
 export const people: Area<"people"> = {
-  title: "Personnes",
   search: "Chercher par nom ou numéro",
   show: "Qui afficher",
   filters: {
     all: "Tous",
-    customer: "Clients",
     provider: "Prestataires",
     operator: "Opérateurs",
     blocked: "Bloqués",

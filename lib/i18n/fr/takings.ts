@@ -1,7 +1,6 @@
 import type { Area } from "../types";
 
 export const takings: Area<"takings"> = {
-  title: "Recettes",
   own: "Mes recettes",
   ownWeek: "%{amount} cette semaine",
   inCash: "%{amount} en espèces",

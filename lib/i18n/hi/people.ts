@@ -1,12 +1,10 @@
 import type { Area } from "../types";
 
 export const people: Area<"people"> = {
-  title: "लोग",
   search: "नाम या नंबर से खोजें",
   show: "किन्हें दिखाएँ",
   filters: {
     all: "सभी",
-    customer: "ग्राहक",
     provider: "सेवा प्रदाता",
     operator: "ऑपरेटर",
     blocked: "ब्लॉक किए गए",

@@ -1,7 +1,6 @@
 import type { Area } from "../types";
 
 export const takings: Area<"takings"> = {
-  title: "आमदनी",
   own: "मेरी आमदनी",
   ownWeek: "इस हफ़्ते %{amount}",
   inCash: "%{amount} नकद",

@@ -130,7 +130,13 @@ export const actions: Action[] = [
         page,
         button: button(page, "Save"),
         async done() {
-          await expect(button(page, /^Old name/)).toBeVisible();
+          // Still signed in, unless the socket told of the revoked token before the signal was back.
+          await expect(
+            button(page, /^Old name/).or(
+              shown(page, "Your password was changed"),
+            ),
+          ).toBeVisible();
+          await expect(page.getByRole("dialog")).toHaveCount(0);
           expect(
             await outcomeOf(signIn(stage.server, customer, NEW_PASSWORD)),
           ).toBe("ok");
