@@ -22,6 +22,8 @@ import { RowContent } from "@/components/ui/row-content";
 import { Screen } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { STATUS_TONES } from "@/constants/theme";
+import { useOffers } from "@/hooks/provider/use-offers";
+import { openTarget } from "@/lib/alerts/targets";
 import { useBooking } from "@/lib/data/bookings";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
@@ -99,6 +101,21 @@ function JobDetails({ job }: { job: Booking }): ReactElement {
   );
 }
 
+/** This screen hides the tab bar, whose badge would lead to an offer. */
+function NewOfferButton(): ReactElement | null {
+  const t = useT();
+  if (useOffers().open.length === 0) return null;
+  return (
+    <Button
+      label={t("provider.offer.view")}
+      icon="bell-ring-outline"
+      tone="orange"
+      compact
+      onPress={() => openTarget({ screen: "home" }, "provider")}
+    />
+  );
+}
+
 export function JobScreen({ route }: ScreenProps<"Job">): ReactElement {
   const t = useT();
   const booking = useBooking(route.params.bookingId);
@@ -107,6 +124,7 @@ export function JobScreen({ route }: ScreenProps<"Job">): ReactElement {
   return (
     <Screen
       title={t("provider.job.title")}
+      action={<NewOfferButton />}
       onRefresh={booking.refetch}
       footer={
         job &&

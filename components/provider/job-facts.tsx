@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ContactButtons } from "@/components/bookings/contact-buttons";
 import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
+import { IconButton } from "@/components/ui/icon-button";
 import { IconTile, ServiceTile } from "@/components/ui/icon-tile";
 import { RowContent } from "@/components/ui/row-content";
 import { useFormatPhone } from "@/hooks/use-format-phone";
@@ -9,6 +10,7 @@ import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
 import { phoneAtDoor } from "@/lib/address/door";
+import { handOver, openDialler } from "@/lib/device/links";
 import { cashDueMinor } from "@/lib/duty/job-steps";
 import { bookingTime } from "@/lib/format/booking-time";
 import type { Booking } from "@/shared/contract";
@@ -34,17 +36,34 @@ export function ServiceFact({ job }: Props): ReactElement {
 }
 
 export function CustomerFact({ job }: Props): ReactElement | null {
+  const t = useT();
   const formats = useFormats();
   const formatPhone = useFormatPhone();
   if (!job.customer) return null;
   const { name, phone } = job.customer;
+  const personOnSite = job.address?.personOnSite;
   return (
     <>
       <RowContent
         leading={<Avatar name={name} size={TILE} />}
         title={formats.personName(job.customer)}
         caption={phone && formatPhone(phone)}
+        trailing={
+          personOnSite && phone ? (
+            <IconButton
+              icon="phone-outline"
+              tone="brand"
+              label={t("address.person.call", { name })}
+              onPress={() => handOver(openDialler(phone))}
+            />
+          ) : null
+        }
       />
+      {personOnSite && (
+        <AppText variant="caption" muted>
+          {t("provider.job.reachesPerson", { name: personOnSite.name })}
+        </AppText>
+      )}
       {job.status !== "cancelled" && (
         <ContactButtons
           bookingId={job.id}

@@ -53,8 +53,8 @@ export function RunningLate({ job }: Props): ReactElement {
     <>
       <Button
         label={t("provider.late.open")}
-        variant="tinted"
-        tone={job.late ? "bad" : "caution"}
+        variant="outlined"
+        tone={job.late ? "bad" : "brand"}
         compact
         onPress={() => setOpen(true)}
       />

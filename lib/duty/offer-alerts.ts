@@ -1,8 +1,14 @@
 import { AppState } from "react-native";
+import { isOnScreen } from "@/lib/alerts/targets";
 import { serverNow } from "@/lib/clock/server-clock";
 import { lightHaptic } from "@/lib/device/haptics";
-import { removeAlert, showAlert } from "@/lib/device/notifications";
+import {
+  notificationPermission,
+  removeAlert,
+  showAlert,
+} from "@/lib/device/notifications";
 import { setRinging } from "@/lib/device/ringer";
+import { showToast } from "@/lib/device/toast";
 import type { LocalAlert } from "@/lib/device/types";
 import { formatsFor } from "@/lib/format";
 import { t } from "@/lib/i18n";
@@ -38,14 +44,20 @@ function alertOf(offer: Offer): LocalAlert {
   };
 }
 
+/** Says what is ringing, whichever screen is open. */
+async function tellInFront(alert: LocalAlert): Promise<void> {
+  if ((await notificationPermission()) === "granted")
+    return showAlert({ ...alert, urgency: "timely" });
+  if (!isOnScreen(alert.target, "provider")) showToast(alert.title);
+}
+
 async function announce(alert: LocalAlert, inFront: boolean): Promise<void> {
   const now = Date.now();
   const isNew = !rung.has(alert.id);
   const times = rung.get(alert.id) ?? { firstAt: now };
   rung.set(alert.id, times);
   if (isNew) lightHaptic();
-  if (inFront)
-    return isNew ? showAlert({ ...alert, urgency: "timely" }) : undefined;
+  if (inFront) return isNew ? tellInFront(alert) : undefined;
 
   const stillSounding = now - (times.lastAt ?? 0) < RING_LENGTH;
   if (stillSounding || now - times.firstAt >= OFFER_LIFETIME) return;

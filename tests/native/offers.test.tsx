@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from "@/shared/durations";
 import { refuse, server, socket } from "./support/fake-server";
 import { openApp, pass, tap } from "./support/open-app";
 import { phone, tapNotification } from "./support/phone";
-import { sampleBooking, sampleOffer, START } from "./support/samples";
+import { sampleBooking, sampleId, sampleOffer, START } from "./support/samples";
 
 async function makeOffer(changes = {}) {
   const offer = sampleOffer(changes, server.now());
@@ -105,6 +105,18 @@ it("alerts in the provider's language, and a tap leads to the offer", async () =
   act(() => tapNotification(phone.shown[0]));
   await pass();
   expect(screen.getByRole("button", { name: "Aceptar" })).toBeOnTheScreen();
+});
+
+it("leads from a job's screen to an offer, with notifications off too", async () => {
+  phone.permissions.notifications = "denied";
+  server.bookings = [sampleBooking({ status: "en_route", id: sampleId(2) })];
+  await openApp("provider");
+  await pass(SECOND);
+  await tap("Job details");
+  await makeOffer();
+  expect(phone.toasts).toEqual(["New job, now"]);
+  await tap("New offer");
+  expect(screen.getByRole("button", { name: "Accept" })).toBeOnTheScreen();
 });
 
 it("runs a cash job from Accept to Cash received", async () => {

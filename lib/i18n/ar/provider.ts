@@ -105,6 +105,8 @@ export const provider: Area<"provider"> = {
     nothingDue: "لا شيء للتحصيل",
     completedToast: "اكتملت المهمة",
     unpaid: "لم تُدفع، وستتابعها الشركة",
+    reachesPerson:
+      "الاتصال والرسائل النصية تصل إلى الموجود في المكان: %{name}.",
   },
   cash: {
     title: "هل استلمت %{amount}؟",
@@ -157,7 +159,8 @@ export const provider: Area<"provider"> = {
     noServices: "لا خدمات متاحة بعد",
     noServicesHint: "ستظهر هنا عندما يضيفها المشغّل.",
     radius: "نطاق الخدمة",
-    radiusHint: "بخط مستقيم: من مكانك للعروض، ومن مقرّك للمواعيد المحجوزة.",
+    radiusHint:
+      "بخط مستقيم: من مكانك للعروض، ومن نقطة انطلاقك للمواعيد المحجوزة.",
     smaller: "تقليل النطاق",
     larger: "زيادة النطاق",
     notSaved: "لم يُحفظ",
@@ -174,6 +177,7 @@ export const provider: Area<"provider"> = {
     added: "أُضيفت إلى جدولك: %{time}",
     strands:
       "لديك موعد محجوز لعميل: %{time}. إن أخذت هذه المهمة فلن يتفرغ له أحد.",
+    view: "عرض جديد",
   },
   warning: {
     locationTitle: "الموقع متوقف لهذا التطبيق",

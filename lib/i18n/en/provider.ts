@@ -107,6 +107,7 @@ export const provider = {
     nothingDue: "Nothing to collect",
     completedToast: "Job completed",
     unpaid: "Not paid. The firm follows it up",
+    reachesPerson: "Call and SMS reach %{name}, who is on site.",
   },
   cash: {
     title: "Did you receive %{amount}?",
@@ -178,6 +179,7 @@ export const provider = {
     added: "Added to your agenda: %{time}",
     strands:
       "A customer's time is held with you, %{time}. If you take this job, nobody is free for theirs.",
+    view: "New offer",
   },
   warning: {
     locationTitle: "Location is off for this app",

@@ -109,6 +109,7 @@ export const provider: Area<"provider"> = {
     nothingDue: "Nada que cobrar",
     completedToast: "Trabajo finalizado",
     unpaid: "Sin pagar. La empresa se encarga",
+    reachesPerson: "Llamar y SMS contactan con %{name}, que está en el lugar.",
   },
   cash: {
     title: "¿Has recibido %{amount}?",
@@ -180,6 +181,7 @@ export const provider: Area<"provider"> = {
     added: "Añadido a tu agenda: %{time}",
     strands:
       "Tienes una hora reservada para un cliente: %{time}. Si tomas este trabajo, nadie queda libre para el suyo.",
+    view: "Nueva oferta",
   },
   warning: {
     locationTitle: "La ubicación está desactivada para esta app",

@@ -113,6 +113,7 @@ export const provider: Area<"provider"> = {
     nothingDue: "Rien à encaisser",
     completedToast: "Mission terminée",
     unpaid: "Impayée. L’entreprise s’en occupe",
+    reachesPerson: "Appeler et SMS joignent %{name}, qui est sur place.",
   },
   cash: {
     title: "Avez-vous reçu %{amount} ?",
@@ -184,6 +185,7 @@ export const provider: Area<"provider"> = {
     added: "Ajoutée à votre agenda : %{time}",
     strands:
       "Un créneau est réservé avec vous pour un client : %{time}. Si vous prenez cette mission, personne ne sera libre pour lui.",
+    view: "Nouvelle offre",
   },
   warning: {
     locationTitle: "La localisation est désactivée pour cette application",

@@ -106,6 +106,7 @@ export const provider: Area<"provider"> = {
     nothingDue: "कुछ नहीं लेना है",
     completedToast: "काम पूरा हुआ",
     unpaid: "भुगतान नहीं हुआ। कंपनी इसे देखेगी",
+    reachesPerson: "कॉल और SMS %{name} को जाएँगे, जो मौके पर हैं।",
   },
   cash: {
     title: "क्या आपको %{amount} मिल गए?",
@@ -176,6 +177,7 @@ export const provider: Area<"provider"> = {
     added: "आपके एजेंडा में जुड़ा: %{time}",
     strands:
       "एक ग्राहक का समय आपके पास आरक्षित है: %{time}। यह काम लेने पर उनके लिए कोई खाली नहीं रहेगा।",
+    view: "नया ऑफ़र",
   },
   warning: {
     locationTitle: "इस ऐप के लिए लोकेशन बंद है",
