@@ -92,7 +92,7 @@ export const OPEN_CONCERNS = [
   "unreserved",
 ] as const;
 /** These stay until an operator marks them as dealt with. */
-export const ENDED_CONCERNS = ["expired", "unpaid", "low_rating"] as const;
+const ENDED_CONCERNS = ["expired", "unpaid", "low_rating"] as const;
 export const CONCERNS = [...OPEN_CONCERNS, ...ENDED_CONCERNS] as const;
 export type Concern = (typeof CONCERNS)[number];
 

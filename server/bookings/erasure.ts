@@ -16,6 +16,8 @@ const ERASED = {
   confirmedLat: null,
   confirmedLng: null,
   note: "",
+  cardBrand: null,
+  cardLast4: null,
   cancelReason: null,
   idempotencyKey: null,
 };

@@ -98,7 +98,7 @@ export async function changeStatus(
   ]);
 }
 
-export type Acceptance = Pick<BookingRow, "busyFrom" | "busyUntil"> & {
+type Acceptance = Pick<BookingRow, "busyFrom" | "busyUntil"> & {
   providerId: string;
   /** The provider, or the operator who assigned them. */
   by: Actor;

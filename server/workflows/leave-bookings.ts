@@ -1,17 +1,9 @@
 import { isBeforeArrival } from "@/shared/statuses";
 import { announcePerson } from "../bookings/announce";
 import type { Actor } from "../bookings/history";
-import {
-  lockJobsOfProvider,
-  lockOpenOfCustomer,
-  lockOverdueOfCustomer,
-} from "../bookings/rows";
+import { lockOpenOfCustomer, lockOverdueOfCustomer } from "../bookings/rows";
 import type { Tx } from "../db/tx";
-import {
-  cancelOutright,
-  expireBookings,
-  replaceDroppedJob,
-} from "./end-booking";
+import { cancelOutright, expireBookings } from "./end-booking";
 
 /* What becomes of the bookings of someone who leaves. `lockBookingsOf` comes before the user's lock. */
 
@@ -22,7 +14,7 @@ export async function expireOverdueOf(
   await expireBookings(tx, await lockOverdueOfCustomer(tx, customerId));
 }
 
-/** Before `arrived`, a customer's bookings are cancelled and a provider's jobs handed back. */
+/** Cancels those that the provider has not reached. */
 export async function cancelBookingsOfBlocked(
   tx: Tx,
   userId: string,
@@ -34,9 +26,5 @@ export async function cancelBookingsOfBlocked(
     booked.filter(({ status }) => isBeforeArrival(status)),
     { by: operator, cancelCause: "operator" },
   );
-  for (const job of await lockJobsOfProvider(tx, userId, { noWait: true })) {
-    if (isBeforeArrival(job.status))
-      await replaceDroppedJob(tx, job, operator, null, "provider_withdrawn");
-  }
   await announcePerson(tx, userId);
 }

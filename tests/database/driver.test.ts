@@ -111,6 +111,22 @@ test("pipelined queries run in order, and fail with the first error, leaving not
   ]);
 });
 
+test("a transaction that clashes over a lock runs again, and that is logged", async () => {
+  const warnings = [];
+  let runs = 0;
+  await inTransaction(
+    pool,
+    async ({ $client }) => {
+      await $client.query("insert into notes values (50)");
+      if (++runs === 1)
+        await $client.query("do $$ begin raise lock_not_available; end $$");
+    },
+    { warn: (details) => warnings.push(details) },
+  );
+  expect([runs, await hasNote(50)]).toEqual([2, true]);
+  expect(warnings).toMatchObject([{ attempt: 1, err: { code: "55P03" } }]);
+});
+
 test("a discarded session takes its transaction with it", async () => {
   const client = await pool.connect();
   await client.query("begin; insert into notes values (30)");

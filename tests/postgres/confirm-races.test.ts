@@ -68,6 +68,29 @@ test("Confirms", async () => {
   expect(
     await query("select sum(credit_used_minor)::int as spent from bookings"),
   ).toEqual([{ spent: 7000 }]);
+
+  for (let round = 0; round < ROUNDS; round++) {
+    const nuisance = await firm.addCustomer();
+    const { id } = await nuisance.book();
+    const [block] = await race(
+      round,
+      () =>
+        firm.operator.call("POST /operator/accounts/:id/block", {
+          params: { id: nuisance.id },
+          body: { blocked: true },
+        }),
+      () => nuisance.book(),
+      () => nuisance.reschedule(id, toIso(now() + DAY)),
+    );
+    const open = await query(
+      "select from bookings where customer_id = $1 and ended_at is null",
+      [nuisance.id],
+    );
+    expect([block, open], "a block against Confirm and a move").toEqual([
+      "ok",
+      [],
+    ]);
+  }
   await expect.poll(holds).not.toHaveProperty("held");
   expectNoErrorsLogged();
 });
