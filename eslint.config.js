@@ -48,6 +48,11 @@ const zones = [
     message: "Features never import each other. Join them in a workflow.",
   })),
   {
+    target: ["app", "components", "hooks"],
+    from: "lib/api/index.ts",
+    message: "Call the resource's module in lib/data.",
+  },
+  {
     target: [...APP, "shared"],
     from: SERVER,
     message: "Only the server may import the server.",

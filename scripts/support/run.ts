@@ -10,7 +10,7 @@ import { PACKAGE_ROOT } from "@/server/package-root";
 
 const STOP_SIGNALS = ["SIGINT", "SIGTERM"] as const;
 
-type Tool = "expo" | "jest" | "tsx" | "vitest";
+type Tool = "expo" | "jest" | "playwright" | "tsx" | "vitest";
 
 /** Starts an installed package's command with no shell in between, and passes stop signals on to it. */
 export function startTool(

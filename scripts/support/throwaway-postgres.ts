@@ -20,6 +20,11 @@ export async function startThrowawayPostgres(
   settings: Record<string, string | number> = {},
 ): Promise<ThrowawayPostgres> {
   const programs = findPrograms();
+  if (!programs) {
+    throw new Error(
+      "PostgreSQL's initdb was not found. Install PostgreSQL (on Debian: apt-get install postgresql).",
+    );
+  }
   const port = await freePort();
   const folder = fs.mkdtempSync(join(tmpdir(), "home-services-postgres-"));
   const user = unprivilegedUser();
@@ -67,19 +72,22 @@ export async function startThrowawayPostgres(
   };
 }
 
-function findPrograms(): string {
+/** The server at TEST_DATABASE_URL, or else a throwaway one. */
+export const testDatabaseUrl = async (): Promise<string> =>
+  process.env.TEST_DATABASE_URL ??
+  (await startThrowawayPostgres({ fsync: "off" })).url;
+
+export const hasPostgres = (): boolean => findPrograms() !== undefined;
+
+function findPrograms(): string | undefined {
   // Debian keeps the server's programs off the PATH.
   const debian = fs.existsSync(DEBIAN_FOLDER)
     ? fs.readdirSync(DEBIAN_FOLDER).map((v) => join(DEBIAN_FOLDER, v, "bin"))
     : [];
-  const found = [
+  return [
     ...(process.env.PATH ?? "").split(delimiter),
     ...debian.reverse(),
   ].find((folder) => fs.existsSync(join(folder, "initdb")));
-  if (found) return found;
-  throw new Error(
-    "PostgreSQL's initdb was not found. Install PostgreSQL (on Debian: apt-get install postgresql).",
-  );
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -51,10 +51,10 @@ test("it opens on a lived-in week, with a job to rescue", async () => {
 
   const { items } = await call("GET /operator/attention");
   expect(items.flatMap(({ concerns }) => concerns)).toEqual(
-    expect.arrayContaining(["dropped_out", "expired", "unpaid"]),
+    expect.arrayContaining(["dropped", "expired", "unpaid"]),
   );
   const params = items.find(({ concerns }) =>
-    concerns.includes("dropped_out"),
+    concerns.includes("dropped"),
   ).booking;
   const [best] = (
     await call("GET /operator/bookings/:id/providers", { params })

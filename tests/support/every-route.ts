@@ -198,6 +198,7 @@ export async function setScene(server: TestServer, firm: TestFirm) {
     "GET /operator/unpaid": () => unpaidJob().then(() => ({ query: page })),
     "POST /operator/unpaid/:id/settle": async () => ({
       params: { id: await unpaidJob() },
+      body: { paidBy: "cash" },
     }),
     "POST /coupons/check": async () => ({
       body: { serviceTypeId: service.id, code: await addCoupon(server, firm) },
