@@ -1,7 +1,7 @@
 import type { Formats } from "@/lib/format/formats";
 import type { Translate } from "@/lib/i18n";
 import type { Booking } from "@/shared/contract";
-import { AT_RISK_LEAD } from "@/shared/scheduling";
+import { noProviderWarningAt } from "@/shared/scheduling";
 import { waitingKind } from "./waiting-kind";
 
 type StatusStory = {
@@ -46,11 +46,12 @@ function searchStory(booking: Booking, telling: Telling): StatusStory {
   const { zoneNote, moment } = wordingFor(booking, telling);
   const asking =
     offersOpenAt === booking.createdAt || now >= Date.parse(offersOpenAt);
-  const near = Date.parse(scheduledFor) - now <= AT_RISK_LEAD;
-  // A time that was booked at short notice has hardly been offered yet.
   const unanswered =
-    near &&
-    Date.parse(scheduledFor) - Date.parse(booking.createdAt) > AT_RISK_LEAD;
+    now >=
+    noProviderWarningAt(
+      Date.parse(scheduledFor),
+      Date.parse(booking.createdAt),
+    );
   const time = formats.dayAndTime(scheduledFor, booking, now);
 
   switch (waitingKind(booking, telling.hoursAnswered)) {

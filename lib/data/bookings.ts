@@ -59,13 +59,14 @@ export const bookingsQuery = (scope: BookingScope) => ({
 export const useBookings = (scope: BookingScope): Pages<Booking> =>
   usePages(bookingsQuery(scope));
 
-/** As last heard, unless they are known to have changed since. */
+/** As last heard, so that Confirm does not wait for them on a bad signal. */
 export async function openBookings(): Promise<Booking[]> {
-  const query = { ...bookingsQuery("upcoming"), staleTime: Infinity };
   const list = await queryClient
-    .infiniteQuery(query)
-    .catch(() => queryClient.getQueryData(query.queryKey));
-  return list?.pages.flatMap((page) => page.items) ?? [];
+    .infiniteQuery({ ...bookingsQuery("upcoming"), staleTime: "static" })
+    .catch(() => undefined);
+  return (list?.pages.flatMap((page) => page.items) ?? []).filter(
+    ({ id }) => !queryClient.getQueryData<Booking>(bookingKey(id))?.endedAt,
+  );
 }
 
 /** The copy in any loaded list, which lets a booking open at once, and offline. */
