@@ -141,7 +141,9 @@ test("a reschedule opens the replacement, and Back leads Home", async ({
   await pickSlot(page, /15 January/, "14:00");
   await button(page, "Confirm new time").click();
   await expect(lead(page)).toContainText("15 Jan at 14:00");
-  await expect(shown(page, "You moved your booking")).toBeVisible();
+  await expect(
+    page.getByRole("status").getByText("You moved your booking"),
+  ).toBeVisible();
   await button(page, "Back").click();
   await expect(visible(page, "booking-card")).toContainText("15 Jan at 14:00");
 });

@@ -230,7 +230,9 @@ test("Now to Now keeps an on-time provider; a late one can be replaced, and can 
   await expect(lead(page)).toContainText(/running late\s*Call them/);
   await button(page, "Find someone else").click();
   await expect(lead(page)).toContainText("Finding your provider");
-  await expect(shown(page, "You asked for another provider")).toBeVisible();
+  await expect(
+    page.getByRole("status").getByText("You asked for another provider"),
+  ).toBeVisible();
 });
 
 test("an expired booking says why, and books again from the same details", async ({
