@@ -1,9 +1,10 @@
 import { useFormRules } from "./use-form-rules";
 import { useFormats } from "./use-formats";
 
-/** Groups a number's digits, and keeps it left to right. In a browser the grouping follows a download. */
+/** Groups a number's digits, and keeps it on one line, left to right. In a browser the grouping follows a download. */
 export function useFormatPhone(): (phone: string) => string {
   const { ltr } = useFormats();
   const rules = useFormRules();
-  return (phone) => ltr(rules?.formatPhone(phone) ?? phone);
+  return (phone) =>
+    ltr(rules?.formatPhone(phone).replaceAll(" ", "\u00a0") ?? phone);
 }

@@ -1,8 +1,8 @@
-import { and, count, eq, gte, lt, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, gte, lt, sql, sum, type SQL } from "drizzle-orm";
 import { bookings, users } from "@/drizzle/schema";
 import type { RouteReply, Takings } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
-import { NO_TAKINGS, totalOf, type Share } from "@/shared/takings";
+import { NO_TAKINGS, sumTakings, totalOf, type Share } from "@/shared/takings";
 import type { SettlementMethod } from "@/shared/vocabulary";
 import type { Db } from "../db/database";
 
@@ -25,30 +25,35 @@ export const shareOfJob = sql<Share>`case
   else 'card'
 end`;
 
-const sumOf = (share: Share): SQL<number> =>
-  sql`coalesce(sum(${bookings.totalMinor}) filter (where ${shareOfJob} = ${share}), 0)`.mapWith(
-    Number,
-  );
-
-const sums = {
+const subtotal = {
+  share: shareOfJob.as("share"),
   jobs: count(),
-  cashMinor: sumOf("cash"),
-  cardMinor: sumOf("card"),
-  unpaidMinor: sumOf("unpaid"),
+  minor: sum(bookings.totalMinor).mapWith(Number),
 };
 
-type FirmTakings = RouteReply<"GET /operator/takings">;
+const addUp = (
+  subtotals: { share: Share; jobs: number; minor: number }[],
+): Takings =>
+  sumTakings(
+    subtotals.map(({ share, jobs, minor }) => ({
+      ...NO_TAKINGS,
+      jobs,
+      [`${share}Minor`]: minor,
+    })),
+  );
 
 export async function readOwnTakings(
   db: Db,
   providerId: string,
   period: Period,
 ): Promise<Takings> {
-  const [takings = NO_TAKINGS] = await db
-    .select(sums)
-    .from(bookings)
-    .where(and(completedIn(period), eq(bookings.providerId, providerId)));
-  return takings;
+  return addUp(
+    await db
+      .select(subtotal)
+      .from(bookings)
+      .where(and(completedIn(period), eq(bookings.providerId, providerId)))
+      .groupBy(subtotal.share),
+  );
 }
 
 async function namesOf(db: Db, ids: string[]): Promise<Map<string, string>> {
@@ -59,43 +64,43 @@ async function namesOf(db: Db, ids: string[]): Promise<Map<string, string>> {
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-/** One pass gives a row for each provider and a row for each day, so the two always add up alike. */
+/** One pass sums both by provider and by day, so the two always add up alike. */
 export async function readFirmTakings(
   db: Db,
   { dayStarts = [], ...period }: Period & { dayStarts?: string[] },
-): Promise<FirmTakings> {
+): Promise<RouteReply<"GET /operator/takings">> {
   const starts = dayStarts.map(Date.parse).sort((a, b) => a - b);
+  const day = sql<
+    number | null
+  >`width_bucket(${bookings.endedAt}, ${sql.param(starts)}::bigint[]) - 1`.as(
+    "day_index",
+  );
   const rows = await db
-    .select({
-      providerId: bookings.providerId,
-      day: sql<
-        number | null
-      >`width_bucket(${bookings.endedAt}, ${sql.param(starts)}::bigint[]) - 1`.as(
-        "day_index",
-      ),
-      takings: sums,
-    })
+    .select({ providerId: bookings.providerId, day, ...subtotal })
     .from(bookings)
     .where(completedIn(period))
-    .groupBy(sql`grouping sets ((${bookings.providerId}), (day_index))`);
+    .groupBy(
+      subtotal.share,
+      sql`grouping sets (${bookings.providerId}, ${day})`,
+    );
 
-  const byProvider = rows.flatMap(({ providerId, takings }) =>
-    providerId ? { providerId, ...takings } : [],
-  );
-  const names = await namesOf(
-    db,
-    byProvider.map(({ providerId }) => providerId),
-  );
+  const groups = new Map<string | number | null, typeof rows>();
+  for (const row of rows) {
+    const key = row.providerId ?? row.day;
+    groups.set(key, [...(groups.get(key) ?? []), row]);
+  }
+  const providerIds = [...new Set(rows.flatMap((row) => row.providerId ?? []))];
+  const names = await namesOf(db, providerIds);
+  const items = providerIds.sort().map((providerId) => ({
+    providerId,
+    name: names.get(providerId) ?? "",
+    ...addUp(groups.get(providerId) ?? []),
+  }));
   return {
-    items: byProvider
-      .map((item) => ({ ...item, name: names.get(item.providerId) ?? "" }))
-      .sort(
-        (a, b) =>
-          totalOf(b) - totalOf(a) || (a.providerId < b.providerId ? -1 : 1),
-      ),
+    items: items.sort((a, b) => totalOf(b) - totalOf(a)),
     days: starts.map((from, index) => ({
       from: toIso(from),
-      ...(rows.find(({ day }) => day === index)?.takings ?? NO_TAKINGS),
+      ...addUp(groups.get(index) ?? []),
     })),
   };
 }
