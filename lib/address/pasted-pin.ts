@@ -17,8 +17,8 @@ const IN_A_LINK = [
   String.raw`#map=[\d.]+/${DEGREES}/${DEGREES}`,
 ].map((source) => new RegExp(source, "i"));
 
-/** Three decimals at least, which no house or flat number has. Some languages write them after a comma. */
-const DECIMAL = String.raw`([-+]?\d{1,3}[.,]\d{3,})°?`;
+/** Three decimals at least, which no house or flat number has. Four after a comma, which also groups thousands. */
+const DECIMAL = String.raw`([-+]?\d{1,3}(?:\.\d{3,}|,\d{4,}))°?`;
 const DECIMAL_PAIR = new RegExp(
   String.raw`(?:^|[\s(])${DECIMAL}[\s,;،]+${DECIMAL}\)?`,
 );
@@ -72,7 +72,10 @@ export function readPin(
   text: string,
 ): { pin: Point; rest: string } | undefined {
   // Each replacement keeps the length, so a match's place holds for the original too.
-  const readable = toLatinDigits(text).replace(/−/g, "-").replace(/٫/g, ".");
+  const readable = toLatinDigits(text)
+    .replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, " ")
+    .replace(/−/g, "-")
+    .replace(/٫/g, ".");
   for (const [pattern, read] of READERS) {
     const match = pattern.exec(readable);
     const pin = match && read(match);

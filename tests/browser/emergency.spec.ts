@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
-import { DELHI } from "../support/people";
+import { DELHI, LONDON } from "../support/people";
 import { button, field, shown } from "./support/controls";
-import { expect, test } from "./support/fixtures";
+import { pickTown, radio, visible } from "./support/customer";
+import { expect, test, untilSocketOpen } from "./support/fixtures";
 
 const contacts = (page: Page) => page.getByTestId("emergency-contact");
 
@@ -33,16 +34,45 @@ test("acceptance check 11: offline, signed out and never opened before, Emergenc
   await expect(contacts(page).first()).toContainText("911");
 });
 
-test("follows the device rather than its region, and remembers that country", async ({
+test("follows each new fix rather than the region, and remembers that country", async ({
   openApp,
 }) => {
-  const page = await openApp({ path: "/emergency", at: DELHI });
+  const page = await openApp({ path: "/emergency", at: LONDON });
   await expect(shown(page, "Where you are now")).toBeVisible();
+  await expect(contacts(page).first()).toContainText("999");
+  await page
+    .context()
+    .setGeolocation({ latitude: DELHI.lat, longitude: DELHI.lng });
   await expect(shown(page, "India")).toBeVisible();
   await page.context().clearPermissions();
   await page.reload();
   await expect(shown(page, "Where you last were")).toBeVisible();
   await expect(shown(page, "India")).toBeVisible();
+});
+
+test("with location denied, the phone's country comes first and the address's is one tap away", async ({
+  firm,
+  openApp,
+}) => {
+  const fetched: string[] = [];
+  const page = await openApp({
+    as: await firm.addCustomer(),
+    locale: "en-US",
+    prepare: async (opening) =>
+      opening.on("request", (request) =>
+        fetched.push(new URL(request.url()).pathname),
+      ),
+  });
+  await untilSocketOpen(page);
+  await field(page, "Enter address").fill("12 Marine Drive");
+  await pickTown(page, "Mumbai");
+  await expect(visible(page, "job-address")).toContainText("Mumbai");
+  await button(page, "Emergency").click();
+  await expect(radio(page, "United States")).toBeChecked();
+  await expect(contacts(page).first()).toContainText("911");
+  await radio(page, "India").click();
+  await expect(contacts(page).first()).toContainText("112");
+  expect(fetched.filter((path) => path === "/emergency")).toHaveLength(1);
 });
 
 test("a country without a list points to 112, which a tap hands to the dialler", async ({

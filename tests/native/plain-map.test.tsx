@@ -41,8 +41,10 @@ it("draws the plain map without a token, where a tap or drag moves the pin and a
   touch("map-pin", [180, 80], [180, 30]);
 
   // The map opens at 30 m a point.
-  const [tapped, dragged, ...others] = onMovePin.mock.calls.flat();
+  const [tapped, dragged, ...others] = onMovePin.mock.calls.map(([pin]) => pin);
   expect(greatCircleKm(tapped, shiftPoint(PIN, 3, 0))).toBeLessThan(0.001);
   expect(greatCircleKm(dragged, shiftPoint(PIN, 0, 1.5))).toBeLessThan(0.001);
   expect(others).toEqual([]);
+  // It has no streets, so it cannot say that either is a door.
+  expect(onMovePin).not.toHaveBeenCalledWith(expect.anything(), true);
 });

@@ -2,14 +2,17 @@ import { once } from "node:events";
 import fs from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
+import fontIcons from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
+import { mdiDogSide } from "@mdi/js";
 import express from "express";
 import { expect, onTestFinished, test } from "vitest";
+import { iconOutline } from "@/server/http/icon-files";
 import { serveWebApp } from "@/server/http/web-app";
 import { temporaryFolder } from "../support/temporary-folder";
 
 const SCRIPT = "index-0123456789abcdef0123456789abcdef.js";
 
-async function serve() {
+async function serve(options?) {
   const root = temporaryFolder();
   fs.writeFileSync(join(root, "index.html"), "the page");
   fs.writeFileSync(join(root, SCRIPT), "the script");
@@ -17,7 +20,9 @@ async function serve() {
     join(root, `${SCRIPT}.br`),
     brotliCompressSync("the script"),
   );
-  const server = express().use(serveWebApp(root)).listen(0, "127.0.0.1");
+  const server = express()
+    .use(serveWebApp(root, options))
+    .listen(0, "127.0.0.1");
   await once(server, "listening");
   onTestFinished(() => void server.close());
   return (path, headers = {}) =>
@@ -54,4 +59,27 @@ test("a hashed file is compressed and cached for good, and a missing one is a 40
   expect(reply.headers.get("content-encoding")).toBe("br");
   expect(reply.headers.get("cache-control")).toContain("immutable");
   expect((await get("/app/gone.js")).status).toBe(404);
+});
+
+test("the page may reach Mapbox, and names its origin there, only when the firm has a token", async () => {
+  const without = (await (await serve())("/app/")).headers;
+  expect(without.get("content-security-policy")).not.toContain("mapbox");
+  expect(without.get("referrer-policy")).toBe("no-referrer");
+  const { headers } = await (await serve({ withMapbox: true }))("/app/");
+  expect(headers.get("content-security-policy")).toMatch(
+    /connect-src [^;]*https:\/\/api\.mapbox\.com[^;]*;worker-src 'self' blob:/,
+  );
+  expect(headers.get("referrer-policy")).toBe("strict-origin");
+});
+
+test("any icon of the phones' font is served, and an unknown name as tools", async () => {
+  const get = await serve();
+  const drawing = async (name) => (await get(`/app/icons/${name}.svg`)).text();
+  expect(await drawing("dog-side")).toContain(`d="${mdiDogSide}"`);
+  for (const name of ["no-such-icon", "%22%3E%3Cscript%3E", "__proto__"])
+    expect(await drawing(name)).toBe(await drawing("tools"));
+  const missing = [];
+  for (const name of Object.keys(fontIcons))
+    if (!(await iconOutline(name))) missing.push(name);
+  expect(missing).toEqual(["blank"]);
 });
