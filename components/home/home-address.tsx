@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { AddressRow } from "@/components/address/address-row";
-import { AddressSheet } from "@/components/address/address-sheet";
+import type { AddressSheet } from "@/components/address/address-sheet";
 import { PlaceFields } from "@/components/address/place-fields";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -53,10 +53,10 @@ function FirstAddress({ place }: { place: JobAddress }): ReactElement {
 
 type Props = {
   /** `AddressSheet`, handed in so that a browser can download it, with its map, after Home. */
-  Sheet?: typeof AddressSheet;
+  Sheet: typeof AddressSheet;
 };
 
-export function HomeAddress({ Sheet = AddressSheet }: Props): ReactElement {
+export function HomeAddress({ Sheet }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const place = useJobAddress();
