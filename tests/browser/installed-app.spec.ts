@@ -62,7 +62,6 @@ test("a first visit paints before its script, and Home with its icons takes unde
     button(page, /Plumber/).locator("[data-icon=dog-side]"),
   ).toHaveCSS("mask-image", /\/app\/icons\/dog-side\.svg/);
   const total = (await Promise.all(bytes)).reduce((sum, size) => sum + size);
-  console.log(total);
   expect(total).toBeGreaterThan(100_000);
   expect(total).toBeLessThan(400_000);
 });
