@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { OtherFreeTimes } from "@/components/schedule/other-free-times";
 import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
 import { useOpenForm } from "@/hooks/booking/use-open-form";
 import { useT } from "@/hooks/use-language";
 import { useBooking } from "@/lib/data/bookings";
@@ -32,17 +31,15 @@ function StepButton({
 }: Props & { take: () => void }): ReactElement {
   const t = useT();
   return (
-    <Row wrap>
-      <Button
-        label={t(`notifications.step.${step}`)}
-        variant="tinted"
-        compact
-        onPress={() => {
-          take();
-          markNoticesSeen([notice.id]);
-        }}
-      />
-    </Row>
+    <Button
+      label={t(`notifications.step.${step}`)}
+      variant="tinted"
+      compact
+      onPress={() => {
+        take();
+        markNoticesSeen([notice.id]);
+      }}
+    />
   );
 }
 

@@ -57,6 +57,7 @@ export function NoticeRow({ notice, onBooking }: Props): ReactElement {
             <Column style={styles.dismiss}>
               <IconButton
                 icon="close"
+                quiet
                 label={`${t("common.dismiss")}: ${title}`}
                 onPress={() => markNoticesSeen([id])}
               />
@@ -75,5 +76,5 @@ export function NoticeRow({ notice, onBooking }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md, paddingEnd: SPACE.md },
   top: { alignItems: "flex-start" },
-  dismiss: { marginVertical: -SPACE.sm, marginEnd: -SPACE.sm },
+  dismiss: { marginVertical: -SPACE.row, marginEnd: -SPACE.sm },
 });

@@ -5,13 +5,20 @@ import { useT } from "@/hooks/use-language";
 import { useSeenNotices } from "@/hooks/use-seen-notices";
 import { useNotices } from "@/lib/data/notices";
 import type { Notice } from "@/shared/contract";
-import { SETTLED_ELSEWHERE, TOLD_BY_BOOKING } from "./notice-kinds";
+import {
+  NOTICE_PRESENTATION,
+  SETTLED_ELSEWHERE,
+  TOLD_BY_BOOKING,
+} from "./notice-kinds";
 import { NoticeRow } from "./notice-row";
 
 /** More would push the screen's own content out of sight. */
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 
-/** The news that waits to be seen. With `bookingId`, what that booking's screen does not say by itself. */
+const isTrouble = ({ kind }: Notice): boolean =>
+  ["bad", "caution"].includes(NOTICE_PRESENTATION[kind][1]);
+
+/** The news that waits to be seen, trouble first. With `bookingId`, what that booking's screen does not say by itself. */
 export function Notices({
   bookingId,
 }: {
@@ -34,6 +41,7 @@ export function Notices({
         !SETTLED_ELSEWHERE.includes(notice.kind)),
   );
   if (notices.length === 0) return null;
+  notices.sort((a, b) => Number(isTrouble(b)) - Number(isTrouble(a)));
   const shown = showAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
   const hidden = notices.length - shown.length;
 
@@ -44,7 +52,7 @@ export function Notices({
       ))}
       {hidden > 0 && (
         <Button
-          label={t("notifications.earlier")}
+          label={t("notifications.more")}
           count={hidden}
           variant="plain"
           compact

@@ -11,14 +11,24 @@ type Props = TapProps & {
   label: string;
   /** Gives it a tinted disc. */
   tone?: Tone;
+  /** Smaller and paler, beside something that matters more. */
+  quiet?: boolean;
 };
 
-export function IconButton({ icon, label, tone, ...tap }: Props): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  tone,
+  quiet,
+  ...tap
+}: Props): ReactElement {
   const { colors, tones } = useAppTheme();
+  const plain = quiet ? colors.muted : colors.text;
   return (
     <PaperIconButton
+      size={quiet ? 20 : 24}
       icon={({ size, color }) => <Icon name={icon} size={size} color={color} />}
-      iconColor={tone ? tones[tone].ink : colors.text}
+      iconColor={tone ? tones[tone].ink : plain}
       containerColor={tone && tones[tone].tint}
       accessibilityLabel={label}
       disabled={tap.disabled}

@@ -7,6 +7,7 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
+import { Column } from "./layout";
 import { Spinner } from "./spinner";
 
 type EmptyProps = {
@@ -62,16 +63,18 @@ export function ErrorState({
 }): ReactElement {
   const t = useT();
   return (
-    <EmptyCard
-      icon={gotNoReply(error) ? "cloud-off-outline" : "alert-circle-outline"}
-      title={t("common.couldNotLoad")}
-      message={failureText(error, t)}
-      action={
-        failureCode(error) === "not_found"
-          ? undefined
-          : { label: t("common.retry"), onPress: onRetry }
-      }
-    />
+    <Column aria-live="polite">
+      <EmptyCard
+        icon={gotNoReply(error) ? "cloud-off-outline" : "alert-circle-outline"}
+        title={t("common.couldNotLoad")}
+        message={failureText(error, t)}
+        action={
+          failureCode(error) === "not_found"
+            ? undefined
+            : { label: t("common.retry"), onPress: onRetry }
+        }
+      />
+    </Column>
   );
 }
 

@@ -55,7 +55,8 @@ async function tell(
 ): Promise<void> {
   const allowed = (await notificationPermission()) === "granted";
   if (useSessionStore.getState().user?.id !== user.id) return;
-  if (isOnScreen(alert.target, user.role)) return;
+  if ("bookingId" in alert.target && isOnScreen(alert.target, user.role))
+    return;
   if (allowed) return showAlert(alert);
   const inSight = standsOnHome && isOnScreen({ screen: "home" }, user.role);
   if (!inSight && AppState.currentState === "active") showToast(alert.title);

@@ -32,7 +32,7 @@ export function chatAlert(
     id: `chat:${bookingId}`,
     title: sender
       ? t("notifications.message", { name: sender })
-      : t("notifications.newMessage"),
+      : t("notifications.notice.message"),
     body: text,
     target: { screen: "chat", bookingId },
   };

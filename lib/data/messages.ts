@@ -48,13 +48,18 @@ export function storeMessage(message: ChatMessage): void {
   if (!whole || overtaken) void refresh(queryKey);
 }
 
+function dropThread(bookingId: string): void {
+  const { queryKey } = threadQuery(bookingId);
+  queryClient.removeQueries({ queryKey, type: "inactive" });
+}
+
 /** Leaves the device with the unread threads of these bookings, and with none whose chat has closed. */
 export function keepThreadsOf(bookings: readonly Booking[]): void {
-  for (const { id, chatOpen, unreadMessages } of bookings) {
-    const query = threadQuery(id);
-    if (!chatOpen)
-      queryClient.removeQueries({ queryKey: query.queryKey, type: "inactive" });
-    else if (unreadMessages > 0) void queryClient.prefetchQuery(query);
+  for (const { id, replacesId, chatOpen, unreadMessages } of bookings) {
+    if (replacesId) dropThread(replacesId);
+    if (!chatOpen) dropThread(id);
+    else if (unreadMessages > 0)
+      void queryClient.prefetchQuery(threadQuery(id));
   }
 }
 

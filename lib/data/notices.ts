@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { deliverLocally } from "@/lib/device/push-gateway";
+import { canWord } from "@/lib/notices/wording";
 import { KEPT_OFFLINE, queryClient } from "@/lib/query/client";
 import { sendWhenConnected, useOutbox } from "@/lib/writes/outbox";
 import type { Notice } from "@/shared/contract";
@@ -8,9 +9,9 @@ import type { Notice } from "@/shared/contract";
 const SEEN = "notices seen";
 
 async function fetchNotices(): Promise<Notice[]> {
-  const { items } = await api("GET /me/notices");
-  deliverLocally({ type: "notices", notices: items });
-  return items;
+  const notices = (await api("GET /me/notices")).items.filter(canWord);
+  deliverLocally({ type: "notices", notices });
+  return notices;
 }
 
 const noticesQuery = queryOptions({

@@ -26,6 +26,3 @@ export function uses24HourClock(): boolean {
 
 export const usesDecimalComma = (): boolean =>
   getLocales()[0]?.decimalSeparator === ",";
-
-export const firstDayOfWeek = (): number =>
-  (getCalendars()[0]?.firstWeekday ?? 2) - 1;

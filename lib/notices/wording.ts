@@ -1,7 +1,12 @@
 import type { Formats } from "@/lib/format";
 import type { Translate } from "@/lib/i18n";
+import { notifications } from "@/lib/i18n/en/notifications";
 import type { Booking, Notice } from "@/shared/contract";
 import type { Role } from "@/shared/vocabulary";
+
+/** A newer server may send a kind that this app has no words for. */
+export const canWord = ({ kind }: Notice): boolean =>
+  kind in notifications.notice;
 
 export const otherPartyName = (
   role: Role | undefined,
@@ -21,7 +26,7 @@ export function noticeTitle(
     case "message":
       return otherName
         ? t("notifications.message", { name })
-        : t("notifications.newMessage");
+        : t("notifications.notice.message");
     case "running_late":
       return booking?.expectedAt
         ? t("notifications.notice.running_late", {
@@ -33,7 +38,7 @@ export function noticeTitle(
       return booking?.cancelCause === "customer" ||
         booking?.cancelCause === "payment_failed"
         ? t(`notifications.provider.${booking.cancelCause}`)
-        : t("notifications.provider.operator");
+        : t("notifications.notice.job_cancelled");
     case "job_moved":
       return booking?.replacementCause === "moved"
         ? t("notifications.notice.job_moved")

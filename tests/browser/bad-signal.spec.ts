@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { DAY, SECOND } from "@/shared/durations";
-import { button, field, shown } from "./support/controls";
+import { button, field, fillIn, shown } from "./support/controls";
 import { expect, test, untilSocketOpen } from "./support/fixtures";
 import { castOf } from "./support/news";
 import { createSignal } from "./support/signal";
@@ -42,6 +42,30 @@ test("with no signal and after a restart, there are still Past, an arrived messa
   for (const step of ["arrived", "in_progress", "completed"] as const)
     await provider.progress(id, step);
   await expect.poll(() => onDevice(page)).not.toContain(provider.phone);
+});
+
+test("an edit after a lost reply makes no second one, and says that it was not applied", async ({
+  firm,
+  openApp,
+}) => {
+  const signal = createSignal();
+  const page = await openApp({
+    as: firm.operator,
+    path: "/services",
+    prepare: signal.carry,
+  });
+  await button(page, "Add a service").click();
+  await fillIn(page, { "Name (English)": "Painter", Price: "80" });
+  signal.loseAfter("POST /operator/service-types");
+  await button(page, "Save").click();
+  await expect(shown(page, "It may have gone through")).toBeVisible();
+
+  signal.regain();
+  await fillIn(page, { Price: "90" });
+  await button(page, "Save").click();
+  await expect(shown(page, "without the changes you made since")).toBeVisible();
+  const { items } = await firm.operator.call("GET /service-types");
+  expect(items.map((one) => one.basePriceMinor).sort()).toEqual([5000, 8000]);
 });
 
 test("a deleted person leaves the other party's running app and device", async ({

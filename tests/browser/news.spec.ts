@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { NOTICE_KINDS } from "@/shared/contract/notices";
 import { button } from "./support/controls";
-import { expect, test, untilSocketOpen } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import { castOf, NEWS } from "./support/news";
 
 /** Stands in for the browser's notifications, and keeps their titles over a reload. */
@@ -40,13 +40,12 @@ for (const kind of NOTICE_KINDS)
     });
     await expect.poll(() => timesRung(page, says)).toBe(1);
 
-    await page.reload();
-    await untilSocketOpen(page);
     if (step) {
       const notice = page.getByTestId("notice").filter({ hasText: says });
       await button(notice, step[0]).click();
       await expect(page).toHaveURL(step[1]);
     } else {
+      // This is also a restart, with the notice still unseen.
       await page.goto("/app/attention");
     }
     await expect.poll(unseenKinds).not.toContain(kind);

@@ -9,7 +9,6 @@ export const notifications: Area<"notifications"> = {
   },
   provider: {
     customer: "ألغى العميل هذه المهمة",
-    operator: "ألغى المشغّل هذه المهمة",
     rescheduled: "غيّر العميل موعد هذه المهمة فلم تعد مسندة إليك",
     payment_failed: "أُلغيت هذه المهمة لأن البطاقة رُفضت",
     late: "تأخرت عن هذه المهمة",
@@ -30,6 +29,8 @@ export const notifications: Area<"notifications"> = {
     no_provider_yet: "لم يقبل أحد حجزك بعد",
     running_late: "يتوقع %{name} الوصول الساعة %{time}",
     job_assigned: "أسند إليك المشغّل هذه المهمة",
+    message: "رسالة جديدة",
+    job_cancelled: "ألغى المشغّل هذه المهمة",
     job_moved: "غيّر المشغّل موعد هذه المهمة فلم تعد مسندة إليك",
     job_taken_back: "لم تعد هذه المهمة مسندة إليك، فلا تذهب",
     job_corrected: "تغيّر عنوان هذه المهمة أو ملاحظتها",
@@ -64,13 +65,12 @@ export const notifications: Area<"notifications"> = {
     profile: "عرض ملفك",
     hours: "عرض ساعات عملك",
   },
-  earlier: "إشعارات سابقة",
+  more: "إشعارات أخرى",
   offer: {
     now: "مهمة جديدة الآن",
     scheduled: "مهمة جديدة: %{time}",
   },
   message: "رسالة من %{name}",
-  newMessage: "رسالة جديدة",
   reminder: {
     customer: "موعد حجزك بعد ساعة",
     provider: "انطلق قبل %{time}",

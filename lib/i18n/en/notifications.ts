@@ -7,7 +7,6 @@ export const notifications = {
   },
   provider: {
     customer: "The customer cancelled this job",
-    operator: "An operator cancelled this job",
     rescheduled: "The customer moved this job, so it is no longer yours",
     payment_failed: "This job was cancelled because the card was declined",
     late: "You're late for this job",
@@ -28,6 +27,8 @@ export const notifications = {
     no_provider_yet: "Nobody has taken your booking yet",
     running_late: "%{name} now expects to arrive at %{time}",
     job_assigned: "An operator gave you this job",
+    message: "New message",
+    job_cancelled: "An operator cancelled this job",
     job_moved: "An operator moved this job, so it is no longer yours",
     job_taken_back: "This job is no longer yours. Don't go",
     job_corrected: "This job's address or note has changed",
@@ -63,13 +64,12 @@ export const notifications = {
     profile: "View your profile",
     hours: "View your hours",
   },
-  earlier: "Earlier news",
+  more: "More news",
   offer: {
     now: "New job, now",
     scheduled: "New job: %{time}",
   },
   message: "Message from %{name}",
-  newMessage: "New message",
   reminder: {
     customer: "Your booking is in an hour",
     provider: "Leave by %{time}",

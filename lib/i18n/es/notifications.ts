@@ -9,7 +9,6 @@ export const notifications: Area<"notifications"> = {
   },
   provider: {
     customer: "El cliente canceló este trabajo",
-    operator: "Un operador canceló este trabajo",
     rescheduled: "El cliente cambió la hora de este trabajo y ya no es tuyo",
     payment_failed: "Este trabajo se canceló porque la tarjeta fue rechazada",
     late: "Llegas tarde a este trabajo",
@@ -30,6 +29,8 @@ export const notifications: Area<"notifications"> = {
     no_provider_yet: "Nadie ha aceptado aún tu reserva",
     running_late: "%{name} prevé llegar más tarde: %{time}",
     job_assigned: "Un operador te asignó este trabajo",
+    message: "Nuevo mensaje",
+    job_cancelled: "Un operador canceló este trabajo",
     job_moved: "Un operador cambió la hora de este trabajo y ya no es tuyo",
     job_taken_back: "Este trabajo ya no es tuyo. No vayas",
     job_corrected: "La dirección o la nota de este trabajo ha cambiado",
@@ -66,13 +67,12 @@ export const notifications: Area<"notifications"> = {
     profile: "Ver tu perfil",
     hours: "Ver tu horario",
   },
-  earlier: "Avisos anteriores",
+  more: "Más avisos",
   offer: {
     now: "Nuevo trabajo, ahora",
     scheduled: "Nuevo trabajo: %{time}",
   },
   message: "Mensaje de %{name}",
-  newMessage: "Nuevo mensaje",
   reminder: {
     customer: "Tu reserva es dentro de una hora",
     provider: "Sal antes de las %{time}",

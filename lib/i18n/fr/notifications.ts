@@ -9,7 +9,6 @@ export const notifications: Area<"notifications"> = {
   },
   provider: {
     customer: "Le client a annulé cette mission",
-    operator: "Un opérateur a annulé cette mission",
     rescheduled:
       "Le client a déplacé cette mission : elle ne vous est plus attribuée",
     payment_failed: "Cette mission est annulée, car la carte a été refusée",
@@ -34,6 +33,8 @@ export const notifications: Area<"notifications"> = {
     no_provider_yet: "Personne n’a encore accepté votre réservation",
     running_late: "%{name} prévoit maintenant d’arriver à %{time}",
     job_assigned: "Un opérateur vous a attribué cette mission",
+    message: "Nouveau message",
+    job_cancelled: "Un opérateur a annulé cette mission",
     job_moved:
       "Un opérateur a déplacé cette mission : elle ne vous est plus attribuée",
     job_taken_back: "Cette mission ne vous est plus attribuée. N’y allez pas",
@@ -71,13 +72,12 @@ export const notifications: Area<"notifications"> = {
     profile: "Voir votre profil",
     hours: "Voir vos horaires",
   },
-  earlier: "Avis précédents",
+  more: "Autres notifications",
   offer: {
     now: "Nouvelle mission, maintenant",
     scheduled: "Nouvelle mission : %{time}",
   },
   message: "Message de %{name}",
-  newMessage: "Nouveau message",
   reminder: {
     customer: "Votre réservation est dans une heure",
     provider: "Partez avant %{time}",

@@ -9,7 +9,6 @@ export const notifications: Area<"notifications"> = {
   },
   provider: {
     customer: "ग्राहक ने यह काम रद्द कर दिया",
-    operator: "ऑपरेटर ने यह काम रद्द कर दिया",
     rescheduled: "ग्राहक ने इस काम का समय बदल दिया, इसलिए यह अब आपके पास नहीं है",
     payment_failed: "कार्ड अस्वीकार होने से यह काम रद्द हो गया",
     late: "आपको इस काम के लिए देर हो गई है",
@@ -30,6 +29,8 @@ export const notifications: Area<"notifications"> = {
     no_provider_yet: "अभी तक किसी ने आपकी बुकिंग नहीं ली है",
     running_late: "%{name} के अब %{time} पर पहुँचने की उम्मीद है",
     job_assigned: "ऑपरेटर ने यह काम आपको सौंपा है",
+    message: "नया संदेश",
+    job_cancelled: "ऑपरेटर ने यह काम रद्द कर दिया",
     job_moved: "ऑपरेटर ने इस काम का समय बदल दिया, इसलिए यह अब आपके पास नहीं है",
     job_taken_back: "यह काम अब आपके पास नहीं है। वहाँ न जाएँ",
     job_corrected: "इस काम का पता या नोट बदल गया है",
@@ -64,13 +65,12 @@ export const notifications: Area<"notifications"> = {
     profile: "अपनी प्रोफ़ाइल देखें",
     hours: "अपने काम के घंटे देखें",
   },
-  earlier: "पहले की सूचनाएँ",
+  more: "और सूचनाएँ",
   offer: {
     now: "नया काम, अभी",
     scheduled: "नया काम: %{time}",
   },
   message: "%{name} का संदेश",
-  newMessage: "नया संदेश",
   reminder: {
     customer: "आपकी बुकिंग एक घंटे में है",
     provider: "%{time} तक निकलें",
