@@ -23,13 +23,12 @@ const saveLanguageToAccount = (language: Language): void =>
 /** A browser must download a language. If it cannot, this rejects, and tries again when the signal returns. */
 async function showLanguage(language: Language): Promise<void> {
   stopAwaitingSignal?.();
-  const stop = useConnectionStore.subscribe((state, before) => {
-    if (state.reachable && !before.reachable)
-      showLanguage(language).catch(() => undefined);
+  const show = (): Promise<void> => setLanguage(language).then(stop);
+  const stop = useConnectionStore.subscribe(({ reachable }) => {
+    if (reachable) show().catch(() => undefined);
   });
   stopAwaitingSignal = stop;
-  await setLanguage(language);
-  stop();
+  await show();
 }
 
 export async function pickLanguage(language: Language): Promise<void> {
