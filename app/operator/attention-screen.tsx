@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { AllowAlertsButton } from "@/components/attention/allow-alerts-button";
 import { AttentionRow } from "@/components/attention/attention-row";
 import { BookingBeside } from "@/components/booking-desk/booking-beside";
 import { PagedList } from "@/components/ui/paged-list";
@@ -16,8 +17,14 @@ export function AttentionScreen(): ReactElement {
   useSeenNotices(() => true);
   return (
     <BookingBeside>
-      <Screen title={t("operator.sections.Attention")} scroll={false}>
+      <Screen
+        title={t("operator.sections.Attention")}
+        action={<AllowAlertsButton />}
+        wide
+        scroll={false}
+      >
         <PagedList
+          wide
           pages={useAttention()}
           keyOf={({ booking }) => booking.id}
           renderItem={(item) => <AttentionRow item={item} now={now} />}

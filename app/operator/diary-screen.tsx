@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { AllowAlertsButton } from "@/components/attention/allow-alerts-button";
 import { AttentionSummary } from "@/components/attention/attention-summary";
 import { BookingBeside } from "@/components/booking-desk/booking-beside";
 import { DayList } from "@/components/diary/day-list";
@@ -89,6 +90,7 @@ export function DiaryScreen({
         scroll={false}
         action={
           <Row>
+            <AllowAlertsButton />
             <IconButton
               icon={OPERATOR_ICONS.FindBookings}
               label={t("common.search")}
@@ -100,6 +102,13 @@ export function DiaryScreen({
         footer={!wide && bookButton}
       >
         <Loaded query={query}>{day}</Loaded>
+        {date && !query.data && query.isError && (
+          <Button
+            label={t("common.time.today")}
+            variant="plain"
+            onPress={() => navigation.setParams({ date: undefined })}
+          />
+        )}
         {provider && (
           <ProviderSheet
             provider={provider}

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { BookingBeside } from "@/components/booking-desk/booking-beside";
+import { FoundBookingRow } from "@/components/booking-desk/found-booking-row";
 import {
   SearchFilters,
   type Filters,
@@ -10,6 +11,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { EmptyCard } from "@/components/ui/states";
 import { TextField } from "@/components/ui/text-field";
+import { useDesktop } from "@/hooks/operator/use-desktop";
 import { useOpenBooking } from "@/hooks/operator/use-open-booking";
 import { useT } from "@/hooks/use-language";
 import { useServerNow } from "@/hooks/use-server-now";
@@ -22,6 +24,8 @@ export function FindBookingsScreen(): ReactElement {
   const t = useT();
   const now = useServerNow(MINUTE);
   const { open } = useOpenBooking();
+  const desktop = useDesktop();
+  const Found = desktop ? FoundBookingRow : BookingListCard;
   const [typed, setTyped] = useState("");
   const [q, setQ] = useState<string>();
   const [filters, setFilters] = useState<Filters>({});
@@ -33,8 +37,13 @@ export function FindBookingsScreen(): ReactElement {
 
   return (
     <BookingBeside>
-      <Screen title={t("operator.sections.FindBookings")} scroll={false}>
+      <Screen
+        title={t("operator.sections.FindBookings")}
+        wide={desktop}
+        scroll={false}
+      >
         <PagedList
+          wide={desktop}
           pages={useBookingSearch({ q, ...period, providerId, status })}
           keyOf={({ id }) => id}
           header={
@@ -52,7 +61,7 @@ export function FindBookingsScreen(): ReactElement {
             </>
           }
           renderItem={(booking) => (
-            <BookingListCard
+            <Found
               booking={booking}
               now={now}
               onPress={() => open(booking.id)}

@@ -4,6 +4,7 @@ import { SettingsScreen } from "@/app/account/settings-screen";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { DrawerMenu } from "@/components/operator/drawer-menu";
+import { useAttentionRing } from "@/hooks/operator/use-attention-ring";
 import { useDesktop } from "@/hooks/operator/use-desktop";
 import { useT } from "@/hooks/use-language";
 import type { OperatorDrawerParams } from "@/lib/navigation/screens";
@@ -30,6 +31,7 @@ const Drawer = createDrawerNavigator<OperatorDrawerParams>();
 function OperatorDrawer(): ReactElement {
   const t = useT();
   const desktop = useDesktop();
+  useAttentionRing();
   return (
     <Drawer.Navigator
       initialRouteName="Diary"

@@ -21,8 +21,9 @@ export function ProvidersScreen(): ReactElement {
 
   return (
     <BookingBeside>
-      <Screen title={t("operator.sections.Providers")} scroll={false}>
+      <Screen title={t("operator.sections.Providers")} wide scroll={false}>
         <PagedList
+          wide
           pages={{ ...pages, items }}
           keyOf={keyOf}
           renderItem={(provider) => (

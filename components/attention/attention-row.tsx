@@ -1,16 +1,12 @@
 import type { ReactElement } from "react";
-import { Divider } from "react-native-paper";
+import { BookingHeading } from "@/components/booking-desk/booking-heading";
+import { Cells } from "@/components/operator/cells";
 import { PersonRow } from "@/components/operator/person-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ServiceTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/layout";
-import { RowContent } from "@/components/ui/row-content";
 import { useOpenBooking } from "@/hooks/operator/use-open-booking";
-import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
-import { bookingTime } from "@/lib/format/booking-time";
-import { joinFacts } from "@/lib/format/facts";
 import type { AttentionItem } from "@/shared/contract";
 import { isBeforeArrival } from "@/shared/statuses";
 import { ConcernLines } from "./concern-lines";
@@ -25,7 +21,6 @@ export function AttentionRow({
   now: number;
 }): ReactElement {
   const t = useT();
-  const formats = useFormats();
   const { open } = useOpenBooking();
   const { booking } = item;
   const canRescue = isBeforeArrival(booking.status);
@@ -35,29 +30,25 @@ export function AttentionRow({
       testID="attention-item"
       stripe={CONCERN_MARKS[mainConcern(item)].tone}
     >
-      <ConcernLines item={item} />
-      <Divider />
-      <RowContent
-        leading={<ServiceTile service={booking.service} size={40} />}
-        title={formats.moment(bookingTime(booking), booking, now)}
-        caption={joinFacts(
-          formats.serviceName(booking.service),
-          formats.ltr(`#${booking.reference}`),
-        )}
-      />
-      {booking.customer && <PersonRow person={booking.customer} />}
-      <Row wrap>
-        <Button
-          label={t(
-            canRescue ? "diary.attention.rescue" : "operator.bookings.details",
-          )}
-          variant={canRescue ? "solid" : "tinted"}
-          compact
-          half
-          onPress={() => open(booking.id)}
-        />
-        <DealtWithButton item={item} half />
-      </Row>
+      <Cells>
+        <ConcernLines item={item} />
+        <BookingHeading booking={booking} now={now} />
+        {booking.customer && <PersonRow person={booking.customer} />}
+        <Row wrap>
+          <Button
+            label={t(
+              canRescue
+                ? "diary.attention.rescue"
+                : "operator.bookings.details",
+            )}
+            variant={canRescue ? "solid" : "tinted"}
+            compact
+            half
+            onPress={() => open(booking.id)}
+          />
+          <DealtWithButton item={item} half />
+        </Row>
+      </Cells>
     </Card>
   );
 }

@@ -33,7 +33,6 @@ export function DealtWithButton({
   return (
     <Button
       label={label}
-      icon="check"
       variant="outlined"
       tone="neutral"
       compact

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { CallButton } from "@/components/operator/person-row";
 import { AppText } from "@/components/ui/app-text";
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FailureBanner } from "@/components/ui/failure-banner";
@@ -62,7 +62,7 @@ export function ProviderChoices({
     const name = formats.personName(choice);
     return (
       <Row key={providerId} gap={SPACE.md} testID="provider-choice">
-        <Avatar name={choice.name} photoUrl={choice.photoUrl} size={40} />
+        <CallButton person={choice} />
         <Column grow gap={0}>
           <AppText variant="row">{name}</AppText>
           <AppText variant="caption" tone={unfit ? "caution" : "good"}>

@@ -10,7 +10,7 @@ import { findSomeoneElse } from "@/lib/data/operator-bookings";
 import { askToConfirm } from "@/lib/device/ask";
 import { useWrite } from "@/lib/writes";
 import type { AttentionItem, Booking } from "@/shared/contract";
-import { isBeforeArrival, mayReschedule } from "@/shared/statuses";
+import { isBeforeArrival, isOpen, mayReschedule } from "@/shared/statuses";
 import { ProviderChoices } from "./provider-choices";
 
 type Props = {
@@ -35,7 +35,8 @@ export function RescueActions({
   const { id, provider, status } = booking;
   const canRescue = isBeforeArrival(status);
   const choosing = !provider || attention !== undefined || reassigning;
-  if (!canRescue && !attention) return null;
+  const canRebook = !isOpen(status) && Boolean(booking.customer?.phone);
+  if (!canRescue && !canRebook && !attention) return null;
 
   async function searchAgain(name: string): Promise<void> {
     const agreed = await askToConfirm({
@@ -75,6 +76,15 @@ export function RescueActions({
             label={t("diary.assign.someoneElse")}
             loading={search.isPending}
             onPress={() => searchAgain(formats.personName(provider))}
+          />
+        )}
+        {canRebook && (
+          <Button
+            {...ACTION}
+            label={t("diary.caller.again")}
+            onPress={() =>
+              navigation.navigate("CallerBooking", { againOf: id })
+            }
           />
         )}
         {attention && <DealtWithButton item={attention} half />}

@@ -87,10 +87,10 @@ export const EntryBlock = memo(function EntryBlock({
         <AppText {...LINE} muted={done} style={styles.bold}>
           {customer}
         </AppText>
-        <Row gap={3}>
+        <Row gap={2}>
           <Icon
             name={serviceIcon(entry.service)}
-            size={13}
+            size={12}
             tone={serviceTone(entry.service)}
           />
           <AppText {...LINE} muted style={styles.time}>
@@ -111,11 +111,12 @@ const styles = StyleSheet.create({
   place: { position: "absolute", paddingHorizontal: 2 },
   block: {
     flex: 1,
-    paddingHorizontal: 5,
+    paddingStart: 5,
+    paddingEnd: 2,
     paddingVertical: 3,
     borderWidth: 1,
     borderRadius: RADIUS.badge,
   },
   bold: { fontWeight: "700" },
-  time: { flexShrink: 1 },
+  time: { flexShrink: 1, fontSize: 11 },
 });

@@ -76,7 +76,8 @@ export function ProviderLabel({
 
   const { state, dayOff, working } = provider;
   const name = formats.personName(provider);
-  if (diary.date === diary.today && !(dayOff && state === "off"))
+  const away = dayOff && (state === "off" || state === "silent");
+  if (diary.date === diary.today && !away)
     return (
       <NameAndNote
         name={name}

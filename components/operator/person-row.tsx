@@ -14,29 +14,35 @@ type Props = {
   note?: string;
 };
 
-/** A name and number, with a button that calls it. */
-export function PersonRow({ person, note }: Props): ReactElement {
+export function CallButton({
+  person,
+}: Pick<Props, "person">): ReactElement | null {
   const t = useT();
-  const formatPhone = useFormatPhone();
   const name = useFormats().personName(person);
   const { phone } = person;
+  if (!phone) return null;
+  return (
+    <IconButton
+      icon="phone-outline"
+      tone="brand"
+      label={t("operator.bookings.call", { name })}
+      onPress={() => handOver(openDialler(phone))}
+    />
+  );
+}
+
+/** A name and number, with a button that calls it. */
+export function PersonRow({ person, note }: Props): ReactElement {
+  const formats = useFormats();
+  const formatPhone = useFormatPhone();
   return (
     <RowContent
       leading={
         <Avatar name={person.name} photoUrl={person.photoUrl} size={40} />
       }
-      title={name}
-      caption={joinFacts(note, phone && formatPhone(phone))}
-      trailing={
-        phone ? (
-          <IconButton
-            icon="phone-outline"
-            tone="brand"
-            label={t("operator.bookings.call", { name })}
-            onPress={() => handOver(openDialler(phone))}
-          />
-        ) : null
-      }
+      title={formats.personName(person)}
+      caption={joinFacts(note, person.phone && formatPhone(person.phone))}
+      trailing={<CallButton person={person} />}
     />
   );
 }

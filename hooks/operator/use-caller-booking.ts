@@ -13,6 +13,7 @@ import {
   openBookingsOfNumber,
   useEarlierCaller,
 } from "@/lib/data/callers";
+import { useFirm } from "@/lib/data/installation";
 import { askToConfirm } from "@/lib/device/ask";
 import { withPhoneCheck } from "@/lib/forms/doubtful-phone";
 import { emptyPhone, type TypedPhone } from "@/lib/forms/typed-phone";
@@ -33,11 +34,19 @@ export type Caller = {
 };
 
 /** Who is on the line. An earlier caller's number fills in whatever the operator has not given. */
-export function useCaller(): Caller {
-  const [typedPhone, typePhone] = useState(emptyPhone);
-  const [name, typeName] = useState<string>();
-  const [address, chooseAddress] = useState<Address>();
-  const phone = useFormRules()?.toE164(typedPhone.phone, typedPhone.country);
+export function useCaller(againOf: Booking | undefined): Caller {
+  const rules = useFormRules();
+  const firmPhone = useFirm().phone;
+  const [typed, typePhone] = useState<TypedPhone>();
+  const [name, typeName] = useState(againOf?.customer?.name);
+  const [address, chooseAddress] = useState(againOf?.address);
+  const typedPhone = typed ?? {
+    phone: againOf?.customer?.phone ?? "",
+    // Callers live where the firm is, whatever region the operator's browser is set to.
+    country:
+      (firmPhone && rules?.countryOfPhone(firmPhone)) || emptyPhone().country,
+  };
+  const phone = rules?.toE164(typedPhone.phone, typedPhone.country);
   const earlier = useEarlierCaller(phone);
   return {
     typedPhone,

@@ -65,7 +65,7 @@ export type StackParams = {
   OperatorDrawer: NavigatorScreenParams<OperatorDrawerParams> | undefined;
   BookingDetails: { bookingId: string };
   MoveBooking: { bookingId: string };
-  CallerBooking: undefined;
+  CallerBooking: { againOf?: string } | undefined;
   ProviderHours: { userId: string };
   OpeningHours: undefined;
 };

@@ -116,7 +116,11 @@ for (const [device, viewport] of Object.entries({
       await chat.next("chat.message");
       chat.socket.close();
       await ben.goOffline();
+      await page.evaluate(() => {
+        HTMLAudioElement.prototype.play = async () => void (window.rang = true);
+      });
       await ana.cancel(id, "do not send anyone");
+      await page.waitForFunction(() => window.rang);
       await expectToast(page, "A provider dropped a job");
 
       await button(alerts, /^Ana dropped out/).click();
@@ -183,6 +187,13 @@ for (const [device, viewport] of Object.entries({
       await expect(listed).toHaveText([/no provider.*out of everyone's range/]);
       await server.advance(8 * MINUTE);
       await expect(listed).toHaveText([/Expired.*7946 0958/]);
+      await button(listed, "Details").click();
+      await button(page, "Book again").click();
+      await expect(field(page, "Name")).toHaveValue("Zoë Sample");
+      await expect(inView("job-address")).toContainText("Far Farm");
+      await button(page, "Back").click();
+      await answer("Discard");
+      await leaveBooking();
       await button(listed, "Dealt with").click();
       await goTo("Diary");
     });

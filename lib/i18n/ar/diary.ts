@@ -35,6 +35,7 @@ export const diary: Area<"diary"> = {
     dealtWith: "تمت المعالجة",
     ask: "إزالة هذا الحجز من القائمة؟",
     askHint: "يبقى مفتوحًا، ويعود إن حدثت مشكلة أخرى.",
+    allowAlerts: "تفعيل الإشعارات",
   },
   concern: {
     late: "تأخر %{name}",
@@ -124,6 +125,7 @@ export const diary: Area<"diary"> = {
     askErase: "محو %{name}؟",
     eraseHint:
       "يُحذف اسمه ورقمه وعناوينه وملاحظاته من كل حجوزاته. لا يمكن التراجع.",
+    again: "الحجز مجددًا",
   },
   find: {
     placeholder: "المرجع أو الاسم أو الرقم",

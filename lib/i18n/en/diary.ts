@@ -31,6 +31,7 @@ export const diary = {
     dealtWith: "Dealt with",
     ask: "Take this booking off the list?",
     askHint: "It stays open, and comes back if something else goes wrong.",
+    allowAlerts: "Turn on notifications",
   },
   concern: {
     late: "%{name} is late",
@@ -121,6 +122,7 @@ export const diary = {
     askErase: "Erase %{name}?",
     eraseHint:
       "Their name, number, addresses and notes leave all their bookings. This can't be undone.",
+    again: "Book again",
   },
   find: {
     placeholder: "Reference, name or number",

@@ -32,6 +32,7 @@ export const diary: Area<"diary"> = {
     dealtWith: "Resuelto",
     ask: "¿Quitar esta reserva de la lista?",
     askHint: "Sigue abierta, y vuelve si surge otro problema.",
+    allowAlerts: "Activar notificaciones",
   },
   concern: {
     late: "%{name} va con retraso",
@@ -123,6 +124,7 @@ export const diary: Area<"diary"> = {
     askErase: "¿Borrar a %{name}?",
     eraseHint:
       "Su nombre, número, direcciones y notas se borran de todas sus reservas. No se puede deshacer.",
+    again: "Reservar de nuevo",
   },
   find: {
     placeholder: "Referencia, nombre o número",

@@ -33,6 +33,7 @@ export const diary: Area<"diary"> = {
     dealtWith: "Traité",
     ask: "Retirer cette réservation de la liste ?",
     askHint: "Elle reste en cours, et revient en cas de nouveau problème.",
+    allowAlerts: "Activer les notifications",
   },
   concern: {
     late: "%{name} est en retard",
@@ -127,6 +128,7 @@ export const diary: Area<"diary"> = {
     askErase: "Effacer %{name} ?",
     eraseHint:
       "Ses nom, numéro, adresses et notes sont retirés de toutes ses réservations. C'est définitif.",
+    again: "Réserver à nouveau",
   },
   find: {
     placeholder: "Référence, nom ou numéro",

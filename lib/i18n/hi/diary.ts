@@ -32,6 +32,7 @@ export const diary: Area<"diary"> = {
     dealtWith: "निपटा दिया",
     ask: "यह बुकिंग सूची से हटाएँ?",
     askHint: "यह चालू रहेगी, और कोई और गड़बड़ होने पर लौट आएगी।",
+    allowAlerts: "सूचनाएँ चालू करें",
   },
   concern: {
     late: "%{name} को देर हो गई है",
@@ -121,6 +122,7 @@ export const diary: Area<"diary"> = {
     askErase: "%{name} को मिटाएँ?",
     eraseHint:
       "उनका नाम, नंबर, पते और नोट उनकी सभी बुकिंग से हट जाएँगे। इसे पलटा नहीं जा सकता।",
+    again: "फिर से बुक करें",
   },
   find: {
     placeholder: "रेफ़रेंस, नाम या नंबर",
