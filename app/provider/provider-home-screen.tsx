@@ -142,7 +142,11 @@ export function ProviderHomeScreen(): ReactElement {
         }}
       </Loaded>
       {cashJobId && (
-        <CashSheet jobId={cashJobId} onClose={() => setCashJobId(undefined)} />
+        <CashSheet
+          key={cashJobId}
+          jobId={cashJobId}
+          onClose={() => setCashJobId(undefined)}
+        />
       )}
     </Screen>
   );

@@ -20,7 +20,8 @@ export function CashSheet({ jobId, onClose }: Props): ReactElement | null {
   const { data: job } = useBooking(jobId);
   const { mutate, isPending, variables, error } = useMarkStep();
   const failure = useFailureText(error);
-  if (!job) return null;
+  // A try whose reply was lost may have completed it.
+  if (!job || job.status === "completed") return null;
 
   if (job.status === "cancelled")
     return (

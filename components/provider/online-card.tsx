@@ -15,7 +15,7 @@ export function OnlineCard({
 }: ProviderProfile): ReactElement {
   const t = useT();
   const formats = useFormats();
-  const { set, switching, failure } = useOnlineSwitch();
+  const { set, switching, failure } = useOnlineSwitch(online);
   const hasJobs = Boolean(useBookings("upcoming").total);
   const onSite = useDutyStore(({ duty }) => duty?.onSite);
 

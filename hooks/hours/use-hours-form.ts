@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { serverNow } from "@/lib/clock/server-clock";
 import {
   fetchAffectedTimes,
   type HoursOwner,
   type Timetable,
 } from "@/lib/data/hours";
+import { recentDates } from "@/lib/hours/dates";
 import { sameHours } from "@/lib/hours/week";
 import type { AffectedTime, Hours } from "@/shared/contract";
 
@@ -52,7 +54,9 @@ export function useHoursForm({
     .sort();
   const edits: Partial<Timetable> = {
     ...(week && { hours }),
-    ...(dates.join() !== [...stored.dates].sort().join() && { dates }),
+    ...(dates.join() !== [...stored.dates].sort().join() && {
+      dates: recentDates(dates, serverNow()),
+    }),
   };
 
   const attempt = useMutation({

@@ -16,8 +16,9 @@ import {
   isOnDuty,
   useDutyStore,
 } from "@/lib/duty/duty-store";
-import { noteJobsAhead } from "@/lib/duty/leave-by";
+import { noteJobs } from "@/lib/duty/leave-by";
 import { listenOverHttp } from "@/lib/duty/listening";
+import { ringForOffers } from "@/lib/duty/offer-alerts";
 import { makeReportsDue } from "@/lib/duty/pace";
 import { reportPosition } from "@/lib/duty/reports";
 import { cancelSilenceAlerts } from "@/lib/duty/silence-alerts";
@@ -30,6 +31,7 @@ export function useDuty(): void {
   // Fetching the profile is what tells the duty whether the provider is online.
   const base = useProviderProfile().data?.base ?? undefined;
   const { items: jobs } = useBookings("upcoming");
+  const { items: pastJobs } = useBookings("past");
   const duty = useDutyStore((state) => state.duty);
   const location = usePermission("location");
   const language = useLanguage();
@@ -44,8 +46,8 @@ export function useDuty(): void {
   }, [ready, jobs]);
 
   useEffect(() => {
-    if (jobs) noteJobsAhead(jobs, base);
-  }, [jobs, base]);
+    if (jobs) noteJobs(jobs, pastJobs ?? [], base);
+  }, [jobs, pastJobs, base]);
 
   useEffect(() => {
     if (!ready) return;
@@ -53,6 +55,7 @@ export function useDuty(): void {
     void tuneBackgroundUpdates();
     const appState = AppState.addEventListener("change", (state) => {
       if (state === "active") void tuneBackgroundUpdates();
+      void ringForOffers();
     });
     return () => appState.remove();
   }, [ready, duty, location, language]);

@@ -19,7 +19,7 @@ async function goOnline(): Promise<"denied" | "noPosition" | undefined> {
   return undefined;
 }
 
-export function useOnlineSwitch(): {
+export function useOnlineSwitch(isOnline: boolean): {
   set: (online: boolean) => Promise<void>;
   switching: boolean;
   failure: string | undefined;
@@ -43,12 +43,14 @@ export function useOnlineSwitch(): {
   // A refused permission has a notice of its own.
   const obstacle =
     change.data === "noPosition" ? t("provider.online.noPosition") : undefined;
+  // A switch whose reply was lost may have been made all the same.
+  const failed = change.error && change.variables !== isOnline;
   return {
     set: async (online) => {
       markNoticesSeen(approvals.map(({ id }) => id));
       if (online || (await mayGoOffline())) change.mutate(online);
     },
     switching: change.isPending,
-    failure: change.error ? failureText(change.error, t) : obstacle,
+    failure: failed ? failureText(change.error, t) : obstacle,
   };
 }

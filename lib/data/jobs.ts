@@ -36,7 +36,14 @@ const markStep = defineWrite({
     rememberBooking(job);
     if (job.status === "en_route")
       askPermission("location").catch(console.warn);
-    if (job.status === "completed") showToast(t("provider.job.completedToast"));
+    if (job.status === "completed")
+      showToast(
+        t(
+          job.paymentStatus === "unpaid"
+            ? "provider.job.unpaidToast"
+            : "provider.job.completedToast",
+        ),
+      );
   },
 });
 

@@ -12,39 +12,53 @@ const SAME_SHIFT = 8 * HOUR;
 type Journeys = {
   /** The distance on each accepted offer. */
   kmByJob: Record<string, number>;
-  /** The distance from the job before, which is still wanted when that one has ended. */
-  kmFromJobBefore: Record<string, number>;
+  /** The job that each follows, which still counts once it is done. */
+  jobBefore: Record<string, { id: string; km: number }>;
   base?: Point;
 };
 
 /** Where each trip will start. A live position would move the reminder, and could ring it twice. */
 export const useJourneys = createPersonalStore<Journeys>("job-distances", {
   kmByJob: {},
-  kmFromJobBefore: {},
+  jobBefore: {},
 });
-
-const latestOf = (distances: Record<string, number>) =>
-  Object.fromEntries(Object.entries(distances).slice(-REMEMBERED));
 
 export function noteOfferDistance({
   bookingId,
   distanceKm,
 }: Pick<Offer, "bookingId" | "distanceKm">): void {
   useJourneys.setState(({ kmByJob }) => ({
-    kmByJob: latestOf({ ...kmByJob, [bookingId]: distanceKm }),
+    kmByJob: Object.fromEntries([
+      ...Object.entries(kmByJob).slice(-REMEMBERED),
+      [bookingId, distanceKm],
+    ]),
   }));
 }
 
-/** Takes the upcoming jobs, soonest first. */
-export function noteJobsAhead(jobs: readonly Booking[], base?: Point): void {
-  const distances = { ...useJourneys.getState().kmFromJobBefore };
-  jobs.forEach((job, index) => {
-    const before = jobs[index - 1];
-    if (!before?.address || !job.address) return;
-    if (bookingTime(job) - bookingTime(before) <= SAME_SHIFT)
-      distances[job.id] = greatCircleKm(before.address, job.address);
+/** The upcoming jobs are soonest first. */
+export function noteJobs(
+  upcoming: readonly Booking[],
+  past: readonly Booking[],
+  base?: Point,
+): void {
+  const wasCancelled = (id: string) =>
+    past.some((job) => job.id === id && job.status === "cancelled");
+  const jobBefore: Journeys["jobBefore"] = {};
+  upcoming.forEach((job, index) => {
+    const before = upcoming[index - 1];
+    const known = useJourneys.getState().jobBefore[job.id];
+    if (
+      before?.address &&
+      job.address &&
+      bookingTime(job) - bookingTime(before) <= SAME_SHIFT
+    )
+      jobBefore[job.id] = {
+        id: before.id,
+        km: greatCircleKm(before.address, job.address),
+      };
+    else if (known && !wasCancelled(known.id)) jobBefore[job.id] = known;
   });
-  useJourneys.setState({ kmFromJobBefore: latestOf(distances), base });
+  useJourneys.setState({ jobBefore, base });
 }
 
 function journeyKm(job: Booking, journeys: Journeys): number {
@@ -56,7 +70,7 @@ function journeyKm(job: Booking, journeys: Journeys): number {
       : undefined;
   const sameShift = bookingTime(job) - Date.parse(acceptedAt) <= SAME_SHIFT;
   const km = sameShift ? (fromOffer ?? fromBase) : (fromBase ?? fromOffer);
-  return journeys.kmFromJobBefore[id] ?? km ?? 0;
+  return journeys.jobBefore[id]?.km ?? km ?? 0;
 }
 
 /** For a scheduled job that has not been started. It leaves the gap that keeps two jobs from clashing. */

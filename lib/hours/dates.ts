@@ -3,6 +3,10 @@ import { DAY, toIso } from "@/shared/durations";
 /** Days are counted from 1970, and dates are written YYYY-MM-DD. */
 export const dateOfDay = (day: number): string => toIso(day * DAY).slice(0, 10);
 
+/** The list has a limit, so old dates go. Recent ones stay, since they excuse a provider's absence. */
+export const recentDates = (dates: readonly string[], now: number): string[] =>
+  dates.filter((date) => Date.parse(date) > now - 90 * DAY);
+
 /** In order, with dates that follow each other in one run, as a holiday is. */
 export function runsOfDates(dates: readonly string[]): string[][] {
   const runs: string[][] = [];

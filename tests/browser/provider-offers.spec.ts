@@ -261,6 +261,10 @@ test("a new offer raises one browser notification, which leads back to it", asyn
 }) => {
   const provider = await firm.addProvider();
   const customer = await firm.addCustomer();
+  const { items: earlier } = await provider.call("GET /me/notices");
+  await provider.call("POST /me/notices/seen", {
+    body: { ids: earlier.map(({ id }) => id) },
+  });
   const page = await openApp({
     as: provider,
     at: NEARBY,

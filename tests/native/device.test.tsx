@@ -5,7 +5,8 @@ import { WallTimePicker } from "@/lib/device/date-time-picker";
 import { openDialler, openInMaps, openSms } from "@/lib/device/links";
 import { findPosition } from "@/lib/device/location";
 import { askPermission } from "@/lib/device/permissions";
-import { HOUR, MINUTE } from "@/shared/durations";
+import { TimeOfDayPicker } from "@/lib/device/time-of-day-picker";
+import { DAY, HOUR, MINUTE } from "@/shared/durations";
 import { tap } from "./support/open-app";
 import { phone } from "./support/phone";
 
@@ -100,4 +101,31 @@ it("picks a wall time in UTC, so one that the phone's own zone skips can be pick
     ]);
   }
   expect(onChange.mock.calls).toEqual([[picked]]);
+});
+
+it("picks a time of day, starting from midnight too", async () => {
+  const picked = 17 * HOUR + 30 * MINUTE;
+  const onChange = jest.fn();
+  render(
+    <TimeOfDayPicker
+      value="24:00"
+      onChange={onChange}
+      label="Until"
+      theme={THEMES.light}
+    />,
+  );
+  if (ios) {
+    const field = screen.getByLabelText("Until");
+    expect(field.props).toMatchObject({
+      mode: "time",
+      timeZoneName: "UTC",
+      date: DAY,
+    });
+    fireEvent(field, "change", { nativeEvent: { timestamp: DAY + picked } });
+  } else {
+    expect(screen.getByText("00:00")).toBeOnTheScreen();
+    phone.picks.time = picked;
+    await tap("Until");
+  }
+  expect(onChange.mock.calls).toEqual([["17:30"]]);
 });

@@ -16,19 +16,25 @@ const reminder = () => phone.scheduled.get(`reminder:${sampleId(1)}`);
 const minutesAllowed = (at) =>
   Math.round((at - reminder().firesAt) / MINUTE) - 10;
 
-it("allows for the journey from the job before, also once that one is done", async () => {
-  const at = START + 4 * HOUR;
-  const before = jobAt(START + HOUR, { id: sampleId(2), address: FAR });
-  server.bookings = [before, jobAt(at)];
-  await openApp("provider");
-  expect(minutesAllowed(at)).toBe(80);
-  expect(reminder().content.interruptionLevel).toBe("timeSensitive");
+it.each([
+  ["completed", 80],
+  ["cancelled", 30],
+])(
+  "allows for the journey from the job before, and once that is %s, for %i minutes",
+  async (status, minutes) => {
+    const at = START + 4 * HOUR;
+    const before = jobAt(START + HOUR, { id: sampleId(2), address: FAR });
+    server.bookings = [before, jobAt(at)];
+    await openApp("provider");
+    expect(minutesAllowed(at)).toBe(80);
+    expect(reminder().content.interruptionLevel).toBe("timeSensitive");
 
-  server.bookings.shift();
-  socket.emit({ type: "refetch" });
-  await pass();
-  expect(minutesAllowed(at)).toBe(80);
-});
+    before.status = status;
+    socket.emit({ type: "refetch" });
+    await pass();
+    expect(minutesAllowed(at)).toBe(minutes);
+  },
+);
 
 it.each([
   [FAR, 80],

@@ -107,6 +107,7 @@ export const provider: Area<"provider"> = {
     unpaid: "لم تُدفع، وستتابعها الشركة",
     reachesPerson:
       "الاتصال والرسائل النصية تصل إلى الموجود في المكان: %{name}.",
+    unpaidToast: "اكتملت المهمة وسُجّلت كغير مدفوعة",
   },
   cash: {
     title: "هل استلمت %{amount}؟",

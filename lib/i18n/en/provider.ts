@@ -108,6 +108,7 @@ export const provider = {
     completedToast: "Job completed",
     unpaid: "Not paid. The firm follows it up",
     reachesPerson: "Call and SMS reach %{name}, who is on site.",
+    unpaidToast: "Job completed, and marked as unpaid",
   },
   cash: {
     title: "Did you receive %{amount}?",

@@ -110,6 +110,7 @@ export const provider: Area<"provider"> = {
     completedToast: "Trabajo finalizado",
     unpaid: "Sin pagar. La empresa se encarga",
     reachesPerson: "Llamar y SMS contactan con %{name}, que está en el lugar.",
+    unpaidToast: "Trabajo finalizado y marcado como no pagado",
   },
   cash: {
     title: "¿Has recibido %{amount}?",

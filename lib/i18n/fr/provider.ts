@@ -114,6 +114,7 @@ export const provider: Area<"provider"> = {
     completedToast: "Mission terminée",
     unpaid: "Impayée. L’entreprise s’en occupe",
     reachesPerson: "Appeler et SMS joignent %{name}, qui est sur place.",
+    unpaidToast: "Mission terminée et marquée comme impayée",
   },
   cash: {
     title: "Avez-vous reçu %{amount} ?",
@@ -168,7 +169,7 @@ export const provider: Area<"provider"> = {
     noServicesHint: "Ils s’afficheront ici dès qu’un opérateur les ajoutera.",
     radius: "Rayon d’intervention",
     radiusHint:
-      "À vol d’oiseau : depuis votre position pour les offres, depuis votre base pour les créneaux réservés.",
+      "À vol d’oiseau : depuis votre position pour les offres, depuis votre point de départ pour les créneaux réservés.",
     smaller: "Réduire le rayon",
     larger: "Agrandir le rayon",
     notSaved: "Non enregistré",

@@ -107,6 +107,7 @@ export const provider: Area<"provider"> = {
     completedToast: "काम पूरा हुआ",
     unpaid: "भुगतान नहीं हुआ। कंपनी इसे देखेगी",
     reachesPerson: "कॉल और SMS %{name} को जाएँगे, जो मौके पर हैं।",
+    unpaidToast: "काम पूरा हुआ और बकाया दर्ज किया गया",
   },
   cash: {
     title: "क्या आपको %{amount} मिल गए?",
@@ -160,7 +161,7 @@ export const provider: Area<"provider"> = {
     noServicesHint: "ऑपरेटर के जोड़ने पर वे यहाँ दिखेंगी।",
     radius: "सेवा का दायरा",
     radiusHint:
-      "सीधी दूरी: ऑफ़र के लिए आप जहाँ हों वहाँ से, आरक्षित समय के लिए आपके ठिकाने से।",
+      "सीधी दूरी: ऑफ़र के लिए आप जहाँ हों वहाँ से, आरक्षित समय के लिए आपकी शुरुआती जगह से।",
     smaller: "दायरा घटाएँ",
     larger: "दायरा बढ़ाएँ",
     notSaved: "सहेजा नहीं गया",
