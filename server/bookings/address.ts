@@ -1,27 +1,16 @@
 import { bookings, type BookingRow } from "@/drizzle/schema";
 import type { Address } from "@/shared/contract";
 
-const {
-  lat,
-  lng,
-  addressLabel,
-  countryCode,
-  approximate,
-  directions,
-  onSiteName,
-  onSitePhone,
-} = bookings;
-
 /** These are shown, passed on and erased together. */
 export const addressColumns = {
-  lat,
-  lng,
-  addressLabel,
-  countryCode,
-  approximate,
-  directions,
-  onSiteName,
-  onSitePhone,
+  lat: bookings.lat,
+  lng: bookings.lng,
+  addressLabel: bookings.addressLabel,
+  countryCode: bookings.countryCode,
+  approximate: bookings.approximate,
+  directions: bookings.directions,
+  onSiteName: bookings.onSiteName,
+  onSitePhone: bookings.onSitePhone,
 };
 export type StoredAddress = Pick<BookingRow, keyof typeof addressColumns>;
 

@@ -15,18 +15,7 @@ const LONGEST_JOB = DAY;
 const SHORTEST_SHOWN = 15 * MINUTE;
 const BOOKINGS_THAT_TELL_THE_ZONE = 25;
 
-const {
-  id,
-  reference,
-  status,
-  serviceTypeId,
-  addressLabel,
-  scheduledFor,
-  jobAt,
-  durationMinutes,
-} = bookings;
-const { expiresAt, dueAtDoor, lateAt, expectedAt, arrivedAt, endedAt } =
-  bookings;
+const { id, reference, status, serviceTypeId, jobAt, endedAt } = bookings;
 
 const selectAround = prepared((db) =>
   db
@@ -35,15 +24,15 @@ const selectAround = prepared((db) =>
       reference,
       status,
       serviceTypeId,
-      addressLabel,
-      scheduledFor,
+      addressLabel: bookings.addressLabel,
+      scheduledFor: bookings.scheduledFor,
       jobAt,
-      durationMinutes,
-      expiresAt,
-      dueAtDoor,
-      lateAt,
-      expectedAt,
-      arrivedAt,
+      durationMinutes: bookings.durationMinutes,
+      expiresAt: bookings.expiresAt,
+      dueAtDoor: bookings.dueAtDoor,
+      lateAt: bookings.lateAt,
+      expectedAt: bookings.expectedAt,
+      arrivedAt: bookings.arrivedAt,
       endedAt,
       providerId: bookings.providerId,
       reservedWithId: reservations.providerId,

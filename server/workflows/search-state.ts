@@ -21,6 +21,9 @@ const IF_TRUE_OF_ALL: Record<UnfitReason, SearchState> = {
   holds_offer: "all_busy",
 };
 
+/** Those who could never take it say nothing about those who could. The least telling come first. */
+const RULED_OUT: UnfitReason[] = ["out_of_range", "excluded"];
+
 /** Why a `requested` booking has no provider, summed up from each provider's own reason. */
 export async function searchStateOf(
   db: Db,
@@ -30,14 +33,16 @@ export async function searchStateOf(
   const offersAreOpen = now >= booking.offersOpenAt;
   if (offersAreOpen && booking.needsFreshHold) return "awaiting_card";
   const judged = await judgeProviders(db, booking, now);
-  const states = new Set(
-    judged.map(({ reason }) => (reason ? IF_TRUE_OF_ALL[reason] : "asking")),
-  );
-  if (states.has("asking")) return offersAreOpen ? "asking" : "awaiting_offers";
+  let reasons = judged.flatMap(({ reason }) => reason ?? []);
+  if (reasons.length < judged.length)
+    return offersAreOpen ? "asking" : "awaiting_offers";
 
-  // Those who could never take it say nothing about those who could.
-  states.delete("nobody_offers");
-  if (states.size > 1) states.delete("out_of_range");
-  const [only = "nobody_offers"] = states;
-  return states.size > 1 ? "nobody_free" : only;
+  for (const ruledOut of RULED_OUT) {
+    const others = reasons.filter((reason) => reason !== ruledOut);
+    if (others.length > 0) reasons = others;
+  }
+  const [only = "nobody_offers", another] = new Set(
+    reasons.map((reason) => IF_TRUE_OF_ALL[reason]),
+  );
+  return another ? "nobody_free" : only;
 }

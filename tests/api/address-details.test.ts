@@ -15,9 +15,9 @@ shareServer();
 
 const AT_THE_DOOR = {
   directions: "Gate code 7351",
-  personOnSite: { name: "Aunt Zelda", phone: "+442079460123" },
+  personOnSite: { name: "Tenant", phone: "+442079460123" },
 };
-const SECRETS = /Gate code|Zelda|2079460123/;
+const SECRETS = /Gate code|Tenant|2079460123/;
 const address = { ...LONDON, ...AT_THE_DOOR };
 
 const correct = (id, body, by = customer) =>

@@ -92,6 +92,17 @@ describe("a booking needs attention", () => {
     expect([await listed(id), await noticesAbout(id)]).toEqual([undefined, []]);
   });
 
+  test("with the reason of those who are left after a drop-out", async () => {
+    const [first, second] = await addProviders(1, 2);
+    await second.goOffline();
+    const { id } = await first.accept((await customer.book()).id);
+    await first.cancel(id);
+    expect(await listed((await customer.read(id)).liveId)).toMatchObject({
+      concerns: ["no_provider", "dropped"],
+      search: "all_off",
+    });
+  });
+
   test("at once if it is unreserved, days ahead", async () => {
     const { id } = await customer.book({
       scheduledFor: "2027-01-20T10:00:00Z",
