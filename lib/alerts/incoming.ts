@@ -44,6 +44,7 @@ const rungNotices = createPersonalStore("rung-notices", {
 const lastStatus = new Map<string, string>();
 /** By booking. A message that came by socket has rung before its notice arrives. */
 const lastMessageAt = new Map<string, number>();
+let hasListedNotices = false;
 
 const readBooking = (id: string): Promise<Booking | undefined> =>
   api("GET /bookings/:id", { params: { id } }).catch(() => listedBooking(id));
@@ -51,15 +52,14 @@ const readBooking = (id: string): Promise<Booking | undefined> =>
 async function tell(
   user: SessionUser,
   alert: LocalAlert,
-  { standsOnHome = false } = {},
+  { mayToast = true } = {},
 ): Promise<void> {
   const allowed = (await notificationPermission()) === "granted";
   if (useSessionStore.getState().user?.id !== user.id) return;
   if ("bookingId" in alert.target && isOnScreen(alert.target, user.role))
     return;
   if (allowed) return showAlert(alert);
-  const inSight = standsOnHome && isOnScreen({ screen: "home" }, user.role);
-  if (!inSight && AppState.currentState === "active") showToast(alert.title);
+  if (mayToast && AppState.currentState === "active") showToast(alert.title);
 }
 
 /** The steps of a job under way, which are stale too soon to wait as notices. */
@@ -107,6 +107,10 @@ async function tellNotices(
   user: SessionUser,
   notices: readonly Notice[],
 ): Promise<void> {
+  // A toast would only repeat Home, or put old news over whatever a link has opened.
+  const mayToast =
+    hasListedNotices && !isOnScreen({ screen: "home" }, user.role);
+  hasListedNotices = true;
   await rungNotices.start();
   const { ids } = rungNotices.getState();
   const fresh = notices.filter(({ id }) => !ids.includes(id));
@@ -117,7 +121,7 @@ async function tellNotices(
     if (notice.bookingId && notice.booking?.cancelCause)
       await dropReminder(notice.bookingId);
     const name = await otherName(user, notice.bookingId);
-    await tell(user, noticeAlert(notice, name), { standsOnHome: true });
+    await tell(user, noticeAlert(notice, name), { mayToast });
   }
 }
 
@@ -143,6 +147,7 @@ function stopAlerts(): void {
   gateway.register(null);
   lastStatus.clear();
   lastMessageAt.clear();
+  hasListedNotices = false;
 }
 
 /** Turns the gateway's messages into alerts, until the session ends. A second call adds nothing. */

@@ -261,7 +261,11 @@ export const NEWS: Record<NoticeKind, News> = {
   },
   needs_attention: {
     to: "operator",
-    happen: async ({ job, provider }) => provider.cancel((await job()).id),
-    says: "A provider dropped a job",
+    happen: async ({ job, customer }) =>
+      customer.call("POST /bookings/:id/rating", {
+        params: await job("completed"),
+        body: { stars: 1 },
+      }),
+    says: "A customer gave a low rating",
   },
 };
