@@ -2,15 +2,23 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { defineConfig } from "@playwright/test";
 
+const onPath = (...names: string[]): string | undefined =>
+  String(process.env.PATH)
+    .split(delimiter)
+    .flatMap((folder) => names.map((name) => join(folder, name)))
+    .find((path) => existsSync(path));
+
 /** The system's Chromium if it has one; otherwise Playwright uses its own download. */
-const chromium = String(process.env.PATH)
-  .split(delimiter)
-  .flatMap((folder) =>
-    ["chromium", "chromium-browser", "google-chrome"].map((name) =>
-      join(folder, name),
-    ),
-  )
-  .find((path) => existsSync(path));
+export const FULL_BROWSER = {
+  executablePath: onPath("chromium", "chromium-browser", "google-chrome"),
+};
+
+/** Chromium without its window takes half the time, but has no notifications. */
+const LIGHT_BROWSER = {
+  executablePath:
+    onPath("chromium-headless-shell") ?? FULL_BROWSER.executablePath,
+  args: ["--disable-gpu-compositing"],
+};
 
 /** Generous, since a passing test never waits it out and CI is slow. QUICK_FAIL is for writing tests. */
 const patience = process.env.QUICK_FAIL ? 12_000 : 40_000;
@@ -26,6 +34,6 @@ export default defineConfig({
   use: {
     actionTimeout: patience,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromium },
+    launchOptions: LIGHT_BROWSER,
   },
 });
