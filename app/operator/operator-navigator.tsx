@@ -1,11 +1,13 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { SettingsScreen } from "@/app/account/settings-screen";
 import { ACCOUNT_SCREENS } from "@/app/navigation/account-screens";
 import { byBookingId, Stack, StackNavigator } from "@/app/navigation/stack";
 import { DrawerMenu } from "@/components/operator/drawer-menu";
 import { useAttentionRing } from "@/hooks/operator/use-attention-ring";
 import { useDesktop } from "@/hooks/operator/use-desktop";
+import { useAppTheme } from "@/hooks/use-app-theme";
 import { useT } from "@/hooks/use-language";
 import type { OperatorDrawerParams } from "@/lib/navigation/screens";
 import { AttentionScreen } from "./attention-screen";
@@ -30,6 +32,7 @@ const Drawer = createDrawerNavigator<OperatorDrawerParams>();
 
 function OperatorDrawer(): ReactElement {
   const t = useT();
+  const { colors } = useAppTheme();
   const desktop = useDesktop();
   useAttentionRing();
   return (
@@ -40,7 +43,11 @@ function OperatorDrawer(): ReactElement {
       screenOptions={{
         headerShown: false,
         drawerType: desktop ? "permanent" : "front",
-        drawerStyle: { width: desktop ? 232 : 280 },
+        // In a browser a permanent drawer is part of a row, which right to left mirrors by itself.
+        drawerPosition: desktop && Platform.OS === "web" ? "left" : undefined,
+        drawerStyle: desktop
+          ? { width: 232, borderEndWidth: 1, borderEndColor: colors.line }
+          : { width: 280 },
         overlayAccessibilityLabel: t("common.close"),
       }}
     >

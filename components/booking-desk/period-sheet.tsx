@@ -6,6 +6,7 @@ import { Row } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
 import { useT } from "@/hooks/use-language";
 import { serverNow } from "@/lib/clock/server-clock";
+import { toIso } from "@/shared/durations";
 
 /** Instants: `from` is included, and `to` is not. */
 export type Period = { from: string; to: string };
@@ -18,18 +19,19 @@ const PRESETS = {
   lastMonth: [-29, 1],
 } as const;
 
-function midnight(daysAhead: number): string {
+function midnight(daysAhead: number): number {
   const now = new Date(serverNow());
   return new Date(
     now.getFullYear(),
     now.getMonth(),
     now.getDate() + daysAhead,
-  ).toISOString();
+  ).getTime();
 }
 
 const periodOf = ([from, to]: readonly [number, number]): Period => ({
-  from: midnight(from),
-  to: midnight(to),
+  from: toIso(midnight(from)),
+  // Just before midnight, so that the end date shown is one that counts.
+  to: toIso(midnight(to) - 1),
 });
 
 type Props = {

@@ -84,8 +84,8 @@ export const EntryBlock = memo(function EntryBlock({
           selected && { borderColor: ink, boxShadow: `0 0 0 1.5px ${ink}` },
         ]}
       >
-        <AppText {...LINE} muted={done} style={styles.bold}>
-          {customer}
+        <AppText {...LINE} userText muted={done} style={styles.bold}>
+          {entry.customerName || customer}
         </AppText>
         <Row gap={2}>
           <Icon

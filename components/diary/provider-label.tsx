@@ -4,7 +4,6 @@ import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/layout";
 import { STATUS_TONES, type Tone } from "@/constants/theme";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import { entriesOf } from "@/lib/diary/day-layout";
 import type { Diary, DiaryProvider, ProviderState } from "@/shared/contract";
@@ -30,7 +29,7 @@ export function NameAndNote({
   const { tones } = useAppTheme();
   return (
     <>
-      <AppText variant="label" numberOfLines={1}>
+      <AppText variant="label" userText numberOfLines={1}>
         {name}
       </AppText>
       <Row gap={4}>
@@ -60,7 +59,6 @@ export function ProviderLabel({
   provider?: DiaryProvider;
 }): ReactElement {
   const t = useT();
-  const formats = useFormats();
   const entries = entriesOf(diary, provider?.id);
   const jobs = t("diary.jobs", { count: entries.length });
   if (!provider) {
@@ -75,7 +73,7 @@ export function ProviderLabel({
   }
 
   const { state, dayOff, working } = provider;
-  const name = formats.personName(provider);
+  const name = provider.name || t("common.deletedPerson");
   const away = dayOff && (state === "off" || state === "silent");
   if (diary.date === diary.today && !away)
     return (

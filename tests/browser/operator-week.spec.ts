@@ -1,3 +1,4 @@
+import { notifications } from "@/lib/i18n/en";
 import { MINUTE } from "@/shared/durations";
 import { kmNorth } from "../support/people";
 import { openTestSocket } from "../support/test-socket";
@@ -27,13 +28,13 @@ for (const [device, viewport] of Object.entries({
     openApp,
   }) => {
     test.slow();
-    const ana = await firm.addProvider({ form: { name: "Ana" } });
-    const ben = await firm.addProvider({
-      form: { name: "Ben" },
+    const first = await firm.addProvider({ form: { name: "First provider" } });
+    const second = await firm.addProvider({
+      form: { name: "Second provider" },
       at: kmNorth(3),
     });
     const customer = await firm.addCustomer({
-      name: "Zoë Sample",
+      name: "Café Élan",
       phone: "+442079460958",
     });
     const page = await openApp({ as: firm.operator, viewport });
@@ -57,7 +58,7 @@ for (const [device, viewport] of Object.entries({
     }
     async function travelTo(instant: string) {
       server.clock.set(Date.parse(instant));
-      for (const provider of [ana, ben]) await provider.report();
+      for (const provider of [first, second]) await provider.report();
       await server.travelTo(instant);
     }
 
@@ -109,32 +110,32 @@ for (const [device, viewport] of Object.entries({
         scheduledFor: january(11, "13:00"),
         note: MARKUP,
       });
-      await ana.takeTo(id, "accepted");
+      await first.takeTo(id, "accepted");
       await expect(entries).toHaveText([/13:00.*Accepted/]);
       const chat = await openTestSocket(server, customer);
       chat.send({ type: "chat.send", bookingId: id, text: "Mind the dog" });
       await chat.next("chat.message");
       chat.socket.close();
-      await ben.goOffline();
+      await second.goOffline();
       await page.evaluate(() => {
         HTMLAudioElement.prototype.play = async () => void (window.rang = true);
       });
-      await ana.cancel(id, "do not send anyone");
+      await first.cancel(id, "do not send anyone");
       await page.waitForFunction(() => window.rang);
-      await expectToast(page, "A provider dropped a job");
+      await expectToast(page, notifications.concern.dropped);
 
-      await button(alerts, /^Ana dropped out/).click();
+      await button(alerts, /^First provider dropped out/).click();
       await expect(inView("provider-choice")).toHaveText([
-        /Ben.*Offline/,
-        /Ana.*Had this job before/,
+        /Second provider.*Offline/,
+        /First provider.*Had this job before/,
       ]);
-      await button(page, "Assign to Ben").click();
+      await button(page, "Assign to Second provider").click();
       await answer("Assign");
       await expect(history).toContainText(
-        /Ana dropped out.*do not send anyone.*Assigned to Ben/,
+        /First provider dropped out.*do not send anyone.*Assigned to Second provider/,
       );
       await expect(inView("chat-transcript")).toContainText(
-        /Zoë Sample.*Mind the dog/,
+        /Café Élan.*Mind the dog/,
       );
       await expect(shown(page, MARKUP)).toBeVisible();
       await leaveBooking();
@@ -142,18 +143,18 @@ for (const [device, viewport] of Object.entries({
     });
 
     await test.step("Monday: the job runs late, goes unpaid and is rated low", async () => {
-      const [{ id }] = (await ben.call("GET /bookings")).items;
+      const [{ id }] = (await second.call("GET /bookings")).items;
       await travelTo(january(11, "12:50"));
-      await ben.call("POST /bookings/:id/running-late", {
+      await second.call("POST /bookings/:id/running-late", {
         params: { id },
         body: { expectedAt: january(11, "13:30") },
       });
       await expect(entries).toHaveText([/13:00.*13:30/]);
-      await ben.progress(id, "en_route");
+      await second.progress(id, "en_route");
       await expect(shown(page, "Travelling")).toBeVisible();
-      await ben.progress(id, "arrived");
-      await ben.progress(id, "in_progress");
-      await ben.call("POST /bookings/:id/progress", {
+      await second.progress(id, "arrived");
+      await second.progress(id, "in_progress");
+      await second.call("POST /bookings/:id/progress", {
         params: { id },
         body: { status: "completed", unpaid: true },
       });
@@ -189,7 +190,7 @@ for (const [device, viewport] of Object.entries({
       await expect(listed).toHaveText([/Expired.*7946 0958/]);
       await button(listed, "Details").click();
       await button(page, "Book again").click();
-      await expect(field(page, "Name")).toHaveValue("Zoë Sample");
+      await expect(field(page, "Name")).toHaveValue("Café Élan");
       await expect(inView("job-address")).toContainText("Far Farm");
       await button(page, "Back").click();
       await answer("Discard");
@@ -200,23 +201,23 @@ for (const [device, viewport] of Object.entries({
 
     await test.step("Thursday: a provider is off sick, and the job that finds nobody is cancelled", async () => {
       await travelTo(january(14, "08:00"));
-      await ana.accept((await ana.offers())[0].bookingId);
-      await ben.takeTo(
+      await first.accept((await first.offers())[0].bookingId);
+      await second.takeTo(
         (await customer.book({ scheduledFor: january(14, "14:00") })).id,
         "accepted",
       );
       await expect(entries).toHaveCount(2);
       if (!viewport) {
-        await radio(/^Ana/).click();
+        await radio(/^First provider/).click();
         await expect(entries).toHaveText([/Sample caller/]);
       }
-      await button(page, /^Ana/).click();
+      await button(page, /^First provider/).click();
       await answer("Off today");
       await button(topSheet(page), /^Found nobody.*Sample caller/).click();
       await expect(
-        inView("provider-choice").filter({ hasText: "Ben" }),
+        inView("provider-choice").filter({ hasText: "Second provider" }),
       ).toContainText("Has another job then");
-      await expect(button(page, "Assign to Ben")).toHaveCount(0);
+      await expect(button(page, "Assign to Second provider")).toHaveCount(0);
 
       await button(page, "Cancel booking").click();
       await answer("Cancel booking");
@@ -233,10 +234,10 @@ for (const [device, viewport] of Object.entries({
       const found = inView("booking-card");
       await field(page, "Search").fill("020 7946 0111");
       await expect(found).toHaveText([/Sample caller.*Cancelled/]);
-      await field(page, "Search").fill("ZOE");
+      await field(page, "Search").fill("ELAN");
       await expect(found).toHaveCount(3);
       await button(page, "Provider").click();
-      await answer("Ben");
+      await answer("Second provider");
       await expect(found).toHaveCount(2);
       await button(page, "Dates").click();
       await page.getByLabel("End date").fill("2027-01-12");

@@ -22,7 +22,9 @@ test("the operator's diary follows events, and does not poll for them", async ()
     from: "2027-01-10T00:00:00Z",
     to: "2027-01-11T00:00:00Z",
     offsets: booking.offsets,
-    providers: [{ id: "ana", name: "Ana", state: "silent", working: [] }],
+    providers: [
+      { id: "first", name: "First provider", state: "silent", working: [] },
+    ],
     entries: [],
   };
   server.on("GET /operator/service-types", () => ({ items: [PLUMBER] }));
@@ -45,7 +47,7 @@ test("the operator's diary follows events, and does not poll for them", async ()
   await openApp("operator");
   await pass(100);
   expect(screen.getByLabelText("The day, by provider")).toHaveTextContent(
-    /AnaSilent/,
+    /First providerSilent/,
   );
 
   items.push({ booking, concerns: ["no_provider"] });

@@ -18,20 +18,20 @@ async function question(page: Page, opener: string, answer = opener) {
   };
 }
 
-/** Ana has a job in two hours, and Ben is free. */
-async function anasJob({ server, firm }: Stage) {
-  const ana = await firm.addProvider({ form: { name: "Ana" } });
+/** One provider has a job in two hours, and another is free. */
+async function acceptedJob({ server, firm }: Stage) {
+  const first = await firm.addProvider({ form: { name: "First provider" } });
   const customer = await firm.addCustomer();
   const { id } = await customer.book({
     scheduledFor: toIso(server.clock.now() + 2 * HOUR),
   });
-  await ana.takeTo(id, "accepted");
-  const ben = await firm.addProvider({ form: { name: "Ben" } });
+  await first.takeTo(id, "accepted");
+  const second = await firm.addProvider({ form: { name: "Second provider" } });
   const replacements = async () =>
     (
       await firm.operator.call("GET /bookings/:id/history", { params: { id } })
     ).items.filter(({ replacementCause }) => replacementCause);
-  return { id, ana, ben, replacements };
+  return { id, replacements };
 }
 
 const bookForCaller = ({ operator, service }: TestFirm) =>
@@ -48,7 +48,7 @@ export const actions: Action[] = [
     name: "Approve a provider",
     route: "POST /operator/providers/:userId/approval",
     async arrange({ firm, openApp }) {
-      for (const name of ["Ana", "Ben"])
+      for (const name of ["First provider", "Second provider"])
         await firm.addProvider({
           approved: false,
           online: false,
@@ -60,7 +60,10 @@ export const actions: Action[] = [
         page,
         button: button(rows.first(), "Approve"),
         done: () =>
-          expect(rows).toHaveText([/Ben.*Approved/, /Ana.*Pending approval/]),
+          expect(rows).toHaveText([
+            /Second provider.*Approved/,
+            /First provider.*Pending approval/,
+          ]),
       };
     },
   },
@@ -84,7 +87,7 @@ export const actions: Action[] = [
     name: "Off today",
     route: "POST /operator/providers/:userId/off-today",
     async arrange(stage) {
-      const { replacements } = await anasJob(stage);
+      const { replacements } = await acceptedJob(stage);
       const page = await stage.openApp({
         as: stage.firm.operator,
         path: "/providers",
@@ -94,7 +97,9 @@ export const actions: Action[] = [
         page,
         button: button(topSheet(page), "Off today"),
         async done() {
-          await expect(topSheet(page)).toContainText("Ana is off today");
+          await expect(topSheet(page)).toContainText(
+            "First provider is off today",
+          );
           expect(await replacements()).toHaveLength(1);
         },
       };
@@ -104,16 +109,18 @@ export const actions: Action[] = [
     name: "Assign a booking",
     route: "POST /operator/bookings/:id/assign",
     async arrange(stage) {
-      const { id, replacements } = await anasJob(stage);
+      const { id, replacements } = await acceptedJob(stage);
       const page = await stage.openApp({
         as: stage.firm.operator,
         path: `/bookings/${id}`,
       });
       await button(page, "Reassign").click();
       return {
-        ...(await question(page, "Assign to Ben", "Assign")),
+        ...(await question(page, "Assign to Second provider", "Assign")),
         async done() {
-          await expect(shown(page, "Assigned to Ben")).toHaveCount(1);
+          await expect(shown(page, "Assigned to Second provider")).toHaveCount(
+            1,
+          );
           expect(await replacements()).toHaveLength(1);
         },
       };
@@ -123,7 +130,7 @@ export const actions: Action[] = [
     name: "Take a job from its provider",
     route: "POST /operator/bookings/:id/find-someone-else",
     async arrange(stage) {
-      const { id, replacements } = await anasJob(stage);
+      const { id, replacements } = await acceptedJob(stage);
       const page = await stage.openApp({
         as: stage.firm.operator,
         path: `/bookings/${id}`,
@@ -131,7 +138,9 @@ export const actions: Action[] = [
       return {
         ...(await question(page, "Find someone else")),
         async done() {
-          await expect(shown(page, "Offered to Ben")).toHaveCount(1);
+          await expect(shown(page, "Offered to Second provider")).toHaveCount(
+            1,
+          );
           expect(await replacements()).toHaveLength(1);
         },
       };
@@ -177,12 +186,15 @@ export const actions: Action[] = [
     name: "Mark as dealt with",
     route: "POST /operator/attention/:id/dealt-with",
     async arrange({ server, firm, openApp }) {
-      for (const name of ["Ana", "Ben"])
+      for (const name of ["First customer", "Second customer"])
         await (await firm.addCustomer({ name })).book();
       await server.advance(11 * MINUTE);
       const page = await openApp({ as: firm.operator, path: "/attention" });
       const items = page.getByTestId("attention-item");
-      const mark = button(items.filter({ hasText: "Ana" }), "Dealt with");
+      const mark = button(
+        items.filter({ hasText: "First customer" }),
+        "Dealt with",
+      );
       return {
         page,
         button: mark,
@@ -190,7 +202,7 @@ export const actions: Action[] = [
           button(page, "Dismiss")
             .click()
             .then(() => mark.click()),
-        done: () => expect(items).toHaveText([/Expired.*Ben/]),
+        done: () => expect(items).toHaveText([/Expired.*Second customer/]),
       };
     },
   },
