@@ -42,15 +42,15 @@ async function addOperator() {
 }
 
 test("people are found by part of a name in any case or accent, or by a number as typed", async () => {
-  const jose = await firm.addCustomer({
-    name: "José Núñez",
+  const cafe = await firm.addCustomer({
+    name: "Café Élan",
     phone: "+442079460958",
   });
   const odd = await firm.addProvider({ form: { name: "100% _Plumbing_" } });
-  for (const q of ["jose", "NUÑ", "020 7946 0958", "+44 20 7946", "٠٩٥٨"])
-    expect(await listed({ q }), q).toEqual([jose.id]);
+  for (const q of ["cafe", "ÉLA", "020 7946 0958", "+44 20 7946", "٠٩٥٨"])
+    expect(await listed({ q }), q).toEqual([cafe.id]);
   for (const q of ["%", "_"]) expect(await listed({ q }), q).toEqual([odd.id]);
-  expect(await listed({ q: "jose", role: "provider" })).toEqual([]);
+  expect(await listed({ q: "cafe", role: "provider" })).toEqual([]);
 
   await block(odd);
   expect(await listed({ blocked: "true" })).toEqual([odd.id]);
@@ -58,11 +58,11 @@ test("people are found by part of a name in any case or accent, or by a number a
     body: {
       serviceTypeId: firm.service.id,
       address: LONDON,
-      caller: { name: "Josefa", phone: "+442079460959" },
+      caller: { name: "Caller one", phone: "+442079460959" },
     },
   });
   expect((await listed({ limit: 2 })).sort()).toEqual(
-    [firm.operator.id, jose.id, odd.id].sort(),
+    [firm.operator.id, cafe.id, odd.id].sort(),
   );
 });
 

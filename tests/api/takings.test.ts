@@ -102,7 +102,7 @@ test("the export has the date at the address, opens as UTF-8, and keeps users' t
   const { customer, provider, job } = await openTrade(firm, {
     priceMinor: 1999,
     customerForm: { name: '=SUM(1,2)\n"x"' },
-    providerForm: { name: "سمير السبّاك" },
+    providerForm: { name: "سبّاك تجريبي" },
   });
   await server.advance(7 * HOUR);
   await provider.report(DELHI);
@@ -118,7 +118,7 @@ test("the export has the date at the address, opens as UTF-8, and keeps users' t
   });
   expect(String(bytes)).toBe(
     "\ufeffReference,Date,Time,Service,Customer,Provider,Currency,Price,Discount,Total,Cash,Card,Unpaid,Paid by\r\n" +
-      `${reference},${nextDate},00:30,Plumber,"'=SUM(1,2)\n""x""",سمير السبّاك,USD,19.99,0.00,19.99,19.99,0.00,0.00,cash\r\n`,
+      `${reference},${nextDate},00:30,Plumber,"'=SUM(1,2)\n""x""",سبّاك تجريبي,USD,19.99,0.00,19.99,19.99,0.00,0.00,cash\r\n`,
   );
   expect(linesOf((await exported({ decimal: "comma" })).bytes)).toEqual([
     expect.stringContaining(';USD;"19,99";"0,00";'),

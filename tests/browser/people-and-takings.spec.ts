@@ -20,7 +20,7 @@ test("People finds someone, refuses with the reason, blocks, and says who did it
   openApp,
 }) => {
   const customer = await firm.addCustomer({
-    name: "José Núñez",
+    name: "Café Élan",
     phone: "+442079460958",
   });
   await customer.book();
@@ -34,9 +34,9 @@ test("People finds someone, refuses with the reason, blocks, and says who did it
   await expectAccessible(page);
   await expectNoOverflow(page);
 
-  await field(page, "Search by name or number").fill("nunez");
+  await field(page, "Search by name or number").fill("elan");
   await expect(shown(page, MARKUP)).toBeHidden();
-  await button(page, "José Núñez Customer · +44 20 7946 0958").click();
+  await button(page, "Café Élan Customer · +44 20 7946 0958").click();
   const sheet = topSheet(page);
   await button(sheet, "Make an operator").click();
   await button(sheet, "Make them an operator").click();
@@ -61,7 +61,7 @@ test("People finds someone, refuses with the reason, blocks, and says who did it
     params: { id: customer.id },
   });
   await expect(sheet).toContainText("This account has been erased");
-  await expect(shown(page, "José")).toHaveCount(0);
+  await expect(shown(page, "Café")).toHaveCount(0);
 });
 
 test("Takings follow the jobs live, export them, and show a provider their own", async ({
@@ -70,7 +70,7 @@ test("Takings follow the jobs live, export them, and show a provider their own",
   openApp,
 }) => {
   const { customer, provider, job } = await openTrade(firm, {
-    customerForm: { name: "ليلى" },
+    customerForm: { name: "عميل" },
   });
   await customer.addCard();
   await job("completed", { paymentMethod: "card" });
@@ -106,7 +106,7 @@ test("Takings follow the jobs live, export them, and show a provider their own",
     "takings_2027-01-01_2027-01-31.csv",
   );
   expect(await readFile(await download.path(), "utf8")).toMatch(
-    /^\ufeffReference,.*\r\n\d+,2027-01-06,.*,ليلى,.*\r\n\d+,2027-01-13,.*\r\n$/,
+    /^\ufeffReference,.*\r\n\d+,2027-01-06,.*,عميل,.*\r\n\d+,2027-01-13,.*\r\n$/,
   );
 
   const agenda = await openApp({ as: provider, path: "/agenda" });

@@ -301,7 +301,7 @@ test("the app opens signed in without the server, from a cache that keeps an ope
       page.getByText("Can't reach the server. Trying again"),
     ).toBeVisible();
     await expect(
-      page.getByRole("button", { name: provider.name }),
+      button(page, new RegExp(`Plumber.*${provider.name}`)),
     ).toBeVisible();
     await page.waitForRequest("**/health");
   }
