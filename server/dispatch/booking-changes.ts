@@ -10,6 +10,7 @@ import { lockProfile, updateProfile } from "../providers/profiles";
 import { reservationsInTheWay } from "./facts";
 import { lockDispatch } from "./lock";
 import { announceNoLongerMissed } from "./missed";
+import { isCrowded } from "./nearby";
 import { withdrawUnfitOffers } from "./offer-endings";
 import { readJob, readProvider } from "./read-facts";
 import { AT_ONCE, recheck } from "./rechecks";
@@ -21,9 +22,6 @@ import {
 import { contextOf } from "./timetable";
 
 /* What the workflows tell dispatch about the bookings that they have locked. */
-
-/** So that Confirm does not grow with the city. The worker then tries everyone else. */
-const NEAREST_TRIED_AT_CONFIRM = 256;
 
 export async function searchAgain(tx: Tx, bookingId: string): Promise<void> {
   tx.wakeWorker();
@@ -39,8 +37,11 @@ export async function bookingOpened(
   if (booking.offersOpenAt <= tx.now()) tx.wakeWorker();
   if (booking.scheduledFor === null) return false;
   const job = { ...booking, reservedWith: null, lastOffers: [] };
-  const maxDepth = onlyIfFree ? Infinity : NEAREST_TRIED_AT_CONFIRM;
-  if (await reserve(tx, await contextOf(tx), job, { maxDepth })) return true;
+  const context = await contextOf(tx);
+  if (await reserve(tx, context, job, { nearestOnly: true })) return true;
+  // In a city the worker tries the rest, unless the answer is needed now.
+  const triesAll = onlyIfFree || !(await isCrowded(tx.db, job.serviceTypeId));
+  if (triesAll && (await reserve(tx, context, job))) return true;
   if (onlyIfFree) throw new Failure("slot_taken");
   await searchAgain(tx, booking.id);
   return false;

@@ -11,7 +11,7 @@ import { AT_ONCE, recheck } from "./rechecks";
 export const EXPIRIES_AT_ONCE = 200;
 const SEARCHES_AT_ONCE = 50;
 /** Any booking is among the most urgent before it expires, so a longer queue need not be swept whole. */
-const SWEPT_AT_ONCE = 100;
+const SWEPT_AT_ONCE = 50;
 
 const now = arg("now");
 const isDue = lte(bookings.dueAt, now);

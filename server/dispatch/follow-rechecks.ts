@@ -106,9 +106,10 @@ export async function followRechecks(tx: Tx): Promise<boolean> {
     ...(await fillRoom(tx, context, freedIds)),
   ]);
   const unfinishedIds: string[] = [];
-  for (const { providerId, bookingIds } of changed.length > 0
-    ? await findUnoffered(context, changed)
-    : [])
+  for (const { providerId, bookingIds } of await findUnoffered(
+    context,
+    changed,
+  ))
     if (await pickBookings(context, providerId, bookingIds, wanted))
       unfinishedIds.push(providerId);
 

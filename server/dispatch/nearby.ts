@@ -19,7 +19,8 @@ import { growingPages, readProviders } from "./read-facts";
 /** How far from an area's centre its jobs may lie. */
 export const MAX_SPREAD_KM = 1;
 export const WIDEN_BY = 8;
-const FIRST_DEPTH = 32;
+const FIRST_DEPTH = 16;
+const CROWD = 250;
 const FARTHEST_KM = LIMITS.maxRadiusKm + MAX_SPREAD_KM;
 const RING_EDGES_KM = [0.5, 1, 2, 4, 8, 16, 32, FARTHEST_KM];
 const ROUNDING_KM = 0.001;
@@ -71,16 +72,17 @@ const nearestPoints = sql`
     select point.provider_id, ${kmToPoint} as km from service_points point
     where point.service_type_id = area."serviceTypeId" and point.kind = area.kind
       and point.band = any(array(select generate_series(${bandAt("-")}, ${bandAt("+")})))
+      and abs(point.lat - area.lat) <= ring.edge * ${constant(DEGREES_PER_KM)}
       and point.lng between area.lng - ring.edge * area."lngPerKm" and area.lng + ring.edge * area."lngPerKm"
       and (point.heard_at >= area."heardSince") is not false
       and ${kmToPoint} > ring.beyond and ${kmToPoint} <= ring.edge
+      and (area."isNow" is null or not ${hasOpenOffer(sql`point.provider_id`, sql`area."isNow"`)})
     order by km, point.provider_id limit area.depth
   ) inside
   limit area.depth`;
 
 const mayBeFit = sql`
   provider.approved and near.km <= provider.radius_km + coalesce(area."spreadKm", 0) + ${constant(ROUNDING_KM)}
-  and (area."isNow" is null or not ${hasOpenOffer(sql`near.provider_id`, sql`area."isNow"`)})
   and (area."busyFrom" is null or not ${hasJobDuring(sql`near.provider_id`, sql`area."busyFrom"`, sql`area."busyUntil"`)})
   and (area."busyFrom" is null or area.kind <> 'base' or not exists (
     select from reservations held
@@ -124,30 +126,39 @@ export async function findNearby(
   }));
 }
 
-/** The area's providers, a page at a time and ever farther out, with their reservations around `visits`. */
+/** The ids of the area's providers, a page at a time and ever farther out. */
 export async function* providersIn(
   db: Db,
   area: Area,
-  visits: Visit[],
-  maxDepth = Infinity,
-): AsyncGenerator<Provider[]> {
+  nearestOnly = false,
+): AsyncGenerator<string[]> {
   const seen = new Set<string>();
-  for (let depth = FIRST_DEPTH; depth <= maxDepth; depth *= WIDEN_BY) {
+  for (let depth = FIRST_DEPTH; ; depth *= WIDEN_BY) {
     const [nearby] = await findNearby(db, [{ ...area, depth }]);
     const fresh = nearby?.ids.filter((id) => !seen.has(id)) ?? [];
-    for (const ids of growingPages(fresh))
-      yield await readProviders(db, ids, visits);
-    if (nearby?.reachKm === Infinity) return;
+    yield* growingPages(fresh);
+    if (nearestOnly || nearby?.reachKm === Infinity) return;
     for (const id of fresh) seen.add(id);
   }
 }
+
+const selectCrowd = preparedSql<{ isCrowded: boolean }>(sql`
+  select count(*) = ${constant(CROWD)} as "isCrowded"
+  from (select from service_points where service_type_id = ${arg("serviceTypeId")} and kind = 'base' order by band limit ${constant(CROWD)}) some_of_them`);
+
+/** Whether too many providers offer the service for a request to try them all. */
+export const isCrowded = async (
+  db: Db,
+  serviceTypeId: string,
+): Promise<boolean> =>
+  (await selectCrowd(db, { serviceTypeId }))[0]?.isCrowded ?? false;
 
 export async function isAnyoneIn(
   db: Db,
   area: Area,
   qualifies: (provider: Provider) => boolean = () => true,
 ): Promise<boolean> {
-  for await (const page of providersIn(db, area, []))
-    if (page.some(qualifies)) return true;
+  for await (const ids of providersIn(db, area))
+    if ((await readProviders(db, ids, [])).some(qualifies)) return true;
   return false;
 }

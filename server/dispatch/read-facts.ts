@@ -101,7 +101,7 @@ export const readJobs = async (db: Db, ids: string[]): Promise<BookedJob[]> =>
 export const readJob = async (db: Db, id: string): Promise<BookedJob> =>
   found((await readJobs(db, [id]))[0]);
 
-const FIRST_PAGE = 4;
+const FIRST_PAGE = 2;
 /** Few enough to read and judge without holding up other requests. */
 const LARGEST_PAGE = 256;
 

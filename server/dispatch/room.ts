@@ -7,7 +7,7 @@ import {
   type Provider,
 } from "./facts";
 import { providersIn } from "./nearby";
-import { readJobs, type BookedJob } from "./read-facts";
+import { readJobs, readProviders, type BookedJob } from "./read-facts";
 import { whyUnfit, type Timetable } from "./rule";
 import { timetableFor, type Context } from "./timetable";
 
@@ -15,15 +15,15 @@ export type RoomOptions = {
   onlineOnly?: boolean;
   /** A booking whose reservation counts as released. */
   releasedId?: string | null;
-  /** How many of the nearest providers to consider. */
-  maxDepth?: number;
+  /** Gives up after the nearest few providers. */
+  nearestOnly?: boolean;
 };
 
 /** Those who could be given the job's reservation, other than its holder, best first. */
 export async function* providersWithRoom(
   context: Context,
   job: Job,
-  { onlineOnly, releasedId, maxDepth }: RoomOptions,
+  { onlineOnly, releasedId, nearestOnly }: RoomOptions,
 ): AsyncGenerator<Provider> {
   const { serviceTypeId, busyFrom, busyUntil } = job;
   const area = {
@@ -35,8 +35,8 @@ export async function* providersWithRoom(
     releasedId,
   } as const;
   const timetable = timetableFor(context, job);
-  for await (const page of providersIn(context.db, area, [job], maxDepth))
-    for (const provider of page) {
+  for await (const ids of providersIn(context.db, area, nearestOnly))
+    for (const provider of await readProviders(context.db, ids, [job])) {
       if (provider.id === job.reservedWith) continue;
       if (onlineOnly && !isReachable(provider, context.now)) continue;
       const reservations = provider.reservations.filter(

@@ -15,7 +15,7 @@ import { givenUpOnAt, whyUnfit } from "./rule";
 import { timetableFor, type Context } from "./timetable";
 
 /** A search that finds nobody considers every provider in range, and a batch of those must not hold up other deadlines. */
-const LONGEST_STAGE_MS = 25;
+const LONGEST_STAGE_MS = 50;
 
 /** The first item, and as many more as there is time for. The rest stay due. */
 function* whileThereIsTime<Item>(items: Item[]): Generator<Item> {

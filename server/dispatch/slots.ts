@@ -9,7 +9,7 @@ import { offsetsBetween } from "../geo/zones";
 import { jobOfEnquiry, type Enquiry } from "./coverage";
 import type { Job, Provider } from "./facts";
 import { providersIn } from "./nearby";
-import { growingPages, readProviders } from "./read-facts";
+import { readProviders } from "./read-facts";
 import { whyUnfit, type Timetable } from "./rule";
 import { openingSpans, timetableFor, type Context } from "./timetable";
 
@@ -20,54 +20,67 @@ const AT_ANY_TIME: (UnfitReason | undefined)[] = [
   "out_of_range",
 ];
 
-/** Those of the jobs, which are in order of time, that the provider has room for. */
-function* jobsWithRoom(
-  provider: Provider,
-  jobs: Job[],
-  timetable: Timetable,
-): Generator<Job> {
-  // The times that stay taken are mostly those when nobody works, and one pass rules these out.
-  const spans = timetable.working(provider).values();
-  let span: Span | undefined = spans.next().value;
-  for (const job of jobs) {
-    while (span && span.until < job.busyUntil) span = spans.next().value;
-    if (!span) return;
-    if (job.busyFrom + TRAVEL_ALLOWANCE < span.from) continue;
-    const reason = whyUnfit("reserve", provider, job, timetable);
-    if (AT_ANY_TIME.includes(reason)) return;
-    if (!reason) yield job;
-  }
+/** Those of the jobs, which are in order of time, that lie within the spans. */
+function jobsWithin(spans: Span[], jobs: Job[]): Job[] {
+  let next = 0;
+  return jobs.filter(({ busyFrom, busyUntil }) => {
+    while ((spans[next]?.until ?? Infinity) < busyUntil) next++;
+    return (spans[next]?.from ?? Infinity) <= busyFrom + TRAVEL_ALLOWANCE;
+  });
 }
 
 /** Reads providers only until every job has one, and diaries only of those who could help with the rest. */
-async function findTaken(
+async function findFree(
   { db }: Context,
   enquiry: Enquiry,
   jobs: Job[],
   timetable: Timetable,
-): Promise<{ taken: Set<Job>; covered: boolean }> {
+): Promise<{ free: Set<Job>; covered: boolean }> {
+  const free = new Set<Job>();
+  // Most of what stays taken is when nobody works, so the rest is kept apart for each kind of hours.
+  const leftByHours = new Map<Span[], Job[]>();
+
+  function* jobsWithRoom(provider: Provider) {
+    const spans = timetable.working(provider);
+    const left = (leftByHours.get(spans) ?? jobsWithin(spans, jobs)).filter(
+      (job) => !free.has(job),
+    );
+    leftByHours.set(spans, left);
+    for (const job of left) {
+      const reason = whyUnfit("reserve", provider, job, timetable);
+      if (AT_ANY_TIME.includes(reason)) return;
+      if (!reason) yield job;
+    }
+  }
+
   const area = {
     ...roundPin(enquiry),
     serviceTypeId: enquiry.serviceTypeId,
     kind: "base",
   } as const;
-  let taken = jobs;
-  let covered = false;
   const mightHelp = (provider: Provider) =>
-    !jobsWithRoom(provider, taken, timetable).next().done;
-
-  for await (const withoutDiaries of providersIn(db, area, [])) {
+    !jobsWithRoom({ ...provider, reservations: [] }).next().done;
+  let covered = false;
+  // While some slot is taken only by reservations, nearly every diary will be needed.
+  let needsAllDiaries = true;
+  for await (const ids of providersIn(db, area)) {
     covered = true;
-    for (const page of growingPages(withoutDiaries.filter(mightHelp))) {
-      const ids = page.filter(mightHelp).map(({ id }) => id);
-      for (const provider of await readProviders(db, ids, taken)) {
-        const free = new Set(jobsWithRoom(provider, taken, timetable));
-        if (free.size > 0) taken = taken.filter((job) => !free.has(job));
-      }
-    }
-    if (taken.length === 0) break;
+    const hopefulIds: string[] = needsAllDiaries
+      ? ids
+      : (await readProviders(db, ids, []))
+          .filter(mightHelp)
+          .map(({ id }) => id);
+    const providers = await readProviders(
+      db,
+      hopefulIds,
+      jobs.filter((job) => !free.has(job)),
+    );
+    for (const provider of providers)
+      for (const job of jobsWithRoom(provider)) free.add(job);
+    needsAllDiaries = providers.some(mightHelp);
+    if (free.size === jobs.length) break;
   }
-  return { taken: new Set(taken), covered };
+  return { free, covered };
 }
 
 export async function listSlots(
@@ -85,7 +98,7 @@ export async function listSlots(
   const slots = halfHoursBetween(offsets, earliest, latest)
     .filter((at) => nextInstantIn(opening, at) === at)
     .map((at) => ({ at, job: jobOfEnquiry(enquiry, at, now) }));
-  const { taken, covered } = await findTaken(
+  const { free, covered } = await findFree(
     context,
     enquiry,
     slots.map(({ job }) => job),
@@ -96,7 +109,7 @@ export async function listSlots(
   return {
     items: slots.map(({ at, job }) => ({
       at: toIso(at),
-      free: !taken.has(job),
+      free: free.has(job),
     })),
     timeZone,
     offsets,

@@ -67,7 +67,7 @@ export const workingSpansOf = (
     ownSpans(own, timeZone, window),
   );
 
-/** From the opening of the job's offers to its end. Each provider's hours are worked out once, when first needed. */
+/** From the opening of the job's offers to its end. Providers with the same hours share one list of spans, made when first needed. */
 export function timetableFor(
   { firm, now }: Context,
   {
@@ -77,19 +77,24 @@ export function timetableFor(
   }: Pick<Job, "timeZone" | "offersOpenAt" | "busyUntil">,
 ): Timetable {
   const window = { from: offersOpenAt, until: busyUntil };
-  const byProvider = new Map<string, Span[]>();
+  const byHours = new Map<string, Span[]>();
+  const byProvider = new WeakMap<OwnHours, Span[]>();
   let opening: Span[] | undefined;
+
+  function findSpans(own: OwnHours) {
+    const key = JSON.stringify([own.workingHours, own.daysOff]);
+    opening ??= openingSpans(firm, timeZone, window);
+    const spans =
+      byHours.get(key) ??
+      intersectSpans(opening, ownSpans(own, timeZone, window));
+    byHours.set(key, spans);
+    byProvider.set(own, spans);
+    return spans;
+  }
+
   return {
     now,
-    working(provider) {
-      opening ??= openingSpans(firm, timeZone, window);
-      let spans = byProvider.get(provider.id);
-      if (!spans) {
-        spans = intersectSpans(opening, ownSpans(provider, timeZone, window));
-        byProvider.set(provider.id, spans);
-      }
-      return spans;
-    },
+    working: (provider) => byProvider.get(provider) ?? findSpans(provider),
     timeOutsideDaysOff({ daysOff }, span) {
       const datesOff = [...daysOff, ...firm.closedDates];
       return timeWithin(

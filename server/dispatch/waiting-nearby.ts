@@ -12,55 +12,64 @@ import {
 } from "./narrowing";
 import type { Context } from "./timetable";
 
-/** Rounding moves a pin by at most this much. */
-const ROUNDING_KM = 0.8;
+/** Rounding a pin, and the grace that makes up for it, can each stretch a radius by 0.8 km. */
+const MARGIN_KM = 1.6;
+const FLOAT_ERROR_KM = 1e-6;
 
 const now = sql`${arg("now")}::bigint`;
-// Twice, for the grace that a first offer gives.
-const reachKm = sql`(provider.radius_km + ${constant(2 * ROUNDING_KM)})::float8`;
+const reachKm = sql`(provider.radius_km + ${constant(MARGIN_KM)}::float8)`;
 const reachInDegrees = sql`${reachKm} * ${constant(DEGREES_PER_KM)}`;
+const busyFrom = sql`case when job.scheduled_for is null then ${now} else job.busy_from end`;
 
-/** The waiting bookings around each changed provider's points of this kind. */
-const waitingAround = (kind: PointKind, wanted: SQL) => sql`
-  json_to_recordset(${arg("changed")}) earlier(id uuid, lat float8, lng float8)
+/** Joins each provider in `changed` to the waiting bookings around their points. The `case` keeps the cheap test first. */
+const waitingAround = (kind: PointKind, isWanted: SQL) => sql`
+  json_to_recordset(${arg("changed")}) changed(id uuid, lat float8, lng float8)
   cross join lateral (
-    select job.id, job.scheduled_for, job.expires_at, job.created_at
-    from provider_profiles provider
+    select around.* from provider_profiles provider
     join service_points point on point.provider_id = provider.user_id and point.kind = ${sql.raw(`'${kind}'`)}
-    join bookings job on job.waiting and job.service_type_id = point.service_type_id
-      and job.lat between point.lat - ${reachInDegrees} and point.lat + ${reachInDegrees}
-    where provider.user_id = earlier.id and provider.approved and job.expires_at > ${now}
-      and case when ${kmBetween("point", "job")} <= ${reachKm} then ${wanted}
-        and not ${hasJobDuring(sql`earlier.id`, sql`job.busy_from + ${now} - least(${now}, coalesce(job.scheduled_for, job.busy_from))`, sql`job.busy_until`)} end
+    cross join lateral (
+      select id, scheduled_for, expires_at, created_at from bookings job
+      where job.waiting and job.service_type_id = point.service_type_id
+        and job.lat between point.lat - ${reachInDegrees} and point.lat + ${reachInDegrees}
+        and case when job.expires_at > ${now} and ${kmBetween("point", "job")} <= ${reachKm}
+          then ${isWanted} and not ${hasJobDuring(sql`changed.id`, busyFrom, sql`job.busy_until`)} end
+      order by ${BY_PRIORITY}
+    ) around
+    where provider.user_id = changed.id and provider.approved
     order by ${BY_PRIORITY}
   ) job`;
 
-const selectUnoffered = preparedSql<{
-  providerId: string;
-  bookingIds: string[];
-}>(sql`
+/** A booking that they were asked for goes by its rounded pin, which is left to the rule. */
+const mayHaveComeIntoRange = sql`(
+  ${kmBetween("changed", "job")} > provider.radius_km - ${constant(MARGIN_KM)}::float8 and (
+    provider.radius_km between ${kmBetween("point", "job")} - ${constant(FLOAT_ERROR_KM)} and ${kmBetween("changed", "job")} + ${constant(FLOAT_ERROR_KM)}
+    or changed.id = any(array(select provider_id from offers where booking_id = job.id))))`;
+
+const mayBeOffered = sql`
+  provider.online and job.offers_open_at <= ${now} and not job.needs_fresh_hold
+  and (changed.lat is null or ${mayHaveComeIntoRange})
+  and not ${hasOpenOffer(sql`changed.id`, sql`(job.scheduled_for is null)`)}`;
+
+type Unoffered = { providerId: string; bookingIds: string[] };
+
+const selectUnoffered = preparedSql<Unoffered>(sql`
   select "providerId", json_agg(id order by ${BY_PRIORITY}) as "bookingIds"
-  from (select earlier.id as "providerId", job.* from ${waitingAround(
-    "position",
-    sql`provider.online and job.offers_open_at <= ${now} and not job.needs_fresh_hold
-      and (earlier.lat is null or ${kmBetween("earlier", "job")} > provider.radius_km - ${constant(ROUNDING_KM)}::float8)
-      and not ${hasOpenOffer(sql`earlier.id`, sql`(job.scheduled_for is null)`)}`,
-  )}) found
+  from (select changed.id as "providerId", job.* from ${waitingAround("position", mayBeOffered)}) found
   group by "providerId"`);
 
-/** For each provider, the bookings that might be offered to them, by priority; after a move, those not in range before. */
-export const findUnoffered = (
+/** For each provider, the bookings that might be offered to them, by priority. A point is where they have moved from. */
+export const findUnoffered = async (
   { db, now }: Context,
   changed: ({ id: string } & Partial<Point>)[],
-): Promise<{ providerId: string; bookingIds: string[] }[]> =>
-  selectUnoffered(db, { changed: JSON.stringify(changed), now });
+): Promise<Unoffered[]> =>
+  changed.length === 0
+    ? []
+    : selectUnoffered(db, { changed: JSON.stringify(changed), now });
+
+const isUnreserved = sql`job.scheduled_for is not null and not exists (select from reservations where booking_id = job.id)`;
 
 const selectUnreserved = preparedSql<{ id: string }>(sql`
-  select distinct job.id, job.created_at from ${waitingAround(
-    "base",
-    sql`job.scheduled_for is not null and not exists (select from reservations where booking_id = job.id)`,
-  )}
-  order by job.created_at, job.id`);
+  select distinct job.id, job.created_at from ${waitingAround("base", isUnreserved)} order by job.created_at, job.id`);
 
 /** The unreserved bookings that one of these providers might have room for, oldest first. */
 export async function findUnreserved(

@@ -9,9 +9,7 @@ export const BANDS_PER_DEGREE = 50;
 
 const copyToPoints = preparedSql(sql`
   with wanted as (
-    insert into service_points (provider_id, kind, service_type_id, band, lat, lng, heard_at)
-    select user_id, point.kind, unnest(service_type_ids), floor(point.lat * ${sql.raw(String(BANDS_PER_DEGREE))}),
-      point.lat, point.lng, point.heard_at
+    select point.*, unnest(service_type_ids) as service_type_id
     from provider_profiles
     left join provider_positions reported on reported.provider_id = user_id
     left join bookings site on site.provider_id = user_id and site.status in ('arrived', 'in_progress')
@@ -21,12 +19,16 @@ const copyToPoints = preparedSql(sql`
         case when not online then 0 when site.id is null then reported.reported_at end)
     ) point(kind, lat, lng, heard_at)
     where user_id = ${arg("providerId")} and point.lat is not null
+  ),
+  stored as (
+    insert into service_points as kept (provider_id, kind, service_type_id, band, lat, lng, heard_at)
+    select ${arg("providerId")}, kind, service_type_id, floor(lat * ${sql.raw(String(BANDS_PER_DEGREE))}), lat, lng, heard_at from wanted
     on conflict (provider_id, kind, service_type_id) do update
       set band = excluded.band, lat = excluded.lat, lng = excluded.lng, heard_at = excluded.heard_at
-    returning kind, service_type_id
+      where (kept.lat, kept.lng, kept.heard_at) is distinct from (excluded.lat, excluded.lng, excluded.heard_at)
   )
   delete from service_points
-  where provider_id = ${arg("providerId")} and (kind, service_type_id) not in (select * from wanted)`);
+  where provider_id = ${arg("providerId")} and (kind, service_type_id) not in (select kind, service_type_id from wanted)`);
 
 /** Must follow any change to what the points copy, under the provider's lock. */
 export async function refreshServicePoints(
