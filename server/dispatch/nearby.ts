@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { PointKind } from "@/drizzle/schema";
 import { toDegrees, toRadians, type Point } from "@/shared/distance";
-import type { Visit } from "@/shared/journeys";
 import { LIMITS } from "@/shared/limits";
 import type { Db } from "../db/database";
 import { arg, preparedSql } from "../db/prepared";

@@ -69,19 +69,19 @@ const onlyIfFree = oneIn(3);
 const doing = (name: string, fields = {}) =>
   fc.record({ name: fc.constant(name), pick, ...fields });
 
+const booking = (time: fc.Arbitrary<unknown>) =>
+  doing("book", {
+    when: time,
+    place,
+    service: between(0, 1),
+    card: fc.boolean(),
+    coupon: seldom(3, pick),
+    onlyIfFree,
+    byPhone: oneIn(8),
+  });
+
 const action = weighted(
-  [
-    32,
-    doing("book", {
-      when,
-      place,
-      service: between(0, 1),
-      card: fc.boolean(),
-      coupon: seldom(3, pick),
-      onlyIfFree,
-      byPhone: oneIn(8),
-    }),
-  ],
+  [32, booking(when)],
   [2, doing("confirmAgain")],
   [18, doing("accept", { astray })],
   [6, doing("decline", { astray })],
@@ -154,6 +154,22 @@ const faults = fc.record({
 
 const step = fc.record({ jump: seldom(3, jump), action, faults });
 
+/** Time seldom jumps and everyone wants the same few hours, so diaries fill and reservations are in each other's way. */
+const crowdedStep = fc.record({
+  jump: weighted(
+    [12, fc.constant(undefined)],
+    [4, fc.constant({ to: { after: MINUTE } })],
+    [1, jump],
+  ),
+  action: weighted(
+    [4, booking(fc.record({ quarters: between(5, 20) }))],
+    [1, booking(fc.record({ quarters: between(92, 102) }))],
+    [2, doing("accept")],
+    [2, doing("cancel", { by })],
+    [8, action],
+  ),
+});
+
 const CENTRES = [
   { lat: 51.5, lng: -0.01 },
   { lat: -16.8, lng: 179.995 },
@@ -161,23 +177,27 @@ const CENTRES = [
   { lat: 89.99, lng: 10 },
 ];
 
-export const dayPlan = fc.noBias(
-  fc.record({
-    centre: fc.constantFrom(...CENTRES),
-    providers: fc.array(fc.record({ place, radiusKm, services, hours }), {
-      minLength: 2,
-      maxLength: 6,
+const planOf = (eachStep: fc.Arbitrary<unknown>) =>
+  fc.noBias(
+    fc.record({
+      centre: fc.constantFrom(...CENTRES),
+      providers: fc.array(fc.record({ place, radiusKm, services, hours }), {
+        minLength: 2,
+        maxLength: 6,
+      }),
+      credits: fc.array(fc.constantFrom(0, 1500, 7000), {
+        minLength: 3,
+        maxLength: 3,
+      }),
+      // In parts, so that days come out near 180 steps and can still shrink to one.
+      steps: fc
+        .array(fc.array(eachStep, { maxLength: 20, size: "max" }), {
+          minLength: 18,
+          maxLength: 18,
+        })
+        .map((parts) => parts.flat()),
     }),
-    credits: fc.array(fc.constantFrom(0, 1500, 7000), {
-      minLength: 3,
-      maxLength: 3,
-    }),
-    // In parts, so that days come out near 180 steps and can still shrink to one.
-    steps: fc
-      .array(fc.array(step, { maxLength: 20, size: "max" }), {
-        minLength: 18,
-        maxLength: 18,
-      })
-      .map((parts) => parts.flat()),
-  }),
-);
+  );
+
+export const dayPlan = planOf(step);
+export const crowdedDayPlan = planOf(crowdedStep);

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { dayPlan } from "./plans";
+import { crowdedDayPlan, dayPlan } from "./plans";
 import { playDay } from "./play-day";
 
-const { MODEL_DAYS = 4, MODEL_SEED = 1, MODEL_SHRINK } = process.env;
+const { MODEL_DAYS, MODEL_SEED = 1, MODEL_SHRINK } = process.env;
 
 /** A run that reaches none of these has proved little, however green it is. */
 const STATES_TO_REACH = [
@@ -28,7 +28,6 @@ const STATES_TO_REACH = [
   "confirm: slot_taken",
   "slots: some free, some not",
   "reserved from the waiting list",
-  "reservation moved: busy",
   "reservation lost: off duty",
   "nearer provider passed over: needed for a reservation",
   "offer: warns of stranding",
@@ -44,19 +43,29 @@ const STATES_TO_REACH = [
   "takings: cash, unpaid",
 ];
 
-test(
-  "random days keep every rule of time, matching, the job and money",
+const CROWDED_STATES_TO_REACH = [
+  "reservation moved: busy",
+  "reservation moved: off duty",
+  "reservation lost: busy",
+  "nearer provider passed over: needed for a reservation",
+];
+
+test.each([
+  ["random days", dayPlan, 4, STATES_TO_REACH],
+  ["crowded random days", crowdedDayPlan, 2, CROWDED_STATES_TO_REACH],
+])(
+  "%s keep every rule of time, matching, reservations, the job and money",
   { timeout: 0 },
-  async () => {
+  async (_name, plans, days, statesToReach) => {
     const reached: Record<string, number> = {};
     const reach = (state: string) =>
       void (reached[state] = (reached[state] ?? 0) + 1);
 
     const { failed, errorInstance, numRuns, counterexample } = await fc.check(
-      fc.asyncProperty(dayPlan, (plan) => playDay(plan, reach)),
+      fc.asyncProperty(plans, (plan) => playDay(plan, reach)),
       {
         seed: Number(MODEL_SEED),
-        numRuns: Number(MODEL_DAYS),
+        numRuns: Number(MODEL_DAYS ?? days),
         endOnFailure: !MODEL_SHRINK,
       },
     );
@@ -70,8 +79,8 @@ test(
       throw errorInstance;
     }
 
-    if (process.env.MODEL_DAYS)
+    if (MODEL_DAYS)
       console.table(Object.fromEntries(Object.entries(reached).sort()));
-    expect(STATES_TO_REACH.filter((state) => !reached[state])).toEqual([]);
+    expect(statesToReach.filter((state) => !reached[state])).toEqual([]);
   },
 );
