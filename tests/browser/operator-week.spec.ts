@@ -165,7 +165,7 @@ for (const [device, viewport] of Object.entries({
 
       await goTo(/^Needs attention ?1$/);
       await expect(listed).toHaveText([
-        /US\$50\.00 is unpaid.*Rated 2 out of 5.*It still drips.*7946 0958/,
+        /US\$50\.00 is unpaid.*Rated 2 out of 5.*It still drips.*7946\s0958/,
       ]);
       await button(listed, "Details").click();
       await button(page, "Mark as paid").click();
@@ -187,7 +187,7 @@ for (const [device, viewport] of Object.entries({
       await server.advance(3 * MINUTE);
       await expect(listed).toHaveText([/no provider.*out of everyone's range/]);
       await server.advance(8 * MINUTE);
-      await expect(listed).toHaveText([/Expired.*7946 0958/]);
+      await expect(listed).toHaveText([/Expired.*7946\s0958/]);
       await button(listed, "Details").click();
       await button(page, "Book again").click();
       await expect(field(page, "Name")).toHaveValue("Café Élan");

@@ -78,6 +78,6 @@ export const actions: Action[] = [
       "Firm's name": "Sample Repairs",
       "Phone number": "020 7946 0958",
     },
-    result: /Sample Repairs · .*7946 0958/,
+    result: /Sample Repairs · .*7946\s0958/,
   }),
 ];
