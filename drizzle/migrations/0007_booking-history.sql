@@ -176,7 +176,7 @@ CREATE INDEX "bookings_reference" ON "bookings" USING btree ("reference");--> st
 CREATE INDEX "bookings_by_time" ON "bookings" USING btree ("job_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_completed" ON "bookings" USING btree ("ended_at","provider_id","payment_method","payment_status","settled_as","total_minor") WHERE "bookings"."status" = 'completed';--> statement-breakpoint
 CREATE INDEX "bookings_not_done" ON "bookings" USING btree ("status","job_at","id") WHERE "bookings"."status" in ('cancelled', 'expired');--> statement-breakpoint
-CREATE INDEX "bookings_open_by_time" ON "bookings" USING btree ("job_at","id") WHERE "bookings"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "bookings_open_by_time" ON "bookings" USING btree ("job_at","id") WHERE "bookings"."ended_at" is null and "bookings"."job_at" is not null;--> statement-breakpoint
 CREATE INDEX "booking_events_of_booking" ON "booking_events" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "notices_of_user" ON "notices" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notices_of_booking" ON "notices" USING btree ("booking_id");--> statement-breakpoint

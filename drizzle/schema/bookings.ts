@@ -165,9 +165,11 @@ export const bookings = pgTable(
     index("bookings_open")
       .on(table.customerId)
       .where(sql`${table.endedAt} is null`),
+    // The second condition keeps it to queries that name a time. Otherwise statistics from a
+    // quiet hour have the planner scan it whole for one customer's open bookings.
     index("bookings_open_by_time")
       .on(table.jobAt, table.id)
-      .where(sql`${table.endedAt} is null`),
+      .where(sql`${table.endedAt} is null and ${table.jobAt} is not null`),
     index("bookings_assigned")
       .on(table.providerId)
       .where(sql`${table.status} in ${literals(ASSIGNED_STATUSES)}`),

@@ -53,8 +53,10 @@ export async function inTransaction<Result>(
     const client = await pool.connect();
     let broken = false;
     try {
-      await client.query(BEGIN);
-      const result = await work(dbOn(client));
+      const [, result] = await allInOrder([
+        client.query(BEGIN),
+        work(dbOn(client)),
+      ]);
       await client.query("commit");
       return result;
     } catch (error) {

@@ -66,9 +66,10 @@ async function tryToBook(
   authorized: AuthorizedHold | undefined,
 ): Promise<Booking | HoldRequest | "credit_in_overdue_bookings"> {
   const { by, form, key } = confirmation;
-  const [user, confirmedId, chosen] = await allInOrder([
+  const [user, confirmedId, ownTotals, chosen] = await allInOrder([
     lockUser(tx, by.id),
     key && findConfirmed(tx.db, by, key),
+    !form.caller && openTotalsOf(tx.db, by.id, tx.now()),
     findService(tx.db, form.serviceTypeId),
   ]);
   if (confirmedId) return viewBooking(tx.db, by, confirmedId, tx.now());
@@ -79,7 +80,7 @@ async function tryToBook(
   const scheduledFor = parseJobTime(form.scheduledFor);
   requireBookableTime(scheduledFor, confirmation.confirmedAt);
   const service = requireActive(chosen);
-  const open = await openTotalsOf(tx.db, customer.id, tx.now());
+  const open = ownTotals || (await openTotalsOf(tx.db, customer.id, tx.now()));
   if (open.count >= LIMITS.openBookings) throw new Failure("too_many_bookings");
   if (scheduledFor === null) requireRoomForNow(open);
   if (form.paymentMethod === "card") requireCardPayments(confirmation.gateway);

@@ -91,11 +91,9 @@ export async function openBooking(
   const now = tx.now();
   const window = searchWindow(scheduledFor, now);
   const span = busySpan(scheduledFor, terms.durationMinutes, now);
-  const fields = {
-    ...terms,
+  const fresh = {
     ...window,
     ...span,
-    ...NOTHING_YET,
     jobAt: scheduledFor ?? now,
     createdAt: now,
     dueAt: window.offersOpenAt,
@@ -103,6 +101,8 @@ export async function openBooking(
     needsFreshHold:
       holdLapsesAt !== undefined && !outlastsJob(holdLapsesAt, span.busyUntil),
   } as const;
+  // Object.assign, since V8 spreads objects of this size several times more slowly.
+  const fields = Object.assign({}, terms, NOTHING_YET, fresh);
   const [reference] = await allInOrder([
     insertBooking(tx, fields),
     recordEvents(tx, [
@@ -110,7 +110,7 @@ export async function openBooking(
       ...(holdId && !replacesId ? [paymentEvent(id, "authorized")] : []),
     ]),
   ]);
-  const booking = { ...fields, reference };
+  const booking = Object.assign(fields, { reference });
   announceStatus(tx, booking);
   const reserved = await bookingOpened(tx, booking, { onlyIfFree });
   if (scheduledFor !== null && !reserved)
