@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 const PREFIX = "personal.";
 const cleaners = new Set<() => unknown>();
 
-/** AsyncStorage that is emptied on sign-out. Fits zustand's `createJSONStorage`. Never put a phone number in it. */
+/** AsyncStorage that is emptied on sign-out. Fits zustand's `createJSONStorage`. */
 export const personalStorage = {
   getItem: (key: string): Promise<string | null> =>
     AsyncStorage.getItem(PREFIX + key),

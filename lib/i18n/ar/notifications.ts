@@ -45,7 +45,7 @@ export const notifications: Area<"notifications"> = {
     no_provider: "حجز بلا مقدّم خدمة",
     provider_held_up: "مقدّم خدمة ما زال مشغولًا بمهمة أخرى",
     provider_absent: "اقترب موعد مهمة ومقدّم خدمتها غير متصل",
-    dropped: "انسحب مقدّم خدمة من مهمة",
+    dropped: "مهمة فقدت مقدّم خدمتها",
     overrunning: "مهمة تجاوزت مدتها بكثير",
     unreserved: "لا أحد متفرغ لأحد الحجوزات",
     expired: "انتهت مهلة حجز دون مقدّم خدمة",

@@ -44,7 +44,7 @@ export const notifications = {
     no_provider: "A booking has no provider",
     provider_held_up: "A provider is held up on another job",
     provider_absent: "A job is near, and its provider can't be reached",
-    dropped: "A provider dropped a job",
+    dropped: "A job has lost its provider",
     overrunning: "A job is taking far longer than planned",
     unreserved: "Nobody has room for a booking",
     expired: "A booking expired with no provider",

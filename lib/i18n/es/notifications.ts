@@ -47,7 +47,7 @@ export const notifications: Area<"notifications"> = {
     provider_held_up: "Un profesional sigue ocupado en otro trabajo",
     provider_absent:
       "Se acerca un trabajo y su profesional no está localizable",
-    dropped: "Un profesional dejó un trabajo",
+    dropped: "Un trabajo se ha quedado sin profesional",
     overrunning: "Un trabajo dura mucho más de lo previsto",
     unreserved: "Nadie tiene hueco para una reserva",
     expired: "Una reserva caducó sin profesional",

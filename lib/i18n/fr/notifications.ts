@@ -52,7 +52,7 @@ export const notifications: Area<"notifications"> = {
     no_provider: "Une réservation n’a pas de prestataire",
     provider_held_up: "Un prestataire est retenu sur une autre mission",
     provider_absent: "Une mission approche et son prestataire est injoignable",
-    dropped: "Un prestataire s’est désisté",
+    dropped: "Une mission n’a plus de prestataire",
     overrunning: "Une mission dure bien plus que prévu",
     unreserved: "Personne n’est disponible pour une réservation",
     expired: "Une réservation a expiré sans prestataire",
