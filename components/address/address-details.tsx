@@ -44,7 +44,7 @@ export function AddressDetails({
         }
         title={formats.userText(address.label)}
         trailing={
-          <Row gap={0}>
+          <Row>
             {mayCorrect && (
               <IconButton
                 icon="pencil-outline"
@@ -100,7 +100,8 @@ export function AddressDetails({
           title={formats.userText(person.name)}
           caption={[
             t("address.person.title"),
-            person.phone && formatPhone(person.phone),
+            // A number that breaks across lines is misread.
+            person.phone && formatPhone(person.phone).replaceAll(" ", "\u00a0"),
           ]
             .filter(Boolean)
             .join(" · ")}

@@ -56,14 +56,14 @@ test("a town's centre is approximate for all three roles, until the customer pla
   await expect(shown(page, "Tap the map")).toBeHidden();
   await field(page, "Directions (optional)").fill("Gate code 4711");
   await button(page, "Someone else will be there").click();
-  await field(page, "Their name").fill("Ada Tenant");
+  await field(page, "Their name").fill("Sample tenant");
   await field(page, "Their phone number").fill("212 555");
   await useIt(page);
   await expect(shown(page, "Enter the whole number")).toBeVisible();
   await expectAccessible(page);
   await field(page, "Their phone number").fill("212 555 0133");
   await useIt(page);
-  await expect(row(page)).toContainText(/Gate code 4711.*Ada Tenant/);
+  await expect(row(page)).toContainText(/Gate code 4711.*Sample tenant/);
   await button(page, /Plumber/).click();
   await confirm(page);
   const [{ id, address }] = await bookingsOf(customer);
@@ -71,7 +71,7 @@ test("a town's centre is approximate for all three roles, until the customer pla
     label: "350 5th Avenue, New York City, New York",
     approximate: true,
     directions: "Gate code 4711",
-    personOnSite: { name: "Ada Tenant", phone: "+12125550133" },
+    personOnSite: { name: "Sample tenant", phone: "+12125550133" },
   });
 
   await provider.takeTo(id, "accepted");
@@ -122,7 +122,9 @@ test("a town's centre is approximate for all three roles, until the customer pla
   expect(elsewhere).toEqual([]);
 
   await button(page, "Back").click();
-  await expect(row(page)).toContainText(/350 5th.*Gate code 4711.*Ada Tenant/);
+  await expect(row(page)).toContainText(
+    /350 5th.*Gate code 4711.*Sample tenant/,
+  );
 });
 
 test("a fix good to 5,000 m is approximate, and the street is asked for", async ({

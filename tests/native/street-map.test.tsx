@@ -69,10 +69,10 @@ it("keeps a drag from its sheet, and moves the pin by tap, drag and button", asy
 it("hands the maps app the typed address when the pin is approximate", async () => {
   await openInMaps({
     ...PIN,
-    label: "5 Smith & Sons #2, London",
+    label: "5 Mill & Forge #2, London",
     approximate: true,
   });
-  const typed = "5%20Smith%20%26%20Sons%20%232%2C%20London";
+  const typed = "5%20Mill%20%26%20Forge%20%232%2C%20London";
   expect(phone.opened).toEqual([
     Platform.OS === "ios"
       ? `maps://?daddr=${typed}`

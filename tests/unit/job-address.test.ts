@@ -149,7 +149,7 @@ describe("the address of the next booking", () => {
 
 test("the provider calls the person on site, or else the customer", () => {
   const customer = { phone: "+442079460001" };
-  const personOnSite = { name: "Ada", phone: "+442079460002" };
+  const personOnSite = { name: "Tenant", phone: "+442079460002" };
   expect(phoneAtDoor({ customer, address: LEEDS })).toBe(customer.phone);
   expect(phoneAtDoor({ customer, address: { ...LEEDS, personOnSite } })).toBe(
     personOnSite.phone,
