@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { join, resolve } from "node:path";
 import type { Page } from "@playwright/test";
+import { FULL_BROWSER } from "@/playwright.config";
 import { finishWebApp } from "@/scripts/support/finish-web-app";
 import { LONDON } from "../support/people";
 import { button, shown } from "./support/controls";
@@ -19,6 +20,8 @@ const test = base.extend({
     fs.rmSync(webRoot, { recursive: true });
   },
 });
+
+test.use({ launchOptions: FULL_BROWSER });
 
 const untilInstalled = (page: Page) =>
   page.waitForFunction(
