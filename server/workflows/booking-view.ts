@@ -44,9 +44,10 @@ export async function lockLiveBooking(
   id: string,
 ): Promise<BookingRow> {
   const booking = await lockOwnBooking(tx, viewer, id);
-  return booking.replacedById && viewer.role !== "provider"
-    ? lockLiveBooking(tx, viewer, booking.replacedById)
-    : booking;
+  if (!booking.replacedById || viewer.role === "provider") return booking;
+  // Straight to the end, however long the chain. That one may be replaced in turn before it is locked.
+  const { liveId } = found(await readDetails(tx.db, id));
+  return lockLiveBooking(tx, viewer, liveId ?? booking.replacedById);
 }
 
 const LONGEST_CHAIN = 90 * DAY;

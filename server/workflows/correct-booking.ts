@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
 import type { BookingRow } from "@/drizzle/schema";
 import type { Address, Booking, ParsedInput } from "@/shared/contract";
-import { greatCircleKm } from "@/shared/distance";
+import { greatCircleKm, travelMinutes } from "@/shared/distance";
+import { MINUTE } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
 import { isBeforeArrival } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { presentAddress, storedAddress } from "../bookings/address";
 import { announceBooking } from "../bookings/announce";
 import { recordEvents } from "../bookings/history";
-import { updateBookings } from "../bookings/rows";
+import { updateBookings, type BookingChanges } from "../bookings/rows";
 import { statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
 import { bookingChanged } from "../dispatch/booking-changes";
@@ -53,6 +54,21 @@ function areaAfterMove(booking: BookingRow, address: Address): Area {
   return { confirmedLat: lat, confirmedLng: lng };
 }
 
+/** The journey to a Now job may grow by as much as its pin has moved, which is not the provider's fault. */
+function arrivalAfterMove(
+  booking: BookingRow,
+  address: Address,
+): BookingChanges {
+  const { scheduledFor, dueAtDoor, lateAt, status } = booking;
+  const movedKm = greatCircleKm(booking, address);
+  if (scheduledFor !== null || dueAtDoor === null || movedKm === 0) return {};
+  const longer = travelMinutes(movedKm) * MINUTE;
+  return {
+    dueAtDoor: dueAtDoor + longer,
+    lateAt: lateAt && status === "en_route" ? lateAt + longer : lateAt,
+  };
+}
+
 async function correct(
   tx: Tx,
   by: Person,
@@ -69,7 +85,12 @@ async function correct(
   refuseStaleEdit(current, wanted, previous);
 
   const { id: bookingId, customerId, providerId } = booking;
-  const changes = { ...stored, ...areaAfterMove(booking, address), note };
+  const changes = {
+    ...stored,
+    ...areaAfterMove(booking, address),
+    ...arrivalAfterMove(booking, address),
+    note,
+  };
   await updateBookings(tx.db, [bookingId], changes);
   await recordEvents(tx, [{ bookingId, kind: "corrected", by }]);
   if (address.lat !== booking.lat || address.lng !== booking.lng)

@@ -69,6 +69,11 @@ async function assign(
       "too_early",
       "A booking can be assigned from 24 hours before its time.",
     );
+  if (live.needsFreshHold)
+    throw new Failure(
+      "unavailable",
+      "The hold on the customer's card must be renewed first. Try again.",
+    );
 
   const sawItsProvider =
     previousProviderId === undefined

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { DAY } from "@/shared/durations";
+import { DAY, MINUTE } from "@/shared/durations";
 import { kmNorth, LONDON, outcomeOf, refusalOf } from "../support/people";
 import {
   addProviders,
@@ -113,6 +113,19 @@ describe("a correction", () => {
       "invalid_request",
     );
     expect((await customer.read(id)).address).toMatchObject(kmNorth(9.5));
+  });
+
+  test("that moves the pin gives a provider on the way time to get there", async () => {
+    const [provider] = await addProviders(1);
+    const { id } = await customer.book({
+      address: { ...LONDON, approximate: true },
+    });
+    await provider.takeTo(id, "en_route");
+    await correct(id, { address: { ...LONDON, ...kmNorth(-20) } });
+    await server.advance(50 * MINUTE);
+    expect((await customer.read(id)).late).toBe(false);
+    await server.advance(10 * MINUTE);
+    expect((await customer.read(id)).late).toBe(true);
   });
 
   test("that places the pin finds the provider who covers the door", async () => {

@@ -180,6 +180,20 @@ describe("a failing gateway", () => {
     expect(bank.holds()).toEqual(["5000 held captured"]);
   });
 
+  test("at a renewal lets no operator assign the job on a hold that will lapse", async () => {
+    const params = await bookAhead(20 * DAY);
+    const assign = () =>
+      firm.operator.call("POST /operator/bookings/:id/assign", {
+        params,
+        body: { providerId: provider.id },
+      });
+    server.clock.set(Date.parse(params.offersOpenAt));
+    expect(await refusalOf(assign())).toMatchObject({ code: "unavailable" });
+    await server.settle();
+    expect(await assign()).toMatchObject({ status: "accepted" });
+    await customer.cancel(params.id);
+  });
+
   test("is asked again as soon as ever after the clock is set back", async () => {
     await customer.cancel((await book(BY_CARD)).id);
     Object.assign(bank.faults, { authorize: "reply lost", release: "down" });
