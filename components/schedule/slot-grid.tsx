@@ -1,19 +1,18 @@
 import { Fragment, useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { AppText } from "@/components/ui/app-text";
+import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Grid } from "@/components/ui/grid";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Column } from "@/components/ui/layout";
-import { Touchable } from "@/components/ui/touchable";
-import { LARGE_TEXT, RADIUS, SIZE, SPACE } from "@/constants/theme";
-import { useAppTheme } from "@/hooks/use-app-theme";
+import { LARGE_TEXT, SIZE, SPACE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { useStableHandler } from "@/hooks/use-stable-handler";
 import type { Slot } from "@/lib/booking/availability";
 import type { Zone } from "@/lib/format/time";
 import { DAY_PARTS, dayPartOf } from "@/shared/slots";
 import { toWallTime } from "@/shared/wall-clock";
+import { SlotCell } from "./slot-cell";
 
 type Props = {
   slots: Slot[];
@@ -31,7 +30,10 @@ export function SlotGrid({
 }: Props): ReactElement | null {
   const t = useT();
   const formats = useFormats();
-  const { colors, tones } = useAppTheme();
+  const chooseAt = useStableHandler((place: number) => {
+    const slot = slots[place];
+    if (slot) onChoose(slot.at);
+  });
   const { width, fontScale } = useWindowDimensions();
   const [nightAsked, setNightAsked] = useState(false);
   const [takenAsked, setTakenAsked] = useState(false);
@@ -56,54 +58,17 @@ export function SlotGrid({
     parts.length > 1 &&
     !inPart.some(({ at }) => at === chosen);
 
-  function paint({
-    at,
-    free,
-  }: Slot): [fill: string, edge: string, ink: string] {
-    const { tint, ink } = tones.caution;
-    if (at === chosen)
-      return free
-        ? [colors.brand, colors.brand, colors.onBrand]
-        : [tint, ink, ink];
-    return free
-      ? [colors.card, colors.line, colors.text]
-      : [colors.page, colors.outline, colors.muted];
-  }
-
-  function cell(slot: Slot, place: number): ReactElement {
-    const [backgroundColor, borderColor, color] = paint(slot);
-    const notFree = !slot.free && t("booking.notFree.label");
-    const caption = [formats.repeat(slot.at, zone), notFree]
-      .filter(Boolean)
-      .join(", ");
-    const time = formats.at(slot.at, zone, "time");
-    return (
-      <Touchable
-        // By place, so that another day reuses the cells.
-        key={place}
-        role="radio"
-        aria-checked={slot.at === chosen}
-        aria-label={
-          caption ? t("common.time.noted", { time, note: caption }) : time
-        }
-        onPress={() => onChoose(slot.at)}
-        style={[
-          styles.slot,
-          !slot.free && styles.notFree,
-          { backgroundColor, borderColor },
-        ]}
-      >
-        <AppText variant="row" color={color} align="center">
-          {time}
-        </AppText>
-        {caption ? (
-          <AppText variant="caption" color={color} align="center">
-            {caption}
-          </AppText>
-        ) : null}
-      </Touchable>
-    );
-  }
+  const cell = (slot: Slot, index: number): ReactElement => (
+    <SlotCell
+      key={index}
+      place={slots.indexOf(slot)}
+      time={formats.at(slot.at, zone, "time")}
+      repeat={formats.repeat(slot.at, zone)}
+      free={slot.free}
+      selected={slot.at === chosen}
+      onChoose={chooseAt}
+    />
+  );
 
   return (
     <>
@@ -139,15 +104,3 @@ export function SlotGrid({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  slot: {
-    flexGrow: 1,
-    justifyContent: "center",
-    minHeight: 48,
-    padding: SPACE.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-  },
-  notFree: { borderStyle: "dashed" },
-});

@@ -20,6 +20,7 @@ export function ChangeActions({
   const t = useT();
   const navigation = useNavigation();
   const move = useMoveBooking();
+  const movable = mayReschedule(status, late);
 
   async function askToCancel(): Promise<void> {
     const sure = await askToConfirm({
@@ -43,7 +44,7 @@ export function ChangeActions({
         />
       )}
       <Row wrap>
-        {mayReschedule(status, late) && (
+        {movable && (
           <Button
             variant="tinted"
             label={t("status.action.reschedule")}
@@ -53,7 +54,8 @@ export function ChangeActions({
         )}
         {mayCancel("customer", status) && (
           <Button
-            variant="tinted"
+            variant={movable ? "tinted" : "plain"}
+            compact={!movable}
             tone="bad"
             label={t("common.cancel")}
             loading={cancel.isPending}

@@ -154,6 +154,7 @@ test("the draft outlasts a reload and a new position, and Confirm waits for a co
   firm,
   openApp,
 }) => {
+  await firm.addProvider();
   const { page, customer } = await openForm(firm, openApp);
   const note = "🚿".repeat(500);
   await visible(page, "job-address").click();
