@@ -7,12 +7,12 @@ import { Screen } from "@/components/ui/screen";
 import { EmptyCard, Loaded } from "@/components/ui/states";
 import { useBookingForm } from "@/hooks/booking/use-booking-form";
 import { useConfirmBooking } from "@/hooks/booking/use-confirm-booking";
-import { useJobAddress } from "@/hooks/places/use-job-address";
+import { useJobAddress, type JobAddress } from "@/hooks/places/use-job-address";
 import { useT } from "@/hooks/use-language";
 import {
   BLANK_DRAFT,
   editDraft,
-  unsettledAddress,
+  begunAddress,
   useDrafts,
 } from "@/lib/booking/drafts";
 import { useBooking } from "@/lib/data/bookings";
@@ -31,24 +31,28 @@ function ServiceBooking({ service, earlierAddress }: Props): ReactElement {
     ({ byService }) => byService[service.id] ?? BLANK_DRAFT,
   );
   const lastPaidWith = useDrafts((drafts) => drafts.lastPaidWith);
-  const [triedAddress] = useState(() => unsettledAddress(service.id));
-  const place = useJobAddress(earlierAddress ?? triedAddress);
+  const [begun] = useState(() => begunAddress(service.id));
+  const own = useJobAddress(earlierAddress ?? begun);
   const [editingAddress, setEditingAddress] = useState(false);
   const editAddress = () => setEditingAddress(true);
   const form = useBookingForm({
     serviceTypeId: service.id,
-    address: place.address,
-    locating: place.locating,
+    address: own.address,
+    locating: own.locating,
     draft: { ...draft, payWith: draft.payWith ?? lastPaidWith },
     onEdit: (changes) => editDraft(service.id, changes),
     sender: useConfirmBooking(service.id),
   });
 
-  function chooseAddress(address: Address | undefined): void {
-    place.choose(address);
-    // The address is kept apart from the draft, but changing it is an edit all the same.
-    form.edit({});
-  }
+  const place: JobAddress = {
+    ...own,
+    source: begun && own.address === begun ? "chosen" : own.source,
+    choose(address) {
+      own.choose(address);
+      // The address is kept apart from the draft, but changing it is an edit all the same.
+      form.edit({});
+    },
+  };
 
   return (
     <BookingFormScreen
@@ -64,10 +68,7 @@ function ServiceBooking({ service, earlierAddress }: Props): ReactElement {
       <AddressRow place={place} onPress={editAddress} />
       {place.address && <PlaceMap pin={place.address} height={112} />}
       {editingAddress && (
-        <AddressSheet
-          place={{ ...place, choose: chooseAddress }}
-          onClose={() => setEditingAddress(false)}
-        />
+        <AddressSheet place={place} onClose={() => setEditingAddress(false)} />
       )}
     </BookingFormScreen>
   );

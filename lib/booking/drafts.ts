@@ -1,6 +1,8 @@
-import { releaseAddress } from "@/lib/address/chosen-address";
+import { releaseAddress, useChosenAddress } from "@/lib/address/chosen-address";
+import { serverNow } from "@/lib/clock/server-clock";
 import { createPersonalStore } from "@/lib/session/personal-store";
 import type { Address, Booking } from "@/shared/contract";
+import { HOUR } from "@/shared/durations";
 import {
   IDLE,
   reduceConfirm,
@@ -42,10 +44,15 @@ export const draftOf = (serviceTypeId: string): BookingDraft =>
 export const confirmOf = (serviceTypeId: string): ConfirmState =>
   useDrafts.getState().confirms[serviceTypeId] ?? IDLE;
 
-/** Where an unsettled Confirm was for, which may not be where the phone is now. */
-export function unsettledAddress(serviceTypeId: string): Address | undefined {
+/** The address of an unsettled Confirm, or the one chosen for a time still ahead. Neither follows the phone. */
+export function begunAddress(serviceTypeId: string): Address | undefined {
   const state = confirmOf(serviceTypeId);
-  return "key" in state && !state.edited ? state.request?.address : undefined;
+  if ("key" in state && state.request && !state.edited)
+    return state.request.address;
+  const { scheduled, time } = draftOf(serviceTypeId).when;
+  // No zone is more than 12 hours behind UTC.
+  const ahead = scheduled && time && time.wallTime + 12 * HOUR > serverNow();
+  return ahead ? useChosenAddress.getState().choice?.address : undefined;
 }
 
 export function editDraft(

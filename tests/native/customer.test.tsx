@@ -33,7 +33,9 @@ beforeEach(() => {
     offsets: [{ from: toIso(0), minutes: 330 }],
   }));
   server.on("POST /bookings", ({ body }) => {
-    server.bookings = [sampleBooking({ scheduledFor: body.scheduledFor })];
+    server.bookings = [
+      sampleBooking({ scheduledFor: body.scheduledFor, reserved: true }),
+    ];
     return server.bookings[0];
   });
 });
@@ -65,7 +67,7 @@ it("books the time picked on the phone's own picker, as the time at the address"
     },
   ]);
   expect(phone.haptics).toEqual(["light"]);
-  expect(screen.getByText(/No provider yet/)).toBeOnTheScreen();
+  expect(screen.getByText("Your time is reserved")).toBeOnTheScreen();
 });
 
 it("follows a trip from the socket's events, and opens Rate when the job is done", async () => {
