@@ -25,7 +25,7 @@ async function catchUpOn(id: string): Promise<void> {
 
 export async function sendPing(bookingId: string, fix: Fix): Promise<void> {
   const body = { lat: fix.lat, lng: fix.lng, ageMs: ageOf(fix) };
-  // A socket that the system has suspended still looks open.
+  // A socket that the system has suspended still seems open.
   const inFront = AppState.currentState === "active";
   if (inFront && liveSocket.send({ type: "location.ping", bookingId, ...body }))
     return;

@@ -1,5 +1,4 @@
 import { HOUR } from "@/shared/durations";
-import { shown } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   choosePhoto,
@@ -39,11 +38,12 @@ test("a new provider is led from pending approval to a first offer, and is told 
   ).toBeVisible();
   await expect(button(page, "Sample job")).toHaveCount(0);
 
+  const withdrawn = page.getByRole("main").getByText("Approval withdrawn");
   await provider.setApproval(false);
-  await expect(shown(page, "Approval withdrawn")).toBeVisible();
+  await expect(withdrawn).toBeVisible();
   await expect(page.getByRole("switch")).toHaveCount(0);
   await page.getByRole("tab", { name: "Profile" }).click();
-  await expect(shown(page, "Approval withdrawn")).toBeVisible();
+  await expect(withdrawn).toBeVisible();
   await expect(page.getByText("Pending approval")).toHaveCount(0);
 });
 
@@ -128,7 +128,7 @@ test("a photo is uploaded and shown, and a file that is none is refused", async 
   const page = await openApp({ as: provider, path: "/profile" });
   await choosePhoto(page, Buffer.from("not a picture"));
   await expect(page.getByRole("alert")).toContainText(
-    "couldn't be read as a photo",
+    "isn't a photo we can read",
   );
   await choosePhoto(page, await samplePhoto());
   await expect(button(page, "Change photo")).toBeVisible();

@@ -118,7 +118,7 @@ test("a job that the operator assigns appears with who and what is at the door",
     params: { id },
     body: { providerId: provider.id },
   });
-  await expect(newestNotice(page)).toContainText("Plumber");
+  await expect(newestNotice(page)).toContainText("gave you this job");
   await expect(page.getByTestId("active-job")).toContainText(
     /Approximate.*Gate code 4821.*Sample tenant.*\+44\s7400\s123456/,
   );
