@@ -6,5 +6,5 @@ export function useFormatPhone(): (phone: string) => string {
   const { ltr } = useFormats();
   const rules = useFormRules();
   return (phone) =>
-    ltr(rules?.formatPhone(phone).replaceAll(" ", "\u00a0") ?? phone);
+    ltr(rules?.groupedPhone(phone).replaceAll(" ", "\u00a0") ?? phone);
 }

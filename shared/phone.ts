@@ -22,5 +22,5 @@ export function toE164(typed: string, country?: string): string | undefined {
 }
 
 /** "+44 20 7946 0958". Text that is no E.164 number comes back as it is. */
-export const formatPhone = (phone: string): string =>
+export const groupedPhone = (phone: string): string =>
   parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

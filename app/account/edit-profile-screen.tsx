@@ -36,7 +36,7 @@ function ProfileForm({ account }: { account: Account }): ReactElement {
     initial: {
       name: opened.name,
       ...emptyPhone(),
-      phone: loadedRules?.formatPhone(opened.phone) ?? opened.phone,
+      phone: loadedRules?.groupedPhone(opened.phone) ?? opened.phone,
       password: "",
     },
     // Only what was edited, so that a change made on another device stays.

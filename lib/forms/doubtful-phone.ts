@@ -11,7 +11,7 @@ import { loadFormRules } from "./load-rules";
 async function askIfRight(phone: string): Promise<boolean> {
   const rules = await loadFormRules();
   const country = rules.countryOfPhone(phone);
-  const number = formatsFor().ltr(rules.formatPhone(phone));
+  const number = formatsFor().ltr(rules.groupedPhone(phone));
   const { language } = useLanguageStore.getState();
   return askToConfirm({
     title: t("auth.doubtful.title"),

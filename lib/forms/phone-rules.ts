@@ -8,7 +8,7 @@ import metadata from "libphonenumber-js/min/metadata";
 import { toE164 } from "@/shared/phone";
 
 export { isValidPhoneNumber } from "libphonenumber-js";
-export { formatPhone, toE164 } from "@/shared/phone";
+export { groupedPhone, toE164 } from "@/shared/phone";
 
 export const CALLING_CODES = getCountries().map((code) => ({
   code: code as string,

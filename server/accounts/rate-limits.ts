@@ -22,7 +22,11 @@ const RATE_LIMITS = {
   requests: { points: 1200, duration: 60 },
   visits: { points: 300, duration: 60 },
   photos: { points: 1200, duration: 60 },
+  badTokens: { points: 300, duration: 60 },
 };
+
+/** More in a minute than signed-out devices explain. */
+const SUSPICIOUS_BAD_TOKENS = 20;
 
 export class RateLimited extends Failure {
   constructor(readonly retryAfterSeconds: number) {
@@ -35,8 +39,12 @@ type Count = [limiter: RateLimiterAbstract, key: string];
 
 export type RateLimits = {
   countRequest(userId: string): Promise<void>;
-  /** A request without a token. Photos have their own count, since an image is always fetched without one. */
-  countAnonymous(network: string, kind: "visits" | "photos"): Promise<void>;
+  /** A request without a good token. Photos have their own count, since an image is always fetched without one. */
+  countAnonymous(
+    network: string,
+    kind: "visits" | "photos" | "badTokens",
+  ): Promise<void>;
+  sendsBadTokens(network: string): Promise<boolean>;
   countRegistration(network: string): Promise<void>;
   /** Runs the check, and counts it against the phone and the network unless it passes. */
   guardSignIn(
@@ -97,6 +105,7 @@ export function createRateLimits(pool: Pool): RateLimits {
   const anonymous = {
     visits: new RateLimiterMemory(RATE_LIMITS.visits),
     photos: new RateLimiterMemory(RATE_LIMITS.photos),
+    badTokens: new RateLimiterMemory(RATE_LIMITS.badTokens),
   };
   // One check at a time, or right passwords sent together would count as failures while they waited.
   const inTurn = createTurns();
@@ -104,6 +113,10 @@ export function createRateLimits(pool: Pool): RateLimits {
   return {
     countRequest: (userId) => consume(requests, userId),
     countAnonymous: (network, kind) => consume(anonymous[kind], network),
+    async sendsBadTokens(network) {
+      const counted = await anonymous.badTokens.get(network);
+      return (counted?.consumedPoints ?? 0) > SUSPICIOUS_BAD_TOKENS;
+    },
     countRegistration: (network) => consume(registrations, digest(network)),
     guardSignIn(phone, network, check) {
       // In this order, a network that is being refused uses up nothing of the phone's count.

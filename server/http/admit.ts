@@ -19,9 +19,33 @@ type Admission = {
 };
 
 const atOnce: Admission["inTurn"] = (handle) => handle();
-const inLine = createTurns();
+const takeTurn = createTurns();
 
-/** One network's requests to a route run one at a time, so that a burst leaves the database and the event loop to others. */
+/** One at a time, so that a burst leaves the database and the event loop to others. */
+const inLine = <Result>(
+  line: string,
+  work: () => Result | Promise<Result>,
+): Promise<Result> => takeTurn(line, () => yieldToOthers().then(work));
+
+/** Only a query tells a bad token from a good one. So a network that sends many bad ones waits in line, and its good ones still get in. */
+async function checkToken(
+  runtime: Runtime,
+  token: string | undefined,
+  network: string,
+): Promise<Caller> {
+  const { limits } = runtime;
+  const check = () => admitToken(runtime, token);
+  if (!token) return check();
+  try {
+    const mustWait = await limits.sendsBadTokens(network);
+    return await (mustWait ? inLine(network, check) : check());
+  } catch (error) {
+    if (error instanceof Failure && error.code === "unauthenticated")
+      await limits.countAnonymous(network, "badTokens");
+    throw error;
+  }
+}
+
 async function admitAnonymous(
   { limits }: Runtime,
   route: string,
@@ -30,8 +54,7 @@ async function admitAnonymous(
 ): Promise<Admission> {
   await limits.countAnonymous(network, spec.image ? "photos" : "visits");
   return {
-    inTurn: (handle) =>
-      inLine(`${network} ${route}`, () => yieldToOthers().then(handle)),
+    inTurn: (handle) => inLine(`${network} ${route}`, handle),
   };
 }
 
@@ -44,12 +67,13 @@ export async function admit(
 ): Promise<Admission> {
   if (route === UNCOUNTED_ROUTE) return { inTurn: atOnce };
   const token = bearerToken(request.headers.authorization);
+  const network = networkOf(request);
   if (spec.access === "anyone")
-    return admitToken(runtime, token).then(
+    return checkToken(runtime, token, network).then(
       () => ({ inTurn: atOnce }),
-      () => admitAnonymous(runtime, route, spec, networkOf(request)),
+      () => admitAnonymous(runtime, route, spec, network),
     );
-  const caller = await admitToken(runtime, token);
+  const caller = await checkToken(runtime, token, network);
   if (!spec.access.includes(caller.role)) throw new Failure("forbidden");
   return { caller, inTurn: atOnce };
 }

@@ -26,7 +26,7 @@ const HEADINGS = [
   "Discount",
   "Total",
   "Cash",
-  "Card",
+  "Card & other",
   "Unpaid",
   "Paid by",
 ];

@@ -93,6 +93,18 @@ test("a network gets 300 requests a minute without a token, which holds up no si
   expect((await get("/emergency")).status).toBe(200);
 });
 
+test("a network gets 300 bad tokens a minute, and a good one from it still gets in", async () => {
+  const { token } = await firm.addCustomer();
+  const me = (token) =>
+    sendRaw(server, "GET /me", { token, headers: from(35) });
+  const burst = await Promise.all(
+    Array.from({ length: 300 }, (_, at) => me(`made-up-${at}`)),
+  );
+  expect(new Set(burst.map(({ status }) => status))).toEqual(new Set([401]));
+  expect(await me("one-more")).toMatchObject(limitedFor(60));
+  expect((await me(token)).status).toBe(200);
+});
+
 test("no limit outlasts its length when the clock is set back, stored or in memory", async () => {
   const { phone } = await firm.addCustomer();
   await guessTenTimes(phone, 40);

@@ -117,7 +117,7 @@ test("the export has the date at the address, opens as UTF-8, and keeps users' t
     "content-disposition": "attachment; filename=takings.csv",
   });
   expect(String(bytes)).toBe(
-    "\ufeffReference,Date,Time,Service,Customer,Provider,Currency,Price,Discount,Total,Cash,Card,Unpaid,Paid by\r\n" +
+    "\ufeffReference,Date,Time,Service,Customer,Provider,Currency,Price,Discount,Total,Cash,Card & other,Unpaid,Paid by\r\n" +
       `${reference},${nextDate},00:30,Plumber,"'=SUM(1,2)\n""x""",سبّاك تجريبي,USD,19.99,0.00,19.99,19.99,0.00,0.00,cash\r\n`,
   );
   expect(linesOf((await exported({ decimal: "comma" })).bytes)).toEqual([

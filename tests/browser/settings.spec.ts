@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { formatPhone } from "@/shared/phone";
+import { groupedPhone } from "@/shared/phone";
 import { LONDON, PASSWORD, refusalOf, signIn } from "../support/people";
 import { button, field, fillIn } from "./support/controls";
 import {
@@ -139,7 +139,7 @@ test("a new password keeps this phone signed in, and signs the other out", async
   await expectToast(page, "Password changed");
 
   await page.goto("/app/settings");
-  await expect(page.getByText(formatPhone(customer.phone))).toBeVisible();
+  await expect(page.getByText(groupedPhone(customer.phone))).toBeVisible();
   expect((await signIn(server, customer, "a new password")).user.id).toBe(
     customer.id,
   );
@@ -192,7 +192,7 @@ test("a language and a sign-out chosen with no signal are sent when it returns",
   const provider = await firm.addProvider();
   const otherDevice = await signIn(server, provider);
   const page = await openApp({ as: provider, at: LONDON, path: "/settings" });
-  await expect(page.getByText(formatPhone(provider.phone))).toBeVisible();
+  await expect(page.getByText(groupedPhone(provider.phone))).toBeVisible();
 
   await page.context().setOffline(true);
   await pickLanguage(page, /^Language/, "Español");
@@ -284,7 +284,7 @@ test("the app opens signed in without the server, from a cache that keeps an ope
   ];
   await provider.accept((await customer.book()).id);
   const page = await openApp({ as: customer, path: "/settings" });
-  await expect(page.getByText(formatPhone(customer.phone))).toBeVisible();
+  await expect(page.getByText(groupedPhone(customer.phone))).toBeVisible();
   await page.getByRole("tab", { name: "My Bookings" }).click();
   await expect.poll(() => stored(page)).toContain(provider.name);
   expect(await stored(page)).toContain(provider.phone);
