@@ -22,7 +22,14 @@ export function ScrollGrid(props: ScrollGridProps): ReactElement {
       role="region"
       aria-label={props.label}
       tabIndex={0}
-      style={{ minHeight: 0, overflow: "auto", colorScheme: scheme }}
+      style={{
+        minHeight: 0,
+        overflow: "auto",
+        colorScheme: scheme,
+        // Otherwise the browser paints every booking again for each frame of a scroll.
+        background: colors.card,
+        willChange: "scroll-position",
+      }}
     >
       <div style={{ ...row, ...edge, top: 0, zIndex: 2 }}>
         <div style={gutter} />

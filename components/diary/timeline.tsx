@@ -24,7 +24,10 @@ import { ScrollGrid } from "./scroll-grid";
 import { boxOf, heightOf, hoursOf, SHORTEST_BLOCK } from "./time-scale";
 
 /** Eight providers then fit a 1440-wide window, with the menu and a booking open. */
-const COLUMN_WIDTH = 76;
+const NARROW_COLUMN = 76;
+/** A larger firm has to scroll sideways anyway, and so gets room for whole names. */
+const ROOMY_COLUMN = 116;
+const MOST_NARROW_COLUMNS = 12;
 const LANE_WIDTH = SIZE.target + 5;
 const GUTTER_WIDTH = 62;
 
@@ -39,7 +42,9 @@ function layOut(diary: Diary) {
       SHORTEST_BLOCK,
     );
     const width = Math.max(
-      COLUMN_WIDTH,
+      diary.providers.length > MOST_NARROW_COLUMNS
+        ? ROOMY_COLUMN
+        : NARROW_COLUMN,
       ...blocks.map(({ lanes }) => lanes * LANE_WIDTH),
     );
     return { key: provider?.id ?? "nobody", provider, blocks, width };

@@ -23,7 +23,7 @@ export function CurrencySheet({
         value: code,
         name: currencyName(code, language),
         detail: code,
-      })),
+      })).sort((a, b) => a.name.localeCompare(b.name, language)),
     [language],
   );
   return (

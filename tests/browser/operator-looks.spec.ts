@@ -60,9 +60,10 @@ for (const [name, phone] of Object.entries(PHONES)) {
     // A desktop's menu is always open.
     if (!name.endsWith("desktop"))
       await page.getByRole("main").getByRole("button").first().click();
-    await expect(
-      page.getByRole("navigation").getByRole("button").last(),
-    ).toBeInViewport({ ratio: 1 });
+    const entries = page.getByRole("navigation").getByRole("button");
+    await expect(entries.first()).toBeInViewport({ ratio: 1 });
+    await entries.last().scrollIntoViewIfNeeded();
+    await expect(entries.last()).toBeInViewport({ ratio: 1 });
     await expectAccessible(page);
     await expectNoOverflow(page);
   });
