@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { firstDayOfWeek } from "@/lib/device/week-start";
+import type { Zone } from "@/lib/format/time";
 import {
   periodOf,
   type Period,
@@ -15,11 +16,15 @@ export type ChosenPeriod = {
 };
 
 /** Starts as this week, and moves on at midnight. */
-export function useTakingsPeriod(): ChosenPeriod {
+export function useTakingsPeriod(zone?: Zone): ChosenPeriod {
   const now = useServerNow(MINUTE);
   const [choice, choose] = useState<PeriodChoice>({
     kind: "thisWeek",
     monthsBack: 0,
   });
-  return { choice, choose, period: periodOf(choice, now, firstDayOfWeek()) };
+  return {
+    choice,
+    choose,
+    period: periodOf(choice, now, firstDayOfWeek(), zone),
+  };
 }

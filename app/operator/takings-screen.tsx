@@ -14,6 +14,7 @@ import { SIZE, SPACE } from "@/constants/theme";
 import { useT } from "@/hooks/use-language";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useTakingsPeriod } from "@/hooks/use-takings-period";
+import { useDiary } from "@/lib/data/diary";
 import {
   TAKINGS_KEY,
   useFirmTakings,
@@ -25,8 +26,9 @@ import { sumTakings } from "@/shared/takings";
 function Figures({
   items,
   days,
+  firstDate,
   columns,
-}: FirmTakings & { columns: number }): ReactElement {
+}: FirmTakings & { firstDate: number; columns: number }): ReactElement {
   const t = useT();
   if (items.length === 0)
     return (
@@ -39,7 +41,7 @@ function Figures({
   return (
     <>
       <TakingsTotal takings={sumTakings(items)}>
-        {days.length > 1 && <DayBars days={days} />}
+        {days.length > 1 && <DayBars days={days} firstDate={firstDate} />}
       </TakingsTotal>
       <GroupLabel label={t("takings.byProvider")} />
       <Grid columns={columns} gap={SPACE.row}>
@@ -54,7 +56,8 @@ function Figures({
 export function TakingsScreen(): ReactElement {
   const t = useT();
   const wide = useWindowDimensions().width >= SIZE.desktop;
-  const chosen = useTakingsPeriod();
+  // The firm's days, wherever the operator is.
+  const chosen = useTakingsPeriod(useDiary(undefined).data);
   const takings = useFirmTakings(chosen.period);
   const exporting = useTakingsExport();
   useRefetchOnFocus(TAKINGS_KEY);
@@ -79,7 +82,13 @@ export function TakingsScreen(): ReactElement {
       <FailureBanner error={exporting.error} />
       <PeriodPicker {...chosen} />
       <Loaded query={takings}>
-        {(data) => <Figures {...data} columns={wide ? 3 : 1} />}
+        {(data) => (
+          <Figures
+            {...data}
+            firstDate={chosen.period.firstDate}
+            columns={wide ? 3 : 1}
+          />
+        )}
       </Loaded>
     </Screen>
   );

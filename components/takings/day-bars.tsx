@@ -8,7 +8,7 @@ import { useFirmMoney } from "@/hooks/use-firm-money";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import type { FirmTakings } from "@/lib/data/takings";
-import { phoneZoneAt } from "@/lib/format/time";
+import { DAY } from "@/shared/durations";
 import { SHARES, totalOf } from "@/shared/takings";
 import { SHARE_TONES } from "./share-figures";
 
@@ -16,7 +16,10 @@ const HEIGHT = 120;
 const WEEK = 7;
 
 /** A bar for each day, the tallest being the best day's. A month has room to name only one day a week. */
-export function DayBars({ days }: Pick<FirmTakings, "days">): ReactElement {
+export function DayBars({
+  days,
+  firstDate,
+}: Pick<FirmTakings, "days"> & { firstDate: number }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const money = useFirmMoney();
@@ -24,8 +27,10 @@ export function DayBars({ days }: Pick<FirmTakings, "days">): ReactElement {
   const best = Math.max(...days.map(totalOf));
   const isMonth = days.length > WEEK;
 
-  function nameOf(from: string, index: number): string {
-    if (!isMonth) return formats.at(from, phoneZoneAt(from), "weekday");
+  const dateOf = (index: number) => firstDate + index * DAY;
+
+  function nameOf(index: number): string {
+    if (!isMonth) return formats.wall(dateOf(index), "weekday");
     return index % WEEK === 0 ? formats.number(index + 1) : "";
   }
 
@@ -40,7 +45,7 @@ export function DayBars({ days }: Pick<FirmTakings, "days">): ReactElement {
             key={day.from}
             accessible
             role="img"
-            aria-label={`${formats.day(day.from)}: ${money(totalOf(day))}`}
+            aria-label={`${formats.wall(dateOf(index), "day")}: ${money(totalOf(day))}`}
             style={styles.day}
           >
             <View style={[styles.track, { backgroundColor: colors.page }]}>
@@ -61,7 +66,7 @@ export function DayBars({ days }: Pick<FirmTakings, "days">): ReactElement {
               maxFontSizeMultiplier={1.2}
               style={styles.name}
             >
-              {nameOf(day.from, index)}
+              {nameOf(index)}
             </AppText>
           </View>
         ))}

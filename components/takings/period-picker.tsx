@@ -9,7 +9,6 @@ import { SIZE } from "@/constants/theme";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import type { ChosenPeriod } from "@/hooks/use-takings-period";
-import { phoneZoneAt } from "@/lib/format/time";
 import { PERIOD_KINDS } from "@/lib/takings/periods";
 
 export function PeriodPicker({
@@ -20,12 +19,12 @@ export function PeriodPicker({
   const t = useT();
   const formats = useFormats();
   const { kind, monthsBack } = choice;
-  const { from, dayStarts } = period;
+  const { firstDate, lastDate } = period;
 
   function title(): string {
-    if (kind === "month") return formats.at(from, phoneZoneAt(from), "month");
-    if (kind === "today") return formats.at(from, phoneZoneAt(from), "fullDay");
-    return `${formats.day(from)} – ${formats.day(dayStarts.at(-1) ?? from)}`;
+    if (kind === "month") return formats.wall(firstDate, "month");
+    if (kind === "today") return formats.wall(firstDate, "fullDay");
+    return `${formats.wall(firstDate, "day")} – ${formats.wall(lastDate, "day")}`;
   }
 
   return (

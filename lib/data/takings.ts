@@ -7,11 +7,9 @@ import {
 import { api } from "@/lib/api";
 import { usesDecimalComma } from "@/lib/device/locale";
 import { saveCsv } from "@/lib/device/save-csv";
-import { phoneZoneAt } from "@/lib/format/time";
 import type { Period } from "@/lib/takings/periods";
 import type { RouteReply, Takings } from "@/shared/contract";
 import { toIso } from "@/shared/durations";
-import { toWallTime } from "@/shared/wall-clock";
 
 export const TAKINGS_KEY = ["takings"] as const;
 
@@ -36,16 +34,20 @@ export const useOwnTakings = ({ from, to }: Period): UseQueryResult<Takings> =>
     queryFn: () => api("GET /provider/takings", { query: { from, to } }),
   });
 
-const dateOf = (instant: number): string =>
-  toIso(toWallTime(phoneZoneAt(instant).offsets, instant)).slice(0, 10);
+const dateOf = (wallTime: number): string => toIso(wallTime).slice(0, 10);
 
-async function exportTakings({ from, to }: Period): Promise<void> {
+async function exportTakings({
+  from,
+  to,
+  firstDate,
+  lastDate,
+}: Period): Promise<void> {
   const decimal = usesDecimalComma() ? "comma" : "point";
   const text = await api("GET /operator/takings.csv", {
     query: { from, to, decimal },
   });
   await saveCsv(
-    `takings_${dateOf(Date.parse(from))}_${dateOf(Date.parse(to) - 1)}.csv`,
+    `takings_${dateOf(firstDate)}_${dateOf(lastDate)}.csv`,
     // Reading a reply as text drops the byte order mark, which a spreadsheet needs.
     text.replace(/^\ufeff?/, "\ufeff"),
   );

@@ -22,6 +22,3 @@ export function amountError(
   const amount = parseAmount(typed, currency);
   return "fault" in amount ? t(`errors.amount.${amount.fault}`) : undefined;
 }
-
-/** As the server will read it, so that amounts get that currency's decimals. */
-export const currencyOf = (typed: string): string => typed.trim().toUpperCase();

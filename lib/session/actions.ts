@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useConnectionStore } from "@/lib/stores/connection";
 import { setLanguage, useLanguageStore } from "@/lib/stores/language";
 import {
@@ -14,6 +15,9 @@ import {
 import type { SignedIn } from "@/shared/contract";
 import type { Language } from "@/shared/vocabulary";
 import { forgetUnansweredChange } from "./unanswered-change";
+
+/** Holds the id of an account that signed out before its choice of language had been sent. */
+const UNSENT_LANGUAGE_KEY = "language-unsent-for";
 
 let stopAwaitingSignal: (() => void) | undefined;
 
@@ -38,12 +42,16 @@ export async function pickLanguage(language: Language): Promise<void> {
   await showLanguage(language);
 }
 
-/** The account brings its own language, unless one was just picked on Sign-in or the account is a shared sample. */
+/** The account brings its own language, unless its owner has picked another on this device or the account is a shared sample. */
 export async function enterAccount(
   signedIn: SignedIn,
   { keepLanguage = false } = {},
 ): Promise<void> {
-  const { language, picked } = useLanguageStore.getState();
+  const { language, picked: onSignIn } = useLanguageStore.getState();
+  const picked =
+    onSignIn ||
+    (await AsyncStorage.getItem(UNSENT_LANGUAGE_KEY)) === signedIn.user.id;
+  await AsyncStorage.removeItem(UNSENT_LANGUAGE_KEY);
   if (!picked && !keepLanguage)
     await setLanguage(signedIn.user.language).catch(console.warn);
   await forgetUnansweredChange();
@@ -56,8 +64,9 @@ export async function enterAccount(
 /** Works with no signal too: the server is told when it returns. */
 export const leaveAccount = (): Promise<void> =>
   whileReplacingToken(async () => {
-    // A language that has not been sent yet goes with the next sign-in.
-    useLanguageStore.setState({ picked: "language" in useOutbox.getState() });
+    const { user } = useSessionStore.getState();
+    if (user && "language" in useOutbox.getState())
+      await AsyncStorage.setItem(UNSENT_LANGUAGE_KEY, user.id);
     await signOutWhenConnected();
     await endSession();
   });

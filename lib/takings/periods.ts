@@ -1,4 +1,6 @@
-import { toIso } from "@/shared/durations";
+import { dayStart } from "@/lib/clock/day-start";
+import { dayNumber, phoneZoneAt, type Zone } from "@/lib/format/time";
+import { DAY, toIso } from "@/shared/durations";
 
 export const PERIOD_KINDS = ["today", "thisWeek", "lastWeek", "month"] as const;
 
@@ -8,31 +10,43 @@ export type PeriodChoice = {
   monthsBack: number;
 };
 
-/** Whole days on this device's calendar, some of which have 23 or 25 hours. It ends just before `to`. */
-export type Period = { from: string; to: string; dayStarts: string[] };
+/** Whole days, some of which have 23 or 25 hours. It ends just before `to`. */
+export type Period = {
+  from: string;
+  to: string;
+  dayStarts: string[];
+  /** Wall times, for showing. */
+  firstDate: number;
+  lastDate: number;
+};
 
-/** `weekStart` 0 is Sunday. */
+/** On the zone's calendar, or else the device's. `weekStart` 0 is Sunday. */
 export function periodOf(
   { kind, monthsBack }: PeriodChoice,
   now: number,
   weekStart: number,
+  zone?: Zone,
 ): Period {
-  const today = new Date(now);
-  const year = today.getFullYear();
-  const month = today.getMonth() - (kind === "month" ? monthsBack : 0);
-  const weekBegan = today.getDate() - ((today.getDay() - weekStart + 7) % 7);
-  const { first, length } = {
-    today: { first: today.getDate(), length: 1 },
-    thisWeek: { first: weekBegan, length: 7 },
-    lastWeek: { first: weekBegan - 7, length: 7 },
-    month: { first: 1, length: new Date(year, month + 1, 0).getDate() },
+  const today = dayNumber(now, zone ?? phoneZoneAt(now));
+  const date = new Date(today * DAY);
+  const week = today - ((date.getUTCDay() - weekStart + 7) % 7);
+  const month = (back: number) =>
+    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - back) / DAY;
+  const { first, end } = {
+    today: { first: today, end: today + 1 },
+    thisWeek: { first: week, end: week + 7 },
+    lastWeek: { first: week - 7, end: week },
+    month: { first: month(monthsBack), end: month(monthsBack - 1) },
   }[kind];
 
-  const startOf = (day: number) =>
-    toIso(new Date(year, month, first + day).getTime());
+  const startOf = (day: number) => toIso(dayStart(day, zone));
   return {
-    from: startOf(0),
-    to: startOf(length),
-    dayStarts: Array.from({ length }, (_, day) => startOf(day)),
+    from: startOf(first),
+    to: startOf(end),
+    dayStarts: Array.from({ length: end - first }, (_, at) =>
+      startOf(first + at),
+    ),
+    firstDate: first * DAY,
+    lastDate: (end - 1) * DAY,
   };
 }

@@ -78,6 +78,8 @@ test("Takings follow the jobs live, export them, and show a provider their own",
   const page = await openApp({
     as: firm.operator,
     path: "/takings",
+    // Already on the next day, so the bars must go by the firm's.
+    timezone: "Pacific/Auckland",
     viewport: SMALL_PHONE,
   });
   const total = page.getByRole("group", { name: "Total" });

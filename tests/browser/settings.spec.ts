@@ -214,6 +214,24 @@ test("a language and a sign-out chosen with no signal are sent when it returns",
   await expect.poll(online).toBe(false);
 });
 
+test("Rewards promises credit only while a referral earns some", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: await firm.addCustomer(),
+    path: "/rewards",
+  });
+  await expect(
+    page.getByText("no referral reward at the moment"),
+  ).toBeVisible();
+  await expect(page.getByText(/you earn|comes off/)).toHaveCount(0);
+  await firm.operator.call("PATCH /operator/settings", {
+    body: { referralRewardMinor: 500 },
+  });
+  await expect(page.getByText(/you earn \S*5\.00 of credit/)).toBeVisible();
+});
+
 test("a 401 returns to Sign-in and clears personal data", async ({
   firm,
   openApp,

@@ -26,3 +26,24 @@ test.each([
     expect(period.dayStarts).toHaveLength(days);
   },
 );
+
+test("a firm's period follows its own calendar, also where the clocks skip midnight", () => {
+  const havana = {
+    offsets: [
+      { from: "2027-01-01T00:00:00Z", minutes: -300 },
+      { from: "2027-03-14T05:00:00Z", minutes: -240 },
+    ],
+  };
+  const aprilInLondon = Date.parse("2027-04-01T02:00:00Z");
+  const { from, to, dayStarts } = periodOf(
+    { kind: "month", monthsBack: 0 },
+    aprilInLondon,
+    1,
+    havana,
+  );
+  expect([from, dayStarts[13], to]).toEqual([
+    "2027-03-01T05:00:00.000Z",
+    "2027-03-14T05:00:00.000Z",
+    "2027-04-01T04:00:00.000Z",
+  ]);
+});
