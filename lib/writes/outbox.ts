@@ -46,7 +46,7 @@ async function deliver(route: RouteName, request: AnyRequest): Promise<void> {
   });
 }
 
-export function dropFromOutbox(subject: string): void {
+function dropFromOutbox(subject: string): void {
   const { [subject]: dropped, ...others } = useOutbox.getState();
   if (dropped) useOutbox.setState(others, true);
 }
