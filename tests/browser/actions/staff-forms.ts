@@ -46,12 +46,13 @@ export const actions: Action[] = [
           await expect(
             shown(page, "Customers can see your services"),
           ).toBeVisible();
-          const { items } = await firm.operator.call("GET /service-types");
-          expect(items.map(({ nameByLang }) => nameByLang.en).sort()).toEqual([
-            "Electrician",
-            "Mechanic",
-            "Plumber",
-          ]);
+          const names = async () =>
+            (await firm.operator.call("GET /service-types")).items
+              .map(({ nameByLang }) => nameByLang.en)
+              .sort();
+          await expect
+            .poll(names)
+            .toEqual(["Electrician", "Locksmith", "Mechanic", "Plumber"]);
         },
       };
     },
