@@ -107,7 +107,12 @@ export async function readDiary(
     today,
     timeZone,
     ...presentSpan(day),
-    offsets: offsetsBetween(timeZone, day.from - DAY, day.until + DAY),
+    // Takings and searches count the firm's earlier days by these too.
+    offsets: offsetsBetween(
+      timeZone,
+      day.from - 5 * 366 * DAY,
+      day.until + 62 * DAY,
+    ),
     providers: [...providers, ...deleted],
     entries,
   };

@@ -12,10 +12,11 @@ export function settleUnpaidJob(
   { transact }: Runtime,
   operator: Person,
   id: string,
-  { paidBy = "other" }: Settlement,
+  settlement: Settlement,
 ): Promise<void> {
   return transact(async (tx) => {
     const booking = await lockOwnBooking(tx, operator, id);
+    const paidBy = settlement.paidBy ?? booking.paymentMethod;
     if (booking.settledAs === paidBy) return;
     if (booking.paymentStatus !== "unpaid")
       throw new Failure("invalid_transition", "This job is not unpaid.");

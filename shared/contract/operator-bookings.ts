@@ -47,7 +47,10 @@ const earlierCallerSchema = z.object({
 export type EarlierCaller = z.infer<typeof earlierCallerSchema>;
 
 export const settlementSchema = z.object({
-  paidBy: z.enum(SETTLEMENT_METHODS).optional(),
+  paidBy: z
+    .enum(SETTLEMENT_METHODS)
+    .optional()
+    .describe("The booking's own payment method if left out."),
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 
