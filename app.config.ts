@@ -10,6 +10,12 @@ import packageJson from "./package.json" with { type: "json" };
 const APP_ID = process.env.APP_ID ?? "com.example.homeservices";
 const BRAND = "#4A7C59";
 
+const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+if (mapboxToken && !mapboxToken.startsWith("pk."))
+  throw new Error(
+    "EXPO_PUBLIC_MAPBOX_TOKEN must be a public token (pk.…), since anyone can read it in the app.",
+  );
+
 const usageDescriptions = (texts: typeof permissionTexts.en) => ({
   NSLocationWhenInUseUsageDescription: texts.whileUsing,
   NSLocationAlwaysAndWhenInUseUsageDescription: texts.always,

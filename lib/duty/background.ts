@@ -5,7 +5,7 @@ import { reviveSocket } from "@/lib/socket";
 import { startWithoutScreens } from "@/lib/start-up";
 import { tuneBackgroundUpdates } from "./background-updates";
 import { currentDuty, isOnDuty, restoreDuty, useDutyStore } from "./duty-store";
-import { listenOverHttp } from "./listening";
+import { listenOverHttp, SHORTEST_LISTEN_GAP } from "./listening";
 import { ringForOffers } from "./offer-alerts";
 import { reportPosition } from "./reports";
 import { startDuty } from "./start-duty";
@@ -18,7 +18,7 @@ onBackgroundFix(async (fix) => {
     startDuty();
   }
   if (isOnDuty(currentDuty())) reviveSocket();
-  await Promise.all([listenOverHttp(), reportPosition(fix)]);
+  await Promise.all([listenOverHttp(SHORTEST_LISTEN_GAP), reportPosition(fix)]);
   await ringForOffers();
   if (!isOnDuty(currentDuty())) await tuneBackgroundUpdates();
 });

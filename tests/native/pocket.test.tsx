@@ -21,10 +21,9 @@ async function pocketThePhone() {
 }
 
 /** The clocks move on until the system's next fix, and no timer runs. */
-async function sleepUntilNextFix() {
-  const { timeInterval } = phone.backgroundUpdates;
-  jest.setSystemTime(Date.now() + timeInterval);
-  server.skip(timeInterval);
+async function sleepUntilNextFix(ms = phone.backgroundUpdates.timeInterval) {
+  jest.setSystemTime(Date.now() + ms);
+  server.skip(ms);
   await act(() => deliverInBackground(phone.position));
 }
 
@@ -68,6 +67,22 @@ it.each([
       );
   },
 );
+
+it("still leaves 40 s when a fix comes soon after the last one", async () => {
+  await pocketThePhone();
+  socket.dead = true;
+  for (let seconds = 1; seconds < 15; seconds++) {
+    const { expiresAt, offeredAt } = makeOfferUnheard();
+    const hasRung = () =>
+      phone.shown.some(({ identifier }) => identifier.includes(offeredAt));
+    await sleepUntilNextFix(seconds * SECOND);
+    if (!hasRung()) await sleepUntilNextFix();
+    expect(hasRung()).toBe(true);
+    expect(Date.parse(expiresAt) - server.now()).toBeGreaterThanOrEqual(
+      40 * SECOND,
+    );
+  }
+});
 
 it("rings again at each fix until the offer has gone, on site too, where it sends no position", async () => {
   server.bookings = [sampleBooking({ status: "in_progress" })];

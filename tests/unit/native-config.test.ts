@@ -11,16 +11,10 @@ import { LANGUAGES } from "../../shared/vocabulary";
 const root = resolve(import.meta.dirname, "../..");
 let copy;
 
-// Prebuild edits package.json, so it runs in a copy.
-beforeAll(async () => {
-  copy = await mkdtemp(join(tmpdir(), "native-config-"));
-  for (const name of ["app.config.ts", "package.json", "assets"]) {
-    await cp(join(root, name), join(copy, name), { recursive: true });
-  }
-  await symlink(join(root, "node_modules"), join(copy, "node_modules"));
-  await promisify(execFile)(
+const expo = (args, settings) =>
+  promisify(execFile)(
     process.execPath,
-    [join(root, "node_modules/expo/bin/cli"), "prebuild", "--no-install"],
+    [join(root, "node_modules/expo/bin/cli"), ...args],
     {
       cwd: copy,
       env: {
@@ -28,13 +22,28 @@ beforeAll(async () => {
         CI: "1",
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        APP_ID: "org.example.firm",
+        ...settings,
       },
     },
   );
+
+// Prebuild edits package.json, so it runs in a copy.
+beforeAll(async () => {
+  copy = await mkdtemp(join(tmpdir(), "native-config-"));
+  for (const name of ["app.config.ts", "package.json", "assets"]) {
+    await cp(join(root, name), join(copy, name), { recursive: true });
+  }
+  await symlink(join(root, "node_modules"), join(copy, "node_modules"));
+  await expo(["prebuild", "--no-install"], { APP_ID: "org.example.firm" });
 }, 180_000);
 
 afterAll(() => rm(copy, { recursive: true, force: true }));
+
+it("refuses to build a secret Mapbox token into the app", async () => {
+  await expect(
+    expo(["config"], { EXPO_PUBLIC_MAPBOX_TOKEN: "sk.sample" }),
+  ).rejects.toThrow("must be a public token");
+}, 180_000);
 
 describe("the generated iOS project", () => {
   const read = (name) => readFile(join(copy, "ios/HomeServices", name), "utf8");
