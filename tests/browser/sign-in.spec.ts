@@ -263,6 +263,33 @@ test("a language picked on Sign-in goes to the account, and follows it to anothe
   await expect(other.getByRole("tab", { name: "Accueil" })).toBeVisible();
 });
 
+test("a language that was unsent at sign-out goes to its owner's next sign-in, and to nobody else's", async ({
+  firm,
+  openApp,
+}) => {
+  const [owner, other] = [await firm.addCustomer(), await firm.addCustomer()];
+  for (const [next, language, home] of [
+    [other, "en", "Home"],
+    [owner, "fr", "Accueil"],
+  ]) {
+    const page = await openApp({ path: "/settings" });
+    await signIn(page, owner.phone);
+    await button(page, /^Language English/).click();
+    await page.route("**/me", (route) => route.abort());
+    await page.getByRole("radio", { name: "Français" }).click();
+    await button(page, "Se déconnecter").click();
+    await button(page.getByRole("dialog"), "Se déconnecter").click();
+    await field(page, "Numéro de téléphone").fill(next.phone);
+    await field(page, "Mot de passe").fill(PASSWORD);
+    await page.unroute("**/me");
+    await button(page, "Se connecter").click();
+    await expect(page.getByRole("tab", { name: home })).toBeVisible();
+    await expect
+      .poll(async () => (await next.call("GET /me")).language)
+      .toBe(language);
+  }
+});
+
 for (const scheme of ["light", "dark"] as const)
   test(`signed-out screens are accessible and fit a small phone: ${scheme}`, async ({
     openApp,
