@@ -23,6 +23,7 @@ import type {
   Booking,
   ChatMessage,
   Notice,
+  NoticeKind,
   ServerEvent,
 } from "@/shared/contract";
 import { SECOND } from "@/shared/durations";
@@ -33,6 +34,15 @@ import { chatAlert, noticeAlert, progressAlert } from "./wording";
 
 /** After a long absence the rest wait on Home without ringing. */
 const MOST_RUNG_AT_ONCE = 3;
+/** Twice as many as the server lists. */
+const RUNG_IDS_KEPT = 200;
+/** A driver has the job's screen open, but is watching the road. */
+const RUNG_EVEN_ON_SCREEN: readonly NoticeKind[] = [
+  "job_cancelled",
+  "job_taken_back",
+  "job_moved",
+  "job_corrected",
+];
 
 const gateway: PushGateway = localPushGateway;
 
@@ -52,14 +62,14 @@ const readBooking = (id: string): Promise<Booking | undefined> =>
 async function tell(
   user: SessionUser,
   alert: LocalAlert,
-  { mayToast = true } = {},
+  { mayToast = true, evenOnScreen = false } = {},
 ): Promise<void> {
   const allowed = (await notificationPermission()) === "granted";
   if (useSessionStore.getState().user?.id !== user.id) return;
-  if ("bookingId" in alert.target && isOnScreen(alert.target, user.role))
-    return;
-  if (allowed) return showAlert(alert);
-  if (mayToast && AppState.currentState === "active") showToast(alert.title);
+  const onScreen = isOnScreen(alert.target, user.role);
+  if (allowed && (evenOnScreen || !onScreen)) await showAlert(alert);
+  else if (mayToast && !onScreen && AppState.currentState === "active")
+    showToast(alert.title);
 }
 
 /** The steps of a job under way, which are stale too soon to wait as notices. */
@@ -115,13 +125,16 @@ async function tellNotices(
   const { ids } = rungNotices.getState();
   const fresh = notices.filter(({ id }) => !ids.includes(id));
   if (fresh.length === 0) return;
-  rungNotices.setState({ ids: notices.map(({ id }) => id) });
+  const rung = new Set([...notices.map(({ id }) => id), ...ids]);
+  rungNotices.setState({ ids: [...rung].slice(0, RUNG_IDS_KEPT) });
   for (const notice of fresh.slice(0, MOST_RUNG_AT_ONCE).reverse()) {
     if (rangAsMessage(notice)) continue;
     if (notice.bookingId && notice.booking?.cancelCause)
       await dropReminder(notice.bookingId);
     const name = await otherName(user, notice.bookingId);
-    await tell(user, noticeAlert(notice, name), { mayToast });
+    const evenOnScreen =
+      !notice.bookingId || RUNG_EVEN_ON_SCREEN.includes(notice.kind);
+    await tell(user, noticeAlert(notice, name), { mayToast, evenOnScreen });
   }
 }
 

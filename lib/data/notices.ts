@@ -8,8 +8,10 @@ import type { Notice } from "@/shared/contract";
 
 const SEEN = "notices seen";
 
-async function fetchNotices(): Promise<Notice[]> {
-  const notices = (await api("GET /me/notices")).items.filter(canWord);
+async function fetchNotices(signal: AbortSignal): Promise<Notice[]> {
+  const notices = (await api("GET /me/notices", { signal })).items.filter(
+    canWord,
+  );
   deliverLocally({ type: "notices", notices });
   return notices;
 }
@@ -17,7 +19,7 @@ async function fetchNotices(): Promise<Notice[]> {
 const noticesQuery = queryOptions({
   ...KEPT_OFFLINE,
   queryKey: ["notices"],
-  queryFn: fetchNotices,
+  queryFn: ({ signal }) => fetchNotices(signal),
 });
 
 /** Fetches the notices and rings the new ones, with or without a screen. */

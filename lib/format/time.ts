@@ -10,7 +10,7 @@ import { gregorianLocale, wallTimeFormat } from "./intl";
 
 /** Milliseconds, or ISO text as the API sends it. */
 type Instant = number | string;
-/** A booking, an offer or the reply of `GET /schedule`. */
+/** A booking, an offer or the reply of `GET /slots`. */
 export type Zone = { offsets: Offsets };
 
 const STYLES = {

@@ -244,6 +244,24 @@ describe("status and chat alerts", () => {
     expect(openScreen().name).toBe("Job");
   });
 
+  it("ring a driver whose job is on screen when it is cancelled, and once though a stale list leaves the notice out", async () => {
+    server.bookings = [sampleBooking({ status: "en_route" })];
+    await openApp("provider");
+    act(() => navigationRef.navigate("Job", { bookingId: sampleId(1) }));
+    await pass();
+    const cancelled = sampleNotice("job_cancelled", server.bookings[0]);
+    const other = sampleNotice("hours_changed");
+    for (const notices of [[cancelled], [other], [other, cancelled]]) {
+      server.notices = notices;
+      socket.emit({ type: "changed", resources: ["notices"] });
+      await pass();
+    }
+    expect(titles()).toEqual([
+      "An operator cancelled this job",
+      "An operator changed when or where you work",
+    ]);
+  });
+
   it("become toasts when notifications are denied", async () => {
     phone.permissions.notifications = "denied";
     await openApp("customer");

@@ -22,8 +22,9 @@ export const notifications = {
     provider_changed: "%{name} has taken over your booking",
     moved: "The firm moved your booking to a new time",
     corrected: "The firm changed your booking's address or note",
-    reserved: "Your time is now reserved",
-    reservation_lost: "Your time is no longer reserved. We're still looking",
+    reserved: "Someone now has room for your booking",
+    reservation_lost:
+      "Nobody has room for your booking any more. We're still looking",
     no_provider_yet: "Nobody has taken your booking yet",
     running_late: "%{name} now expects to arrive at %{time}",
     job_assigned: "An operator gave you this job",

@@ -27,9 +27,9 @@ export const notifications: Area<"notifications"> = {
     moved: "L’entreprise a déplacé votre réservation",
     corrected:
       "L’entreprise a modifié l’adresse ou la note de votre réservation",
-    reserved: "Votre créneau est maintenant réservé",
+    reserved: "Quelqu’un est maintenant disponible pour votre créneau",
     reservation_lost:
-      "Votre créneau n’est plus réservé. Nous cherchons toujours",
+      "Plus personne n’est disponible pour votre créneau. Nous cherchons toujours",
     no_provider_yet: "Personne n’a encore accepté votre réservation",
     running_late: "%{name} prévoit maintenant d’arriver à %{time}",
     job_assigned: "Un opérateur vous a attribué cette mission",

@@ -24,8 +24,9 @@ export const notifications: Area<"notifications"> = {
     provider_changed: "अब आपकी बुकिंग %{name} के पास है",
     moved: "कंपनी ने आपकी बुकिंग का समय बदल दिया है",
     corrected: "कंपनी ने आपकी बुकिंग का पता या नोट बदला है",
-    reserved: "आपका समय अब आरक्षित है",
-    reservation_lost: "आपका समय अब आरक्षित नहीं है। हम अब भी खोज रहे हैं",
+    reserved: "अब किसी के पास आपकी बुकिंग के लिए समय है",
+    reservation_lost:
+      "अब किसी के पास आपकी बुकिंग के लिए समय नहीं है। हम अब भी खोज रहे हैं",
     no_provider_yet: "अभी तक किसी ने आपकी बुकिंग नहीं ली है",
     running_late: "%{name} के अब %{time} पर पहुँचने की उम्मीद है",
     job_assigned: "ऑपरेटर ने यह काम आपको सौंपा है",

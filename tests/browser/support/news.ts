@@ -101,7 +101,7 @@ export const NEWS: Record<NoticeKind, News> = {
       await customer.book(form);
       await other.cancel(id);
     },
-    says: "Your time is now reserved",
+    says: "Someone now has room for your booking",
     step: VIEW_BOOKING,
   },
   reservation_lost: {
@@ -110,7 +110,7 @@ export const NEWS: Record<NoticeKind, News> = {
       await customer.book({ scheduledFor: inHours(50) });
       await provider.setApproval(false);
     },
-    says: "Your time is no longer reserved. We're still looking",
+    says: "Nobody has room for your booking any more. We're still looking",
     step: OTHER_TIME,
   },
   no_provider_yet: {
