@@ -5,7 +5,9 @@ import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
 import { useT } from "@/hooks/use-language";
+import { dayStart } from "@/lib/clock/day-start";
 import { serverNow } from "@/lib/clock/server-clock";
+import { dayNumber, type Zone } from "@/lib/format/time";
 import { toIso } from "@/shared/durations";
 
 /** Instants: `from` is included, and `to` is not. */
@@ -19,30 +21,36 @@ const PRESETS = {
   lastMonth: [-29, 1],
 } as const;
 
-function midnight(daysAhead: number): number {
-  const now = new Date(serverNow());
-  return new Date(
-    now.getFullYear(),
-    now.getMonth(),
-    now.getDate() + daysAhead,
-  ).getTime();
+function daysFromToday(
+  [first, end]: readonly [number, number],
+  zone: Zone,
+): Period {
+  const today = dayNumber(serverNow(), zone);
+  return {
+    from: toIso(dayStart(today + first, zone)),
+    // Just before midnight, so that the end date shown is one that counts.
+    to: toIso(dayStart(today + end, zone) - 1),
+  };
 }
-
-const periodOf = ([from, to]: readonly [number, number]): Period => ({
-  from: toIso(midnight(from)),
-  // Just before midnight, so that the end date shown is one that counts.
-  to: toIso(midnight(to) - 1),
-});
 
 type Props = {
   period: Period | undefined;
+  /** The firm's. */
+  zone: Zone;
   onPick: (period: Period | undefined) => void;
   onClose: () => void;
 };
 
-export function PeriodSheet({ period, onPick, onClose }: Props): ReactElement {
+export function PeriodSheet({
+  period,
+  zone,
+  onPick,
+  onClose,
+}: Props): ReactElement {
   const t = useT();
-  const [typed, setTyped] = useState(period ?? periodOf(PRESETS.lastWeek));
+  const [typed, setTyped] = useState(
+    period ?? daysFromToday(PRESETS.lastWeek, zone),
+  );
   const backwards = Date.parse(typed.to) < Date.parse(typed.from);
 
   return (
@@ -68,17 +76,19 @@ export function PeriodSheet({ period, onPick, onClose }: Props): ReactElement {
           <Chip
             key={name}
             label={t(`diary.find.periods.${name as keyof typeof PRESETS}`)}
-            onPress={() => onPick(periodOf(days))}
+            onPress={() => onPick(daysFromToday(days, zone))}
           />
         ))}
       </Row>
       <InstantField
+        zone={zone}
         title={t("diary.find.from")}
         end="start"
         value={typed.from}
         onChange={(from) => setTyped({ ...typed, from })}
       />
       <InstantField
+        zone={zone}
         title={t("diary.find.to")}
         end="end"
         value={typed.to}

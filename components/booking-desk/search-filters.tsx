@@ -4,7 +4,10 @@ import { Row } from "@/components/ui/layout";
 import { PickerSheet } from "@/components/ui/picker-sheet";
 import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
+import { serverNow } from "@/lib/clock/server-clock";
+import { useDiary } from "@/lib/data/diary";
 import { useProviders } from "@/lib/data/providers";
+import { phoneZoneAt } from "@/lib/format/time";
 import { BOOKING_STATUSES, type BookingStatus } from "@/shared/statuses";
 import { PeriodSheet, type Period } from "./period-sheet";
 
@@ -18,6 +21,7 @@ type Props = { filters: Filters; onChange: (filters: Filters) => void };
 export function SearchFilters({ filters, onChange }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
+  const zone = useDiary(undefined).data ?? phoneZoneAt(serverNow());
   const providers = useProviders().items ?? [];
   const [editing, setEditing] = useState<keyof Filters>();
   const close = () => setEditing(undefined);
@@ -53,8 +57,8 @@ export function SearchFilters({ filters, onChange }: Props): ReactElement {
       );
     }
     if (!filters.period) return t("diary.find.dates");
-    const from = formats.day(filters.period.from);
-    const to = formats.day(Date.parse(filters.period.to) - 1);
+    const from = formats.day(filters.period.from, zone);
+    const to = formats.day(Date.parse(filters.period.to) - 1, zone);
     return from === to ? from : t("hours.range", { from, to });
   }
 
@@ -77,6 +81,7 @@ export function SearchFilters({ filters, onChange }: Props): ReactElement {
       ))}
       {editing === "period" ? (
         <PeriodSheet
+          zone={zone}
           period={filters.period}
           onPick={(period) => change({ period })}
           onClose={close}

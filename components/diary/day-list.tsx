@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
 import { OPERATOR_ICONS } from "@/components/operator/sections";
 import { Avatar } from "@/components/ui/avatar";
-import { PagedList } from "@/components/ui/paged-list";
+import { usePullToRefresh } from "@/components/ui/pull-to-refresh";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { EmptyCard } from "@/components/ui/states";
+import { EmptyCard, LoadingState } from "@/components/ui/states";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useOpenBooking } from "@/hooks/operator/use-open-booking";
@@ -37,6 +37,7 @@ export function DayList({
   const formats = useFormats();
   const { colors, tones } = useAppTheme();
   const { open } = useOpenBooking();
+  const refreshControl = usePullToRefresh(onRefresh);
   const [wanted, setWanted] = useState("everyone");
   const providerWith = (id?: string) =>
     diary.providers.find((each) => each.id === id);
@@ -75,18 +76,17 @@ export function DayList({
       .join(t("hours.comma")) || t("diary.dayOff");
 
   return (
-    <PagedList
-      pages={{
-        items: loading ? undefined : entries,
-        total: entries.length,
-        error: undefined,
-        hasMore: false,
-        loadingMore: false,
-        loadMore: () => undefined,
-        refetch: onRefresh,
-      }}
-      keyOf={({ id }) => id}
-      header={
+    <FlatList
+      data={loading ? [] : entries}
+      keyExtractor={({ id }) => id}
+      // Few rows at a time, so that drawing more never holds up a scroll.
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      windowSize={7}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
         <>
           {header}
           <ScrollView
@@ -120,7 +120,7 @@ export function DayList({
           )}
         </>
       }
-      renderItem={(entry) => (
+      renderItem={({ item: entry }) => (
         <EntryRow
           entry={entry}
           provider={providerWith(entry.providerId)}
@@ -128,18 +128,24 @@ export function DayList({
           onOpen={open}
         />
       )}
-      empty={
-        <EmptyCard
-          icon={OPERATOR_ICONS.Diary}
-          title={t("diary.none")}
-          message={t("diary.noneHint")}
-        />
+      ListEmptyComponent={
+        loading ? (
+          <LoadingState />
+        ) : (
+          <EmptyCard
+            icon={OPERATOR_ICONS.Diary}
+            title={t("diary.none")}
+            message={t("diary.noneHint")}
+          />
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { padding: SPACE.gutter, paddingTop: SPACE.xs },
+  header: { gap: SPACE.row, marginBottom: SPACE.row },
   bleed: { marginHorizontal: -SPACE.gutter },
   choices: { gap: 6, paddingHorizontal: SPACE.gutter },
   choice: {

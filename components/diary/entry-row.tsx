@@ -61,5 +61,5 @@ export const EntryRow = memo(function EntryRow({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: SPACE.row },
+  row: { gap: 2, marginBottom: SPACE.sm, paddingVertical: SPACE.row },
 });

@@ -38,8 +38,8 @@ export function useCaller(againOf: Booking | undefined): Caller {
   const rules = useFormRules();
   const firmPhone = useFirm().phone;
   const [typed, typePhone] = useState<TypedPhone>();
-  const [name, typeName] = useState(againOf?.customer?.name);
-  const [address, chooseAddress] = useState(againOf?.address);
+  const [name, typeName] = useState<string>();
+  const [address, chooseAddress] = useState<Address>();
   const typedPhone = typed ?? {
     phone: againOf?.customer?.phone ?? "",
     // Callers live where the firm is, whatever region the operator's browser is set to.
@@ -48,12 +48,16 @@ export function useCaller(againOf: Booking | undefined): Caller {
   };
   const phone = rules?.toE164(typedPhone.phone, typedPhone.country);
   const earlier = useEarlierCaller(phone);
+  const isSomeoneElse = earlier && phone !== againOf?.customer?.phone;
+  const known = isSomeoneElse
+    ? earlier
+    : { name: againOf?.customer?.name, address: againOf?.address };
   return {
     typedPhone,
     phone,
     earlier,
-    name: name ?? earlier?.name ?? "",
-    address: address ?? earlier?.address,
+    name: name ?? known.name ?? "",
+    address: address ?? known.address,
     typePhone,
     typeName,
     chooseAddress,
@@ -98,7 +102,12 @@ export function useCallerBooking(
       });
     });
     onBooked(booking);
-    if (!fulfils(booking, request)) reportFailure(new EarlierTryLanded());
+    const asAsked =
+      fulfils(booking, request) &&
+      booking.serviceTypeId === request.serviceTypeId &&
+      booking.customer?.phone === phone &&
+      booking.customer.name === name.trim();
+    if (!asAsked) reportFailure(new EarlierTryLanded());
   }
 
   return {

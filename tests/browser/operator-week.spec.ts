@@ -1,6 +1,6 @@
 import { notifications } from "@/lib/i18n/en";
 import { MINUTE } from "@/shared/durations";
-import { kmNorth } from "../support/people";
+import { kmNorth, LONDON } from "../support/people";
 import { openTestSocket } from "../support/test-socket";
 import {
   button,
@@ -11,6 +11,7 @@ import {
   topSheet,
 } from "./support/controls";
 import { expect, expectToast, test, untilSocketOpen } from "./support/fixtures";
+import { createSignal } from "./support/signal";
 
 const DESKTOP = { width: 1440, height: 900 };
 /** The 11th is a Monday, and London is on UTC. */
@@ -291,4 +292,47 @@ test("eight providers fit a desktop, with the menu and a booking open, on the fi
       .getByRole("region", { name: "The day, by provider" })
       .evaluate((grid) => grid.scrollWidth - grid.clientWidth),
   ).toBe(0);
+});
+
+test("the form for a caller never mixes up two people", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const book = (name: string, phone: string) =>
+    firm.operator.call("POST /operator/bookings", {
+      body: {
+        serviceTypeId: firm.service.id,
+        address: { ...LONDON, label: `House of ${name}` },
+        caller: { name, phone },
+      },
+    });
+  const { id } = await book("Caller one", "+442079460111");
+  await book("Caller two", "+442079460222");
+  await server.advance(11 * MINUTE);
+  await firm.addProvider();
+  const signal = createSignal();
+  const page = await openApp({
+    as: firm.operator,
+    path: `/book?againOf=${id}`,
+    prepare: signal.carry,
+  });
+
+  await expect(field(page, "Name")).toHaveValue("Caller one");
+  await field(page, "Phone number").fill("020 7946 0222");
+  await expect(field(page, "Name")).toHaveValue("Caller two");
+  await expect(page.getByTestId("job-address")).toContainText(
+    "House of Caller two",
+  );
+
+  signal.loseAfter("POST /operator/bookings");
+  await button(page, /^Confirm/).click();
+  await expect(shown(page, "It may have gone through")).toBeVisible();
+  signal.regain();
+  await field(page, "Name").fill("Caller three");
+  await button(page, /^Confirm/).click();
+  await expect(shown(page, "Your earlier try went through")).toBeVisible();
+  expect(
+    (await firm.operator.call("GET /operator/bookings")).items,
+  ).toMatchObject([{ customer: { name: "Caller two" } }]);
 });

@@ -26,7 +26,7 @@ async function acceptedJob({ server, firm }: Stage) {
     scheduledFor: toIso(server.clock.now() + 2 * HOUR),
   });
   await first.takeTo(id, "accepted");
-  const second = await firm.addProvider({ form: { name: "Second provider" } });
+  await firm.addProvider({ form: { name: "Second provider" } });
   const replacements = async () =>
     (
       await firm.operator.call("GET /bookings/:id/history", { params: { id } })
