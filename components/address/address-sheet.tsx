@@ -20,28 +20,40 @@ import { PlaceFields } from "./place-fields";
 
 type Props = { place: JobAddress; onClose: () => void };
 
-/** A street typed over the device's position may be a relative's, across town. */
+type Start = { address: Address; isHere: boolean };
+
+/** The pin that the sheet opens with, if a new street could be mistaken for being there. */
+function startOf({ address, detected }: JobAddress): Start | undefined {
+  const isHere = isSamePlace(address, detected);
+  return address && (isHere || !address.approximate)
+    ? { address, isHere }
+    : undefined;
+}
+
+/** A street typed over a pin may be a relative's, across town. */
 function HereOrElsewhere({
   form,
-  here,
+  start,
 }: {
   form: PlaceForm;
-  here: Address;
+  start: Start;
 }): ReactElement {
   const t = useT();
-  const isHere = isSamePlace(form.pin, here);
+  const stays = isSamePlace(form.pin, start.address);
   return (
     <ChoiceGroup inline label={t("address.where.label")}>
       <Chip
-        icon="crosshairs-gps"
-        label={t("address.where.here")}
-        selected={isHere}
-        onPress={() => form.moveTo(here)}
+        icon={start.isHere ? "crosshairs-gps" : "map-marker-outline"}
+        label={t(
+          start.isHere ? "address.where.here" : "address.where.samePlace",
+        )}
+        selected={stays}
+        onPress={() => form.moveTo(start.address)}
       />
       <Chip
         label={t("address.where.elsewhere")}
-        selected={!isHere}
-        onPress={() => isHere && form.askForTown()}
+        selected={!stays}
+        onPress={() => stays && form.askForTown()}
       />
     </ChoiceGroup>
   );
@@ -51,8 +63,7 @@ export function AddressSheet({ place, onClose }: Props): ReactElement {
   const t = useT();
   const formats = useFormats();
   const form = useAddressForm(place.address, place.startedStreet);
-  const { detected } = place;
-  const [openedHere] = useState(isSamePlace(place.address, detected));
+  const [start] = useState(() => startOf(place));
   const [finishing, setFinishing] = useState(false);
 
   function choose(address: Address | undefined): void {
@@ -75,7 +86,7 @@ export function AddressSheet({ place, onClose }: Props): ReactElement {
         <Button label={t("address.use")} loading={finishing} onPress={finish} />
       }
     >
-      {detected && place.source !== "detected" && (
+      {place.detected && place.source !== "detected" && (
         <Row>
           <Chip
             icon="crosshairs-gps"
@@ -85,8 +96,8 @@ export function AddressSheet({ place, onClose }: Props): ReactElement {
         </Row>
       )}
       <PlaceFields form={form.place}>
-        {detected && openedHere && form.place.street !== "" && (
-          <HereOrElsewhere form={form.place} here={detected} />
+        {start && form.place.hasNewStreet && (
+          <HereOrElsewhere form={form.place} start={start} />
         )}
       </PlaceFields>
       <PinField form={form.place} />

@@ -36,6 +36,8 @@ export type StreetFault = "tooLong" | "linkWithoutPin" | "missing";
 
 export type PlaceForm = {
   street: string;
+  /** A street was typed that the address did not have. */
+  hasNewStreet: boolean;
   streetFault?: StreetFault;
   /** What the town's field shows. */
   town: string;
@@ -190,6 +192,7 @@ export function usePlaceForm(
 
   return {
     street,
+    hasNewStreet: street !== "" && street !== parts.street,
     streetFault: missing === "street" ? "missing" : faultOf(draft.street),
     town: draft.townSearch ?? town,
     suggestions: searching ? (search.data ?? []) : disputing,

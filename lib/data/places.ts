@@ -99,7 +99,7 @@ export async function placeOfDevice(fix: Point): Promise<Address> {
 export const devicePlaceQuery = (allowed: boolean, maxAgeMs = MINUTE) =>
   queryOptions({
     queryKey: ["places", "device", allowed],
-    staleTime: maxAgeMs,
+    staleTime: ({ state }) => (state.data ? maxAgeMs : 0),
     queryFn: async ({ client, queryKey }): Promise<Address | null> => {
       if (!allowed) await askPermission("location");
       const fix = await findPosition(maxAgeMs);

@@ -49,6 +49,22 @@ describe("addresses", () => {
     });
   });
 
+  test("a whole address gives the town nearest the searcher, and its street", async () => {
+    const { items } = await firm.operator.call("GET /geo/towns", {
+      query: {
+        q: "12 Elm St, Richmond",
+        country: "US",
+        lat: 37.8,
+        lng: -122.3,
+      },
+    });
+    expect(items[0]).toMatchObject({
+      label: "Richmond, California, United States",
+      street: "12 Elm St",
+      wholeAddress: true,
+    });
+  });
+
   test("earlier ones are offered once each, newest first, to their owner alone", async () => {
     const customer = await firm.addCustomer();
     for (const address of [LONDON, DELHI, LONDON]) {

@@ -191,6 +191,7 @@ test("the town that the customer typed or chose stands", async ({
   await expect(street(page)).toHaveValue("5 George Street");
 
   await street(page).fill("5 George Street, Croydon CR0 1LA");
+  await expect(radio(page, "Same place")).toBeChecked();
   await useIt(page);
   await expectLabel("5 George Street, Croydon CR0 1LA");
 

@@ -22,6 +22,7 @@ export const address: Area<"address"> = {
   where: {
     label: "مكان هذا الشارع",
     here: "هنا",
+    samePlace: "المكان نفسه",
     elsewhere: "في مكان آخر",
   },
   use: "استخدام هذا العنوان",

@@ -20,6 +20,7 @@ export const address = {
   where: {
     label: "Where this street is",
     here: "Here",
+    samePlace: "Same place",
     elsewhere: "Somewhere else",
   },
   use: "Use this address",

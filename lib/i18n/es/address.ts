@@ -23,6 +23,7 @@ export const address: Area<"address"> = {
   where: {
     label: "Dónde está esta calle",
     here: "Aquí",
+    samePlace: "El mismo lugar",
     elsewhere: "En otro lugar",
   },
   use: "Usar esta dirección",

@@ -24,6 +24,7 @@ export const address: Area<"address"> = {
   where: {
     label: "Où se trouve cette rue",
     here: "Ici",
+    samePlace: "Même endroit",
     elsewhere: "Ailleurs",
   },
   use: "Utiliser cette adresse",

@@ -22,6 +22,7 @@ export const address: Area<"address"> = {
   where: {
     label: "यह गली कहाँ है",
     here: "यहीं",
+    samePlace: "वही जगह",
     elsewhere: "कहीं और",
   },
   use: "यह पता इस्तेमाल करें",
