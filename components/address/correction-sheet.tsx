@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { TextField } from "@/components/ui/text-field";
 import { useAddressForm } from "@/hooks/places/use-address-form";
@@ -29,6 +30,12 @@ export function CorrectionSheet({
   const correct = useCorrectBooking();
   const refusal = useFailureText(correct.error);
   const noteTooLong = codePointCount(note.trim()) > LIMITS.noteLength;
+  const { hasNewStreet, approximate, pin } = form.place;
+  const pinStays =
+    hasNewStreet &&
+    !approximate &&
+    pin?.lat === address.lat &&
+    pin.lng === address.lng;
 
   async function submit(): Promise<void> {
     setChecking(true);
@@ -71,7 +78,11 @@ export function CorrectionSheet({
       {booking.provider && (
         <AppText muted>{t("address.correct.providerTold")}</AppText>
       )}
-      <PlaceFields form={form.place} />
+      <PlaceFields form={form.place}>
+        {pinStays && (
+          <Banner tone="caution" message={t("address.correct.pinStays")} />
+        )}
+      </PlaceFields>
       <PinField form={form.place} />
       <DoorFields form={form.door} />
       <TextField

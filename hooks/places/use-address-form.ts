@@ -1,3 +1,4 @@
+import { isInTown } from "@/lib/address/address-draft";
 import type { Address } from "@/shared/contract";
 import { useDoorForm, type DoorForm } from "./use-door-form";
 import { usePlaceForm, type PlaceForm } from "./use-place-form";
@@ -18,7 +19,18 @@ export function useAddressForm(
   const place = usePlaceForm(address, { startedStreet });
   const door = useDoorForm(address, place.countryCode);
   return {
-    place,
+    // A gate code belongs to its own door.
+    place: {
+      ...place,
+      askForTown() {
+        door.leaveOldDoor();
+        place.askForTown();
+      },
+      pickTown(town) {
+        if (!isInTown(town, address)) door.leaveOldDoor();
+        return place.pickTown(town);
+      },
+    },
     door,
     edited: place.edited || door.edited,
     async finish() {

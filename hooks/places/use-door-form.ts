@@ -28,6 +28,8 @@ export type DoorForm = {
   hasPerson: boolean;
   addPerson: () => void;
   removePerson: () => void;
+  /** Drops what came with the address that the form opened on, and keeps what was typed since. */
+  leaveOldDoor: () => void;
   edited: boolean;
   /** Undefined while a field is wrong, which the form then shows. */
   finish: () => Promise<Door | undefined>;
@@ -56,6 +58,12 @@ export function useDoorForm(
   function set(name: Field, text: string): void {
     setValues((before) => ({ ...before, [name]: text }));
     setErrors((before) => ({ ...before, [name]: undefined }));
+  }
+
+  function removePerson(): void {
+    setHasPerson(false);
+    set("name", "");
+    set("phone", "");
   }
 
   const propsOf = (name: Field): FieldProps => ({
@@ -117,10 +125,10 @@ export function useDoorForm(
     },
     hasPerson,
     addPerson: () => setHasPerson(true),
-    removePerson() {
-      setHasPerson(false);
-      set("name", "");
-      set("phone", "");
+    removePerson,
+    leaveOldDoor() {
+      if (values.directions === opened.directions) set("directions", "");
+      if (opened.phone && values.phone === opened.phone) removePerson();
     },
     edited: JSON.stringify(values) !== JSON.stringify(opened),
     finish,

@@ -2,7 +2,7 @@ import type { Address, FoundTown } from "@/shared/contract";
 import { greatCircleKm, type Point } from "@/shared/distance";
 import { LIMITS } from "@/shared/limits";
 import { addressLabel, withoutCountry } from "./address-label";
-import { readPin } from "./pasted-pin";
+import { readPin, type PastedPin } from "./pasted-pin";
 
 /** Leaves room in the label for the town. */
 export const STREET_LENGTH = LIMITS.addressLength - 120;
@@ -64,8 +64,11 @@ export function withPin(
   };
 }
 
-const withPastedPin = (draft: AddressDraft, pin: Point): AddressDraft => ({
-  ...withPin(draft, pin, true),
+const withPastedPin = (
+  draft: AddressDraft,
+  { pin, isDoor }: PastedPin,
+): AddressDraft => ({
+  ...withPin({ ...draft, door: undefined }, pin, isDoor),
   townSearch: undefined,
   townSettled: true,
   pinPasted: true,
@@ -79,7 +82,7 @@ export function withStreet(draft: AddressDraft, street: string): AddressDraft {
   const found = readPin(street);
   if (!found) return { ...draft, street, townSettled: false };
   return {
-    ...withPastedPin(draft, found.pin),
+    ...withPastedPin(draft, found),
     // A paste over the whole field keeps the street that was there.
     street: isOneKeyApart(street, draft.street)
       ? street
@@ -93,7 +96,7 @@ export function withTownSearch(
 ): AddressDraft {
   const found =
     !isOneKeyApart(townSearch, draft.townSearch) && readPin(townSearch);
-  return found ? withPastedPin(draft, found.pin) : { ...draft, townSearch };
+  return found ? withPastedPin(draft, found) : { ...draft, townSearch };
 }
 
 /** The pin goes to the town's centre, unless it was pasted and lies in that town. */

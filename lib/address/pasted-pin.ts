@@ -5,17 +5,29 @@ const LINK = /\b(?:https?:\/\/|geo:|maps:)\S+/i;
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const PAIR = String.raw`${DEGREES}[\s+]*[,~][\s+]*${DEGREES}(?![\d.]|[\s+]*[a-z])`;
 
-/** Where links keep a latitude and a longitude: first the place that is marked, then the middle of the view. */
-const IN_A_LINK = [
+const patterns = (...sources: string[]): RegExp[] =>
+  sources.map((source) => new RegExp(source, "i"));
+
+/** Where links keep the latitude and longitude of the place that they mark. */
+const MARKED = patterns(
   `.*!3d${DEGREES}!4d${DEGREES}`,
   `[?&]mlat=${DEGREES}&mlon=${DEGREES}`,
   String.raw`[?&](?:q|query|daddr|destination|coordinate|to|pt)=(?:loc:|ll\.)?${PAIR}`,
   `/(?:place|search|dir/[^/]*)/${PAIR}`,
-  `^geo:${PAIR}`,
-  `[?&](?:ll|cp|center)=${PAIR}`,
-  `/@${PAIR}`,
+  `^geo:(?!.*[?&]z=)${PAIR}`,
+  // Apple and Waze mark `ll` when the link names it or leads there.
+  `^(?=.*[?&](?:q|address|navigate)=).*[?&]ll=${PAIR}`,
+);
+/** The middle of what the map showed. That is a door only from very close, and never for a route. */
+const IN_VIEW = patterns(
+  `(?:^geo:|/@|[?&](?:ll|cp|center)=)${PAIR}`,
   String.raw`#map=[\d.]+/${DEGREES}/${DEGREES}`,
-].map((source) => new RegExp(source, "i"));
+);
+const VIEW_ZOOM = /(?:#map=|[?&](?:z|zoom|lvl)=)([\d.]+)|,([\d.]+)z\b/;
+const DOOR_ZOOM = 17;
+const ROUTE = /\/dir(ections)?\b/;
+
+export type PastedPin = { pin: Point; isDoor: boolean };
 
 /** Three decimals at least, which no house or flat number has. Four after a comma, which also groups thousands. */
 const DECIMAL = String.raw`([-+]?\d{1,3}(?:\.\d{3,}|,\d{4,}))°?`;
@@ -32,20 +44,26 @@ const COMPASS_PAIR = new RegExp(
 const toNumber = (text = "0"): number => Number(text.replace(",", "."));
 
 /** 0,0 is how a link says that it has no position. */
-function toPin(lat: number, lng: number): Point | undefined {
+function toPin(lat: number, lng: number, isDoor = true): PastedPin | undefined {
   const onEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-  return onEarth && (lat !== 0 || lng !== 0) ? { lat, lng } : undefined;
+  return onEarth && (lat !== 0 || lng !== 0)
+    ? { pin: { lat, lng }, isDoor }
+    : undefined;
 }
 
-function pinOfLink([link]: string[]): Point | undefined {
+function pinOfLink([link]: string[]): PastedPin | undefined {
   const unescaped = link!.replace(/%([2-7][\da-f])/gi, (_, code: string) =>
     String.fromCharCode(parseInt(code, 16)),
   );
   const longitudeFirst = /^https?:\/\/([^/]+\.)?yandex\./i.test(unescaped);
-  for (const pattern of IN_A_LINK) {
+  const [, named, suffixed] = VIEW_ZOOM.exec(unescaped) ?? [];
+  const showsDoor =
+    Number(named ?? suffixed) >= DOOR_ZOOM && !ROUTE.test(unescaped);
+  for (const pattern of [...MARKED, ...IN_VIEW]) {
     const pair = pattern.exec(unescaped)?.slice(1).map(Number);
     if (longitudeFirst) pair?.reverse();
-    const pin = pair && toPin(pair[0]!, pair[1]!);
+    const pin =
+      pair && toPin(pair[0]!, pair[1]!, showsDoor || MARKED.includes(pattern));
     if (pin) return pin;
   }
   return undefined;
@@ -57,7 +75,7 @@ function compassDegrees([degrees, minutes, seconds, side]: string[]): number {
   return /[NE]/i.test(side!) ? size : -size;
 }
 
-const READERS: [RegExp, (match: string[]) => Point | undefined][] = [
+const READERS: [RegExp, (match: string[]) => PastedPin | undefined][] = [
   [LINK, pinOfLink],
   [
     COMPASS_PAIR,
@@ -70,7 +88,7 @@ const READERS: [RegExp, (match: string[]) => Point | undefined][] = [
 /** The coordinates in a text, or in a maps link within it, and the text without them. No link is ever opened. */
 export function readPin(
   text: string,
-): { pin: Point; rest: string } | undefined {
+): (PastedPin & { rest: string }) | undefined {
   // Each replacement keeps the length, so a match's place holds for the original too.
   const readable = toLatinDigits(text)
     .replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, " ")
@@ -87,7 +105,7 @@ export function readPin(
       .map((part) => part.replace(/^[\s,،]+|[\s,،]+$/g, ""))
       .filter(Boolean)
       .join(", ");
-    return { pin, rest };
+    return { ...pin, rest };
   }
   return undefined;
 }

@@ -97,7 +97,7 @@ export async function placeOfDevice(fix: Point): Promise<Address> {
 
 /** Where the device is, by name, or null without a fix. Unless `allowed`, it asks for the permission first. */
 export const devicePlaceQuery = (allowed: boolean, maxAgeMs = MINUTE) =>
-  queryOptions({
+  queryOptions<Address | null>({
     queryKey: ["places", "device", allowed],
     staleTime: ({ state }) => (state.data ? maxAgeMs : 0),
     queryFn: async ({ client, queryKey }): Promise<Address | null> => {

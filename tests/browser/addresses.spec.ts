@@ -16,7 +16,7 @@ const EMPIRE_STATE = { lat: 40.7484, lng: -73.9857 };
 
 const row = (page: Page) => visible(page, "job-address");
 const street = (page: Page) => field(page, "Enter address");
-const useIt = (page: Page) => button(page, "Use this address").click();
+const takeAddress = (page: Page) => button(page, "Use this address").click();
 const moveTo = (page: Page, { lat, lng }, accuracy = 10) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
 
@@ -48,7 +48,7 @@ test("a town's centre is approximate for all three roles, until the customer pla
   await pickTown(page, "New York City");
   await expect(shown(page, "Add the street and number")).toBeVisible();
   await street(page).fill("350 5th Avenue");
-  await useIt(page);
+  await takeAddress(page);
   await expect(row(page)).toContainText("Tap to place the pin");
 
   await row(page).click();
@@ -58,11 +58,11 @@ test("a town's centre is approximate for all three roles, until the customer pla
   await button(page, "Someone else will be there").click();
   await field(page, "Their name").fill("Sample tenant");
   await field(page, "Their phone number").fill("212 555");
-  await useIt(page);
+  await takeAddress(page);
   await expect(shown(page, "Enter the whole number")).toBeVisible();
   await expectAccessible(page);
   await field(page, "Their phone number").fill("212 555 0133");
-  await useIt(page);
+  await takeAddress(page);
   await expect(row(page)).toContainText(/Gate code 4711.*Sample tenant/);
   await button(page, /Plumber/).click();
   await confirm(page);
@@ -142,10 +142,10 @@ test("a fix good to 5,000 m is approximate, and the street is asked for", async 
   );
   await button(page, /Plumber/).click();
   await button(page, "Add your street").click();
-  await useIt(page);
+  await takeAddress(page);
   await expect(shown(page, "Add the street and number")).toBeVisible();
   await street(page).fill("5 Elm Road");
-  await useIt(page);
+  await takeAddress(page);
   await confirm(page);
   expect(await bookingsOf(customer)).toMatchObject([
     {
@@ -170,10 +170,10 @@ test("the town that the customer typed or chose stands", async ({
   await row(page).click();
   await street(page).fill("5 Deansgate");
   await field(page, "Town or city").fill("Manchester");
-  await useIt(page);
+  await takeAddress(page);
   await expect(shown(page, "Pick the town from the list")).toBeVisible();
   await page.getByTestId("town").first().click();
-  await useIt(page);
+  await takeAddress(page);
   await expectLabel("5 Deansgate, Manchester, England");
 
   await row(page).click();
@@ -183,7 +183,7 @@ test("the town that the customer typed or chose stands", async ({
     .getByTestId("plain-map")
     .click({ position: { x: 90, y: 140 } });
   await street(page).fill("5 George Street 51.3750, -0.0980");
-  await useIt(page);
+  await takeAddress(page);
   await expectLabel("5 George Street, London, England");
   // The pin is in Croydon.
   await row(page).click();
@@ -192,22 +192,22 @@ test("the town that the customer typed or chose stands", async ({
 
   await street(page).fill("5 George Street, Croydon CR0 1LA");
   await expect(radio(page, "Same place")).toBeChecked();
-  await useIt(page);
+  await takeAddress(page);
   await expectLabel("5 George Street, Croydon CR0 1LA");
 
   await row(page).click();
   await street(page).fill("Via del Corso 1, Roma");
-  await useIt(page);
+  await takeAddress(page);
   await expect(shown(page, "Which town is this address in?")).toBeVisible();
   await page.getByTestId("town").filter({ hasText: "Rome, Lazio" }).click();
-  await useIt(page);
+  await takeAddress(page);
   await expectLabel("Via del Corso 1, Roma");
 
   await row(page).click();
   await street(page).fill("");
   await field(page, "Town or city").fill("12 Elm St Chicago IL");
   await page.getByTestId("town").filter({ hasText: "Chicago" }).click();
-  await useIt(page);
+  await takeAddress(page);
   await expectLabel("12 Elm St, Chicago, Illinois");
 });
 
@@ -223,7 +223,7 @@ test("a relative's street is not taken for where the phone is, and an old choice
   await expect(radio(page, "Here")).toBeChecked();
   await radio(page, "Somewhere else").click();
   await page.getByTestId("town").first().click();
-  await useIt(page);
+  await takeAddress(page);
   await expect(row(page)).toContainText("9 Aunt Lane, Leeds");
   await page.reload();
   await expect(row(page)).toContainText("9 Aunt Lane, Leeds");
@@ -245,6 +245,36 @@ test("a relative's street is not taken for where the phone is, and an old choice
   await moveTo(page, LONDON);
   await page.reload();
   await expect(row(page)).toHaveText(/^London, EnglandYour current location/);
+});
+
+test("a new street over an earlier address takes neither its pin nor its gate code unasked", async ({
+  firm,
+  openApp,
+}) => {
+  const customer = await firm.addCustomer();
+  await customer.book({
+    address: {
+      ...LONDON,
+      label: "5 Elm Road, London, England",
+      directions: "Gate code 4711",
+      personOnSite: { name: "Sample tenant", phone: "+442079460958" },
+    },
+  });
+  const page = await openApp({ as: customer });
+  await row(page).click();
+  await expect(street(page)).toHaveValue("5 Elm Road");
+  await street(page).fill("9 Oak Lane");
+  await expect(radio(page, "Same place")).toBeChecked();
+  await radio(page, "Somewhere else").click();
+  await page.getByTestId("town").first().click();
+  await takeAddress(page);
+  await expect(row(page)).toContainText(/9 Oak Lane, London.*Approximate/);
+  await expect(row(page)).not.toContainText(/4711|tenant/);
+
+  await visible(page, "booking-card").click();
+  await button(page, "Edit address and note").click();
+  await street(page).fill("55 Elm Road");
+  await expect(shown(page, "The pin stays where it was")).toBeVisible();
 });
 
 test("the address that release 0.1.0 kept among the drafts is still chosen", async ({

@@ -68,6 +68,12 @@ describe("an address being edited", () => {
     expect(withTown(pasted, LEEDS, "").pin).toEqual({ lat: 53.8, lng: -1.55 });
   });
 
+  test("is approximate at the middle of a pasted view", () => {
+    expect(
+      isApproximate(withStreet(draftAt(LEEDS), "geo:53.8,-1.55?z=11")),
+    ).toBe(true);
+  });
+
   test("reads coordinates that are typed key by key to their last digit", () => {
     let draft = draftAt(undefined, "");
     for (const key of "51.49701, -0.11209")

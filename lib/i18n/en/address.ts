@@ -78,6 +78,8 @@ export const address = {
       "The pin can move up to %{km} km. For another place, make a new booking.",
     stayExact:
       "Place the pin exactly, within %{km} km of where it was. For another place, make a new booking.",
+    pinStays:
+      "The pin stays where it was, and the provider drives to the pin. If this is another door, move it too.",
     providerTold: "The provider will be told of the change.",
   },
   base: {

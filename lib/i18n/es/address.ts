@@ -80,6 +80,8 @@ export const address: Area<"address"> = {
       "El marcador puede moverse hasta %{km} km. Para otro lugar, haz una nueva reserva.",
     stayExact:
       "Coloca el marcador con exactitud, a menos de %{km} km de donde estaba. Para otro lugar, haz una nueva reserva.",
+    pinStays:
+      "El marcador no se mueve, y el profesional va hasta él. Si es otra puerta, muévelo también.",
     providerTold: "Avisaremos del cambio al profesional.",
   },
   base: {

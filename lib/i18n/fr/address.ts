@@ -82,6 +82,8 @@ export const address: Area<"address"> = {
       "Le repère peut bouger de %{km} km au plus. Pour un autre lieu, refaites une réservation.",
     stayExact:
       "Placez le repère précisément, à %{km} km au plus de l’ancien. Pour un autre lieu, refaites une réservation.",
+    pinStays:
+      "Le repère ne bouge pas, et c’est lui que suit le prestataire. S’il s’agit d’une autre porte, déplacez-le aussi.",
     providerTold: "Le prestataire sera prévenu du changement.",
   },
   base: {
