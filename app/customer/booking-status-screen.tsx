@@ -54,15 +54,18 @@ export function BookingStatusScreen({
   function footerFor(shown: Booking): ReactElement | undefined {
     const { status } = shown;
     const onSite = isOpen(status) && !isBeforeArrival(status);
-    if (onSite)
-      return failure ? (
-        <Banner tone="bad" message={t("status.cancel.tooLate")} />
+    const tooLate = onSite || status === "completed";
+    const refusal =
+      failure && status !== "cancelled" ? (
+        <Banner
+          tone="bad"
+          message={tooLate ? t("status.cancel.tooLate") : failure}
+        />
       ) : undefined;
+    if (onSite) return refusal;
     return (
       <>
-        {failure && status !== "cancelled" && status !== "completed" && (
-          <Banner tone="bad" message={failure} />
-        )}
+        {refusal}
         {isOpen(status) ? (
           <ChangeActions key={shown.id} booking={shown} cancel={cancel} />
         ) : (

@@ -6,6 +6,7 @@ import { useFormats } from "@/hooks/use-formats";
 import { useT } from "@/hooks/use-language";
 import type { ConfirmState } from "@/lib/booking/confirm-state";
 import { dispatchConfirm, useDrafts } from "@/lib/booking/drafts";
+import { useBookings } from "@/lib/data/bookings";
 import { useServiceTypes } from "@/lib/data/service-types";
 
 type Props = { serviceTypeId: string; state: ConfirmState };
@@ -18,7 +19,14 @@ function UnsettledConfirm({
   const formats = useFormats();
   const navigation = useNavigation();
   const found = useServiceTypes().data?.find(({ id }) => id === serviceTypeId);
+  const open = useBookings("upcoming").items;
   if (state.phase === "idle") return null;
+  // One that has ended since has a notice of its own.
+  if (
+    state.phase === "booked" &&
+    !open?.some(({ reference }) => reference === state.reference)
+  )
+    return null;
   const service = found ? formats.serviceName(found) : t("status.details");
   const booked = state.phase === "booked";
   const whole = booked && state.outcome !== "editsLost";

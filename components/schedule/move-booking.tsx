@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { GroupLabel } from "@/components/ui/group-label";
 import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
-import { EmptyCard, Loaded } from "@/components/ui/states";
+import { Loaded } from "@/components/ui/states";
 import { useTimeChoice } from "@/hooks/booking/use-time-choice";
 import { useConnection } from "@/hooks/use-connection";
 import { useFailureShown, useFailureText } from "@/hooks/use-failure";
@@ -24,6 +24,7 @@ import type { Booking } from "@/shared/contract";
 import { MINUTE } from "@/shared/durations";
 import { mayReschedule } from "@/shared/statuses";
 import { TimeAdvice } from "./time-advice";
+import { UnmovableBooking } from "./unmovable-booking";
 import { WhenSection } from "./when-section";
 import { WhenSummary } from "./when-summary";
 
@@ -156,18 +157,11 @@ export function MoveBooking({ bookingId, ...props }: Props): ReactElement {
   return (
     <Screen title={t("status.action.reschedule")}>
       <Loaded query={query}>
-        {({ id, liveId, replacementCause: cause }) => (
-          <EmptyCard
-            icon="calendar-lock-outline"
-            title={t(
-              cause === "rescheduled" || cause === "moved" || cause === "late"
-                ? "booking.move.movedAlready"
-                : "errors.invalid_transition",
-            )}
-            action={{
-              label: t("status.action.open"),
-              onPress: () => props.onOpen(liveId ?? id),
-            }}
+        {(booking) => (
+          <UnmovableBooking
+            booking={booking}
+            failedMove={move.isError ? move.variables : undefined}
+            onOpen={props.onOpen}
           />
         )}
       </Loaded>

@@ -33,11 +33,13 @@ export function TimeAdvice({
   const choose = (time: number) => change(whenAt(known, time));
 
   if (isNotFree(verdict)) {
+    const wasShownFree =
+      refused && known.slots.some(({ at }) => at === jobTime);
     const times = nearestFreeTimes(known, jobTime, now);
     return (
       <Banner
         tone={refused ? "bad" : "caution"}
-        title={t(`booking.notFree.${refused ? "refused" : verdict}`)}
+        title={t(`booking.notFree.${wasShownFree ? "refused" : verdict}`)}
         message={t(
           times.length > 0
             ? "booking.notFree.orNearest"

@@ -3,10 +3,11 @@ import { Banner } from "@/components/ui/banner";
 import { useT } from "@/hooks/use-language";
 import { dispatchConfirm, useDrafts } from "@/lib/booking/drafts";
 import type { Booking } from "@/shared/contract";
+import { isOpen } from "@/shared/statuses";
 
 /** Ends a Confirm, now that its booking has been seen, and says so if its reply was lost. */
 export function ConfirmOutcome({
-  booking: { serviceTypeId, reference },
+  booking: { serviceTypeId, reference, status },
 }: {
   booking: Booking;
 }): ReactElement | null {
@@ -25,6 +26,7 @@ export function ConfirmOutcome({
   }, [unseen, serviceTypeId]);
 
   if (!outcome || outcome === "answered") return null;
+  if (outcome === "recovered" && !isOpen(status)) return null;
   return (
     <Banner
       tone={outcome === "editsLost" ? "caution" : "good"}

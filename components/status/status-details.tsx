@@ -4,6 +4,7 @@ import { Notices } from "@/components/notices/notices";
 import { GroupLabel } from "@/components/ui/group-label";
 import { useT } from "@/hooks/use-language";
 import type { Booking } from "@/shared/contract";
+import { isBeforeArrival } from "@/shared/statuses";
 import { AssignedProvider } from "./assigned-provider";
 import { BookingReceipt } from "./booking-receipt";
 import { ConfirmOutcome } from "./confirm-outcome";
@@ -26,7 +27,7 @@ export function StatusDetails({ booking }: { booking: Booking }): ReactElement {
   // A new name needs explaining too, unless the customer asked for the change.
   const explained =
     status === "requested" ||
-    (status === "accepted" && predecessor?.cause !== "rescheduled");
+    (isBeforeArrival(status) && predecessor?.cause !== "rescheduled");
   return (
     <>
       <ConfirmOutcome booking={booking} />

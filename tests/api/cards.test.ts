@@ -24,7 +24,7 @@ const ENTRY = {
   cvc: "123",
 };
 
-const cardsOf = async (customer) =>
+const savedCardsOf = async (customer) =>
   (await customer.call("GET /payments/methods")).items;
 const removeCard = (customer, { id }) =>
   customer.call("DELETE /payments/methods/:id", { params: { id } });
@@ -51,7 +51,9 @@ test.each([
   async (number, brand, last4) => {
     const { customer, job } = await openTrade(firm);
     const card = await customer.addCard(number);
-    expect(await cardsOf(customer)).toEqual([{ id: card.id, brand, last4 }]);
+    expect(await savedCardsOf(customer)).toEqual([
+      { id: card.id, brand, last4 },
+    ]);
     expect(await customer.read(await job("completed", BY_CARD))).toMatchObject({
       paymentStatus: "paid",
       cardId: card.id,
@@ -114,7 +116,7 @@ test("a sheet survives a mistake, saves one card, and lasts an hour", async () =
       fillSheet(customer, sheet, { expMonth: 1, expYear: 27 }),
     ),
   );
-  expect(await cardsOf(customer)).toHaveLength(1);
+  expect(await savedCardsOf(customer)).toHaveLength(1);
 
   const stale = await customer.call("POST /payments/setup");
   await server.advance(HOUR);
@@ -135,7 +137,7 @@ test("the same card twice is one card, also one saved before cards had fingerpri
   ]);
   expect(await customer.addCard()).toEqual(first);
   const sameEnding = await customer.addCard("4000000000004242");
-  expect(await cardsOf(customer)).toEqual([sameEnding, first]);
+  expect(await savedCardsOf(customer)).toEqual([sameEnding, first]);
 });
 
 test("a card cannot be deleted while it pays for an open booking or its replacement", async () => {
@@ -153,7 +155,7 @@ test("a card cannot be deleted while it pays for an open booking or its replacem
   });
   await customer.cancel(id);
   await removeCard(customer, card);
-  expect(await cardsOf(customer)).toEqual([]);
+  expect(await savedCardsOf(customer)).toEqual([]);
 });
 
 test("a local hold lapses after 7 days, which leaves a job that dragged on unpaid", async () => {

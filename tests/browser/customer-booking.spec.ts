@@ -106,6 +106,7 @@ test("acceptance check 7: a 20% coupon makes 5000 into 4000, and each refusal ha
     await field(page, "Coupon code").fill(code);
     await button(page, "Apply").click();
     await expect(shown(page, message).first()).toBeVisible();
+    await expect(shown(page, "booked twice")).toHaveCount(0);
   }
   await field(page, "Coupon code").fill(" save20 ");
   await button(page, "Apply the coupon").click();

@@ -88,6 +88,41 @@ test("if the first Confirm had landed, Status says that the later edits were not
   expect(await bookingsOf(customer)).toMatchObject([WEDNESDAY]);
 });
 
+test("a lost Confirm whose booking has ended since is not called good news", async ({
+  firm,
+  openApp,
+}) => {
+  const { page, customer, signal } = await confirmUnanswered(firm, openApp, {
+    arrives: true,
+  });
+  await button(page, "Back").click();
+  const [params] = await bookingsOf(customer);
+  await firm.operator.call("POST /bookings/:id/cancel", {
+    params,
+    body: { reason: "No parts" },
+  });
+  signal.regain();
+  await expect(visible(page, "notice")).toContainText("No parts");
+  await expect(shown(page, /no answer yet|went through/)).toHaveCount(0);
+});
+
+test("a move that had landed shows its time, and says that a later choice was not applied", async ({
+  firm,
+  openApp,
+}) => {
+  await firm.addProvider();
+  const as = await firm.addCustomer();
+  const { id } = await as.book(WEDNESDAY);
+  const page = await openApp({ as, path: `/bookings/${id}/reschedule` });
+  await pickSlot(page, /14 January/, "09:00");
+  await page.route("**/reschedule", (route) =>
+    as.reschedule(id, FRIDAY.scheduledFor).then(() => route.continue()),
+  );
+  await button(page, "Confirm new time").click();
+  await expect(page.getByRole("alert")).toContainText("was not applied");
+  await expect(visible(page, "booking-card")).toContainText("15 Jan at 09:00");
+});
+
 test("the same service, address and time asks first", async ({
   firm,
   openApp,

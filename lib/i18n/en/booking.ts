@@ -88,6 +88,8 @@ export const booking = {
       "The price stays the same. The provider is released, and the search starts again.",
     unchanged: "Already booked for this time",
     movedAlready: "This booking has been moved",
+    notApplied:
+      "The time you chose last was not applied. The booking stands as shown below.",
   },
   askAnyway: "Ask anyway",
   doubt: {

@@ -90,6 +90,8 @@ export const booking: Area<"booking"> = {
       "El precio no cambia. El profesional queda libre y la búsqueda empieza de nuevo.",
     unchanged: "Ya está reservado para esta hora",
     movedAlready: "Esta reserva se ha cambiado",
+    notApplied:
+      "La última hora que elegiste no se aplicó. La reserva queda como se ve abajo.",
   },
   askAnyway: "Solicitar igualmente",
   doubt: {

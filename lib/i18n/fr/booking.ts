@@ -89,6 +89,8 @@ export const booking: Area<"booking"> = {
       "Le prix ne change pas. Le prestataire est libéré et la recherche reprend.",
     unchanged: "Déjà réservé pour cet horaire",
     movedAlready: "Cette réservation a été déplacée",
+    notApplied:
+      "Le dernier horaire choisi n’a pas été appliqué. La réservation reste comme ci-dessous.",
   },
   askAnyway: "Demander quand même",
   doubt: {

@@ -83,6 +83,7 @@ export const booking: Area<"booking"> = {
     releasesProvider: "कीमत वही रहेगी। प्रदाता मुक्त हो जाएगा और खोज फिर शुरू होगी।",
     unchanged: "इसी समय के लिए पहले से बुक है",
     movedAlready: "इस बुकिंग का समय बदल चुका है",
+    notApplied: "आपका आखिरी चुना समय लागू नहीं हुआ। बुकिंग नीचे दिखाए अनुसार है।",
   },
   askAnyway: "फिर भी अनुरोध करें",
   doubt: {
