@@ -1,4 +1,4 @@
-import { MINUTE } from "./durations";
+import { MINUTE, toIso } from "./durations";
 
 /**
  * Times at an address, from the UTC offsets that the server sends, so the app needs no zone database.
@@ -7,16 +7,17 @@ import { MINUTE } from "./durations";
 export type Offsets = readonly { from: string; minutes: number }[];
 
 export function offsetAt(offsets: Offsets, instant: number): number {
-  let minutes = offsets[0]?.minutes ?? 0;
-  for (const offset of offsets) {
-    if (Date.parse(offset.from) <= instant) minutes = offset.minutes;
-  }
-  return minutes;
+  const latest = offsets.findLast(({ from }) => Date.parse(from) <= instant);
+  return (latest ?? offsets[0])?.minutes ?? 0;
 }
 
 export function toWallTime(offsets: Offsets, instant: number): number {
   return instant + offsetAt(offsets, instant) * MINUTE;
 }
+
+/** As YYYY-MM-DD. */
+export const dateAt = (offsets: Offsets, instant: number): string =>
+  toIso(toWallTime(offsets, instant)).slice(0, 10);
 
 /** Earliest first: none where the clocks skip this wall time, two where they repeat it. */
 export function instantsOfWallTime(

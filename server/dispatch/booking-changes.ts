@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { reservations, type BookingRow } from "@/drizzle/schema";
-import { roundPin } from "@/shared/distance";
+import { roundPin, type Point } from "@/shared/distance";
+import { jobsClash } from "@/shared/journeys";
 import { isBeforeArrival } from "@/shared/statuses";
 import { updateBookings } from "../bookings/rows";
 import type { Tx } from "../db/tx";
@@ -72,35 +73,43 @@ export async function bookingsEnded(
   });
 }
 
-/** Its pin has moved, or its card hold has been renewed. */
+/**
+ * Its card hold has been renewed, or its pin has moved from `formerPin`. Gives false if the move
+ * makes a job that is not yet started clash with another of its provider's, so that it must be handed back.
+ */
 export async function bookingChanged(
   tx: Tx,
   { id }: BookingRow,
-): Promise<void> {
+  formerPin?: Point,
+): Promise<boolean> {
   await lockDispatch(tx);
   const job = await readJob(tx.db, id);
-  const providerId = job.providerId ?? job.reservedWith;
-  if (providerId) {
-    await lockProfile(tx, providerId);
-    await tx.db
-      .update(reservations)
-      .set(roundPin(job))
-      .where(eq(reservations.bookingId, id));
-    // A reservation gives way to its neighbours in the diary, and they give way to an accepted job.
-    const givingWay = job.reservedWith
-      ? [{ bookingId: id }]
-      : reservationsInTheWay(
-          await readProvider(tx.db, providerId, job),
-          job,
-          job.busyFrom,
-        );
-    await reviewReservations(
-      tx,
-      givingWay.map(({ bookingId }) => bookingId),
-    );
-    await recheck(tx, { providerIds: [providerId] });
-  }
   if (job.status === "requested") await searchAgain(tx, id);
+  const providerId = job.providerId ?? job.reservedWith;
+  if (!providerId) return true;
+
+  await lockProfile(tx, providerId);
+  await tx.db
+    .update(reservations)
+    .set(roundPin(job))
+    .where(eq(reservations.bookingId, id));
+  const provider = await readProvider(tx.db, providerId, job);
+  const { lat, lng } = formerPin ?? job;
+  const newlyClashes = provider.jobs.some(
+    (other) => jobsClash(other, job) && !jobsClash(other, { ...job, lat, lng }),
+  );
+  if (newlyClashes && job.status === "accepted") return false;
+
+  // A reservation gives way to its neighbours in the diary, and they give way to an accepted job.
+  const givingWay = job.reservedWith
+    ? [{ bookingId: id }]
+    : reservationsInTheWay(provider, job, tx.now());
+  await reviewReservations(
+    tx,
+    givingWay.map(({ bookingId }) => bookingId),
+  );
+  await recheck(tx, { providerIds: [providerId] });
+  return true;
 }
 
 /** The provider has set off, which ends a Now offer, or has arrived, from where they can be offered scheduled jobs. */

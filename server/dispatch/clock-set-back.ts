@@ -21,12 +21,14 @@ const setBackSince = (stamp: string) =>
 const OFFER_STAMP = "coalesce(ended_at, made_at)";
 const offerShift = setBackSince(OFFER_STAMP);
 const bookingShift = setBackSince("offers_open_at");
+const shiftIfNow = sql`case when scheduled_for is null then ${bookingShift} else 0 end`;
 
 /** A booking made just before the change would otherwise not be offered until its own time came round again. */
 const rewindBookings = preparedSql<{ customerId: string }>(sql`
   update bookings set due_at = ${constant(AT_ONCE)},
     offers_open_at = greatest(offers_open_at - ${bookingShift}, scheduled_for - ${constant(OFFER_LEAD)}),
-    expires_at = coalesce(scheduled_for, expires_at - ${bookingShift})
+    expires_at = expires_at - ${shiftIfNow},
+    busy_from = busy_from - ${shiftIfNow}, busy_until = busy_until - ${shiftIfNow}
   where id = any(array(
     select id from bookings
     where due_at is not null and ${isAhead("offers_open_at")}

@@ -5,13 +5,22 @@ import {
   roundPin,
   type Point,
 } from "@/shared/distance";
-import { jobsClash, type Visit } from "@/shared/journeys";
-import { busySpan } from "@/shared/scheduling";
+import { HOUR, MINUTE } from "@/shared/durations";
+import { jobsClash, travelGap, type Visit } from "@/shared/journeys";
 import { isBeforeArrival } from "@/shared/statuses";
 
 /* What the rule knows of a provider and of a job, and what follows directly from that. */
 
+/** After a job has overrun by this much, its provider may just have forgotten to complete it. */
+const LONGEST_OVERRUN = 2 * HOUR;
+
 export type Reservation = Visit & { bookingId: string };
+
+type AcceptedJob = Visit &
+  Pick<
+    BookingRow,
+    "id" | "status" | "scheduledFor" | "arrivedAt" | "durationMinutes"
+  >;
 
 export type Provider = Pick<
   ProviderRow,
@@ -27,7 +36,7 @@ export type Provider = Pick<
   base: Point | null;
   position: (Point & { reportedAt: number }) | null;
   /** Accepted and not yet ended. */
-  jobs: (Visit & Pick<BookingRow, "id" | "status" | "scheduledFor">)[];
+  jobs: AcceptedJob[];
   /** Only those around the time in question. */
   reservations: Reservation[];
   openOffers: Pick<OfferRow, "bookingId" | "isNow">[];
@@ -35,7 +44,13 @@ export type Provider = Pick<
 
 export type LastOffer = Pick<
   OfferRow,
-  "providerId" | "outcome" | "madeAt" | "expiresAt" | "askAgainAt" | "graceKm"
+  | "providerId"
+  | "outcome"
+  | "madeAt"
+  | "expiresAt"
+  | "askAgainAt"
+  | "distanceKm"
+  | "graceKm"
 >;
 
 /** A booking, or one that a customer is thinking of, which has no id. */
@@ -73,18 +88,29 @@ export function liveOfferOf(job: Job, now: number): LastOffer | undefined {
 }
 
 /** A provider on site sends no positions, so the job's address speaks for them. */
-const siteOf = ({ jobs }: Provider): Point | undefined =>
+export const siteOf = ({ jobs }: Provider): AcceptedJob | undefined =>
   jobs.find(({ status }) => !isBeforeArrival(status));
+
+function onSiteUntil(provider: Provider): number {
+  const site = provider.online ? siteOf(provider) : undefined;
+  return site
+    ? (site.arrivedAt ?? site.busyFrom) +
+        site.durationMinutes * MINUTE +
+        LONGEST_OVERRUN
+    : 0;
+}
 
 export const isReachable = (provider: Provider, now: number): boolean =>
   provider.online &&
-  (siteOf(provider) !== undefined ||
-    now - (provider.position?.reportedAt ?? -Infinity) <= PRESENCE_STALE_AFTER);
+  (now - (provider.position?.reportedAt ?? -Infinity) <= PRESENCE_STALE_AFTER ||
+    now <= onSiteUntil(provider));
 
 export const lastOnlineAt = (provider: Provider, now: number): number =>
-  provider.online && siteOf(provider)
-    ? now
-    : Math.max(provider.activeAt, provider.position?.reportedAt ?? 0);
+  Math.max(
+    provider.activeAt,
+    provider.position?.reportedAt ?? 0,
+    Math.min(now, onSiteUntil(provider)),
+  );
 
 export function kmFrom(provider: Provider, pin: Point): number | undefined {
   const from = siteOf(provider) ?? provider.position;
@@ -95,15 +121,29 @@ export function kmFrom(provider: Provider, pin: Point): number | undefined {
 export const kmToJob = (provider: Provider, job: Job): number | undefined =>
   kmFrom(provider, lastOfferTo(provider, job) ? roundPin(job) : job);
 
-/** A Now job takes up its provider from the moment it is offered. */
+/** To a tenth of a kilometre, or undefined for a provider who has never been online. */
+export function shownKm(provider: Provider, job: Job): number | undefined {
+  const km = kmToJob(provider, job);
+  return km && Math.round(km * 10) / 10;
+}
+
+/** A Now job takes up its provider from the moment it is offered, for the journey and the work. */
 export function visitBy(provider: Provider, job: Job, now: number): Visit {
-  if (job.scheduledFor !== null) return job;
+  if (
+    job.scheduledFor !== null ||
+    provider.jobs.some(({ id }) => id === job.id)
+  )
+    return job;
   const offer = liveOfferOf(job, now);
-  const offeredAt = offer?.providerId === provider.id ? offer.madeAt : now;
+  const { madeAt, distanceKm } =
+    offer?.providerId === provider.id
+      ? offer
+      : { madeAt: now, distanceKm: shownKm(provider, job) ?? 0 };
   return {
     lat: job.lat,
     lng: job.lng,
-    ...busySpan(null, job.durationMinutes, offeredAt),
+    busyFrom: madeAt,
+    busyUntil: madeAt + travelGap(distanceKm) + job.durationMinutes * MINUTE,
   };
 }
 

@@ -18,7 +18,7 @@ import { arg, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { neighbourhoodAt } from "../geo/neighbourhood";
 import { offsetsBetween } from "../geo/zones";
-import { kmFrom, kmToJob, lastOfferTo, type Job, type Provider } from "./facts";
+import { kmFrom, lastOfferTo, shownKm, type Provider } from "./facts";
 import type { BookedJob } from "./read-facts";
 import { strandedBy } from "./room";
 import type { Context } from "./timetable";
@@ -55,12 +55,6 @@ export function presentOffer(
     offeredAt: toIso(offer.madeAt),
     expiresAt: toIso(offer.expiresAt),
   };
-}
-
-/** To a tenth of a kilometre, or undefined for a provider who has never been online. */
-export function shownKm(provider: Provider, job: Job): number | undefined {
-  const km = kmToJob(provider, job);
-  return km && Math.round(km * 10) / 10;
 }
 
 export async function draftOffer(

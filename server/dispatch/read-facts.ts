@@ -26,7 +26,8 @@ const selectProviders = preparedSql<Provider>(sql`
       select lat, lng, reported_at as "reportedAt" from provider_positions where provider_id = user_id
     ) one) as position,
     (select coalesce(json_agg(one), '[]') from (
-      select id, status, scheduled_for as "scheduledFor", ${VISIT} from bookings
+      select id, status, scheduled_for as "scheduledFor", arrived_at as "arrivedAt", duration_minutes as "durationMinutes", ${VISIT}
+      from bookings
       where provider_id = user_id and status in ${literals(ASSIGNED_STATUSES)}
     ) one) as jobs,
     (select coalesce(json_agg(one), '[]') from (
@@ -84,7 +85,7 @@ const selectJobs = prepared((db) =>
         where replaced.id = bookings.replaces_id and replaced.replacement_cause = 'provider_off')`,
       lastOffers: sql<LastOffer[]>`(select coalesce(json_agg(one), '[]') from (
         select distinct on (provider_id) provider_id as "providerId", outcome, made_at as "madeAt",
-          expires_at as "expiresAt", ask_again_at as "askAgainAt", grace_km as "graceKm"
+          expires_at as "expiresAt", ask_again_at as "askAgainAt", distance_km as "distanceKm", grace_km as "graceKm"
         from offers where booking_id = bookings.id order by provider_id, id desc
       ) one)`,
     })

@@ -76,9 +76,11 @@ async function holdTime(
   job: StoredJob,
   providerId: string,
 ): Promise<boolean> {
-  const [, , [provider], context] = await allInOrder([
+  await allInOrder([
     tx.db.$client.query("savepoint before_lock"),
     lockProfile(tx, providerId),
+  ]);
+  const [[provider], context] = await allInOrder([
     readProviders(tx.db, [providerId], [job]),
     contextOf(tx),
   ]);
@@ -212,7 +214,7 @@ export async function findReserved(
         providerId ? eq(reservations.providerId, providerId) : undefined,
       ),
     )
-    .orderBy(bookings.createdAt, bookings.id);
+    .orderBy(bookings.reference);
   return rows.map(({ id }) => id);
 }
 

@@ -15,6 +15,7 @@ import {
   lastOfferTo,
   lastOnlineAt,
   reservationsInTheWay,
+  siteOf,
   visitBy,
   type Job,
   type Provider,
@@ -67,7 +68,7 @@ const offline = obstacle("offline", ({ online }) => !online);
 
 const silent = obstacle(
   "silent",
-  (provider, _job, { now }) => !isReachable(provider, now),
+  (provider, _job, { now }) => !siteOf(provider) && !isReachable(provider, now),
 );
 
 const neverOnline = obstacle("offline", ({ base }) => base === null);
@@ -95,10 +96,14 @@ const farFromWhereExpected = obstacle(
     ).applies(provider, job, timetable),
 );
 
-const offDuty = obstacle(
-  "off_duty",
-  (provider, { scheduledFor: from, busyUntil: until }, { working }) =>
-    from !== null && !spansCover(working(provider), { from, until }),
+const offDuty = obstacle("off_duty", (provider, job, { now, working }) =>
+  job.scheduledFor === null
+    ? job.handedBackBy === provider.id &&
+      nextInstantIn(working(provider), now) !== now
+    : !spansCover(working(provider), {
+        from: job.scheduledFor,
+        until: job.busyUntil,
+      }),
 );
 
 /** An unreserved booking goes to whoever is online, but not straight back to someone who took the day off. */

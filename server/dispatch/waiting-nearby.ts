@@ -28,7 +28,7 @@ const waitingAround = (kind: PointKind, isWanted: SQL) => sql`
     select around.* from provider_profiles provider
     join service_points point on point.provider_id = provider.user_id and point.kind = ${sql.raw(`'${kind}'`)}
     cross join lateral (
-      select id, scheduled_for, expires_at, created_at from bookings job
+      select id, reference, scheduled_for, expires_at, created_at from bookings job
       where job.waiting and job.service_type_id = point.service_type_id
         and job.lat between point.lat - ${reachInDegrees} and point.lat + ${reachInDegrees}
         and case when job.expires_at > ${now} and ${kmBetween("point", "job")} <= ${reachKm}
@@ -45,9 +45,10 @@ const mayHaveComeIntoRange = sql`(
     provider.radius_km between ${kmBetween("point", "job")} - ${constant(FLOAT_ERROR_KM)} and ${kmBetween("changed", "job")} + ${constant(FLOAT_ERROR_KM)}
     or changed.id = any(array(select provider_id from offers where booking_id = job.id))))`;
 
+// Any move may matter to a Now job, whose length includes the journey.
 const mayBeOffered = sql`
   provider.online and job.offers_open_at <= ${now} and not job.needs_fresh_hold
-  and (changed.lat is null or ${mayHaveComeIntoRange})
+  and (changed.lat is null or job.scheduled_for is null or ${mayHaveComeIntoRange})
   and not ${hasOpenOffer(sql`changed.id`, sql`(job.scheduled_for is null)`)}`;
 
 type Unoffered = { providerId: string; bookingIds: string[] };
@@ -69,9 +70,9 @@ export const findUnoffered = async (
 const isUnreserved = sql`job.scheduled_for is not null and not exists (select from reservations where booking_id = job.id)`;
 
 const selectUnreserved = preparedSql<{ id: string }>(sql`
-  select distinct job.id, job.created_at from ${waitingAround("base", isUnreserved)} order by job.created_at, job.id`);
+  select distinct job.id, job.reference from ${waitingAround("base", isUnreserved)} order by job.reference`);
 
-/** The unreserved bookings that one of these providers might have room for, oldest first. */
+/** The unreserved bookings that one of these providers might have room for, oldest first. A replacement keeps its place. */
 export async function findUnreserved(
   { db, now }: Context,
   providerIds: string[],

@@ -23,7 +23,11 @@ type Change = {
   };
 };
 
-export type Changed = { profile: ProviderRow; passedOn: PassedOn[] };
+export type Changed = {
+  before: ProviderRow;
+  profile: ProviderRow;
+  passedOn: PassedOn[];
+};
 
 export function announceProfile(tx: Tx, userId: string): void {
   tx.announceChange({ userId }, "provider-profile", "offers");
@@ -65,7 +69,8 @@ export async function changeProvider(
   decide: (before: ProviderRow) => Change,
 ): Promise<Changed> {
   await lockDispatch(tx);
-  const change = decide(found(await lockProfile(tx, providerId)));
+  const before = found(await lockProfile(tx, providerId));
+  const change = decide(before);
   const profile = await updateProfile(tx, providerId, change.fields);
   await refreshServicePoints(tx, providerId);
   const passedOn = [
@@ -73,7 +78,7 @@ export async function changeProvider(
     ...(await reviewDiaries(tx, providerId)),
   ];
   await withdrawUnfitOffers(tx, providerId);
-  await recheck(tx, { providerIds: [providerId] });
+  if (profile.approved) await recheck(tx, { providerIds: [providerId] });
   announceProfile(tx, providerId);
-  return { profile, passedOn };
+  return { before, profile, passedOn };
 }

@@ -27,9 +27,12 @@ async function enquiryOf(
       excludedProviderIds: [],
     };
   }
-  // A move keeps the booking's own service, address and length, and leaves out a provider who is late.
+  // A move keeps the booking's own service, address and length. A customer's leaves out a provider who is late.
   const booking = visibleTo(caller, await findBooking(db, bookingId));
-  const late = isLate(booking, clock.now()) ? (booking.providerId ?? []) : [];
+  const late =
+    caller.role === "customer" && isLate(booking, clock.now())
+      ? (booking.providerId ?? [])
+      : [];
   return {
     ...booking,
     excludedProviderIds: booking.excludedProviderIds.concat(late),

@@ -1,12 +1,12 @@
-import type { BookingRow } from "@/drizzle/schema";
+import { isDeepStrictEqual } from "node:util";
+import type { BookingRow, ProviderRow } from "@/drizzle/schema";
 import type {
   ParsedInput,
   ProviderProfile,
   RouteReply,
 } from "@/shared/contract";
 import { MAX_DATES } from "@/shared/contract/hours";
-import { toIso } from "@/shared/durations";
-import { toWallTime } from "@/shared/wall-clock";
+import { dateAt } from "@/shared/wall-clock";
 import type { Person } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
 import { lockJobsOfProvider } from "../bookings/rows";
@@ -32,16 +32,18 @@ import { refuseStaleEdit } from "./stale-edit";
 
 type ProfileEdit = ParsedInput<"PATCH /provider/profile">["body"];
 
-const dateAt = (timeZone: string, instant: number) =>
-  toIso(toWallTime(offsetsBetween(timeZone, instant, instant), instant)).slice(
-    0,
-    10,
-  );
+const dateIn = (timeZone: string, instant: number) =>
+  dateAt(offsetsBetween(timeZone, instant, instant), instant);
 
 const inOrder = (dates: string[]) => [...new Set(dates)].sort();
 
+const hoursOf = ({ workingHours, daysOff }: ProviderRow) => [
+  workingHours,
+  daysOff,
+];
+
 const fallsOn = ({ timeZone, jobAt, busyUntil }: BookingRow, date: string) =>
-  dateAt(timeZone, jobAt) <= date && date <= dateAt(timeZone, busyUntil - 1);
+  dateIn(timeZone, jobAt) <= date && date <= dateIn(timeZone, busyUntil - 1);
 
 export async function editProfile(
   tx: Tx,
@@ -79,12 +81,14 @@ export async function editProfile(
       },
     };
   });
-  if (workingHours !== undefined || daysOff) {
+  if (isDeepStrictEqual(hoursOf(changed.before), hoursOf(changed.profile)))
+    return changed;
+  if (by.role === "operator")
+    tx.notify({ userId: providerId, kind: "hours_changed" });
+  if (changed.profile.approved) {
     // A booking that waits to ask them again is due when their old hours begin.
     await sweepWaiting(tx);
     tx.announceChange("everyone", "slots");
-    if (by.role === "operator")
-      tx.notify({ userId: providerId, kind: "hours_changed" });
   }
   return changed;
 }
@@ -125,7 +129,7 @@ export function takeOffToday(
       operator,
       (before) => {
         const place = baseOf(before) ?? anyJob;
-        const today = dateAt(place ? timeZoneAt(place) : "UTC", tx.now());
+        const today = dateIn(place ? timeZoneAt(place) : "UTC", tx.now());
         return {
           fields: {
             ...offlineFrom(before, tx.now()),
@@ -134,7 +138,7 @@ export function takeOffToday(
           // Along with any from an earlier day that they never started.
           handBack: {
             cause: "provider_off",
-            which: ({ timeZone, jobAt }) => dateAt(timeZone, jobAt) <= today,
+            which: ({ timeZone, jobAt }) => dateIn(timeZone, jobAt) <= today,
           },
         };
       },

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { SECOND } from "@/shared/durations";
-import { at, dateOf, noticesAbout, weekdays } from "../support/diary";
+import { at, dateOf, freeOn, noticesAbout, weekdays } from "../support/diary";
 import { kmNorth, outcomeOf, setUpTrade } from "../support/people";
 import {
   addProviders,
@@ -12,6 +12,7 @@ import {
   shareServer,
   travelWith,
 } from "../support/shared-server";
+import { openTestSocket } from "../support/test-socket";
 
 shareServer();
 
@@ -260,16 +261,21 @@ test("a preview tells what new hours would do and changes nothing; saving them h
   ).toBe("forbidden");
 });
 
-test("a job handed back for a day off is not offered to that provider again, unless they work that day after all", async () => {
-  const provider = await firm.addProvider();
-  const { id } = await provider.accept((await book("Mon", "10:00")).id);
-  await provider.edit({ daysOff: [dateOf("Mon")] });
-  expect(await offeredTo(provider)).toEqual([]);
-  await provider.edit({ daysOff: [] });
-  expect(await offeredTo(provider)).toEqual([
-    (await customer.read(id)).replacedById,
-  ]);
-});
+test.each([null, at("Sun", "18:00")])(
+  "a job (%s) handed back for a day off is not offered to that provider again, unless they work that day after all",
+  async (scheduledFor) => {
+    const provider = await firm.addProvider();
+    const { id } = await provider.accept(
+      (await customer.book({ scheduledFor })).id,
+    );
+    await provider.edit({ daysOff: [dateOf("Sun")] });
+    expect(await offeredTo(provider)).toEqual([]);
+    await provider.edit({ daysOff: [] });
+    expect(await offeredTo(provider)).toEqual([
+      (await customer.read(id)).replacedById,
+    ]);
+  },
+);
 
 test("Off today hands back today's jobs and reservations, says which found nobody, and leaves tomorrow's", async () => {
   const [sick, colleague] = await addProviders(1, 2);
@@ -308,4 +314,52 @@ test("Off today hands back today's jobs and reservations, says which found nobod
   });
   expect((await customer.read(ids[2])).status).toBe("accepted");
   expect((await takeOffToday(sick)).items).toEqual([]);
+});
+
+test("a Now job 45 km away takes up the journey too, so it warns of a later reservation and that time is not free", async () => {
+  const provider = await firm.addProvider({ at: kmNorth(45), radiusKm: 50 });
+  await book("Sun", "14:30");
+  const { id } = await customer.book();
+  expect(await provider.offers()).toContainEqual(
+    expect.objectContaining({ bookingId: id, strands: [at("Sun", "14:30")] }),
+  );
+  await provider.accept(id);
+  expect((await freeOn("Sun"))[0]).toBe("15:00");
+});
+
+test("a job left at Arrived does not keep its provider present for ever", async () => {
+  const provider = await firm.addProvider();
+  await provider.takeTo((await customer.book()).id, "arrived");
+  const { id } = await book("Mon", "10:00");
+  await server.travelTo(at("Sun", "16:59:59.999"));
+  expect(await isReserved(id)).toBe(true);
+  await server.advance(1);
+  expect(await isReserved(id)).toBe(false);
+});
+
+test("a job that is handed back keeps its place on the waiting list", async () => {
+  const first = await firm.addProvider();
+  const { id } = await first.accept((await book("Sun", "18:00")).id);
+  const younger = await book("Sun", "18:00");
+  await server.advance(SECOND);
+  await first.setApproval(false);
+  await offeredTo(await firm.addProvider());
+  const { replacedById } = await customer.read(id);
+  expect([
+    await isReserved(replacedById),
+    await isReserved(younger.id),
+  ]).toEqual([true, false]);
+});
+
+test("customers hear of a provider's hours only when an approved one's have changed", async () => {
+  const [applicant, provider] = [
+    await firm.addProvider({ approved: false }),
+    await firm.addProvider(),
+  ];
+  const socket = await openTestSocket(server, customer);
+  await applicant.edit({ workingHours: weekdays() });
+  await provider.edit({ workingHours: null });
+  expect(await socket.heardSoFar()).toEqual([]);
+  await provider.edit({ workingHours: weekdays() });
+  expect(await socket.next("changed")).toMatchObject({ resources: ["slots"] });
 });

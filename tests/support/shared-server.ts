@@ -68,9 +68,6 @@ export async function offeredTo(provider: TestProvider) {
   return (await provider.offers()).map(({ bookingId }) => bookingId);
 }
 
-// PENDING: others' tests
-export const cardsOf = offeredTo;
-
 export async function historyOf(
   id: string,
   viewer: Pick<TestPerson, "call"> = firm.operator,

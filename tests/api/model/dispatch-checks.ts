@@ -4,7 +4,7 @@ import type { Day } from "./day";
 import { CHAIN, OPEN } from "./oracle";
 import { clash, visitOf } from "./oracle-geometry";
 import {
-  kmTo,
+  freshOffer,
   lackOfRoom,
   missedBy,
   nextInLine,
@@ -139,7 +139,7 @@ export async function checkViews(day: Day, pick: number) {
     Object.fromEntries(
       missedBy(oracle, provider).map((one) => [
         one.id,
-        Math.round(kmTo(oracle, provider, one) * 10) / 10,
+        freshOffer(oracle, provider, one).km,
       ]),
     ),
   );

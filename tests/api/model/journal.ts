@@ -23,7 +23,7 @@ export const JOURNAL_SQL = [
      insert into journal (source, before, after) values (tg_table_name, to_jsonb(old), to_jsonb(new));
      return null;
    end $$`,
-  "create trigger note after insert or update or delete on reservations for each row execute function note()",
+  "create trigger note after insert or update of provider_id or delete on reservations for each row execute function note()",
   "create trigger note after insert or update on offers for each row execute function note()",
 ];
 
@@ -133,6 +133,11 @@ function checkReservation(
   const withRoom = thoseWithRoom(oracle, booking);
   if (provider)
     expect(
+      lackOfRoom(oracle, provider, booking),
+      "reasons not to reserve",
+    ).toEqual([]);
+  if (provider)
+    expect(
       withRoom.includes(provider),
       "reserved with someone who has room",
     ).toBe(true);
@@ -156,7 +161,7 @@ function checkReservation(
     .unreserved()
     .filter(
       (other) =>
-        other.createdAt < booking.createdAt &&
+        other.confirmedAt < booking.confirmedAt &&
         thoseWithRoom(oracle, other).includes(provider),
     );
   booking.reservedWith = provider;

@@ -10,12 +10,10 @@ function assignRefusal({ oracle }: Day, booking, provider) {
   if (oracle.now < booking.offersOpenAt) return "too_early";
   if (!provider.approved || !provider.services.includes(booking.service))
     return "invalid_request";
-  const scheduledFor = booking.provider
-    ? timeAfterHandBack(oracle, booking)
-    : booking.scheduledFor;
-  return isFree(oracle, provider, { ...booking, scheduledFor })
-    ? undefined
-    : "provider_busy";
+  const vacant = booking.provider
+    ? { ...booking, scheduledFor: timeAfterHandBack(oracle, booking) }
+    : booking;
+  return isFree(oracle, provider, vacant) ? undefined : "provider_busy";
 }
 
 export const operatorActions = {

@@ -24,13 +24,14 @@ export const journeyTime = (km: number) => Math.ceil(km * 2) * MINUTE;
 
 export const isNow = (booking) => booking.scheduledFor === null;
 
-/** Where and when the provider is at the door. */
-export function visitOf(booking, offeredAt?: number) {
+/** Where and when the provider is at the door. A Now job ends later by as much as the journey to it exceeds 30 minutes. */
+export function visitOf(booking, offeredAt?: number, km = 0) {
   const start = isNow(booking) ? offeredAt + 30 * MINUTE : booking.scheduledFor;
+  const delay = isNow(booking) ? Math.max(0, journeyTime(km) - 30 * MINUTE) : 0;
   return {
     at: booking.at,
     start,
-    end: start + booking.durationMinutes * MINUTE,
+    end: start + delay + booking.durationMinutes * MINUTE,
   };
 }
 

@@ -10,21 +10,33 @@ const applying = (conditions: Record<string, boolean>) =>
 const siteOf = (oracle: Oracle, provider) =>
   oracle
     .jobsOf(provider)
-    .find(({ status }) => ["arrived", "in_progress"].includes(status))?.at;
+    .find(({ status }) => ["arrived", "in_progress"].includes(status));
 
 export const placeOf = (oracle: Oracle, provider) =>
-  siteOf(oracle, provider) ?? provider.at;
+  (siteOf(oracle, provider) ?? provider).at;
 
 const isStale = (oracle: Oracle, provider) =>
   !siteOf(oracle, provider) && oracle.now - provider.reportedAt > 5 * MINUTE;
 
+function believedOnSiteUntil(oracle: Oracle, provider) {
+  const site = provider.online && siteOf(oracle, provider);
+  return site ? site.arrivedAt + site.durationMinutes * MINUTE + 2 * HOUR : 0;
+}
+
 const canAnswer = (oracle: Oracle, provider) =>
-  provider.online && !isStale(oracle, provider);
+  provider.online &&
+  oracle.now <=
+    Math.max(
+      provider.reportedAt + 5 * MINUTE,
+      believedOnSiteUntil(oracle, provider),
+    );
 
 const lastOnline = (oracle: Oracle, provider) =>
-  provider.online && siteOf(oracle, provider)
-    ? oracle.now
-    : Math.max(provider.reportedAt, provider.activeAt);
+  Math.max(
+    provider.reportedAt,
+    provider.activeAt,
+    Math.min(oracle.now, believedOnSiteUntil(oracle, provider)),
+  );
 
 const calendarsOf = (oracle: Oracle, provider) => [
   oracle.firm.calendar,
@@ -55,19 +67,25 @@ export function kmTo(oracle: Oracle, provider, booking) {
   );
 }
 
+/** When and at what distance the provider would be offered the booking now. */
+export const freshOffer = (oracle: Oracle, provider, booking) => ({
+  madeAt: oracle.now,
+  km: Math.round(kmTo(oracle, provider, booking) * 10) / 10,
+});
+
 export function isFree(
   oracle: Oracle,
   provider,
   booking,
-  offeredAt = oracle.now,
+  { madeAt, km } = freshOffer(oracle, provider, booking),
   released?,
 ) {
   return oracle.jobsOf(provider).every((job) => {
     if (job === released) return true;
     if (isNow(booking) && (isNow(job) || STARTED.includes(job.status)))
       return false;
-    if (isNow(booking) && job.visit.end <= offeredAt) return true;
-    return !clash(job.visit, visitOf(booking, offeredAt));
+    if (isNow(booking) && job.visit.end <= madeAt) return true;
+    return !clash(job.visit, visitOf(booking, madeAt, km));
   });
 }
 
@@ -86,7 +104,14 @@ const displacedBy = (oracle: Oracle, provider, booking) =>
     .filter(
       (other) =>
         other !== booking &&
-        clash(visitOf(other), visitOf(booking, oracle.now)),
+        clash(
+          visitOf(other),
+          visitOf(
+            booking,
+            oracle.now,
+            freshOffer(oracle, provider, booking).km,
+          ),
+        ),
     );
 
 /** Every reason why the provider cannot hold the booking's reservation, with `released` out of their diary. */
@@ -97,7 +122,7 @@ export function lackOfRoom(oracle: Oracle, provider, booking, released?) {
     "far from base":
       distanceKm(provider.base, rounded(booking.at)) > provider.radiusKm,
     "off duty": !worksThrough(oracle, provider, booking),
-    busy: !isFree(oracle, provider, booking, oracle.now, released),
+    busy: !isFree(oracle, provider, booking, undefined, released),
     "time held": displacedBy(oracle, provider, booking).some(
       (other) => other !== released,
     ),
@@ -160,10 +185,12 @@ export const strandedBy = (
       ),
   );
 
-const isOffDuty = (oracle: Oracle, provider, booking) =>
-  !isNow(booking) &&
-  (Boolean(booking.reservedWith) || booking.handedBackBy === provider) &&
-  !worksThrough(oracle, provider, booking);
+function isOffDuty(oracle: Oracle, provider, booking) {
+  if (!booking.reservedWith && booking.handedBackBy !== provider) return false;
+  return isNow(booking)
+    ? !allows(calendarsOf(oracle, provider), booking.timeZone, oracle.now)
+    : !worksThrough(oracle, provider, booking);
+}
 
 /** Every reason why the provider may not be offered the booking now. */
 export function obstacles(oracle: Oracle, provider, booking) {
@@ -214,11 +241,11 @@ export function nextInLine(oracle: Oracle, booking) {
 /** Every reason why the holder of an open offer may not accept it. */
 export const causesToWithdraw = (
   oracle: Oracle,
-  { provider, booking, madeAt },
+  { provider, booking, madeAt, km },
 ) =>
   applying({
     "offline or unapproved": !provider.online || !provider.approved,
-    "no longer free": !isFree(oracle, provider, booking, madeAt),
+    "no longer free": !isFree(oracle, provider, booking, { madeAt, km }),
     "off duty": isOffDuty(oracle, provider, booking),
     "needed for a reservation":
       !isNow(booking) &&

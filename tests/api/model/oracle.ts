@@ -120,6 +120,7 @@ export class Oracle {
     const { now } = this;
     return {
       excluded: [],
+      confirmedAt: now,
       ...terms,
       status: "requested",
       trail: [],
@@ -144,6 +145,7 @@ export class Oracle {
       !BEFORE_ARRIVAL.includes(booking.status) && !OPEN.includes(status);
     if (leavesSite && booking.provider.online)
       booking.provider.activeAt = this.now;
+    if (status === "arrived") booking.arrivedAt = this.now;
     booking.status = status;
     booking.trail.push(status);
   }

@@ -12,7 +12,7 @@ import {
   type Oracle,
 } from "./oracle";
 import { visitOf } from "./oracle-geometry";
-import { causesToWithdraw, kmTo, missedBy } from "./oracle-matching";
+import { causesToWithdraw, freshOffer, missedBy } from "./oracle-matching";
 
 function chooseOffer({ oracle }: Day, { pick, astray }) {
   const open = oracle.openOffers();
@@ -60,14 +60,14 @@ export async function handBack(day: Day, job, why: string) {
 
 /** By accepting `offer`, or without one. */
 export function takeJob({ oracle, reach }: Day, booking, provider, offer?) {
-  const km = offer?.km ?? Math.round(kmTo(oracle, provider, booking) * 10) / 10;
+  const { madeAt, km } = offer ?? freshOffer(oracle, provider, booking);
   oracle.endOffer(oracle.offerFor(booking), offer ? "accepted" : "closed");
   oracle.setStatus(booking, "accepted");
   Object.assign(booking, {
     provider,
     km,
     acceptedAt: oracle.now,
-    visit: visitOf(booking, offer?.madeAt ?? oracle.now),
+    visit: visitOf(booking, madeAt, km),
   });
   if (oracle.jobsOf(provider).length > 1) reach("provider holds several jobs");
 }
