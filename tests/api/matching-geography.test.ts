@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { greatCircleKm } from "@/shared/distance";
 import { kmAway, LONDON } from "../support/people";
 import {
   askedFor,
@@ -66,6 +67,27 @@ describe.each(Object.entries(PLACES))("%s", (_name, { lat, lng }) => {
       await customer.cancel(id);
     }
   });
+});
+
+test("bookings along one street, searched together, each go to the nearest provider left", async () => {
+  const providers = [];
+  for (let index = 0; index < 30; index++) {
+    const at = kmAway(0.1 + index * 0.07, index * 137);
+    providers.push({ at, ...(await firm.addProvider({ at, online: false })) });
+  }
+  const bookings = [];
+  for (const km of [0, 0.9, 0.85, 0.1, 0.95]) {
+    const address = { ...LONDON, ...kmAway(km, 90) };
+    bookings.push(await (await firm.addCustomer()).book({ address }));
+  }
+  for (const provider of providers) await provider.report();
+
+  for (const { id, address } of bookings) {
+    providers.sort(
+      (a, b) => greatCircleKm(a.at, address) - greatCircleKm(b.at, address),
+    );
+    expect(await askedFor(id)).toEqual([providers.shift().id]);
+  }
 });
 
 test("a provider at the very address is found", async () => {

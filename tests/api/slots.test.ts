@@ -84,6 +84,17 @@ test("two plumbers and six customers who confirm Tuesday 10:00 at once: two are 
   ]);
 });
 
+test("the one provider with room is found behind many nearer ones who have none", async () => {
+  for (const nearer of await addProviders(...Array(17).fill(1)))
+    await nearer.edit({ workingHours: weekdays() });
+  const farthest = await firm.addProvider({ at: kmNorth(9) });
+  expect(await freeOn("Sat")).toHaveLength(48);
+  expect(
+    await customer.book({ scheduledFor: at("Sat", "10:00") }),
+  ).toMatchObject({ reserved: true });
+  expect(await farthest.heldTimes()).toEqual([at("Sat", "10:00")]);
+});
+
 test("after a job at 10:00, one 40 km away clashes at 11:30 and not at 12:30", async () => {
   await firm.addProvider({ radiusKm: 50 });
   await bookFree(at("Tue", "10:00"));
@@ -238,6 +249,23 @@ test("slot_taken changes nothing, at Confirm or in a move, and a booking's own t
     at("Tue", "10:30"),
     at("Tue", "14:00"),
   ]);
+});
+
+test("a late provider gives no times to the customer who moves the job, but does to an operator", async () => {
+  const provider = await firm.addProvider();
+  const { id } = await provider.accept((await customer.book()).id);
+  await server.advance(HOUR);
+  const query = {
+    bookingId: id,
+    serviceTypeId: firm.service.id,
+    ...kmNorth(0),
+  };
+  const hasFreeTimes = async ({ call }) =>
+    (await call("GET /slots", { query })).items.some(({ free }) => free);
+  expect([
+    await hasFreeTimes(customer),
+    await hasFreeTimes(firm.operator),
+  ]).toEqual([false, true]);
 });
 
 test("slots are not given around somebody else's booking", async () => {
