@@ -60,12 +60,11 @@ export function slotsOfDay(
   now: number,
 ): number[] {
   const { earliest, latest } = bookableSpan(now);
-  return Array.from({ length: DAY / SLOT_STEP }, (_, index) =>
-    instantsOfWallTime(offsets, day * DAY + index * SLOT_STEP),
-  )
-    .flat()
-    .filter((slot) => slot > earliest && slot <= latest)
-    .sort((a, b) => a - b);
+  return halfHoursBetween(
+    offsets,
+    Math.max(earliest + 1, (day - 1) * DAY),
+    Math.min(latest, (day + 2) * DAY),
+  ).filter((slot) => dayOfWallTime(toWallTime(offsets, slot)) === day);
 }
 
 /** The first and last slot, and the first that leaves time to confirm. */
