@@ -69,13 +69,22 @@ export function later<Name extends keyof LaterParts>(
 }
 
 /** One after another, the most needed first, so that the app is whole before the signal goes. */
+async function downloadTheRest(): Promise<void> {
+  await download();
+  await loadFormRules().catch(() => undefined);
+  await startServiceWorker();
+}
+
 export function startLaterDownloads(): (() => void) | undefined {
-  const timer = setTimeout(async () => {
-    await download();
-    await loadFormRules().catch(() => undefined);
-    await startServiceWorker();
-  }, HEAD_START);
-  return () => clearTimeout(timer);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Counted from the first screen's paint, which on a slow phone comes well after it is mounted.
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(downloadTheRest, HEAD_START);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
 }
 
 const styles = StyleSheet.create({
