@@ -4,12 +4,27 @@ import { defineConfig } from "vitest/config";
 export default defineConfig(({ mode }) => ({
   resolve: { alias: { "@": fileURLToPath(new URL(".", import.meta.url)) } },
   test: {
-    include: ["tests/**/*.test.ts"],
-    exclude: [
-      // Jest runs these.
-      "tests/native/**",
-      ...(process.env.TEST_DATABASE_URL ? [] : ["tests/postgres/**"]),
-      ...(mode === "package" ? [] : ["tests/package/**"]),
+    projects: [
+      {
+        extends: true,
+        test: { name: "unit", include: ["tests/unit/**/*.test.ts"] },
+      },
+      {
+        extends: true,
+        test: {
+          name: "server",
+          include: ["tests/**/*.test.ts"],
+          exclude: [
+            "tests/unit/**",
+            // Jest runs these.
+            "tests/native/**",
+            ...(process.env.TEST_DATABASE_URL ? [] : ["tests/postgres/**"]),
+            ...(mode === "package" ? [] : ["tests/package/**"]),
+          ],
+          // Loading the server and its place data anew for each file would take longer than most files do.
+          isolate: false,
+        },
+      },
     ],
     maxWorkers: "100%",
     // Only a hang should reach these, even on a slow machine that starts several servers in one test.

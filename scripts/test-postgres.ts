@@ -6,7 +6,13 @@ const args = process.argv.slice(2);
 const namesTests = args.some((arg) => arg.includes("tests/"));
 const suites = namesTests
   ? []
-  : ["tests/api", "tests/cli", "tests/database", "tests/postgres"];
+  : [
+      "tests/api",
+      "tests/cli/serve",
+      "tests/cli/backup",
+      "tests/database",
+      "tests/postgres",
+    ];
 
 process.env.TEST_DATABASE_URL = await testDatabaseUrl();
 await runTool("vitest", ["run", ...suites, ...args]);
