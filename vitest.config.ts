@@ -26,6 +26,7 @@ export default defineConfig(({ mode }) => ({
         },
       },
     ],
+    globalSetup: "tests/support/build-first.ts",
     maxWorkers: "100%",
     // Only a hang should reach these, even on a slow machine that starts several servers in one test.
     testTimeout: 300_000,

@@ -12,12 +12,7 @@ export async function startCappedServer(env: Record<string, string> = {}) {
   const database = await createTestDatabase();
   const child = spawn(
     process.execPath,
-    [
-      `--max-old-space-size=${HEAP_MB}`,
-      "--import=tsx",
-      "server/cli/main.ts",
-      "serve",
-    ],
+    [`--max-old-space-size=${HEAP_MB}`, "dist/server.js", "serve"],
     {
       cwd: PACKAGE_ROOT,
       env: {

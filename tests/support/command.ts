@@ -4,12 +4,11 @@ import { join } from "node:path";
 import { onTestFinished } from "vitest";
 import { PACKAGE_ROOT } from "@/server/package-root";
 
-const FROM_SOURCE = [
+const JUST_BUILT = [
   process.execPath,
-  "--import=tsx",
   `--import=${new URL("movable-clock.js", import.meta.url)}`,
   `--import=${new URL("faulty-disk.js", import.meta.url)}`,
-  join(PACKAGE_ROOT, "server", "cli", "main.ts"),
+  join(PACKAGE_ROOT, "dist", "server.js"),
 ];
 
 type Env = Record<string, string>;
@@ -25,7 +24,7 @@ function launch(
   env: Env,
   { program, cwd = PACKAGE_ROOT }: Options,
 ) {
-  const [file, ...prefix] = program ? [program] : FROM_SOURCE;
+  const [file, ...prefix] = program ? [program] : JUST_BUILT;
   const child = spawn(file, [...prefix, ...args], {
     cwd,
     env: { PATH: process.env.PATH, PORT: "0", ...env },
