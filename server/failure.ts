@@ -6,7 +6,7 @@ import {
   type FailureDetails,
 } from "@/shared/failures";
 
-/** A refusal that the caller is told about, as opposed to a fault of ours. */
+/** A refusal that the requester is told about, as opposed to a fault of ours. */
 export class Failure extends Error {
   constructor(
     readonly code: FailureCode,

@@ -36,6 +36,7 @@ export type CancelCause = (typeof CANCEL_CAUSES)[number];
  * By the customer: `rescheduled`, or `late` if the provider was. By the provider: `provider_dropped`.
  * By an operator: `moved` to another time, or `reassigned`. The provider lost approval or was
  * blocked: `provider_withdrawn`. The job fell on a new day off: `provider_off`.
+ * A corrected pin left no time for the journey: `provider_too_far`.
  */
 export const REPLACEMENT_CAUSES = [
   "rescheduled",
@@ -44,6 +45,7 @@ export const REPLACEMENT_CAUSES = [
   "provider_dropped",
   "provider_withdrawn",
   "provider_off",
+  "provider_too_far",
   "reassigned",
 ] as const;
 export type ReplacementCause = (typeof REPLACEMENT_CAUSES)[number];

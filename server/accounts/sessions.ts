@@ -9,7 +9,7 @@ import type { Tx } from "../db/tx";
 import { Failure } from "../failure";
 
 export type Person = { id: string; role: Role };
-export type Caller = Person & { tokenHash: string };
+export type Requester = Person & { tokenHash: string };
 
 /** Staff see other people's addresses, so a phone left in a drawer must not stay signed in. */
 const STAFF_TOKEN_LAPSE = 90 * DAY;
@@ -43,7 +43,7 @@ export async function authenticate(
   db: Db,
   token: string | undefined,
   now: number,
-): Promise<Caller> {
+): Promise<Requester> {
   if (!token) throw new Failure("unauthenticated");
   const tokenHash = digest(token);
   const [session] = await selectCaller(db, { tokenHash });

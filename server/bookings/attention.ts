@@ -7,7 +7,7 @@ import { STARTED_STATUSES } from "@/shared/statuses";
 import { CONCERNS, type Concern } from "@/shared/vocabulary";
 import { isAssigned, isOpenAt, isReserved } from "../db/booking-filters";
 import type { Db } from "../db/database";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, constant, preparedSql } from "../db/prepared";
 
 /* Which bookings need an operator. Some concerns come with time, and are judged whenever asked. */
 
@@ -18,26 +18,25 @@ const SHORTEST_OVERRUN = 30 * MINUTE;
 const JOURNEY_SLACK = 15 * MINUTE;
 
 const now = sql`${arg("now")}::bigint`;
-const length = (duration: number): SQL => sql.raw(String(duration));
 const durationOf = (job: "bookings" | "started"): SQL =>
   sql.raw(`${job}.duration_minutes * ${MINUTE}`);
 
 /** Conditions on `bookings`, and on `started`, the job that its provider is on. */
 const TIMED: Partial<Record<Concern, SQL>> = {
   late: sql`bookings.late_at <= ${now}`,
-  no_provider: sql`bookings.status = 'requested' and (bookings.created_at <= ${now} - ${length(FIRST_ANSWERS)}
+  no_provider: sql`bookings.status = 'requested' and (bookings.created_at <= ${now} - ${constant(FIRST_ANSWERS)}
     or (bookings.waiting and not exists (select from offers where booking_id = bookings.id and outcome is null)))`,
   provider_held_up: sql`bookings.status = 'accepted' and started.id is not null
-    and bookings.due_at_door - ${length(TRAVEL_ALLOWANCE)} < greatest(${now},
+    and bookings.due_at_door - ${constant(TRAVEL_ALLOWANCE)} < greatest(${now},
       coalesce(started.arrived_at, greatest(${now}, started.due_at_door, started.expected_at))
-        + ${durationOf("started")} - ${length(JOURNEY_SLACK)})`,
+        + ${durationOf("started")} - ${constant(JOURNEY_SLACK)})`,
   provider_absent: sql`bookings.status = 'accepted' and started.id is null
-    and greatest(bookings.busy_from, bookings.accepted_at + ${length(PRESENCE_STALE_AFTER)}) <= ${now}
+    and greatest(bookings.busy_from, bookings.accepted_at + ${constant(PRESENCE_STALE_AFTER)}) <= ${now}
     and not exists (
       select from provider_profiles join provider_positions on provider_positions.provider_id = user_id
-      where user_id = bookings.provider_id and online and reported_at >= ${now} - ${length(PRESENCE_STALE_AFTER)})`,
+      where user_id = bookings.provider_id and online and reported_at >= ${now} - ${constant(PRESENCE_STALE_AFTER)})`,
   overrunning: sql`${now} >= greatest(bookings.arrived_at, bookings.scheduled_for) + ${durationOf("bookings")}
-    + greatest(${length(SHORTEST_OVERRUN)}, ${durationOf("bookings")} / 2) and bookings.arrived_at is not null`,
+    + greatest(${constant(SHORTEST_OVERRUN)}, ${durationOf("bookings")} / 2) and bookings.arrived_at is not null`,
 };
 
 const timed = sql`
@@ -50,7 +49,7 @@ const timed = sql`
     ),
     sql`, `,
   )}) rule(concern, holds)
-  where ${isOpenAt(arg("now"))} and bookings.job_at <= ${now} + ${length(AT_RISK_LEAD)} and rule.holds`;
+  where ${isOpenAt(arg("now"))} and bookings.job_at <= ${now} + ${constant(AT_RISK_LEAD)} and rule.holds`;
 
 const unreserved = sql`
   select id, 'unreserved' from bookings

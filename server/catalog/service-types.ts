@@ -16,12 +16,13 @@ const { position, ...fields } = getTableColumns(serviceTypes);
 const selectAll = prepared((db) =>
   db.select(fields).from(serviceTypes).orderBy(position),
 );
-const selectOne = prepared((db) =>
+const byId = (db: Db) =>
   db
     .select(fields)
     .from(serviceTypes)
-    .where(eq(serviceTypes.id, arg("id"))),
-);
+    .where(eq(serviceTypes.id, arg("id")));
+const selectOne = prepared(byId);
+const selectAndKeep = prepared((db) => byId(db).for("key share"));
 
 export const listServiceTypes = (db: Db): Promise<ServiceType[]> =>
   selectAll(db);
@@ -30,6 +31,12 @@ export const findService = async (
   db: Db,
   id: string,
 ): Promise<ServiceType | undefined> => (await selectOne(db, { id }))[0];
+
+/** Takes the lock that a booking's foreign key would, so that the currency cannot change before it is stored. */
+export const lockServiceForBooking = async (
+  tx: Tx,
+  id: string,
+): Promise<ServiceType | undefined> => (await selectAndKeep(tx.db, { id }))[0];
 
 export function requireActive(
   service: ServiceType | null | undefined,

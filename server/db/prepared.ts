@@ -71,3 +71,5 @@ export function updateByIds(
     await update(db, { ...changes, ids });
   };
 }
+
+export const constant = (value: number): SQL => sql.raw(String(value));

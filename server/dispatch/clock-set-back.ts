@@ -1,10 +1,9 @@
 import { sql } from "drizzle-orm";
 import { SECOND } from "@/shared/durations";
 import { OFFER_LEAD } from "@/shared/scheduling";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, constant, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { lockDispatch } from "./lock";
-import { constant } from "./narrowing";
 import { AT_ONCE, recheck } from "./rechecks";
 
 /** Servers' clocks may differ by this much. */

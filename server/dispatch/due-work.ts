@@ -2,10 +2,10 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { bookings, isOpenOffer, type BookingRow } from "@/drizzle/schema";
 import { isOverdue } from "../db/booking-filters";
 import type { Db } from "../db/database";
-import { arg, prepared, preparedSql } from "../db/prepared";
+import { arg, constant, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found } from "../failure";
-import { BY_PRIORITY, constant } from "./narrowing";
+import { BY_PRIORITY } from "./narrowing";
 import { AT_ONCE, recheck } from "./rechecks";
 
 export const EXPIRIES_AT_ONCE = 200;

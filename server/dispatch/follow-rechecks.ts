@@ -1,12 +1,11 @@
 import { isNull, lte, sql } from "drizzle-orm";
 import { rechecks } from "@/drizzle/schema";
 import { allInOrder, type Db } from "../db/database";
-import { arg, prepared } from "../db/prepared";
+import { arg, constant, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { markDue } from "./due-work";
 import { openOfferOf } from "./facts";
 import { lockDispatch } from "./lock";
-import { constant } from "./narrowing";
 import { growingPages, readJob, readJobs, readProviders } from "./read-facts";
 import { recheck } from "./rechecks";
 import { reserveWaiting } from "./reservations";

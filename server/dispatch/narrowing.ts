@@ -6,8 +6,6 @@ import { ASSIGNED_STATUSES } from "@/shared/statuses";
 
 /* SQL that spares the rule from reading plain cases. It may leave out only what the rule would refuse. */
 
-export const constant = (value: number): SQL => sql.raw(String(value));
-
 /** Degrees of latitude that a kilometre spans, with a margin so that rounding shaves nothing off a box. */
 export const DEGREES_PER_KM = toDegrees(1.0001 / EARTH_RADIUS_KM);
 

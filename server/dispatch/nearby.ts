@@ -3,11 +3,10 @@ import type { PointKind } from "@/drizzle/schema";
 import { toDegrees, toRadians, type Point } from "@/shared/distance";
 import { LIMITS } from "@/shared/limits";
 import type { Db } from "../db/database";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, constant, preparedSql } from "../db/prepared";
 import { BANDS_PER_DEGREE } from "../providers/positions";
 import type { Provider } from "./facts";
 import {
-  constant,
   DEGREES_PER_KM,
   hasJobDuring,
   hasOpenOffer,

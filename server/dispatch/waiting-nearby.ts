@@ -1,10 +1,9 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { PointKind } from "@/drizzle/schema";
 import type { Point } from "@/shared/distance";
-import { arg, preparedSql } from "../db/prepared";
+import { arg, constant, preparedSql } from "../db/prepared";
 import {
   BY_PRIORITY,
-  constant,
   DEGREES_PER_KM,
   hasJobDuring,
   hasOpenOffer,

@@ -1,19 +1,19 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import type { Request } from "express";
 import type { RouteSpec } from "@/shared/contract/route";
-import { bearerToken, type Caller } from "../accounts/sessions";
+import { bearerToken, type Requester } from "../accounts/sessions";
 import { createTurns } from "../accounts/turns";
 import { Failure } from "../failure";
 import type { Runtime } from "../workflows/runtime";
 import { admitToken } from "../workflows/sign-in";
 import { networkOf } from "./network";
 
-/** A load balancer's probe, and the app's while it is cut off, must never fail because of other callers. */
+/** A load balancer's probe, and the app's while it is cut off, must never fail because of other requesters. */
 const UNCOUNTED_ROUTE = "GET /health";
 
 type Admission = {
   /** Only on a route that needs a token. */
-  caller?: Caller;
+  requester?: Requester;
   /** Runs the handler, when this request's turn has come. */
   inTurn(handle: () => unknown): unknown;
 };
@@ -28,11 +28,11 @@ const inLine = <Result>(
 ): Promise<Result> => takeTurn(line, () => yieldToOthers().then(work));
 
 /** Only a query tells a bad token from a good one. So a network that sends many bad ones waits in line, and its good ones still get in. */
-async function checkToken(
+export async function checkToken(
   runtime: Runtime,
   token: string | undefined,
   network: string,
-): Promise<Caller> {
+): Promise<Requester> {
   const { limits } = runtime;
   const check = () => admitToken(runtime, token);
   if (!token) return check();
@@ -73,7 +73,7 @@ export async function admit(
       () => ({ inTurn: atOnce }),
       () => admitAnonymous(runtime, route, spec, network),
     );
-  const caller = await checkToken(runtime, token, network);
-  if (!spec.access.includes(caller.role)) throw new Failure("forbidden");
-  return { caller, inTurn: atOnce };
+  const requester = await checkToken(runtime, token, network);
+  if (!spec.access.includes(requester.role)) throw new Failure("forbidden");
+  return { requester, inTurn: atOnce };
 }

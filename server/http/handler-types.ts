@@ -5,13 +5,13 @@ import type {
   RouteReply,
   Routes,
 } from "@/shared/contract";
-import type { Caller } from "../accounts/sessions";
+import type { Requester } from "../accounts/sessions";
 import type { Runtime } from "../workflows/runtime";
 import type { CsvFile } from "./send-csv";
 
 type Call<Name extends RouteName> = ParsedInput<Name> & {
   request: Request;
-  caller: Routes[Name]["access"] extends "anyone" ? undefined : Caller;
+  requester: Routes[Name]["access"] extends "anyone" ? undefined : Requester;
 };
 
 type Reply<Name extends RouteName> = Routes[Name] extends { image: "reply" }

@@ -35,14 +35,18 @@ async function answer(
   request: Request,
   response: Response,
 ): Promise<unknown> {
-  const { caller, inTurn } = await admit(runtime, name, spec, request);
-  const call = { caller, request, ...(await parse(spec, request, response)) };
+  const { requester, inTurn } = await admit(runtime, name, spec, request);
+  const call = {
+    requester,
+    request,
+    ...(await parse(spec, request, response)),
+  };
   const key = spec.once && request.get("idempotency-key");
-  if (!caller || !key) return inTurn(() => handle(runtime, call));
+  if (!requester || !key) return inTurn(() => handle(runtime, call));
 
   const { reply, replayed } = await createOnce(
     runtime,
-    { userId: caller.id, route: name, key },
+    { userId: requester.id, route: name, key },
     (once) => handle(once, call),
   );
   if (replayed) response.setHeader("Idempotent-Replayed", "true");

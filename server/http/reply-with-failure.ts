@@ -5,7 +5,7 @@ import { asFailure } from "../workflows/as-failure";
 import type { Runtime } from "../workflows/runtime";
 import { stampTime } from "./mount-routes";
 
-/** Express and its body parsers give a 4xx status to the errors that are the caller's. */
+/** Express and its body parsers give a 4xx status to the errors that are the requester's. */
 function refusalByExpress(error: unknown): Failure | undefined {
   const { status = 500, type } = error as { status?: number; type?: string };
   if (error instanceof Failure || status >= 500) return undefined;

@@ -2,11 +2,11 @@ import type { IncomingMessage, Server } from "node:http";
 import { WebSocketServer } from "ws";
 import { SECOND, toIso } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
-import { bearerToken, type Caller } from "../accounts/sessions";
+import { bearerToken, type Requester } from "../accounts/sessions";
 import { Failure, invalidField } from "../failure";
+import { checkToken } from "../http/admit";
 import { asFailure } from "../workflows/as-failure";
 import type { Runtime } from "../workflows/runtime";
-import { admitToken } from "../workflows/sign-in";
 import { answerMessage } from "./client-messages";
 import { Clients, send, type Client } from "./clients";
 import {
@@ -33,14 +33,19 @@ function tokenOf({ headers }: IncomingMessage): string | undefined {
 async function admit(
   runtime: Runtime,
   request: IncomingMessage,
-): Promise<Caller> {
+): Promise<Requester> {
   if (request.url?.split("?")[0] !== "/ws") throw new Failure("not_found");
-  return admitToken(runtime, tokenOf(request));
+  // Behind a proxy all sockets share this count, which never keeps out a good token.
+  return checkToken(
+    runtime,
+    tokenOf(request),
+    `socket ${request.socket.remoteAddress}`,
+  );
 }
 
 /** One message at a time, so that they act in the order sent, and a flood waits in the sender's buffer. */
 function hear(runtime: Runtime, client: Client): void {
-  const { socket, caller } = client;
+  const { socket, requester } = client;
   let queue = Promise.resolve();
   let queued = 0;
   socket.on("message", (data: Buffer) => {
@@ -49,7 +54,7 @@ function hear(runtime: Runtime, client: Client): void {
     queue = queue.then(async () => {
       await client.tokenCheck;
       if (!client.revoked) {
-        const answer = await answerMessage(runtime, caller, data);
+        const answer = await answerMessage(runtime, requester, data);
         if (answer) send(client, answer);
       }
       if (--queued === 0) socket.resume();
@@ -87,9 +92,9 @@ export function attachSockets(server: Server, runtime: Runtime): () => void {
       return serveWithoutUpgrade(server, request, connection, head);
     connection.on("error", () => connection.destroy());
     admit(runtime, request).then(
-      (caller) =>
+      (requester) =>
         sockets.handleUpgrade(request, connection, head, (socket) => {
-          hear(runtime, clients.add(socket, caller));
+          hear(runtime, clients.add(socket, requester));
         }),
       (error: unknown) =>
         refuse(

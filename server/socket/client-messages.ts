@@ -2,7 +2,7 @@ import type { ClientEvent, ServerEvent } from "@/shared/contract";
 import { clientEventSchema } from "@/shared/contract/socket";
 import { toIso } from "@/shared/durations";
 import { LIMITS } from "@/shared/limits";
-import type { Caller } from "../accounts/sessions";
+import type { Requester } from "../accounts/sessions";
 import { Failure, invalidField, parseOrRefuse } from "../failure";
 import { asFailure } from "../workflows/as-failure";
 import { relayPing, sendChatMessage } from "../workflows/job-contact";
@@ -19,16 +19,16 @@ function decode(data: Buffer): unknown {
 
 async function act(
   runtime: Runtime,
-  caller: Caller,
+  requester: Requester,
   event: ClientEvent,
 ): Promise<ServerEvent | void> {
   switch (event.type) {
     case "heartbeat":
       return { type: "heartbeat", now: toIso(runtime.clock.now()) };
     case "location.ping":
-      return relayPing(runtime, caller, event.bookingId, event);
+      return relayPing(runtime, requester, event.bookingId, event);
     case "chat.send":
-      return sendChatMessage(runtime, caller, event);
+      return sendChatMessage(runtime, requester, event);
   }
 }
 
@@ -43,7 +43,7 @@ function identify(message: unknown): { bookingId?: string; clientId?: string } {
 /** Acts on one message from a client, and gives the direct answer if there is one. It never throws. */
 export async function answerMessage(
   runtime: Runtime,
-  caller: Caller,
+  requester: Requester,
   data: Buffer,
 ): Promise<ServerEvent | void> {
   let message: unknown;
@@ -51,11 +51,11 @@ export async function answerMessage(
     try {
       message = decode(data);
     } finally {
-      await runtime.limits.countRequest(caller.id);
+      await runtime.limits.countRequest(requester.id);
     }
     return await act(
       runtime,
-      caller,
+      requester,
       parseOrRefuse(clientEventSchema, message),
     );
   } catch (error) {

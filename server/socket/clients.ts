@@ -1,13 +1,13 @@
 import type { WebSocket } from "ws";
 import type { ServerEvent } from "@/shared/contract";
 import { CLOSE_TOKEN_REVOKED } from "@/shared/socket-codes";
-import { liveTokenHashes, type Caller } from "../accounts/sessions";
+import { liveTokenHashes, type Requester } from "../accounts/sessions";
 import type { Audience, Signal } from "../events/signal";
 import type { Runtime } from "../workflows/runtime";
 
 export type Client = {
   socket: WebSocket;
-  caller: Caller;
+  requester: Requester;
   answeredPing: boolean;
   revoked: boolean;
   /** Messages wait for it, so that none acts between a revocation and the closing of its socket. */
@@ -31,12 +31,12 @@ export class Clients {
 
   constructor(private readonly runtime: Runtime) {}
 
-  add(socket: WebSocket, caller: Caller): Client {
-    const client = { socket, caller, answeredPing: true, revoked: false };
-    const userId = caller.id;
+  add(socket: WebSocket, requester: Requester): Client {
+    const client = { socket, requester, answeredPing: true, revoked: false };
+    const userId = requester.id;
     const own = this.byUser.get(userId) ?? new Set();
     this.byUser.set(userId, own.add(client));
-    if (caller.role === "operator") this.operators.add(client);
+    if (requester.role === "operator") this.operators.add(client);
     socket.on("close", () => {
       this.operators.delete(client);
       own.delete(client);
@@ -89,11 +89,11 @@ export class Clients {
     if (clients.length === 0) return;
     const check = liveTokenHashes(
       this.runtime.db,
-      clients.map(({ caller }) => caller.tokenHash),
+      clients.map(({ requester }) => requester.tokenHash),
     ).then(
       (live) => {
         for (const client of clients) {
-          if (live.has(client.caller.tokenHash)) continue;
+          if (live.has(client.requester.tokenHash)) continue;
           client.revoked = true;
           client.socket.close(CLOSE_TOKEN_REVOKED);
         }

@@ -17,57 +17,58 @@ import type { Runtime } from "./runtime";
 /** To a provider who was never asked, the booking does not exist. */
 async function lockIfAsked(
   tx: Tx,
-  caller: Person,
+  requester: Person,
   bookingId: string,
 ): Promise<Match> {
   found(await lockBooking(tx, bookingId));
-  const match = found(await lockMatch(tx, bookingId, caller.id));
-  if (match.job.providerId !== caller.id)
+  const match = found(await lockMatch(tx, bookingId, requester.id));
+  if (match.job.providerId !== requester.id)
     found(lastOfferTo(match.provider, match.job));
   return match;
 }
 
-/** Says whether the caller got the job. */
-type Attempt = (tx: Tx, match: Match, caller: Person) => Promise<boolean>;
+/** Says whether the requester got the job. */
+type Attempt = (tx: Tx, match: Match, requester: Person) => Promise<boolean>;
 
-const accept: Attempt = async (tx, match, caller) => {
+const accept: Attempt = async (tx, match, requester) => {
   const { context, provider, job } = match;
-  if (liveOfferOf(job, context.now)?.providerId !== caller.id) return false;
+  if (liveOfferOf(job, context.now)?.providerId !== requester.id) return false;
   if (await whyNotGiven("accept", context, provider, job)) {
     await withdrawOffer(tx, job);
     return false;
   }
-  const offer = await answerOffer(tx, job.id, caller.id, "accepted");
-  if (offer) await giveJob(tx, match, caller, offer);
+  const offer = await answerOffer(tx, job.id, requester.id, "accepted");
+  if (offer) await giveJob(tx, match, requester, offer);
   return offer !== undefined;
 };
 
-const claim: Attempt = async (tx, match, caller) => {
+const claim: Attempt = async (tx, match, requester) => {
   const { context, provider, job } = match;
-  if (liveOfferOf(job, context.now)) return accept(tx, match, caller);
+  if (liveOfferOf(job, context.now)) return accept(tx, match, requester);
   if (statusAt(job, context.now) !== "requested") return false;
-  const wasMissed = (await findLapsed(tx.db, caller.id, context.now)).includes(
-    job.id,
-  );
+  const wasMissed = (
+    await findLapsed(tx.db, requester.id, context.now)
+  ).includes(job.id);
   if (!wasMissed || (await whyNotGiven("claim", context, provider, job)))
     return false;
-  await giveJob(tx, match, caller);
+  await giveJob(tx, match, requester);
   return true;
 };
 
 function takingJobBy(attempt: Attempt) {
   return async (
     { transact }: Runtime,
-    caller: Person,
+    requester: Person,
     bookingId: string,
   ): Promise<Booking> => {
     const booking = await transact(async (tx) => {
-      const match = await lockIfAsked(tx, caller, bookingId);
+      const match = await lockIfAsked(tx, requester, bookingId);
       const isRepeat =
-        match.job.status === "accepted" && match.job.providerId === caller.id;
+        match.job.status === "accepted" &&
+        match.job.providerId === requester.id;
       return (
-        (isRepeat || (await attempt(tx, match, caller))) &&
-        viewBooking(tx.db, caller, bookingId, tx.now())
+        (isRepeat || (await attempt(tx, match, requester))) &&
+        viewBooking(tx.db, requester, bookingId, tx.now())
       );
     });
     // Outside the transaction, so that an offer which had to be withdrawn stays so.
@@ -81,14 +82,14 @@ export const claimMissedJob = takingJobBy(claim);
 
 export function declineOffer(
   { transact }: Runtime,
-  caller: Person,
+  requester: Person,
   bookingId: string,
 ): Promise<void> {
   return transact(async (tx) => {
-    const { job } = await lockIfAsked(tx, caller, bookingId);
-    if (!(await answerOffer(tx, bookingId, caller.id, "declined")))
+    const { job } = await lockIfAsked(tx, requester, bookingId);
+    if (!(await answerOffer(tx, bookingId, requester.id, "declined")))
       throw new Failure("offer_gone");
-    if (job.reservedWith === caller.id)
+    if (job.reservedWith === requester.id)
       await reviewReservations(tx, [bookingId]);
     await searchAgain(tx, bookingId);
   });

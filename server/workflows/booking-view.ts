@@ -37,7 +37,7 @@ export const lockOwnBooking = async (
   id: string,
 ): Promise<BookingRow> => visibleTo(viewer, await lockBooking(tx, id));
 
-/** The caller means the job, and may not have seen that its booking was replaced. */
+/** The viewer means the job, and may not have seen that its booking was replaced. */
 export async function lockLiveBooking(
   tx: Tx,
   viewer: Person,

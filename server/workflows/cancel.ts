@@ -9,27 +9,27 @@ import type { Runtime } from "./runtime";
 
 export function cancelBooking(
   { transact }: Runtime,
-  caller: Person,
+  requester: Person,
   id: string,
   reason: string | null | undefined,
 ): Promise<Booking> {
   return transact(async (tx) => {
-    const booking = await lockLiveBooking(tx, caller, id);
+    const booking = await lockLiveBooking(tx, requester, id);
     const status = statusAt(booking, tx.now());
     if (status !== "cancelled") {
-      if (!mayCancel(caller.role, status))
+      if (!mayCancel(requester.role, status))
         throw new Failure("invalid_transition");
-      if (caller.role !== "customer" && !reason)
+      if (requester.role !== "customer" && !reason)
         throw invalidField("reason", "say why the booking is cancelled");
-      if (caller.role === "provider" && isBeforeArrival(status))
-        await replaceDroppedJob(tx, booking, caller, reason);
+      if (requester.role === "provider" && isBeforeArrival(status))
+        await replaceDroppedJob(tx, booking, requester, reason);
       else
         await cancelOutright(tx, [booking], {
-          by: caller,
-          cancelCause: caller.role,
+          by: requester,
+          cancelCause: requester.role,
           cancelReason: reason,
         });
     }
-    return viewBooking(tx.db, caller, booking.id, tx.now());
+    return viewBooking(tx.db, requester, booking.id, tx.now());
   });
 }

@@ -6,7 +6,7 @@ import { lockUser } from "../accounts/users";
 import { storedAddress } from "../bookings/address";
 import { callerKey, findConfirmedForCaller } from "../bookings/callers";
 import { findConfirmedId, newBookingId, openTotalsOf } from "../bookings/rows";
-import { findService, requireActive } from "../catalog/service-types";
+import { lockServiceForBooking, requireActive } from "../catalog/service-types";
 import { lockCoupon } from "../coupons/coupon-uses";
 import { allInOrder, type Db } from "../db/database";
 import type { Tx } from "../db/tx";
@@ -70,7 +70,7 @@ async function tryToBook(
     lockUser(tx, by.id),
     key && findConfirmed(tx.db, by, key),
     !form.caller && openTotalsOf(tx.db, by.id, tx.now()),
-    findService(tx.db, form.serviceTypeId),
+    lockServiceForBooking(tx, form.serviceTypeId),
   ]);
   if (confirmedId) return viewBooking(tx.db, by, confirmedId, tx.now());
   const customer = form.caller

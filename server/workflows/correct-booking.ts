@@ -8,7 +8,7 @@ import { isBeforeArrival } from "@/shared/statuses";
 import type { Person } from "../accounts/sessions";
 import { presentAddress, storedAddress } from "../bookings/address";
 import { announceBooking } from "../bookings/announce";
-import { recordEvents } from "../bookings/history";
+import { recordEvents, SYSTEM } from "../bookings/history";
 import { updateBookings, type BookingChanges } from "../bookings/rows";
 import { statusAt } from "../bookings/status";
 import type { Tx } from "../db/tx";
@@ -16,6 +16,7 @@ import { bookingChanged } from "../dispatch/booking-changes";
 import { Failure, invalidField } from "../failure";
 import { offsetsBetween, timeZoneAt } from "../geo/zones";
 import { lockLiveBooking, viewBooking } from "./booking-view";
+import { replaceDroppedJob } from "./end-booking";
 import type { Runtime } from "./runtime";
 import { refuseStaleEdit } from "./stale-edit";
 
@@ -69,17 +70,18 @@ function arrivalAfterMove(
   };
 }
 
+/** Gives the id of the booking that stands afterwards. */
 async function correct(
   tx: Tx,
   by: Person,
   booking: BookingRow,
   { previous, ...wanted }: Correction,
-): Promise<void> {
+): Promise<string> {
   const current = { address: presentAddress(booking), note: booking.note };
   const stored = storedAddress(wanted.address ?? current.address);
   const address = presentAddress(stored);
   const note = wanted.note ?? current.note;
-  if (isDeepStrictEqual({ address, note }, current)) return;
+  if (isDeepStrictEqual({ address, note }, current)) return booking.id;
   if (!isBeforeArrival(statusAt(booking, tx.now())))
     throw new Failure("invalid_transition");
   refuseStaleEdit(current, wanted, previous);
@@ -93,13 +95,18 @@ async function correct(
   };
   await updateBookings(tx.db, [bookingId], changes);
   await recordEvents(tx, [{ bookingId, kind: "corrected", by }]);
-  if (address.lat !== booking.lat || address.lng !== booking.lng)
-    await bookingChanged(tx, { ...booking, ...changes });
+  announceBooking(tx, booking, "addresses");
+
+  const corrected = { ...booking, ...changes };
+  const hasMoved = address.lat !== booking.lat || address.lng !== booking.lng;
+  if (hasMoved && !(await bookingChanged(tx, corrected, booking)))
+    return replaceDroppedJob(tx, corrected, SYSTEM, null, "provider_too_far");
+
   if (providerId)
     tx.notify({ userId: providerId, kind: "job_corrected", bookingId });
   if (by.id !== customerId)
     tx.notify({ userId: customerId, kind: "corrected", bookingId });
-  announceBooking(tx, booking, "addresses");
+  return bookingId;
 }
 
 export function correctBooking(
@@ -110,7 +117,7 @@ export function correctBooking(
 ): Promise<Booking> {
   return transact(async (tx) => {
     const booking = await lockLiveBooking(tx, by, id);
-    await correct(tx, by, booking, correction);
-    return viewBooking(tx.db, by, booking.id, tx.now());
+    const liveId = await correct(tx, by, booking, correction);
+    return viewBooking(tx.db, by, liveId, tx.now());
   });
 }

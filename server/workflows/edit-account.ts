@@ -1,7 +1,7 @@
 import type { UserRow } from "@/drizzle/schema";
 import type { Account, ParsedInput } from "@/shared/contract";
 import { requireLikelyPhone } from "../accounts/phones";
-import type { Caller } from "../accounts/sessions";
+import type { Requester } from "../accounts/sessions";
 import { findUser, presentAccount, updateUser } from "../accounts/users";
 import { announcePerson } from "../bookings/announce";
 import type { Tx } from "../db/tx";
@@ -29,13 +29,13 @@ async function saveAccount(
 /** The number is the sign-in, so a borrowed phone must not be enough to change it. */
 async function changePhone(
   runtime: Runtime,
-  caller: Caller,
+  requester: Requester,
   phone: string,
   { password, phoneConfirmed, name, language }: Edit,
 ): Promise<Account> {
   if (password === undefined)
     throw invalidField("password", "is needed to change the phone number");
-  const lockProven = await provePassword(runtime, caller, password);
+  const lockProven = await provePassword(runtime, requester, password);
   requireLikelyPhone(phone, phoneConfirmed);
   return runtime.transact(async (tx) => {
     const user = await lockProven(tx);
@@ -47,14 +47,14 @@ async function changePhone(
 
 export async function editAccount(
   runtime: Runtime,
-  caller: Caller,
+  requester: Requester,
   edit: Edit,
 ): Promise<Account> {
   const { name, language, phone } = edit;
-  const stored = found(await findUser(runtime.db, "id", caller.id));
+  const stored = found(await findUser(runtime.db, "id", requester.id));
   if (phone !== undefined && phone !== stored.phone)
-    return changePhone(runtime, caller, phone, edit);
+    return changePhone(runtime, requester, phone, edit);
   return runtime.transact((tx) =>
-    saveAccount(tx, caller.id, { name, language }),
+    saveAccount(tx, requester.id, { name, language }),
   );
 }

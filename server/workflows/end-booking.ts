@@ -96,6 +96,11 @@ const REPLACEMENTS: Record<
     excludes: false,
     notice: "provider_dropped",
   },
+  provider_too_far: {
+    cancelCause: "provider_dropped",
+    excludes: false,
+    notice: "provider_dropped",
+  },
   reassigned: {
     cancelCause: "provider_dropped",
     excludes: true,

@@ -14,7 +14,7 @@ type Query = ParsedInput<"GET /slots">["query"];
 
 async function enquiryOf(
   { db, clock }: Runtime,
-  caller: Person,
+  requester: Person,
   { bookingId, ...query }: Query,
 ): Promise<Enquiry> {
   if (!bookingId) {
@@ -28,9 +28,9 @@ async function enquiryOf(
     };
   }
   // A move keeps the booking's own service, address and length. A customer's leaves out a provider who is late.
-  const booking = visibleTo(caller, await findBooking(db, bookingId));
+  const booking = visibleTo(requester, await findBooking(db, bookingId));
   const late =
-    caller.role === "customer" && isLate(booking, clock.now())
+    requester.role === "customer" && isLate(booking, clock.now())
       ? (booking.providerId ?? [])
       : [];
   return {
@@ -41,9 +41,9 @@ async function enquiryOf(
 
 export async function findSlots(
   runtime: Runtime,
-  caller: Person,
+  requester: Person,
   query: Query,
 ): Promise<Slots> {
-  const enquiry = await enquiryOf(runtime, caller, query);
+  const enquiry = await enquiryOf(runtime, requester, query);
   return listSlots(await readContext(runtime.db, runtime.clock.now()), enquiry);
 }

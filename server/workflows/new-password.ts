@@ -7,7 +7,11 @@ import {
   temporaryPassword,
 } from "../accounts/passwords";
 import { forgetFailedSignIns } from "../accounts/rate-limits";
-import { revokeSessions, type Caller, type Person } from "../accounts/sessions";
+import {
+  revokeSessions,
+  type Requester,
+  type Person,
+} from "../accounts/sessions";
 import { findUser, lockAccount, lockUser, updateUser } from "../accounts/users";
 import type { Tx } from "../db/tx";
 import { Failure, found } from "../failure";
@@ -31,7 +35,7 @@ async function setPassword(
  */
 export async function provePassword(
   { db, limits }: Runtime,
-  { id, tokenHash }: Caller,
+  { id, tokenHash }: Requester,
   password: string,
 ): Promise<(tx: Tx) => Promise<UserRow>> {
   const { passwordHash } = found(await findUser(db, "id", id));
@@ -49,11 +53,11 @@ export async function provePassword(
 
 export async function changePassword(
   runtime: Runtime,
-  caller: Caller,
+  requester: Requester,
   currentPassword: string,
   newPassword: string,
 ): Promise<SignedIn> {
-  const lockProven = await provePassword(runtime, caller, currentPassword);
+  const lockProven = await provePassword(runtime, requester, currentPassword);
   const newHash = await hashPassword(newPassword);
   return runtime.transact(async (tx) => {
     const { id } = await lockProven(tx);

@@ -7,7 +7,7 @@ import {
   digest,
   openSession,
   revokeSessions,
-  type Caller,
+  type Requester,
 } from "../accounts/sessions";
 import {
   countOperators,
@@ -36,10 +36,10 @@ export const signedIn = async (tx: Tx, user: UserRow): Promise<SignedIn> => ({
 export async function admitToken(
   { db, clock, limits }: Runtime,
   token: string | undefined,
-): Promise<Caller> {
-  const caller = await authenticate(db, token, clock.now());
-  await limits.countRequest(caller.id);
-  return caller;
+): Promise<Requester> {
+  const requester = await authenticate(db, token, clock.now());
+  await limits.countRequest(requester.id);
+  return requester;
 }
 
 async function requireSetupCode(
@@ -116,9 +116,12 @@ export async function signIn(
   });
 }
 
-export function signOut({ transact }: Runtime, caller: Caller): Promise<void> {
+export function signOut(
+  { transact }: Runtime,
+  requester: Requester,
+): Promise<void> {
   return transact(async (tx) => {
-    if (caller.role === "provider") await goOffline(tx, caller.id);
-    await revokeSessions(tx, caller.id, caller.tokenHash);
+    if (requester.role === "provider") await goOffline(tx, requester.id);
+    await revokeSessions(tx, requester.id, requester.tokenHash);
   });
 }

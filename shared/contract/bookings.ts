@@ -226,7 +226,7 @@ export const bookingRoutes = {
   },
   "GET /bookings": {
     summary:
-      "The caller's bookings: `upcoming` are the open ones, soonest first, and `past` go by when they ended. A customer's leave out those that were replaced",
+      "The requester's bookings: `upcoming` are the open ones, soonest first, and `past` go by when they ended. A customer's leave out those that were replaced",
     access: ROLES,
     query: pageQuery.extend({ scope: z.enum(["upcoming", "past"]).optional() }),
     reply: listOf(bookingSchema).extend({

@@ -52,7 +52,7 @@ export type Coupon = z.infer<typeof couponSchema>;
 
 export const couponRoutes = {
   "POST /coupons/check": {
-    summary: "The caller's price with a coupon",
+    summary: "The requester's price with a coupon",
     access: ["customer", "operator"],
     body: z.object({ code: codeField.min(1), serviceTypeId: idField }),
     reply: priceSchema,

@@ -94,7 +94,7 @@ export const dialledNumberField = z
   .string()
   .overwrite(toPlainText)
   .regex(
-    /^(?=(?:\D*\d){2})\(?\+?[\d*# ()./\u2010-\u2015-]{2,24}$/,
+    /^(?=(?:\D*\d){2})\(?[+*#]?[\d ()./\u2010-\u2015-]{2,24}$/,
     "must be a number that a phone can dial",
   );
 

@@ -104,7 +104,7 @@ export const pingSchema = z.object({
 
 export const providerRoutes = {
   "GET /provider/profile": {
-    summary: "The caller's provider profile",
+    summary: "The requester's provider profile",
     access: ["provider"],
     reply: providerProfileSchema,
   },
@@ -147,7 +147,7 @@ export const providerRoutes = {
     reply: z.object({ online: z.boolean(), offers: z.array(offerSchema) }),
   },
   "GET /provider/offers": {
-    summary: "The caller's open offers",
+    summary: "The requester's open offers",
     access: ["provider"],
     reply: listOf(offerSchema),
   },
@@ -159,7 +159,7 @@ export const providerRoutes = {
   },
   "GET /provider/missed": {
     summary:
-      "The jobs whose offer lapsed for the caller, and that they could still take; `expiresAt` is the booking's",
+      "The jobs whose offer lapsed for the requester, and that they could still take; `expiresAt` is the booking's",
     access: ["provider"],
     reply: listOf(offerSchema),
   },

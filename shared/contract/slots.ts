@@ -75,7 +75,7 @@ export const slotRoutes = {
     reply: listOf(affectedTimeSchema),
   },
   "GET /provider/reservations": {
-    summary: "The times that are held in the caller's diary, soonest first",
+    summary: "The times that are held in the requester's diary, soonest first",
     access: ["provider"],
     reply: listOf(heldTimeSchema),
   },

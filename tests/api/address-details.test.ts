@@ -128,6 +128,26 @@ describe("a correction", () => {
     expect((await customer.read(id)).late).toBe(true);
   });
 
+  test("that puts a job out of reach of the one before hands it back to the search", async () => {
+    const provider = await firm.addProvider({ radiusKm: 50 });
+    const jobs = [];
+    for (const time of ["14:00", "15:30"]) {
+      const { id } = await customer.book({
+        address: { ...LONDON, approximate: true },
+        scheduledFor: today(time),
+      });
+      jobs.push(await provider.takeTo(id, "accepted"));
+    }
+    const door = { ...LONDON, ...kmNorth(25) };
+    expect(await correct(jobs[1].id, { address: door })).toMatchObject({
+      status: "requested",
+      replacesId: jobs[1].id,
+      address: door,
+      reserved: false,
+    });
+    expect((await provider.read(jobs[0].id)).status).toBe("accepted");
+  });
+
   test("that places the pin finds the provider who covers the door", async () => {
     const provider = await firm.addProvider({ at: kmNorth(4), radiusKm: 3 });
     const { id, reserved } = await customer.book({

@@ -55,6 +55,7 @@ export const diary: Area<"diary"> = {
     moved: "نُقل إلى وقت آخر",
     provider_dropped: "انسحب %{name}",
     provider_withdrawn: "لم يعد %{name} معتمدًا",
+    provider_too_far: "لا يستطيع %{name} الوصول إلى الموقع الجديد في الوقت",
     provider_off: "%{name} في إجازة ذلك اليوم",
     reassigned: "سُحب من %{name}",
   },

@@ -88,6 +88,7 @@ export const provider: Area<"provider"> = {
       moved: "نقلها المشغّل إلى موعد آخر.",
       reassigned: "أحالها المشغّل إلى شخص آخر.",
       provider_withdrawn: "أُعيدت عند سحب الموافقة عليك.",
+      provider_too_far: "ابتعد موقعها كثيرًا عن مهمتك الأخرى فأُعيدت.",
       provider_off: "صادفت يوم إجازة فأُعيدت.",
     },
     progress: "الخطوة %{step} من %{steps}",

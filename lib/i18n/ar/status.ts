@@ -62,6 +62,8 @@ export const status: Area<"status"> = {
     moved: "غيّر فريقنا موعد حجزك",
     reassigned: "غيّر فريقنا مقدّم الخدمة",
     provider_withdrawn: "لم يعد مقدّم الخدمة السابق متاحًا",
+    provider_too_far:
+      "لا يستطيع مقدّم الخدمة السابق الوصول إلى الموقع الجديد في الوقت",
     provider_off: "مقدّم الخدمة السابق في إجازة ذلك اليوم",
   },
   trip: {

@@ -51,6 +51,7 @@ export const diary = {
     moved: "Moved to another time",
     provider_dropped: "%{name} dropped out",
     provider_withdrawn: "%{name} is no longer approved",
+    provider_too_far: "%{name} can't reach the new pin in time",
     provider_off: "%{name} is off that day",
     reassigned: "Taken from %{name}",
   },

@@ -90,6 +90,8 @@ export const provider = {
       reassigned: "An operator passed it to someone else.",
       provider_withdrawn:
         "It was handed back when your approval was withdrawn.",
+      provider_too_far:
+        "Its pin moved too far from your other job, so it was handed back.",
       provider_off: "It fell on a day off, so it was handed back.",
     },
     progress: "Step %{step} of %{steps}",

@@ -60,6 +60,7 @@ export const status = {
     moved: "Our team moved your booking",
     reassigned: "Our team changed your provider",
     provider_withdrawn: "Your earlier provider is no longer available",
+    provider_too_far: "Your earlier provider can't reach the new pin in time",
     provider_off: "Your earlier provider is off that day",
   },
   trip: {

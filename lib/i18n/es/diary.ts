@@ -52,6 +52,7 @@ export const diary: Area<"diary"> = {
     moved: "Cambiada de hora",
     provider_dropped: "%{name} dejó el trabajo",
     provider_withdrawn: "%{name} ya no tiene aprobación",
+    provider_too_far: "%{name} no llega a tiempo al nuevo punto",
     provider_off: "%{name} libra ese día",
     reassigned: "Retirada a %{name}",
   },

@@ -91,6 +91,8 @@ export const provider: Area<"provider"> = {
       moved: "Un operador lo cambió de hora.",
       reassigned: "Un operador se lo pasó a otra persona.",
       provider_withdrawn: "Se devolvió al retirarse tu aprobación.",
+      provider_too_far:
+        "Su punto quedó demasiado lejos de tu otro trabajo, así que se devolvió.",
       provider_off: "Caía en un día libre, así que se devolvió.",
     },
     progress: "Paso %{step} de %{steps}",

@@ -62,6 +62,8 @@ export const status: Area<"status"> = {
     moved: "Nuestro equipo cambió tu reserva",
     reassigned: "Nuestro equipo cambió a tu profesional",
     provider_withdrawn: "Tu anterior profesional ya no está disponible",
+    provider_too_far:
+      "Tu anterior profesional no llega a tiempo al nuevo punto",
     provider_off: "Tu anterior profesional no trabaja ese día",
   },
   trip: {

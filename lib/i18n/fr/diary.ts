@@ -54,6 +54,7 @@ export const diary: Area<"diary"> = {
     moved: "Déplacée à un autre horaire",
     provider_dropped: "Désistement de %{name}",
     provider_withdrawn: "%{name} n'a plus d'approbation",
+    provider_too_far: "%{name} ne peut pas atteindre le nouveau repère à temps",
     provider_off: "%{name} est en congé ce jour-là",
     reassigned: "Retirée à %{name}",
   },

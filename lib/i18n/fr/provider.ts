@@ -95,6 +95,8 @@ export const provider: Area<"provider"> = {
       moved: "Un opérateur l’a déplacée.",
       reassigned: "Un opérateur l’a confiée à quelqu’un d’autre.",
       provider_withdrawn: "Elle a été rendue au retrait de votre approbation.",
+      provider_too_far:
+        "Son repère est désormais trop loin de votre autre intervention ; elle a donc été rendue.",
       provider_off: "Elle tombait un jour de congé et a donc été rendue.",
     },
     progress: "Étape %{step} sur %{steps}",

@@ -62,6 +62,8 @@ export const status: Area<"status"> = {
     moved: "Notre équipe a déplacé votre réservation",
     reassigned: "Notre équipe a changé votre prestataire",
     provider_withdrawn: "Votre précédent prestataire n’est plus disponible",
+    provider_too_far:
+      "Votre précédent prestataire ne peut pas atteindre le nouveau repère à temps",
     provider_off: "Votre précédent prestataire est absent ce jour-là",
   },
   trip: {

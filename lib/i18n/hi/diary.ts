@@ -52,6 +52,7 @@ export const diary: Area<"diary"> = {
     moved: "दूसरे समय पर किया",
     provider_dropped: "%{name} ने काम छोड़ दिया",
     provider_withdrawn: "%{name} अब मंज़ूर नहीं हैं",
+    provider_too_far: "%{name} नए पिन तक समय पर नहीं पहुँच सकते",
     provider_off: "%{name} उस दिन छुट्टी पर हैं",
     reassigned: "%{name} से वापस लिया",
   },

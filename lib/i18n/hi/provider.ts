@@ -89,6 +89,8 @@ export const provider: Area<"provider"> = {
       moved: "ऑपरेटर ने इसका समय बदल दिया।",
       reassigned: "ऑपरेटर ने इसे किसी और को सौंप दिया।",
       provider_withdrawn: "आपकी मंज़ूरी वापस लिए जाने पर यह लौटा दिया गया।",
+      provider_too_far:
+        "इसका पिन आपके दूसरे काम से बहुत दूर हो गया, इसलिए इसे लौटा दिया गया।",
       provider_off: "यह छुट्टी के दिन था, इसलिए लौटा दिया गया।",
     },
     progress: "%{steps} में से चरण %{step}",

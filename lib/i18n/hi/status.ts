@@ -62,6 +62,7 @@ export const status: Area<"status"> = {
     moved: "हमारी टीम ने बुकिंग का समय बदला",
     reassigned: "हमारी टीम ने आपका प्रदाता बदला",
     provider_withdrawn: "आपके पिछले प्रदाता अब उपलब्ध नहीं हैं",
+    provider_too_far: "आपके पिछले प्रदाता नए पिन तक समय पर नहीं पहुँच सकते",
     provider_off: "आपके पिछले प्रदाता उस दिन छुट्टी पर हैं",
   },
   trip: {

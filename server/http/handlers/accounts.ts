@@ -15,16 +15,17 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     register(runtime, body, networkOf(request)),
   "POST /auth/sign-in": (runtime, { body, request }) =>
     signIn(runtime, body, networkOf(request)),
-  "POST /auth/sign-out": (runtime, { caller }) => signOut(runtime, caller),
-  "GET /me": async ({ db }, { caller }) =>
-    presentAccount(found(await findUser(db, "id", caller.id))),
-  "PATCH /me": (runtime, { caller, body }) =>
-    editAccount(runtime, caller, body),
-  "DELETE /me": (runtime, { caller }) => deleteAccount(runtime, caller),
-  "POST /me/password": (runtime, { caller, body }) =>
-    changePassword(runtime, caller, body.currentPassword, body.newPassword),
-  "GET /me/rewards": async ({ db }, { caller }) =>
-    readRewards(db, found(await findUser(db, "id", caller.id))),
-  "GET /me/addresses": ({ db }, { caller }) =>
-    asList(recentAddresses(db, caller.id)),
+  "POST /auth/sign-out": (runtime, { requester }) =>
+    signOut(runtime, requester),
+  "GET /me": async ({ db }, { requester }) =>
+    presentAccount(found(await findUser(db, "id", requester.id))),
+  "PATCH /me": (runtime, { requester, body }) =>
+    editAccount(runtime, requester, body),
+  "DELETE /me": (runtime, { requester }) => deleteAccount(runtime, requester),
+  "POST /me/password": (runtime, { requester, body }) =>
+    changePassword(runtime, requester, body.currentPassword, body.newPassword),
+  "GET /me/rewards": async ({ db }, { requester }) =>
+    readRewards(db, found(await findUser(db, "id", requester.id))),
+  "GET /me/addresses": ({ db }, { requester }) =>
+    asList(recentAddresses(db, requester.id)),
 };

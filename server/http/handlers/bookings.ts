@@ -18,30 +18,35 @@ import { asList, type Handlers } from "../handler-types";
 export const bookingHandlers: Handlers<
   typeof bookingRoutes & typeof chatRoutes
 > = {
-  "POST /bookings/quote": (runtime, { caller, body }) =>
-    quoteBooking(runtime, caller, body),
-  "POST /bookings": (runtime, { caller, body, headers }) =>
-    confirmBooking(runtime, caller, body, headers["idempotency-key"]),
-  "GET /confirmations/:key": (runtime, { caller, params }) =>
-    readConfirmation(runtime, caller, params.key),
-  "GET /bookings": (runtime, { caller, query }) =>
-    readOwnBookings(runtime, caller, query),
-  "GET /bookings/:id": ({ db, clock }, { caller, params }) =>
-    viewBooking(db, caller, params.id, clock.now()),
-  "GET /bookings/:id/history": (runtime, { caller, params }) =>
-    asList(readBookingHistory(runtime, caller, params.id)),
-  "GET /bookings/:id/messages": (runtime, { caller, params, query }) =>
-    readThread(runtime, caller, params.id, query),
-  "POST /bookings/:id/cancel": (runtime, { caller, params, body }) =>
-    cancelBooking(runtime, caller, params.id, body.reason),
-  "POST /bookings/:id/reschedule": (runtime, { caller, params, body }) =>
-    rescheduleBooking(runtime, caller, params.id, body),
-  "POST /bookings/:id/rating": (runtime, { caller, params, body }) =>
-    rateJob(runtime, caller, params.id, body),
-  "PATCH /bookings/:id": (runtime, { caller, params, body }) =>
-    correctBooking(runtime, caller, params.id, body),
-  "POST /bookings/:id/running-late": (runtime, { caller, params, body }) =>
-    reportRunningLate(runtime, caller, params.id, Date.parse(body.expectedAt)),
-  "POST /bookings/:id/messages/read": (runtime, { caller, params, body }) =>
-    markChatRead(runtime, caller, params.id, body.upToId),
+  "POST /bookings/quote": (runtime, { requester, body }) =>
+    quoteBooking(runtime, requester, body),
+  "POST /bookings": (runtime, { requester, body, headers }) =>
+    confirmBooking(runtime, requester, body, headers["idempotency-key"]),
+  "GET /confirmations/:key": (runtime, { requester, params }) =>
+    readConfirmation(runtime, requester, params.key),
+  "GET /bookings": (runtime, { requester, query }) =>
+    readOwnBookings(runtime, requester, query),
+  "GET /bookings/:id": ({ db, clock }, { requester, params }) =>
+    viewBooking(db, requester, params.id, clock.now()),
+  "GET /bookings/:id/history": (runtime, { requester, params }) =>
+    asList(readBookingHistory(runtime, requester, params.id)),
+  "GET /bookings/:id/messages": (runtime, { requester, params, query }) =>
+    readThread(runtime, requester, params.id, query),
+  "POST /bookings/:id/cancel": (runtime, { requester, params, body }) =>
+    cancelBooking(runtime, requester, params.id, body.reason),
+  "POST /bookings/:id/reschedule": (runtime, { requester, params, body }) =>
+    rescheduleBooking(runtime, requester, params.id, body),
+  "POST /bookings/:id/rating": (runtime, { requester, params, body }) =>
+    rateJob(runtime, requester, params.id, body),
+  "PATCH /bookings/:id": (runtime, { requester, params, body }) =>
+    correctBooking(runtime, requester, params.id, body),
+  "POST /bookings/:id/running-late": (runtime, { requester, params, body }) =>
+    reportRunningLate(
+      runtime,
+      requester,
+      params.id,
+      Date.parse(body.expectedAt),
+    ),
+  "POST /bookings/:id/messages/read": (runtime, { requester, params, body }) =>
+    markChatRead(runtime, requester, params.id, body.upToId),
 };

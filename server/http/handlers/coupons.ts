@@ -5,8 +5,8 @@ import { checkCoupon } from "../../workflows/quote";
 import type { Handlers } from "../handler-types";
 
 export const couponHandlers: Handlers<typeof couponRoutes> = {
-  "POST /coupons/check": (runtime, { caller, body }) =>
-    checkCoupon(runtime, caller, body.serviceTypeId, body.code),
+  "POST /coupons/check": (runtime, { requester, body }) =>
+    checkCoupon(runtime, requester, body.serviceTypeId, body.code),
   "GET /operator/coupons": ({ db, clock }, { query }) =>
     listCoupons(db, query, clock.now()),
   "POST /operator/coupons": (runtime, { body }) => addCoupon(runtime, body),

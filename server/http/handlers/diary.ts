@@ -7,10 +7,10 @@ export const diaryHandlers: Handlers<typeof diaryRoutes> = {
   "GET /operator/diary": (runtime, { query }) => readDiary(runtime, query),
   "GET /operator/diary/days": (runtime, { query }) =>
     asList(readDiaryDays(runtime, query)),
-  "GET /operator/attention": (runtime, { caller, query }) =>
-    readAttention(runtime, caller, query),
+  "GET /operator/attention": (runtime, { requester, query }) =>
+    readAttention(runtime, requester, query),
   "POST /operator/attention/:id/dealt-with": (
     runtime,
-    { caller, params, body },
-  ) => markDealtWith(runtime, caller, params.id, body.concerns),
+    { requester, params, body },
+  ) => markDealtWith(runtime, requester, params.id, body.concerns),
 };

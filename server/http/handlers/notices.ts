@@ -4,8 +4,8 @@ import { readNotices } from "../../workflows/read-notices";
 import { asList, type Handlers } from "../handler-types";
 
 export const noticeHandlers: Handlers<typeof noticeRoutes> = {
-  "GET /me/notices": (runtime, { caller }) =>
-    asList(readNotices(runtime, caller.id)),
-  "POST /me/notices/seen": ({ transact }, { caller, body }) =>
-    transact((tx) => dismissNotices(tx, caller.id, body.ids)),
+  "GET /me/notices": (runtime, { requester }) =>
+    asList(readNotices(runtime, requester.id)),
+  "POST /me/notices/seen": ({ transact }, { requester, body }) =>
+    transact((tx) => dismissNotices(tx, requester.id, body.ids)),
 };

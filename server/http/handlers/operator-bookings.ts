@@ -10,18 +10,20 @@ import {
 import { asList, type Handlers } from "../handler-types";
 
 export const operatorBookingHandlers: Handlers<typeof operatorBookingRoutes> = {
-  "GET /operator/bookings": (runtime, { caller, query }) =>
-    readFirmBookings(runtime, caller, query),
-  "POST /operator/bookings": (runtime, { caller, body, headers }) =>
-    confirmBooking(runtime, caller, body, headers["idempotency-key"]),
+  "GET /operator/bookings": (runtime, { requester, query }) =>
+    readFirmBookings(runtime, requester, query),
+  "POST /operator/bookings": (runtime, { requester, body, headers }) =>
+    confirmBooking(runtime, requester, body, headers["idempotency-key"]),
   "GET /operator/bookings/:id/providers": (runtime, { params }) =>
     asList(listProviderChoices(runtime, params.id)),
-  "POST /operator/bookings/:id/assign": (runtime, { caller, params, body }) =>
-    assignBooking(runtime, caller, params.id, body),
+  "POST /operator/bookings/:id/assign": (
+    runtime,
+    { requester, params, body },
+  ) => assignBooking(runtime, requester, params.id, body),
   "POST /operator/bookings/:id/find-someone-else": (
     runtime,
-    { caller, params },
-  ) => findSomeoneElse(runtime, caller, params.id),
+    { requester, params },
+  ) => findSomeoneElse(runtime, requester, params.id),
   "GET /operator/callers": ({ db }, { query }) =>
     asList(recallCaller(db, query.phone)),
   "DELETE /operator/callers/:id": (runtime, { params }) =>

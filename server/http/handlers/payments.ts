@@ -10,16 +10,16 @@ import { settleUnpaidJob } from "../../workflows/settle-unpaid";
 import { asList, type Handlers } from "../handler-types";
 
 export const paymentHandlers: Handlers<typeof paymentRoutes> = {
-  "POST /payments/setup": (runtime, { caller }) =>
-    beginAddingCard(runtime, caller.id),
-  "POST /payments/setup/:id": (runtime, { caller, params, body }) =>
-    addCard(runtime, caller.id, params.id, body),
-  "GET /payments/methods": async ({ db }, { caller }) =>
-    asList((await listCards(db, caller.id)).map(presentCard)),
-  "DELETE /payments/methods/:id": (runtime, { caller, params }) =>
-    removeCard(runtime, caller.id, params.id),
-  "GET /operator/unpaid": (runtime, { caller, query }) =>
-    readUnpaidBookings(runtime, caller, query),
-  "POST /operator/unpaid/:id/settle": (runtime, { caller, params, body }) =>
-    settleUnpaidJob(runtime, caller, params.id, body),
+  "POST /payments/setup": (runtime, { requester }) =>
+    beginAddingCard(runtime, requester.id),
+  "POST /payments/setup/:id": (runtime, { requester, params, body }) =>
+    addCard(runtime, requester.id, params.id, body),
+  "GET /payments/methods": async ({ db }, { requester }) =>
+    asList((await listCards(db, requester.id)).map(presentCard)),
+  "DELETE /payments/methods/:id": (runtime, { requester, params }) =>
+    removeCard(runtime, requester.id, params.id),
+  "GET /operator/unpaid": (runtime, { requester, query }) =>
+    readUnpaidBookings(runtime, requester, query),
+  "POST /operator/unpaid/:id/settle": (runtime, { requester, params, body }) =>
+    settleUnpaidJob(runtime, requester, params.id, body),
 };

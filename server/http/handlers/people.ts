@@ -13,14 +13,16 @@ export const peopleHandlers: Handlers<typeof peopleRoutes> = {
   "GET /operator/accounts": ({ db }, { query }) => listAccounts(db, query),
   "GET /operator/accounts/:id": ({ db }, { params }) =>
     readListedAccount(db, params.id),
-  "POST /operator/accounts/:id/block": (runtime, { caller, params, body }) =>
-    setBlocked(runtime, caller, params.id, body.blocked),
-  "POST /operator/accounts/:id/make-operator": (runtime, { caller, params }) =>
-    grantOperatorRole(runtime, params.id, caller),
-  "DELETE /operator/accounts/:id": (runtime, { caller, params }) =>
-    eraseBlockedAccount(runtime, caller, params.id),
-  "POST /operator/temporary-password": (runtime, { caller, body }) =>
-    issueTemporaryPassword(runtime, caller, body.phone),
+  "POST /operator/accounts/:id/block": (runtime, { requester, params, body }) =>
+    setBlocked(runtime, requester, params.id, body.blocked),
+  "POST /operator/accounts/:id/make-operator": (
+    runtime,
+    { requester, params },
+  ) => grantOperatorRole(runtime, params.id, requester),
+  "DELETE /operator/accounts/:id": (runtime, { requester, params }) =>
+    eraseBlockedAccount(runtime, requester, params.id),
+  "POST /operator/temporary-password": (runtime, { requester, body }) =>
+    issueTemporaryPassword(runtime, requester, body.phone),
   "GET /operator/account-actions": ({ db }, { query }) =>
     listAccountActions(db, query),
 };

@@ -20,38 +20,40 @@ import { reportPresence, setApproval } from "../../workflows/provider-state";
 import { asList, type Handlers } from "../handler-types";
 
 export const providerHandlers: Handlers<typeof providerRoutes> = {
-  "GET /provider/profile": async ({ db }, { caller }) =>
-    presentProfile(await readProfile(db, caller.id)),
-  "PATCH /provider/profile": (runtime, { caller, body }) =>
-    editProviderProfile(runtime, caller, caller.id, body),
-  "PUT /provider/photo": (runtime, { caller, request }) =>
-    changeProviderPhoto(runtime, caller, request.body ?? Buffer.alloc(0)),
+  "GET /provider/profile": async ({ db }, { requester }) =>
+    presentProfile(await readProfile(db, requester.id)),
+  "PATCH /provider/profile": (runtime, { requester, body }) =>
+    editProviderProfile(runtime, requester, requester.id, body),
+  "PUT /provider/photo": (runtime, { requester, request }) =>
+    changeProviderPhoto(runtime, requester, request.body ?? Buffer.alloc(0)),
   "GET /photos/:id": ({ db }, { params }) => readPhoto(db, params.id),
-  "PUT /provider/presence": (runtime, { caller, body }) =>
-    reportPresence(runtime, caller, body),
-  "GET /provider/offers": ({ db, clock }, { caller }) =>
-    asList(listOpenOffers(db, caller.id, clock.now())),
-  "POST /bookings/:id/accept": (runtime, { caller, params }) =>
-    acceptOffer(runtime, caller, params.id),
-  "GET /provider/missed": ({ db, clock }, { caller }) =>
-    asList(listMissedJobs(db, caller.id, clock.now())),
-  "POST /bookings/:id/claim": (runtime, { caller, params }) =>
-    claimMissedJob(runtime, caller, params.id),
-  "POST /bookings/:id/decline": (runtime, { caller, params }) =>
-    declineOffer(runtime, caller, params.id),
-  "POST /bookings/:id/progress": (runtime, { caller, params, body }) =>
-    progressJob(runtime, caller, params.id, body),
-  "POST /bookings/:id/location": (runtime, { caller, params, body }) =>
-    relayPing(runtime, caller, params.id, body),
+  "PUT /provider/presence": (runtime, { requester, body }) =>
+    reportPresence(runtime, requester, body),
+  "GET /provider/offers": ({ db, clock }, { requester }) =>
+    asList(listOpenOffers(db, requester.id, clock.now())),
+  "POST /bookings/:id/accept": (runtime, { requester, params }) =>
+    acceptOffer(runtime, requester, params.id),
+  "GET /provider/missed": ({ db, clock }, { requester }) =>
+    asList(listMissedJobs(db, requester.id, clock.now())),
+  "POST /bookings/:id/claim": (runtime, { requester, params }) =>
+    claimMissedJob(runtime, requester, params.id),
+  "POST /bookings/:id/decline": (runtime, { requester, params }) =>
+    declineOffer(runtime, requester, params.id),
+  "POST /bookings/:id/progress": (runtime, { requester, params, body }) =>
+    progressJob(runtime, requester, params.id, body),
+  "POST /bookings/:id/location": (runtime, { requester, params, body }) =>
+    relayPing(runtime, requester, params.id, body),
   "GET /operator/providers": ({ db }, { query }) => listProviders(db, query),
   "GET /operator/providers/:userId": ({ db }, { params }) =>
     readNamedProvider(db, params.userId),
-  "PATCH /operator/providers/:userId": (runtime, { caller, params, body }) =>
-    editProviderProfile(runtime, caller, params.userId, body),
-  "POST /operator/providers/:userId/off-today": (runtime, { caller, params }) =>
-    takeOffToday(runtime, caller, params.userId),
+  "PATCH /operator/providers/:userId": (runtime, { requester, params, body }) =>
+    editProviderProfile(runtime, requester, params.userId, body),
+  "POST /operator/providers/:userId/off-today": (
+    runtime,
+    { requester, params },
+  ) => takeOffToday(runtime, requester, params.userId),
   "POST /operator/providers/:userId/approval": (
     runtime,
-    { caller, params, body },
-  ) => setApproval(runtime, caller, params.userId, body.approved),
+    { requester, params, body },
+  ) => setApproval(runtime, requester, params.userId, body.approved),
 };

@@ -5,10 +5,10 @@ import { previewHours } from "../../workflows/preview-hours";
 import { asList, type Handlers } from "../handler-types";
 
 export const slotHandlers: Handlers<typeof slotRoutes> = {
-  "GET /slots": (runtime, { caller, query }) =>
-    findSlots(runtime, caller, query),
-  "POST /hours/preview": (runtime, { caller, body }) =>
-    asList(previewHours(runtime, caller, body)),
-  "GET /provider/reservations": ({ db, clock }, { caller }) =>
-    asList(listHeldTimes(db, caller.id, clock.now())),
+  "GET /slots": (runtime, { requester, query }) =>
+    findSlots(runtime, requester, query),
+  "POST /hours/preview": (runtime, { requester, body }) =>
+    asList(previewHours(runtime, requester, body)),
+  "GET /provider/reservations": ({ db, clock }, { requester }) =>
+    asList(listHeldTimes(db, requester.id, clock.now())),
 };

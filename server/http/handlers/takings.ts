@@ -5,10 +5,10 @@ import type { Handlers } from "../handler-types";
 
 export const takingsHandlers: Handlers<typeof takingsRoutes> = {
   "GET /operator/takings": ({ db }, { query }) => readFirmTakings(db, query),
-  "GET /operator/takings.csv": async (runtime, { caller, query }) => ({
+  "GET /operator/takings.csv": async (runtime, { requester, query }) => ({
     name: "takings.csv",
-    ...(await exportTakings(runtime, caller, query)),
+    ...(await exportTakings(runtime, requester, query)),
   }),
-  "GET /provider/takings": ({ db }, { caller, query }) =>
-    readOwnTakings(db, caller.id, query),
+  "GET /provider/takings": ({ db }, { requester, query }) =>
+    readOwnTakings(db, requester.id, query),
 };
