@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { chromium } from "@playwright/test";
 import { pino } from "pino";
 import config from "@/playwright.config";
+import { createSkippableClock } from "@/server/clock";
 import { startDemo } from "@/server/demo/start-demo";
 import { PACKAGE_ROOT, WEB_ROOT } from "@/server/package-root";
 
@@ -13,6 +14,7 @@ const demo = await startDemo({
   logger: pino({ level: "warn" }),
   setupCode: "screenshots",
   empty: false,
+  clock: createSkippableClock(Date.parse("2027-01-12T11:20:00Z")),
 });
 const browser = await chromium.launch(config.use?.launchOptions);
 try {
@@ -39,10 +41,21 @@ try {
   await plumber.waitFor();
   await shoot("home");
   await plumber.click();
+  await page.getByRole("radio", { name: /^Schedule/ }).click();
   await shoot("booking");
+  await page.getByRole("radio", { name: /^Now/ }).click();
   await page.getByRole("button", { name: /^Confirm/ }).click();
   await page.waitForTimeout(14_000);
   await shoot("status");
+
+  await page.evaluate(() => localStorage.clear());
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await page.goto(`${demo.url}/app/`);
+  await page.getByRole("button", { name: "Sample operator" }).click();
+  await page.getByTestId("diary-entry").first().waitFor();
+  // Until the alerts' toasts have gone.
+  await page.waitForTimeout(4000);
+  await shoot("diary");
 } finally {
   await browser.close();
   await demo.close();
