@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { greatCircleKm, travelMinutes } from "@/shared/distance";
-import { distanceKm } from "../api/model/oracle";
+import { distanceKm } from "../api/model/oracle-geometry";
 
 const degrees = (limit: number) =>
   fc

@@ -33,6 +33,7 @@ export function createSignal() {
       const upstream = client.connectToServer();
       client.onMessage((data) => up && upstream.send(data));
       upstream.onMessage((data) => up && client.send(data));
+      upstream.onClose((code, reason) => up && client.close({ code, reason }));
     });
     await page.route(
       ({ pathname }) => !pathname.startsWith("/app"),
