@@ -20,7 +20,7 @@ const RECORD_USE_EVERY = HOUR;
 export const digest = (secret: string): string =>
   createHash("sha256").update(secret).digest("base64url");
 
-const selectCaller = prepared((db) =>
+const selectRequester = prepared((db) =>
   db
     .select({ id: users.id, role: users.role, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
@@ -46,7 +46,7 @@ export async function authenticate(
 ): Promise<Requester> {
   if (!token) throw new Failure("unauthenticated");
   const tokenHash = digest(token);
-  const [session] = await selectCaller(db, { tokenHash });
+  const [session] = await selectRequester(db, { tokenHash });
   if (!session) throw new Failure("unauthenticated");
   const { id, role, lastUsedAt } = session;
   const unusedFor = now - (lastUsedAt ?? now);

@@ -42,15 +42,13 @@ export async function insertCaller(
   phone: string,
 ): Promise<string> {
   const id = randomUUID();
-  await tx.db
-    .insert(users)
-    .values({
-      id,
-      role: "customer",
-      name,
-      language: "en",
-      createdAt: tx.now(),
-    });
+  await tx.db.insert(users).values({
+    id,
+    role: "customer",
+    name,
+    language: "en",
+    createdAt: tx.now(),
+  });
   await tx.db.insert(callers).values({ userId: id, phone });
   return id;
 }
