@@ -73,7 +73,7 @@ const nearestPoints = sql`
       and abs(point.lat - area.lat) <= ring.edge * ${constant(DEGREES_PER_KM)}
       and point.lng between area.lng - ring.edge * area."lngPerKm" and area.lng + ring.edge * area."lngPerKm"
       and (point.heard_at >= area."heardSince") is not false
-      and ${kmToPoint} > ring.beyond and ${kmToPoint} <= ring.edge
+      and width_bucket(${kmToPoint}, array[ring.beyond, ring.edge]) = 1
       and (area."isNow" is null or not ${hasOpenOffer(sql`point.provider_id`, sql`area."isNow"`)})
     order by km, point.provider_id limit area.depth
   ) inside

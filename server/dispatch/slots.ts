@@ -29,6 +29,15 @@ function jobsWithin(spans: Span[], jobs: Job[]): Job[] {
   });
 }
 
+/** Spares the rule its commonest refusal, since jobs that overlap always clash. */
+const overlapsAny = (job: Job, diary: Provider["reservations"]): boolean =>
+  diary.some(
+    (held) =>
+      held.bookingId !== job.id &&
+      held.busyFrom < job.busyUntil &&
+      job.busyFrom < held.busyUntil,
+  );
+
 /** Reads providers only until every job has one, and diaries only of those who could help with the rest. */
 async function findFree(
   { db }: Context,
@@ -47,6 +56,7 @@ async function findFree(
     );
     leftByHours.set(spans, left);
     for (const job of left) {
+      if (overlapsAny(job, provider.reservations)) continue;
       const reason = whyUnfit("reserve", provider, job, timetable);
       if (AT_ANY_TIME.includes(reason)) return;
       if (!reason) yield job;
@@ -63,23 +73,28 @@ async function findFree(
   let covered = false;
   // While some slot is taken only by reservations, nearly every diary will be needed.
   let needsAllDiaries = true;
-  for await (const ids of providersIn(db, area)) {
-    covered = true;
-    const hopefulIds: string[] = needsAllDiaries
-      ? ids
-      : (await readProviders(db, ids, []))
-          .filter(mightHelp)
-          .map(({ id }) => id);
-    const providers = await readProviders(
-      db,
-      hopefulIds,
-      jobs.filter((job) => !free.has(job)),
-    );
-    for (const provider of providers)
-      for (const job of jobsWithRoom(provider)) free.add(job);
-    needsAllDiaries = providers.some(mightHelp);
-    if (free.size === jobs.length) break;
+  const pages = providersIn(db, area);
+  async function judgePages() {
+    for await (const ids of pages) {
+      covered = true;
+      const hopefulIds: string[] = needsAllDiaries
+        ? ids
+        : (await readProviders(db, ids, []))
+            .filter(mightHelp)
+            .map(({ id }) => id);
+      const providers = await readProviders(
+        db,
+        hopefulIds,
+        jobs.filter((job) => !free.has(job)),
+      );
+      for (const provider of providers)
+        for (const job of jobsWithRoom(provider)) free.add(job);
+      needsAllDiaries = providers.some(mightHelp);
+      if (free.size === jobs.length) break;
+    }
   }
+  // Two at once, so that the database reads one page while another is judged.
+  await Promise.all([judgePages(), judgePages()]);
   return { free, covered };
 }
 

@@ -8,6 +8,25 @@ const CHANNEL = "home_services";
 /** Milliseconds after one batch before the next may leave. A lone event leaves at once. */
 const GATHER_FOR = 15;
 
+/** NOTIFY takes less than this. */
+const PAYLOAD_BYTES = 8000;
+
+/** As few payloads as will hold the lines, each headed by its sender. */
+function pack(origin: string, lines: string[]): string[] {
+  const payloads: string[] = [];
+  let bytes = Infinity;
+  for (const line of lines) {
+    const added = 1 + Buffer.byteLength(line);
+    if (bytes + added >= PAYLOAD_BYTES) {
+      payloads.push(origin);
+      bytes = origin.length;
+    }
+    payloads[payloads.length - 1] += `\n${line}`;
+    bytes += added;
+  }
+  return payloads;
+}
+
 export type EventBus = {
   publish(signals: Signal[]): void;
   subscribe(listener: (signal: Signal) => void): void;
@@ -27,13 +46,12 @@ export async function createEventBus(
   const listeners: ((signal: Signal) => void)[] = [];
   const deliver = (signal: Signal) =>
     listeners.forEach((listener) => listener(signal));
-  const encode = (signal: Signal) => origin + JSON.stringify(signal);
 
   let outbox: string[] = [];
   let sending = Promise.resolve();
 
   async function sendOutbox() {
-    const payloads = outbox;
+    const payloads = pack(origin, outbox);
     outbox = [];
     try {
       await connection.pool.query({
@@ -53,14 +71,15 @@ export async function createEventBus(
 
   function enqueue(signals: Signal[]) {
     if (outbox.length === 0) sending = sending.then(sendOutbox);
-    outbox.push(...signals.map(encode));
+    outbox.push(...signals.map((signal) => JSON.stringify(signal)));
   }
 
   await connection.listen(
     CHANNEL,
     (payload) => {
-      if (!payload.startsWith(origin))
-        deliver(JSON.parse(payload.slice(origin.length)));
+      if (payload.startsWith(origin)) return;
+      for (const line of payload.split("\n").slice(1))
+        deliver(JSON.parse(line));
     },
     () => deliver({ kind: "resync" }),
   );
