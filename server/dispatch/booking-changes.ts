@@ -18,6 +18,7 @@ import { AT_ONCE, recheck } from "./rechecks";
 import {
   releaseReservations,
   reserve,
+  reserveFirstInLine,
   reviewReservations,
 } from "./reservations";
 import { contextOf } from "./timetable";
@@ -38,6 +39,7 @@ export async function bookingOpened(
   if (booking.offersOpenAt <= tx.now()) tx.wakeWorker();
   if (booking.scheduledFor === null) return false;
   const job = { ...booking, reservedWith: null, lastOffers: [] };
+  if (await reserveFirstInLine(tx, job)) return true;
   const context = await contextOf(tx);
   if (await reserve(tx, context, job, { nearestOnly: true })) return true;
   // In a city the worker tries the rest, unless the answer is needed now.

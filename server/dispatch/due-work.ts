@@ -1,7 +1,7 @@
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, lte, sql, type SQL } from "drizzle-orm";
 import { bookings, isOpenOffer, type BookingRow } from "@/drizzle/schema";
 import { isOverdue } from "../db/booking-filters";
-import type { Db } from "../db/database";
+import { allInOrder, type Db } from "../db/database";
 import { arg, constant, prepared, preparedSql } from "../db/prepared";
 import type { Tx } from "../db/tx";
 import { found } from "../failure";
@@ -9,7 +9,9 @@ import { BY_PRIORITY } from "./narrowing";
 import { AT_ONCE, recheck } from "./rechecks";
 
 export const EXPIRIES_AT_ONCE = 200;
-const SEARCHES_AT_ONCE = 50;
+const NOW_SEARCHES_AT_ONCE = 150;
+/** Few, since a Now booking waits for the batch under way. */
+const SCHEDULED_SEARCHES_AT_ONCE = 25;
 /** Any booking is among the most urgent before it expires, so a longer queue need not be swept whole. */
 const SWEPT_AT_ONCE = 50;
 
@@ -47,17 +49,27 @@ const selectExpired = prepared((db) =>
 export const lockExpired = (tx: Tx): Promise<BookingRow[]> =>
   selectExpired(tx.db, { now: tx.now() });
 
-const selectMostUrgent = preparedSql<{ id: string }>(sql`
-  select id from bookings
-  where ${isDue} and expires_at > ${now} and id = coalesce(${arg("onlyId")}, id)
-  order by ${BY_PRIORITY} limit ${constant(SEARCHES_AT_ONCE)} for no key update skip locked`);
+const mostUrgent = (kind: SQL, count: number) =>
+  preparedSql<{ id: string }>(sql`
+    select id from bookings
+    where ${isDue} and ${kind} and expires_at > ${now} and id = coalesce(${arg("onlyId")}, id)
+    order by ${BY_PRIORITY} limit ${constant(count)} for no key update skip locked`);
+
+const BATCH_PARTS = [
+  mostUrgent(isNull(bookings.scheduledFor), NOW_SEARCHES_AT_ONCE),
+  mostUrgent(isNotNull(bookings.scheduledFor), SCHEDULED_SEARCHES_AT_ONCE),
+];
 
 /** Gives their ids, most urgent first. */
-export const lockDue = async (
+export async function lockDue(
   tx: Tx,
   onlyId: string | null,
-): Promise<string[]> =>
-  idsOf(await selectMostUrgent(tx.db, { now: tx.now(), onlyId }));
+): Promise<string[]> {
+  const parts = await allInOrder(
+    BATCH_PARTS.map((select) => select(tx.db, { now: tx.now(), onlyId })),
+  );
+  return idsOf(parts.flat());
+}
 
 const updateToDue = preparedSql<{ id: string }>(sql`
   with locked as (select id from bookings where id = any(${arg("ids")}) for no key update skip locked),

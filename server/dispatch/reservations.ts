@@ -17,7 +17,7 @@ import {
   type BookedJob,
 } from "./read-facts";
 import { recheck } from "./rechecks";
-import { providersWithRoom, type RoomOptions } from "./room";
+import { firstInLine, providersWithRoom, type RoomOptions } from "./room";
 import { whyUnfit } from "./rule";
 import { contextOf, timetableFor, type Context } from "./timetable";
 
@@ -124,7 +124,16 @@ export async function reserve(
   return null;
 }
 
-/** The same for a locked booking on the waiting list, whose customer is told. */
+/** The best provider usually has room, and then need not be read before being locked. */
+export async function reserveFirstInLine(
+  tx: Tx,
+  job: StoredJob,
+): Promise<boolean> {
+  const providerId = await firstInLine(tx.db, job);
+  return providerId !== undefined && holdTime(tx, job, providerId);
+}
+
+/** As `reserve`, for a locked booking on the waiting list, whose customer is told. */
 export async function reserveWaiting(
   tx: Tx,
   context: Context,

@@ -1,12 +1,13 @@
 import { roundPin } from "@/shared/distance";
 import type { UnfitReason } from "@/shared/unfit";
+import type { Db } from "../db/database";
 import {
   isReachable,
   reservationsInTheWay,
   type Job,
   type Provider,
 } from "./facts";
-import { providersIn } from "./nearby";
+import { providersIn, type Area } from "./nearby";
 import { readJobs, readProviders, type BookedJob } from "./read-facts";
 import { whyUnfit, type Timetable } from "./rule";
 import { timetableFor, type Context } from "./timetable";
@@ -19,21 +20,27 @@ export type RoomOptions = {
   nearestOnly?: boolean;
 };
 
+function basesAround(job: Job): Area {
+  const { serviceTypeId, busyFrom, busyUntil } = job;
+  return { ...roundPin(job), kind: "base", serviceTypeId, busyFrom, busyUntil };
+}
+
+/** The first whom `providersWithRoom` would judge. */
+export async function firstInLine(
+  db: Db,
+  job: Job,
+): Promise<string | undefined> {
+  for await (const [id] of providersIn(db, basesAround(job), true)) return id;
+  return undefined;
+}
+
 /** Those who could be given the job's reservation, other than its holder, best first. */
 export async function* providersWithRoom(
   context: Context,
   job: Job,
   { onlineOnly, releasedId, nearestOnly }: RoomOptions,
 ): AsyncGenerator<Provider> {
-  const { serviceTypeId, busyFrom, busyUntil } = job;
-  const area = {
-    ...roundPin(job),
-    kind: "base",
-    serviceTypeId,
-    busyFrom,
-    busyUntil,
-    releasedId,
-  } as const;
+  const area = { ...basesAround(job), releasedId };
   const timetable = timetableFor(context, job);
   for await (const ids of providersIn(context.db, area, nearestOnly))
     for (const provider of await readProviders(context.db, ids, [job])) {
