@@ -1,6 +1,9 @@
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
+/** They are the same on either database, so PostgreSQL runs them only when they are named. */
+const SLOWEST = "tests/api/{access,limits,photos,model/random-days}.test.ts";
+
 export default defineConfig(({ mode }) => ({
   resolve: { alias: { "@": fileURLToPath(new URL(".", import.meta.url)) } },
   test: {
@@ -19,6 +22,7 @@ export default defineConfig(({ mode }) => ({
             // Jest runs these.
             "tests/native/**",
             ...(process.env.TEST_DATABASE_URL ? [] : ["tests/postgres/**"]),
+            ...(process.env.SKIP_SLOWEST ? [SLOWEST] : []),
             ...(mode === "package" ? [] : ["tests/package/**"]),
           ],
           // Loading the server and its place data anew for each file would take longer than most files do.

@@ -17,6 +17,9 @@ export type Connection = {
   /** Fails unless the database could store more. It writes, so it is not for every request. */
   checkWritable(): Promise<void>;
   /** Lends `read` a pool on which it may take as long as it likes, without holding up any request. */
-  readAtLength<Result>(read: (pool: Pool) => Promise<Result>): Promise<Result>;
+  readAtLength<Result>(
+    read: (pool: Pool) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result>;
   close(): Promise<void>;
 };

@@ -140,6 +140,16 @@ test("a long read sees one moment, and holds up no write", async () => {
   expect(fs.existsSync(join(dataDir, "scratch"))).toBe(false);
 });
 
+test("a long read that is called off waits for no copy, and leaves none", async () => {
+  const { readAtLength, dataDir } = await openFresh();
+  const read = vi.fn();
+  await expect(readAtLength(read, AbortSignal.abort())).rejects.toThrow(
+    /abort/,
+  );
+  expect(read).not.toHaveBeenCalled();
+  expect(fs.existsSync(join(dataDir, "scratch"))).toBe(false);
+});
+
 test("the recorded format follows the pinned PGlite", () => {
   const pinned = packageJson.dependencies["@electric-sql/pglite"];
   expect(FOLDER_FORMAT).toBe(`pglite-${pinned.replace(/\.\d+$/, "")}`);

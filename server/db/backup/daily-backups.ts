@@ -33,7 +33,10 @@ export function startDailyBackups({
     if (existsSync(file)) return CHECK_EVERY;
     try {
       await keepBackup(folder, file, (path) =>
-        connection.readAtLength((pool) => writeBackup(pool, path, signal)),
+        connection.readAtLength(
+          (pool) => writeBackup(pool, path, signal),
+          signal,
+        ),
       );
       logger.info({ file }, "Wrote today's backup");
       return CHECK_EVERY;

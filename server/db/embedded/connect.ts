@@ -42,9 +42,11 @@ export async function connectEmbedded(
     async checkWritable() {
       if (folder) await requireRoom(folder.paths);
     },
-    readAtLength(read) {
+    readAtLength(read, signal) {
       if (!folder) return read(pool);
-      const result = copying.then(() => withLiveCopy(pool, folder.paths, read));
+      const result = copying.then(() =>
+        withLiveCopy(pool, folder.paths, read, signal),
+      );
       copying = result.catch(() => {});
       return result;
     },

@@ -17,10 +17,17 @@ export type Engine = {
 /** Ending it sooner loses nothing, but leaves the next start a log to replay. */
 const CLOSE_LIMIT = 10 * SECOND;
 
-export function startEngine(files: DatabaseFiles): Promise<Engine> {
+/** `signal` ends it at once, as a crash would. */
+export function startEngine(
+  files: DatabaseFiles,
+  signal?: AbortSignal,
+): Promise<Engine> {
+  signal?.throwIfAborted();
   const thread = new Worker(new URL("./engine-thread.js", import.meta.url), {
     workerData: files,
   });
+  const kill = (): void => void thread.terminate();
+  signal?.addEventListener("abort", kill);
   const send = (request: EngineRequest): void => thread.postMessage(request);
   const exited = new Promise((resolve) => thread.once("exit", resolve));
   const ending = new AbortController();
@@ -36,7 +43,7 @@ export function startEngine(files: DatabaseFiles): Promise<Engine> {
     },
     async close() {
       send("close");
-      const limit = setTimeout(() => thread.terminate(), CLOSE_LIMIT);
+      const limit = setTimeout(kill, CLOSE_LIMIT);
       await exited;
       clearTimeout(limit);
     },
@@ -50,6 +57,7 @@ export function startEngine(files: DatabaseFiles): Promise<Engine> {
     });
     thread.on("error", (error) => (cause = error.message));
     thread.on("exit", () => {
+      signal?.removeEventListener("abort", kill);
       ending.abort(new Error(cause));
       reject(ending.signal.reason);
     });

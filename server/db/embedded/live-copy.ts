@@ -17,12 +17,16 @@ export async function withLiveCopy<Result>(
   livePool: Pool,
   paths: FolderPaths,
   read: (copy: Pool) => Promise<Result>,
+  signal?: AbortSignal,
 ): Promise<Result> {
   const discard = () => fs.rm(paths.scratch, { recursive: true, force: true });
   await discard();
   try {
-    await copyFiles(livePool, paths.database, paths.scratch);
-    const engine = await startEngine({ path: paths.scratch, isNew: false });
+    await copyFiles(livePool, paths.database, paths.scratch, signal);
+    const engine = await startEngine(
+      { path: paths.scratch, isNew: false },
+      signal,
+    );
     const pool = createEnginePool(() => engine);
     return await read(pool).finally(() => pool.end().then(engine.close));
   } finally {
@@ -31,7 +35,12 @@ export async function withLiveCopy<Result>(
 }
 
 /** The first pass runs beside the database. The second holds its connection, and copies only what changed meanwhile. */
-async function copyFiles(pool: Pool, from: string, to: string): Promise<void> {
+async function copyFiles(
+  pool: Pool,
+  from: string,
+  to: string,
+  signal?: AbortSignal,
+): Promise<void> {
   await pool.query("checkpoint");
   const first = await whileIdle(pool, () => list(from));
   await requireSpace(first, from);
@@ -47,6 +56,7 @@ async function copyFiles(pool: Pool, from: string, to: string): Promise<void> {
   // A second write within one tick of the disk's clock leaves a file's time as it was.
   const latestWrite = Math.max(...[...first.values()].map((e) => e.writtenAt));
   for (const [name, entry] of first) {
+    signal?.throwIfAborted();
     if (entry.writtenAt === latestWrite) continue;
     // The database may have removed it. Any other fault comes up again below.
     await copy(name, entry).then(
