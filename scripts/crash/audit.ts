@@ -47,17 +47,37 @@ export async function countDoubled({ confirms }: Journal): Promise<number> {
   return doubled;
 }
 
+/** Prints what the operator would see of it, since a round cannot be played again. */
+async function explainStranded(operator: CallApi, id: string): Promise<void> {
+  const params = { id };
+  const [history, providers] = await Promise.all([
+    operator("GET /bookings/:id/history", { params }),
+    operator("GET /operator/bookings/:id/providers", { params }),
+  ]);
+  console.error(`Booking ${id} is stranded.`);
+  console.table(
+    history.items.map(({ at, kind, status, outcome, provider }) => ({
+      at,
+      event: outcome ?? status ?? kind,
+      provider: provider?.id,
+    })),
+  );
+  console.table(providers.items, ["providerId", "unfit", "holdsReservation"]);
+}
+
 /** Waits while the providers work off the open bookings, and counts those left when nothing moves any more. */
 export async function countStranded({ operator }: Cast): Promise<number> {
-  let [open, movedAt] = [Infinity, Date.now()];
-  while (open > 0 && Date.now() - movedAt < PATIENCE) {
+  const listOpen = async () =>
+    (await operator("GET /operator/bookings", { query: { limit: 200 } })).items;
+  let [open, movedAt] = [await listOpen(), Date.now()];
+  while (open.length > 0 && Date.now() - movedAt < PATIENCE) {
     await sleep(200);
-    const { length } = (
-      await operator("GET /operator/bookings", { query: { limit: 200 } })
-    ).items;
-    if (length !== open) [open, movedAt] = [length, Date.now()];
+    const stillOpen = await listOpen();
+    if (stillOpen.length !== open.length) movedAt = Date.now();
+    open = stillOpen;
   }
-  return open;
+  for (const { id } of open) await explainStranded(operator, id);
+  return open.length;
 }
 
 /** Lets the retries of dead requests fall due, then holds the gateway's books and the reservations against the bookings. */

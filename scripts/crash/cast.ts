@@ -17,7 +17,7 @@ export type Cast = {
   customers: CallApi[];
   /** A reliable one never declines or drops out, so every booking can be done in the end. */
   providers: { call: CallApi; reliable: boolean }[];
-  /** Apart, so that no offer is withdrawn and no booking has to sit out a pause. */
+  /** Apart, so that a Now job never costs a provider a scheduled offer, and with it a pause. */
   services: { now: string; scheduled: string };
 };
 

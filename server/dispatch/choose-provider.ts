@@ -2,14 +2,14 @@ import { greatCircleKm } from "@/shared/distance";
 import type { Candidates, Pool } from "./candidates";
 import { kmToJob, lastOfferTo, type Job, type Provider } from "./facts";
 import { whyNotGiven } from "./room";
-import { pauseEndsAt } from "./rule";
+import { backOnDutyAt, pauseEndsAt } from "./rule";
 import { timetableFor, type Context } from "./timetable";
 
 export type Choice =
   | { provider: Provider }
   | {
       provider?: undefined;
-      /** When the first of those already asked may be asked again. */
+      /** When time alone may next make someone fit. */
       retryAt: number;
       /** Someone was passed over only for the sake of a reservation. */
       heldBack: boolean;
@@ -73,9 +73,13 @@ export async function chooseProvider(
   const provider = await firstFit(nearestFirst(rested, job));
   if (provider) return { provider };
 
-  const pauseEnds = [
+  const offDuty = await candidates.read(
+    job.scheduledFor === null && job.handedBackBy ? [job.handedBackBy] : [],
+  );
+  const chances = [
     ...unanswered.map(({ askAgainAt }) => askAgainAt),
     ...rested.map((one) => pauseEndsAt(one, job, timetable)),
+    ...offDuty.map((one) => backOnDutyAt(one, timetable)),
   ];
-  return { retryAt: Math.min(...pauseEnds.filter((at) => at > now)), heldBack };
+  return { retryAt: Math.min(...chances.filter((at) => at > now)), heldBack };
 }

@@ -5,11 +5,12 @@ import type { OfferOutcome } from "@/shared/vocabulary";
 import { recordEvents } from "../bookings/history";
 import { arg, constant, isAnyOf, prepared } from "../db/prepared";
 import type { Tx } from "../db/tx";
+import type { Provider } from "./facts";
 import { lockDispatch } from "./lock";
 import { readJobs, readProvider, type BookedJob } from "./read-facts";
 import { recheck } from "./rechecks";
 import { whyNotGiven } from "./room";
-import { contextOf } from "./timetable";
+import { contextOf, type Context } from "./timetable";
 
 const LAPSES_AT_ONCE = 500;
 
@@ -109,11 +110,24 @@ export async function lapseOverdueOffers(tx: Tx): Promise<boolean> {
   return (await endOverdue(tx, "lapsed")).length > 0;
 }
 
-export async function withdrawOffer(tx: Tx, job: BookedJob): Promise<void> {
+/** Takes the job's offer back if its holder can no longer accept it, and says whether it did. */
+export async function withdrawIfUnfit(
+  tx: Tx,
+  context: Context,
+  holder: Provider,
+  job: BookedJob,
+): Promise<boolean> {
+  const reason = await whyNotGiven("accept", context, holder, job);
+  if (!reason) return false;
   await endOfBookings(tx, "withdrawn", {
     bookingIds: [job.id],
-    askAgainAt: askAgainAt(job.scheduledFor, tx.now()),
+    // A reservation is not the provider's doing, and a pause would keep them from a job that may come to depend on them.
+    askAgainAt:
+      reason === "reserved"
+        ? context.now
+        : askAgainAt(job.scheduledFor, tx.now()),
   });
+  return true;
 }
 
 const selectHeld = prepared((db) =>
@@ -134,7 +148,6 @@ export async function withdrawUnfitOffers(
     held.map(({ id }) => id),
   )) {
     const provider = await readProvider(tx.db, providerId, job);
-    if (await whyNotGiven("accept", await contextOf(tx), provider, job))
-      await withdrawOffer(tx, job);
+    await withdrawIfUnfit(tx, await contextOf(tx), provider, job);
   }
 }

@@ -96,11 +96,17 @@ const farFromWhereExpected = obstacle(
     ).applies(provider, job, timetable),
 );
 
-const offDuty = obstacle("off_duty", (provider, job, { now, working }) =>
+/** When someone whose day off handed a Now job back may be offered it again. */
+export const backOnDutyAt = (
+  provider: Provider,
+  { now, working }: Timetable,
+): number => nextInstantIn(working(provider), now) ?? Infinity;
+
+const offDuty = obstacle("off_duty", (provider, job, timetable) =>
   job.scheduledFor === null
     ? job.handedBackBy === provider.id &&
-      nextInstantIn(working(provider), now) !== now
-    : !spansCover(working(provider), {
+      backOnDutyAt(provider, timetable) > timetable.now
+    : !spansCover(timetable.working(provider), {
         from: job.scheduledFor,
         until: job.busyUntil,
       }),

@@ -5,12 +5,11 @@ import { readCandidates, type Candidates } from "./candidates";
 import { chooseProvider } from "./choose-provider";
 import { storeSearchStates, type SearchState } from "./due-work";
 import { openOfferOf } from "./facts";
-import { withdrawOffer } from "./offer-endings";
+import { withdrawIfUnfit } from "./offer-endings";
 import { draftOffer, makeOffers, type NewOffer } from "./offers";
 import { readJobs, readProviders, type BookedJob } from "./read-facts";
 import { recheckOnAnyChange } from "./rechecks";
 import { passOn, reserveWaiting } from "./reservations";
-import { whyNotGiven } from "./room";
 import { givenUpOnAt, whyUnfit } from "./rule";
 import { timetableFor, type Context } from "./timetable";
 
@@ -83,8 +82,7 @@ async function nextStep(
   const open = openOfferOf(job);
   if (open) {
     const [holder] = await candidates.read([open.providerId]);
-    if (holder && (await whyNotGiven("accept", context, holder, job)))
-      await withdrawOffer(tx, job);
+    if (holder) await withdrawIfUnfit(tx, context, holder, job);
     return { nextAt: open.expiresAt };
   }
   const pool = candidates.pools.find(({ jobs }) => jobs.includes(job));

@@ -7,7 +7,7 @@ import { giveJob, lockMatch, type Match } from "../dispatch/assign";
 import { searchAgain } from "../dispatch/booking-changes";
 import { lastOfferTo, liveOfferOf } from "../dispatch/facts";
 import { findLapsed } from "../dispatch/missed";
-import { answerOffer, withdrawOffer } from "../dispatch/offer-endings";
+import { answerOffer, withdrawIfUnfit } from "../dispatch/offer-endings";
 import { reviewReservations } from "../dispatch/reservations";
 import { whyNotGiven } from "../dispatch/room";
 import { Failure, found } from "../failure";
@@ -33,10 +33,7 @@ type Attempt = (tx: Tx, match: Match, requester: Person) => Promise<boolean>;
 const accept: Attempt = async (tx, match, requester) => {
   const { context, provider, job } = match;
   if (liveOfferOf(job, context.now)?.providerId !== requester.id) return false;
-  if (await whyNotGiven("accept", context, provider, job)) {
-    await withdrawOffer(tx, job);
-    return false;
-  }
+  if (await withdrawIfUnfit(tx, context, provider, job)) return false;
   const offer = await answerOffer(tx, job.id, requester.id, "accepted");
   if (offer) await giveJob(tx, match, requester, offer);
   return offer !== undefined;

@@ -121,6 +121,7 @@ function followWithdrawal({ oracle, reach }: Day, booking) {
   expect(cause, "a cause to withdraw an offer").toBeDefined();
   reach(`offer withdrawn: ${cause}`);
   oracle.endOffer(offer, "withdrawn");
+  offer.blameless = cause === "needed for a reservation";
 }
 
 function checkReservation(

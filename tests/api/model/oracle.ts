@@ -27,7 +27,8 @@ export function lateFrom({ status, scheduledFor, acceptedAt, km }) {
   );
 }
 
-export function pauseEnd({ booking, endedAt }) {
+export function pauseEnd({ booking, endedAt, blameless }) {
+  if (blameless) return endedAt;
   if (isNow(booking)) return endedAt + 2 * MINUTE;
   const half = Math.floor((booking.scheduledFor - endedAt) / 2);
   return endedAt + Math.max(2 * MINUTE, Math.min(2 * HOUR, half));
