@@ -73,18 +73,30 @@ type Step = {
   heldBack?: boolean;
 };
 
-async function nextStep(
+/** Says whether there were any. */
+async function withdrawUnfit(
   tx: Tx,
+  context: Context,
+  jobs: BookedJob[],
+  candidates: Candidates,
+): Promise<boolean> {
+  let withdrew = false;
+  for (const job of jobs) {
+    const open = openOfferOf(job);
+    const [holder] = open ? await candidates.read([open.providerId]) : [];
+    if (holder && (await withdrawIfUnfit(tx, context, holder, job)))
+      withdrew = true;
+  }
+  return withdrew;
+}
+
+async function nextStep(
   context: Context,
   job: BookedJob,
   candidates: Candidates,
 ): Promise<Step> {
   const open = openOfferOf(job);
-  if (open) {
-    const [holder] = await candidates.read([open.providerId]);
-    if (holder) await withdrawIfUnfit(tx, context, holder, job);
-    return { nextAt: open.expiresAt };
-  }
+  if (open) return { nextAt: open.expiresAt };
   const pool = candidates.pools.find(({ jobs }) => jobs.includes(job));
   if (!pool)
     return {
@@ -134,12 +146,14 @@ export async function searchFor(
     jobs.filter((job) => wantsOffer(job, now)),
     jobs.flatMap((job) => openOfferOf(job)?.providerId ?? []),
   );
+  // A withdrawal frees a booking and a provider. The batch stays due, to be served in order with all whom that concerns.
+  if (await withdrawUnfit(tx, context, jobs, candidates)) return;
 
   const offers: NewOffer[] = [];
   const states: SearchState[] = [];
   const heldBackIds: string[] = [];
   for (const { job, reviewAt } of whileThereIsTime(attended)) {
-    const step = await nextStep(tx, context, job, candidates);
+    const step = await nextStep(context, job, candidates);
     const warnAt = warnIfDue(tx, job, now);
     if (step.offer) offers.push(step.offer);
     if (step.heldBack) heldBackIds.push(job.id);

@@ -89,6 +89,19 @@ describe("A does plumbing and wiring and is nearer, and B only plumbing", () => 
     ]);
   });
 
+  test("A, whose offer a new reservation takes, is asked for that booking before someone farther", async () => {
+    const { a, wiring } = await hire();
+    const passerBy = await firm.addProvider({
+      at: kmNorth(90),
+      serviceTypeIds: [wiring.serviceTypeId],
+    });
+    await passerBy.report(kmNorth(3));
+    const plumbing = await book("Sun", "13:30");
+    expect(await offeredTo(a)).toEqual([plumbing.id]);
+    const { id } = await book("Sun", "13:30", wiring);
+    expect(await askedFor(id)).toEqual([a.id]);
+  });
+
   test("an offer that a new reservation took from A comes back as soon as that time is free again", async () => {
     const { a, b, wiring } = await hire();
     const plumbing = await book("Sun", "13:30");
