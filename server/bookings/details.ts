@@ -14,7 +14,7 @@ import type { ServiceLabel } from "@/shared/contract";
 import type { ReplacementCause } from "@/shared/vocabulary";
 import { isReserved } from "../db/booking-filters";
 import type { Db } from "../db/database";
-import { arg, isAnyOf, prepared } from "../db/prepared";
+import { arg, constant, isAnyOf, prepared } from "../db/prepared";
 
 /** `phone` is the account's: null for a caller, and once deleted. */
 type Party = { name: string; phone: string | null; blockedAt: number | null };
@@ -54,8 +54,12 @@ export const serviceLabel = {
 const customer = alias(users, "customer");
 const provider = alias(users, "provider");
 
+/** Without a bound, one very long chat has the planner read every message for each booking of a list. */
+const MOST_UNREAD = 1000;
+
 const unreadSenderIds = sql<string[]>`array(
-  select sender_id from messages where booking_id = ${bookings.id} and not read)`;
+  select sender_id from messages where booking_id = ${bookings.id} and not read
+  order by position desc limit ${constant(MOST_UNREAD)})`;
 
 const predecessor = sql<Predecessor | null>`(
   select json_build_object(

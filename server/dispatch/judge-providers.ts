@@ -3,12 +3,13 @@ import type { BookingRow } from "@/drizzle/schema";
 import type { UnfitReason } from "@/shared/unfit";
 import type { Db } from "../db/database";
 import { arg, constant, preparedSql } from "../db/prepared";
+import { found } from "../failure";
 import { openOfferOf, shownKm, type Provider } from "./facts";
 import { kmBetween } from "./narrowing";
-import { readJob, readProviders } from "./read-facts";
+import { readJobs, readProviders, type BookedJob } from "./read-facts";
 import { whyNotGiven } from "./room";
 import { whyUnfit } from "./rule";
-import { readContext, timetableFor } from "./timetable";
+import { readContext, timetableFor, type Context } from "./timetable";
 
 const MOST_JUDGED = 200;
 
@@ -37,22 +38,25 @@ export type Judgement = {
   holdsReservation: boolean;
 };
 
-const selectOfService = preparedSql<{ id: string }>(sql`
-  select user_id as id
-  from (select ${arg("lat")}::float8 as lat, ${arg("lng")}::float8 as lng) pin, provider_profiles
-  left join provider_positions reported on reported.provider_id = user_id
-  where approved and ${arg("serviceTypeId")} = any(service_type_ids)
-  order by ${kmBetween("pin", "reported")}, user_id limit ${constant(MOST_JUDGED)}`);
+const selectOfService = preparedSql<{ id: string; providerIds: string[] }>(sql`
+  with job as (select id, service_type_id, lat, lng from bookings where id = any(${arg("bookingIds")})),
+  provider as materialized (
+    select user_id, service_type_ids, reported.lat, reported.lng from provider_profiles
+    left join provider_positions reported on reported.provider_id = user_id
+    where approved and service_type_ids && array(select service_type_id from job))
+  select id, to_json(array(
+    select user_id from provider where job.service_type_id = any(service_type_ids)
+    order by ${kmBetween("job", "provider")}, user_id limit ${constant(MOST_JUDGED)}
+  )) as "providerIds"
+  from job`);
 
-/** The approved providers of the booking's service, best first. Until its offers open, the question is who has room. */
-export async function judgeProviders(
-  db: Db,
-  booking: Pick<BookingRow, "id">,
-  now: number,
+/** Best first. Until the job's offers open, the question is who has room. */
+async function judgeFor(
+  context: Context,
+  job: BookedJob,
+  providers: Provider[],
 ): Promise<Judgement[]> {
-  const context = await readContext(db, now);
-  const job = await readJob(db, booking.id);
-  const ids = (await selectOfService(db, job)).map(({ id }) => id);
+  const { now } = context;
   const timetable = timetableFor(context, job);
 
   async function reasonOf(provider: Provider) {
@@ -73,12 +77,13 @@ export async function judgeProviders(
     );
   }
 
+  // An operator sees the address, so nothing is rounded.
+  const unrounded = { ...job, lastOffers: [] };
   const judgements: Judgement[] = [];
-  for (const provider of await readProviders(db, ids, [job]))
+  for (const provider of providers)
     judgements.push({
       providerId: provider.id,
-      // An operator sees the address, so nothing is rounded.
-      distanceKm: shownKm(provider, { ...job, lastOffers: [] }),
+      distanceKm: shownKm(provider, unrounded),
       reason: await reasonOf(provider),
       assignable: !whyUnfit("assign", provider, job, timetable),
       holdsReservation: provider.id === job.reservedWith,
@@ -87,3 +92,35 @@ export async function judgeProviders(
   const km = ({ distanceKm }: Judgement) => distanceKm ?? Number.MAX_VALUE;
   return judgements.sort((a, b) => rank(a) - rank(b) || km(a) - km(b));
 }
+
+/** For each booking by its id, the approved providers of its service. Each provider is read once. */
+export async function judgeProvidersOfEach(
+  db: Db,
+  bookingIds: string[],
+  now: number,
+): Promise<Map<string, Judgement[]>> {
+  const judged = new Map<string, Judgement[]>();
+  if (bookingIds.length === 0) return judged;
+  const context = await readContext(db, now);
+  const jobs = await readJobs(db, bookingIds);
+  const nearest = await selectOfService(db, { bookingIds });
+  const everyone = await readProviders(
+    db,
+    nearest.flatMap(({ providerIds }) => providerIds),
+    jobs,
+  );
+  const byId = new Map(everyone.map((provider) => [provider.id, provider]));
+  for (const job of jobs) {
+    const { providerIds } = found(nearest.find(({ id }) => id === job.id));
+    const providers = providerIds.flatMap((id) => byId.get(id) ?? []);
+    judged.set(job.id, await judgeFor(context, job, providers));
+  }
+  return judged;
+}
+
+export const judgeProviders = async (
+  db: Db,
+  { id }: Pick<BookingRow, "id">,
+  now: number,
+): Promise<Judgement[]> =>
+  found((await judgeProvidersOfEach(db, [id], now)).get(id));

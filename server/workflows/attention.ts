@@ -22,6 +22,7 @@ import { announceStatus, statusAt } from "../bookings/status";
 import { cursorParts, readPage, type PageRequest } from "../db/pages";
 import type { Tx } from "../db/tx";
 import { CLOCK_TOLERANCE } from "../dispatch/clock-set-back";
+import { judgeProvidersOfEach } from "../dispatch/judge-providers";
 import { lockOwnBooking, presentBooking } from "./booking-view";
 import type { Runtime } from "./runtime";
 import { searchStateOf } from "./search-state";
@@ -49,33 +50,43 @@ export async function readAttention(
   request: PageRequest,
 ): Promise<RouteReply<"GET /operator/attention">> {
   const now = clock.now();
-  const listed = await listNeedingAttention(db, now);
+  const listed = (await listNeedingAttention(db, now)).map((row) => ({
+    ...row,
+    place: placeOf(row),
+  }));
   const page = await readPage(
     request,
     placeSchema,
     async (after, limit) =>
       listed
-        .filter((row) => !after || compare(placeOf(row), after) > 0)
-        .sort((a, b) => compare(placeOf(a), placeOf(b)))
+        .filter(({ place }) => !after || compare(place, after) > 0)
+        .sort((a, b) => compare(a.place, b.place))
         .slice(0, limit),
-    placeOf,
+    ({ place }) => place,
   );
   const concernsOf = new Map(
     page.items.map(({ id, concerns }) => [id, concerns]),
   );
 
-  const items: AttentionItem[] = [];
-  for (const details of await readManyDetails(db, [...concernsOf.keys()])) {
+  const read = await readManyDetails(db, [...concernsOf.keys()]);
+  const searching = read.filter(
+    ({ booking }) => statusAt(booking, now) === "requested",
+  );
+  const judgements = await judgeProvidersOfEach(
+    db,
+    searching.map(({ booking }) => booking.id),
+    now,
+  );
+
+  const items = read.map((details): AttentionItem => {
     const { booking } = details;
-    items.push({
+    const judged = judgements.get(booking.id);
+    return {
       booking: presentBooking(details, operator, now),
       concerns: concernsOf.get(booking.id) ?? [],
-      search:
-        statusAt(booking, now) === "requested"
-          ? await searchStateOf(db, booking, now)
-          : undefined,
-    });
-  }
+      search: judged && searchStateOf(booking, judged, now),
+    };
+  });
   return { ...page, items, total: listed.length };
 }
 

@@ -1,8 +1,7 @@
 import type { BookingRow } from "@/drizzle/schema";
 import type { SearchState } from "@/shared/contract";
 import type { UnfitReason } from "@/shared/unfit";
-import type { Db } from "../db/database";
-import { judgeProviders } from "../dispatch/judge-providers";
+import type { Judgement } from "../dispatch/judge-providers";
 
 const IF_TRUE_OF_ALL: Record<UnfitReason, SearchState> = {
   not_approved: "nobody_offers",
@@ -25,14 +24,13 @@ const IF_TRUE_OF_ALL: Record<UnfitReason, SearchState> = {
 const RULED_OUT: UnfitReason[] = ["out_of_range", "excluded"];
 
 /** Why a `requested` booking has no provider, summed up from each provider's own reason. */
-export async function searchStateOf(
-  db: Db,
+export function searchStateOf(
   booking: BookingRow,
+  judged: Judgement[],
   now: number,
-): Promise<SearchState> {
+): SearchState {
   const offersAreOpen = now >= booking.offersOpenAt;
   if (offersAreOpen && booking.needsFreshHold) return "awaiting_card";
-  const judged = await judgeProviders(db, booking, now);
   let reasons = judged.flatMap(({ reason }) => reason ?? []);
   if (reasons.length < judged.length)
     return offersAreOpen ? "asking" : "awaiting_offers";

@@ -128,7 +128,7 @@ export const bookingSchema = priceSchema
       .optional(),
     chatOpen: z.boolean(),
     chatClosesAt: instantField.optional().describe("Once the job is done."),
-    unreadMessages: z.int(),
+    unreadMessages: z.int().describe("Counted up to 1,000."),
     lastPosition: z
       .object({ lat: latField, lng: lngField, at: instantField })
       .optional(),
