@@ -1,3 +1,4 @@
+import compression from "compression";
 import type { Express, Request, Response } from "express";
 import type { RouteSpec, RouteTable } from "@/shared/contract/route";
 import { toIso } from "@/shared/durations";
@@ -16,6 +17,9 @@ type Route = {
   spec: RouteSpec;
   handle(runtime: Runtime, call: unknown): unknown;
 };
+
+/** A shorter reply reaches a phone in the first round trip anyway. */
+const compressLongReply = compression({ threshold: "4kb" });
 
 async function parse(spec: RouteSpec, request: Request, response: Response) {
   const params = spec.params?.safeParse(request.params);
@@ -83,10 +87,15 @@ export function mountRoutes<Table extends RouteTable>(
     const [method = "", path = ""] = name.split(" ");
     const handle = handlers[name as keyof Handlers<Table>] as Route["handle"];
     const route = { name, spec, handle };
+    const before = method === "GET" && spec.reply ? [compressLongReply] : [];
 
-    app[method.toLowerCase() as Method](path, async (request, response) => {
-      const reply = await answer(runtime, route, request, response);
-      await send(spec, reply, stampTime(response, runtime));
-    });
+    app[method.toLowerCase() as Method](
+      path,
+      ...before,
+      async (request, response) => {
+        const reply = await answer(runtime, route, request, response);
+        await send(spec, reply, stampTime(response, runtime));
+      },
+    );
   }
 }

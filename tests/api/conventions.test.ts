@@ -101,6 +101,18 @@ test.each([
   expect((await send("GET /me")).status).toBe(200);
 });
 
+test("a long reply is compressed for a client that asks", async () => {
+  const read = async (encoding: string) => {
+    const reply = await fetch(`${server.url}/emergency`, {
+      headers: { "accept-encoding": encoding },
+    });
+    return [reply.headers.get("content-encoding"), await reply.json()];
+  };
+  const [encoding, numbers] = await read("identity");
+  expect(encoding).toBeNull();
+  expect(await read("gzip")).toEqual(["gzip", numbers]);
+});
+
 test("instants are taken with any offset and given in UTC", async () => {
   for (const scheduledFor of [
     "2027-01-12T10:00:00+05:30",
