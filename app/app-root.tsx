@@ -1,6 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import {
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from "react";
 import { Platform, StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import {
@@ -19,13 +25,18 @@ import { queryClient } from "@/lib/query/client";
 import { startWithoutScreens, startServices } from "@/lib/start-up";
 import { useSessionStore } from "@/lib/stores/session";
 import { prefetchHome } from "./customer/prefetch-home";
-import { startLaterDownloads } from "./navigation/later";
+import {
+  downloadForFirstScreen,
+  startLaterDownloads,
+} from "./navigation/later";
 import { toPaperTheme } from "./navigation/library-themes";
 import { RootNavigator } from "./navigation/root-navigator";
 
 async function prepareFirstScreen(): Promise<void> {
   await startWithoutScreens();
-  if (useSessionStore.getState().user?.role === "customer") prefetchHome();
+  const role = useSessionStore.getState().user?.role;
+  if (role === "customer") prefetchHome();
+  downloadForFirstScreen(role);
   loadIconFont();
 }
 
@@ -39,7 +50,10 @@ export function AppRoot(): ReactElement {
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
-    void (earlyStart ?? prepareFirstScreen()).then(() => setRestored(true));
+    // As a transition, the first render pauses for the replies that arrive meanwhile, and draws them at once.
+    void (earlyStart ?? prepareFirstScreen()).then(() =>
+      startTransition(() => setRestored(true)),
+    );
   }, []);
   useEffect(() => (restored ? startServices() : undefined), [restored]);
   useEffect(() => (restored ? startLaterDownloads() : undefined), [restored]);

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { Role } from "@/shared/vocabulary";
 import * as parts from "./later-parts";
 
 export type LaterParts = typeof parts;
@@ -15,7 +16,12 @@ export const WithLaterParts = ({
   children: ReactNode;
 }): ReactNode => children;
 
-/** Call once the first screen is up. A phone has nothing to download. */
+/* A phone has nothing to download. */
+
+/** Call before anything is drawn. */
+export function downloadForFirstScreen(_role: Role | undefined): void {}
+
+/** Call once the first screen is up. */
 export function startLaterDownloads(): (() => void) | undefined {
   return undefined;
 }

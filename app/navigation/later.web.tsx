@@ -12,19 +12,22 @@ import { useConnection } from "@/hooks/use-connection";
 import { ApiFailure } from "@/lib/api/failure";
 import { startServiceWorker } from "@/lib/device/service-worker";
 import { loadFormRules } from "@/lib/forms/load-rules";
+import { queryClient } from "@/lib/query/client";
 import { SECOND } from "@/shared/durations";
+import type { Role } from "@/shared/vocabulary";
 import type { LaterParts } from "./later";
 
 /** Leaves a slow line to the first screen's own requests. */
 const HEAD_START = SECOND;
 
-const useDownload = create<{ parts?: LaterParts; failed?: boolean }>(
-  () => ({}),
-);
+type Download = { parts?: LaterParts; underWay?: boolean; failed?: boolean };
+
+const useDownload = create<Download>(() => ({}));
 
 async function download(): Promise<void> {
+  useDownload.setState({ underWay: true });
   const parts = await import("./later-parts").catch(() => undefined);
-  useDownload.setState({ parts, failed: !parts });
+  useDownload.setState({ parts, underWay: false, failed: !parts });
 }
 
 function Downloading(): ReactElement {
@@ -68,6 +71,12 @@ export function later<Name extends keyof LaterParts>(
   return wrappers.get(name) as LaterParts[Name];
 }
 
+/** Staff need the later parts for any screen, and a customer for most that a link leads to. */
+export function downloadForFirstScreen(role: Role | undefined): void {
+  const opensAtHome = role === "customer" && location.pathname === "/app/";
+  if (role && !opensAtHome) void download();
+}
+
 /** One after another, the most needed first, so that the app is whole before the signal goes. */
 async function downloadTheRest(): Promise<void> {
   await download();
@@ -77,10 +86,16 @@ async function downloadTheRest(): Promise<void> {
 
 export function startLaterDownloads(): (() => void) | undefined {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  const startWhenLineIsFree = () => {
+    timer = setTimeout(() => {
+      const isBusy =
+        useDownload.getState().underWay || queryClient.isFetching() > 0;
+      if (isBusy) startWhenLineIsFree();
+      else void downloadTheRest();
+    }, HEAD_START);
+  };
   // Counted from the first screen's paint, which on a slow phone comes well after it is mounted.
-  const frame = requestAnimationFrame(() => {
-    timer = setTimeout(downloadTheRest, HEAD_START);
-  });
+  const frame = requestAnimationFrame(startWhenLineIsFree);
   return () => {
     cancelAnimationFrame(frame);
     clearTimeout(timer);

@@ -68,6 +68,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseURL: options.baseUrl,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
+    // We use no cookies, and a browser would hold back each request while axios looked for one.
+    withXSRFToken: false,
   });
 
   async function exchange(

@@ -1,5 +1,5 @@
 import { I18n } from "i18n-js";
-import { ar, en, es, fr, hi } from "make-plural/cardinals";
+import { ar, en, es, fr, hi } from "make-plural";
 import { LANGUAGES, type Language } from "@/shared/vocabulary";
 import { bundledDictionaries, fetchDictionary } from "./dictionaries";
 import { isolate } from "./isolate";
