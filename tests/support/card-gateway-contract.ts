@@ -6,7 +6,7 @@ export type GatewayUnderTest = {
   /** Each call gives a new adapter on the same account, as a restart does. */
   connect: () => CardGateway;
   now: () => number;
-  /** The processor's test numbers. */
+  /** The processor's test numbers. `declining` must be one that can be saved, and is then declined. */
   numbers: { approving: string; alsoApproving: string; declining: string };
   /** Left out for a processor whose sandbox has no movable clock. */
   travelTo?: (instant: number) => unknown;
