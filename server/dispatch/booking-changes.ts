@@ -40,11 +40,10 @@ export async function bookingOpened(
   if (booking.scheduledFor === null) return false;
   const job = { ...booking, reservedWith: null, lastOffers: [] };
   if (await reserveFirstInLine(tx, job)) return true;
-  const context = await contextOf(tx);
-  if (await reserve(tx, context, job, { nearestOnly: true })) return true;
   // In a city the worker tries the rest, unless the answer is needed now.
-  const triesAll = onlyIfFree || !(await isCrowded(tx.db, job.serviceTypeId));
-  if (triesAll && (await reserve(tx, context, job))) return true;
+  const nearestOnly =
+    !onlyIfFree && (await isCrowded(tx.db, job.serviceTypeId));
+  if (await reserve(tx, await contextOf(tx), job, { nearestOnly })) return true;
   if (onlyIfFree) throw new Failure("slot_taken");
   await searchAgain(tx, booking.id);
   return false;

@@ -7,6 +7,7 @@ import type {
 } from "@/shared/contract";
 import { DAY, MINUTE, toIso } from "@/shared/durations";
 import type { Span } from "@/shared/hours";
+import { dateAt } from "@/shared/wall-clock";
 import { readCrew, type CrewMember } from "../bookings/crew";
 import { listDiaryEntries, loadOfDays, usualTimeZone } from "../bookings/diary";
 import type { Db } from "../db/database";
@@ -34,8 +35,8 @@ async function zoneOfFirm(
   return moment.tz.names().find((name) => name === fallback) ?? "UTC";
 }
 
-const dateAt = (instant: number, timeZone: string): string =>
-  moment.tz(instant, timeZone).format(DATE);
+const todayIn = (timeZone: string, now: number): string =>
+  dateAt(offsetsBetween(timeZone, now, now), now);
 
 const daysAfter = (date: string, days: number): string =>
   moment.utc(date, DATE).add(days, "days").format(DATE);
@@ -74,7 +75,7 @@ export async function readDiary(
     zoneOfFirm(db, query.timeZone, now),
     readFirmSettings(db),
   ]);
-  const today = dateAt(now, timeZone);
+  const today = todayIn(timeZone, now);
   const { date = today } = query;
   const day = spanOfDate(date, timeZone);
   const entries = await listDiaryEntries(db, day, now);
@@ -124,7 +125,7 @@ export async function readDiaryDays(
 ): Promise<DiaryDay[]> {
   const now = clock.now();
   const timeZone = await zoneOfFirm(db, query.timeZone, now);
-  const { from = dateAt(now, timeZone), days: length = 7 } = query;
+  const { from = todayIn(timeZone, now), days: length = 7 } = query;
   const days = Array.from({ length }, (_, count) => {
     const date = daysAfter(from, count);
     return { date, ...spanOfDate(date, timeZone) };
