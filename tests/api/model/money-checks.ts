@@ -11,16 +11,16 @@ export const RETRY_GRACE = 3 * MINUTE;
 const outlasts = (hold, booking) =>
   hold.lapsesAt >= visitOf(booking, booking.createdAt).end + 48 * HOUR;
 
+export const awaitsRenewal = ({ oracle, bank }: Day, booking) =>
+  booking.status === "requested" &&
+  booking.holdId &&
+  oracle.now >= booking.offersOpenAt &&
+  !outlasts(bank.holds.get(booking.holdId), booking);
+
 /** Brings the oracle up to date with the renewals that were due, each of which must have worked or cancelled. */
-export function followRenewals(
-  { oracle, bank, reach }: Day,
-  rows,
-  fault?: Fault,
-) {
-  const due = oracle
-    .having(["requested"])
-    .filter((booking) => booking.holdId && oracle.now >= booking.offersOpenAt)
-    .filter((booking) => !outlasts(bank.holds.get(booking.holdId), booking));
+export function followRenewals(day: Day, rows, fault?: Fault) {
+  const { oracle, bank, reach } = day;
+  const due = oracle.bookings.filter((booking) => awaitsRenewal(day, booking));
   let cancelled = 0;
   for (const booking of due) {
     const row = rows.find(({ id }) => id === booking.id);

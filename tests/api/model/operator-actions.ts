@@ -1,13 +1,16 @@
 import { attempt, choose } from "./booking-actions";
 import type { Day } from "./day";
+import { awaitsRenewal } from "./money-checks";
 import { BEFORE_ARRIVAL, OPEN } from "./oracle";
 import { isFree } from "./oracle-matching";
 import { handBack, takeJob, timeAfterHandBack } from "./provider-actions";
 
-function assignRefusal({ oracle }: Day, booking, provider) {
+function assignRefusal(day: Day, booking, provider) {
+  const { oracle } = day;
   if (booking.provider === provider) return undefined;
   if (!BEFORE_ARRIVAL.includes(booking.status)) return "invalid_transition";
   if (oracle.now < booking.offersOpenAt) return "too_early";
+  if (awaitsRenewal(day, booking)) return "unavailable";
   if (!provider.approved || !provider.services.includes(booking.service))
     return "invalid_request";
   const vacant = booking.provider
