@@ -8,16 +8,20 @@ const onPath = (...names: string[]): string | undefined =>
     .flatMap((folder) => names.map((name) => join(folder, name)))
     .find((path) => existsSync(path));
 
+const NO_OTHER_HOST =
+  "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1";
+
 /** The system's Chromium if it has one; otherwise Playwright uses its own download. */
 export const FULL_BROWSER = {
   executablePath: onPath("chromium", "chromium-browser", "google-chrome"),
+  args: [NO_OTHER_HOST],
 };
 
 /** Chromium without its window takes half the time, but has no notifications. */
 const LIGHT_BROWSER = {
   executablePath:
     onPath("chromium-headless-shell") ?? FULL_BROWSER.executablePath,
-  args: ["--disable-gpu-compositing"],
+  args: [NO_OTHER_HOST, "--disable-gpu-compositing"],
 };
 
 /** Generous, since a passing test never waits it out and CI is slow. QUICK_FAIL is for writing tests. */

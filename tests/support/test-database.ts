@@ -19,31 +19,35 @@ export type TestDatabase = {
 };
 
 /** On PostgreSQL when TEST_DATABASE_URL is set, and embedded otherwise. */
-export function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase(): Promise<TestDatabase> {
   const serverUrl = process.env.TEST_DATABASE_URL;
   return serverUrl
-    ? createPostgresDatabase(serverUrl)
+    ? createPostgresDatabase(serverUrl, await migratedPostgres(serverUrl))
     : createEmbeddedDatabase();
 }
 
 export async function createPostgresDatabase(
   serverUrl: string,
+  template = "template1",
 ): Promise<TestDatabase & { url: string }> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await runOnce(serverUrl, `create database ${name}`);
+  await runOnce(serverUrl, `create database ${name} template ${template}`);
   const { href: url } = Object.assign(new URL(serverUrl), { pathname: name });
   return {
     url,
     env: { DATABASE_URL: url },
     open: () => openDatabase({ url }),
-    drop: () =>
-      runOnce(serverUrl, `drop database if exists ${name} with (force)`),
+    drop: async () =>
+      void (await runOnce(
+        serverUrl,
+        `drop database if exists ${name} with (force)`,
+      )),
   };
 }
 
 export async function createEmbeddedDatabase(): Promise<TestDatabase> {
   const dataDir = fs.mkdtempSync(join(tmpdir(), "home-services-test-"));
-  fs.cpSync(await migratedTemplate(), dataDir, { recursive: true });
+  fs.cpSync(await migratedFolder(), dataDir, { recursive: true });
   return {
     env: { DATA_DIR: dataDir },
     open: () => openDatabase({ dataDir }),
@@ -58,16 +62,44 @@ export const administer = (statement: string) =>
 async function runOnce(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
-/** Making a database takes seconds and copying one does not, so one is kept for each set of migrations. */
-async function migratedTemplate() {
-  const key = createHash("sha256")
-    .update(JSON.stringify([FOLDER_FORMAT, readMigrations()]))
-    .digest("hex");
+/** Making a database takes far longer than copying one, so one is kept for each set of migrations. */
+const TEMPLATE_KEY = createHash("sha256")
+  .update(JSON.stringify([FOLDER_FORMAT, readMigrations()]))
+  .digest("hex")
+  .slice(0, 16);
+
+async function migratedPostgres(serverUrl: string) {
+  const template = `test_template_${TEMPLATE_KEY}`;
+  const exists = async () =>
+    (
+      await runOnce(
+        serverUrl,
+        `select from pg_database where datname = '${template}'`,
+      )
+    ).rowCount;
+  if (await exists()) return template;
+
+  const { url, open, drop } = await createPostgresDatabase(serverUrl);
+  await (await open()).close();
+  try {
+    await runOnce(
+      serverUrl,
+      `alter database ${new URL(url).pathname.slice(1)} rename to ${template}`,
+    );
+  } catch (error) {
+    // Another test process may have got there first.
+    await drop();
+    if (!(await exists())) throw error;
+  }
+  return template;
+}
+
+async function migratedFolder() {
   const cache = join(PACKAGE_ROOT, "node_modules", ".cache", "test-databases");
-  const template = join(cache, key.slice(0, 16));
+  const template = join(cache, TEMPLATE_KEY);
   if (fs.existsSync(template)) return template;
 
   const dataDir = join(cache, randomUUID());

@@ -100,10 +100,6 @@ export async function openPhone(
     },
   });
   onContext(context);
-  await context.route(
-    ({ hostname }) => hostname !== "127.0.0.1",
-    (route) => route.abort(),
-  );
   await context.addInitScript(keepRecords);
   const page = await context.newPage();
   await phone.prepare?.(page);
