@@ -54,6 +54,20 @@ export async function rewardReferrers(
   tx: Tx,
   refereeIds: string[],
 ): Promise<void> {
+  const isPending = and(
+    inArray(referrals.refereeId, refereeIds),
+    eq(referrals.status, "pending"),
+  );
+  // Users are locked before their referrals.
+  const referrers = await tx.db
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(referrals, eq(referrals.referrerId, users.id))
+    .where(isPending)
+    .orderBy(users.id)
+    .for("no key update", { of: users });
+  if (referrers.length === 0) return;
+
   const rewarded = await tx.db
     .update(referrals)
     .set({
@@ -61,15 +75,8 @@ export async function rewardReferrers(
       rewardedAt: tx.now(),
       rewardMinor: sql`(select ${settings.referralRewardMinor} from ${settings})`,
     })
-    .where(
-      and(
-        inArray(referrals.refereeId, refereeIds),
-        eq(referrals.status, "pending"),
-      ),
-    )
+    .where(isPending)
     .returning();
-  // By id, as the lock order has it.
-  rewarded.sort((a, b) => (a.referrerId < b.referrerId ? -1 : 1));
   for (const { referrerId: userId, rewardMinor } of rewarded) {
     await addCredit(tx, userId, rewardMinor);
     if (rewardMinor > 0) tx.notify({ userId, kind: "reward_earned" });

@@ -114,9 +114,8 @@ async function shutOut(
   { id, role }: UserRow,
   operator: Person,
 ): Promise<void> {
-  await expireOverdueOf(tx, id);
-  if (role === "provider") await retireProvider(tx, id, operator);
   await cancelBookingsOfBlocked(tx, id, operator);
+  if (role === "provider") await retireProvider(tx, id, operator);
   await revokeSessions(tx, id);
 }
 

@@ -82,16 +82,15 @@ async function renewHold(
 
   await transact(async (tx) => {
     const booking = await lockIfStillInNeed(tx, id);
+    const kept =
+      booking?.holdId && fresh !== "declined" && (await keepHold(tx, fresh));
+    await releaseHolds(tx, [intent.key], "intended");
     if (booking && fresh === "declined")
       await cancelOutright(tx, [booking], {
         by: SYSTEM,
         cancelCause: "payment_failed",
       });
-    else if (
-      booking?.holdId &&
-      fresh !== "declined" &&
-      (await keepHold(tx, fresh))
-    ) {
+    else if (kept && booking.holdId) {
       await releaseHolds(tx, [booking.holdId]);
       await updateBookings(tx.db, [id], {
         holdId: fresh.id,
@@ -100,7 +99,6 @@ async function renewHold(
       await recordEvents(tx, [paymentEvent(id, "authorized")]);
       await bookingChanged(tx, { ...booking, needsFreshHold: false });
     }
-    await releaseHolds(tx, [intent.key], "intended");
   });
 }
 
