@@ -19,6 +19,8 @@ import type { LaterParts } from "./later";
 
 /** Leaves a slow line to the first screen's own requests. */
 const HEAD_START = SECOND;
+/** A query may be waiting for a person, who need never answer the question about their location. */
+const LONGEST_HEAD_START = 5 * SECOND;
 
 type Download = { parts?: LaterParts; underWay?: boolean; failed?: boolean };
 
@@ -86,16 +88,18 @@ async function downloadTheRest(): Promise<void> {
 
 export function startLaterDownloads(): (() => void) | undefined {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const startWhenLineIsFree = () => {
-    timer = setTimeout(() => {
-      const isBusy =
-        useDownload.getState().underWay || queryClient.isFetching() > 0;
-      if (isBusy) startWhenLineIsFree();
-      else void downloadTheRest();
-    }, HEAD_START);
-  };
+  function startWhenLineIsFree(waited: number): void {
+    const isBusy =
+      useDownload.getState().underWay || queryClient.isFetching() > 0;
+    if (waited === 0 || (isBusy && waited < LONGEST_HEAD_START))
+      timer = setTimeout(
+        () => startWhenLineIsFree(waited + HEAD_START),
+        HEAD_START,
+      );
+    else void downloadTheRest();
+  }
   // Counted from the first screen's paint, which on a slow phone comes well after it is mounted.
-  const frame = requestAnimationFrame(startWhenLineIsFree);
+  const frame = requestAnimationFrame(() => startWhenLineIsFree(0));
   return () => {
     cancelAnimationFrame(frame);
     clearTimeout(timer);

@@ -69,6 +69,23 @@ test("a first visit paints before its script, and Home with its icons takes unde
   expect(total).toBeLessThan(400_000);
 });
 
+test("it installs although the question about location is never answered", async ({
+  firm,
+  openApp,
+}) => {
+  const page = await openApp({
+    as: await firm.addCustomer(),
+    serviceWorkers: "allow",
+    prepare: (opening) =>
+      opening.addInitScript(() => {
+        navigator.permissions.query = async () => ({ state: "prompt" });
+        navigator.geolocation.getCurrentPosition = () => (window.asked = true);
+      }),
+  });
+  await untilInstalled(page);
+  expect(await page.evaluate(() => window.asked)).toBe(true);
+});
+
 test("it can be installed, opens with no signal, and takes a new release at its next start", async ({
   firm,
   openApp,
