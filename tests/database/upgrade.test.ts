@@ -16,7 +16,10 @@ import { BOOKING_STATUSES, nextStep } from "@/shared/statuses";
 import { offsetAt } from "@/shared/wall-clock";
 import { kmNorth } from "../support/people";
 import { temporaryFolder } from "../support/temporary-folder";
-import { createTestDatabase } from "../support/test-database";
+import {
+  createPostgresDatabase,
+  createTestDatabase,
+} from "../support/test-database";
 
 /* Each release wrote these with `npm run release-samples`. */
 const RELEASES = join(import.meta.dirname, "../fixtures/releases");
@@ -150,7 +153,10 @@ describe.each(fs.readdirSync(RELEASES))(
     );
 
     test.runIf(onPostgres)("a PostgreSQL database", async () => {
-      const { url, open } = await newDatabase();
+      const { url, open, drop } = await createPostgresDatabase(
+        process.env.TEST_DATABASE_URL,
+      );
+      onTestFinished(drop);
       execFileSync("psql", ["--no-psqlrc", "--set=ON_ERROR_STOP=1", url], {
         input: unpacked("postgres.sql"),
       });

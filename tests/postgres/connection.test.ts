@@ -4,7 +4,10 @@ import { appliedMigrations, readMigrations } from "@/server/db/migrate";
 import { openDatabase } from "@/server/db/open";
 import { isDatabaseUnreachable } from "@/server/db/unreachable";
 import { relayTo } from "../support/tcp-relay";
-import { createTestDatabase } from "../support/test-database";
+import {
+  createPostgresDatabase,
+  createTestDatabase,
+} from "../support/test-database";
 
 async function openThroughRelay() {
   const database = await createTestDatabase();
@@ -18,7 +21,7 @@ const failsAsUnreachable = (query) =>
   query.then(() => false, isDatabaseUnreachable);
 
 test("servers that start together migrate once", async () => {
-  const database = await createTestDatabase();
+  const database = await createPostgresDatabase(process.env.TEST_DATABASE_URL);
   const connections = await Promise.all([1, 2, 3, 4].map(database.open));
   expect(await appliedMigrations(connections[0].pool)).toEqual(
     readMigrations().map(({ id }) => id),

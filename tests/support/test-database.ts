@@ -26,6 +26,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     : createEmbeddedDatabase();
 }
 
+/** Blank, unless it is given a template. */
 export async function createPostgresDatabase(
   serverUrl: string,
   template = "template1",
