@@ -36,7 +36,7 @@ export function OpenOffer({ offer }: { offer: Offer }): ReactElement {
         <Card
           accessibilityLabel={t("provider.offer.label", { service })}
           style={styles.box}
-          testID="job-card"
+          testID="open-offer"
         >
           <SwipeArea {...swipe}>
             <OfferWhen

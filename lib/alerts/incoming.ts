@@ -1,6 +1,5 @@
 import { AppState } from "react-native";
-import { api } from "@/lib/api";
-import { listedBooking } from "@/lib/data/bookings";
+import { fetchBooking, listedBooking } from "@/lib/data/bookings";
 import { checkNotices } from "@/lib/data/notices";
 import { notificationPermission, showAlert } from "@/lib/device/notifications";
 import {
@@ -57,7 +56,7 @@ const lastMessageAt = new Map<string, number>();
 let hasListedNotices = false;
 
 const readBooking = (id: string): Promise<Booking | undefined> =>
-  api("GET /bookings/:id", { params: { id } }).catch(() => listedBooking(id));
+  fetchBooking(id).catch(() => listedBooking(id));
 
 async function tell(
   user: SessionUser,

@@ -32,7 +32,7 @@ test("a new provider is led from pending approval to a first offer, and is told 
   await provider.setApproval(true);
   await (await firm.addCustomer()).book();
   await page.getByRole("switch").click();
-  await expect(page.getByTestId("job-card")).toContainText(/2\.4.km away/);
+  await expect(page.getByTestId("open-offer")).toContainText(/2\.4.km away/);
   await expect(
     page.getByText("Offers and tracking work only while the app is open."),
   ).toBeVisible();
@@ -77,7 +77,7 @@ test("an open app keeps the provider matchable, and says when its reports stop g
   expect(await provider.offers()).toEqual([]);
 
   await page.unrouteAll();
-  await expect(page.getByTestId("job-card")).toBeVisible();
+  await expect(page.getByTestId("open-offer")).toBeVisible();
   await expect(page.getByText("No jobs can arrive")).toHaveCount(0);
 });
 
@@ -141,7 +141,9 @@ test("the demo's provider can ask for a sample job", async ({ openDemo }) => {
   await button(page, "Sample provider").click();
   await page.getByRole("switch").click();
   await button(page, "Sample job now").click();
-  await expect(page.getByTestId("job-card")).toContainText("Needed right away");
+  await expect(page.getByTestId("open-offer")).toContainText(
+    "Needed right away",
+  );
   await button(page, "Decline").click();
   await button(page, "Sample job for later").click();
   await button(page, "Accept").click();

@@ -46,7 +46,7 @@ for (const [kind, phone] of Object.entries(PHONES)) {
     await provider.setApproval(true);
     const later = await customer.book({ scheduledFor: "2027-01-11T09:00:00Z" });
     const now = await customer.book({ note: LONG_NOTE });
-    await check(page.getByTestId("job-card").nth(1));
+    await check(page.getByTestId("open-offer").nth(1));
     await provider.accept(later.id);
     await provider.takeTo(now.id, "en_route");
     await check(page.getByTestId("active-job"));

@@ -6,7 +6,7 @@ import { NEARBY, openWaitingProvider } from "./support/provider";
 
 const TOMORROW = "2027-01-11T09:00:00Z";
 
-const offer = (page) => page.getByTestId("job-card");
+const offer = (page) => page.getByTestId("open-offer");
 
 /** The countdown is within a few seconds of what the server has left, however slow the machine. */
 async function expectCountdown(page, server, provider) {

@@ -44,7 +44,7 @@ it("rings until an offer's deadline, and ends it then even when the server canno
   expect([...phone.players]).toMatchObject([{ loop: true }]);
   await pass(3 * SECOND);
   expect(phone.players.size).toBe(0);
-  expect(screen.queryByTestId("job-card")).toBeNull();
+  expect(screen.queryByTestId("open-offer")).toBeNull();
   expect(screen.getByText("The time to answer ran out")).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it("takes the alert away with the offer, and treats a second round as new", asyn
   expect(screen.getByText(/no longer free/)).toBeOnTheScreen();
 
   await makeOffer();
-  expect(screen.getByTestId("job-card")).toBeOnTheScreen();
+  expect(screen.getByTestId("open-offer")).toBeOnTheScreen();
   expect(screen.queryByText(/no longer free/)).toBeNull();
   expect(phone.shown).toHaveLength(1);
 });

@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Dimensions, Modal } from "react-native";
+import { navigationRef } from "@/lib/navigation/navigation-ref";
 import { server, socket } from "./support/fake-server";
 import { openApp, pass, tap } from "./support/open-app";
 import { phone } from "./support/phone";
-import { PLUMBER, sampleBooking } from "./support/samples";
+import { PLUMBER, sampleAccount, sampleBooking } from "./support/samples";
 
 test("a tap on an emergency number opens the phone's dialler", async () => {
   await openApp(null);
@@ -56,4 +57,24 @@ test("the operator's diary follows events, and does not poll for them", async ()
   socket.emit({ type: "changed", resources: ["diary"] });
   await pass(100);
   expect(screen.getByText("Due soon, with no provider")).toBeTruthy();
+});
+
+test("a temporary password appears in the sheet that is already open", async () => {
+  const person = { ...sampleAccount("customer"), blocked: false };
+  server.on("GET /operator/accounts", () => ({ items: [person] }));
+  server.on("GET /operator/accounts/:id", () => person);
+  server.on("POST /operator/temporary-password", () => ({
+    password: "new-secret",
+  }));
+  await openApp("operator");
+  act(() => navigationRef.navigate("OperatorDrawer", { screen: "People" }));
+  await pass(100);
+  await tap(/Sample customer/);
+  const sheet = screen.UNSAFE_getByType(Modal).instance;
+
+  await tap("Temporary password");
+  await tap("Replace their password");
+  expect(screen.getByText("new-secret")).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance === sheet).toBe(true);
+  expect(sheet).not.toBeNull();
 });

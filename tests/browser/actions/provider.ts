@@ -19,7 +19,7 @@ const answering = (name, route, status): Action => ({
     const provider = await firm.addProvider({ at: NEARBY });
     const customer = await firm.addCustomer();
     const page = await openApp({ as: provider, at: NEARBY });
-    const offers = page.getByTestId("job-card");
+    const offers = page.getByTestId("open-offer");
     await page.getByRole("switch").waitFor();
     const first = await customer.book();
     await expect(offers).toHaveCount(1);
