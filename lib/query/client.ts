@@ -1,4 +1,9 @@
-import { QueryClient, type Query, type QueryKey } from "@tanstack/react-query";
+import {
+  QueryClient,
+  type Query,
+  type QueryFilters,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { failureCode } from "@/lib/api/failure";
 import type { Resource } from "@/shared/resources";
 
@@ -21,14 +26,21 @@ export const KEPT_OFFLINE = {
   gcTime: Infinity,
 } as const;
 
-/**
- * Refetches the queries under a key, or all of them. Invalidating alone would join a first fetch
- * that is still under way, whose reply may be from before the change.
- */
-export async function refresh(queryKey?: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+/** Invalidating alone would join a first fetch that is still under way, whose reply may be from before the change. */
+async function fetchAfresh(filters: QueryFilters): Promise<void> {
+  // Invalidating restarts only what a screen shows.
+  const unwatched = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, type: "inactive", fetchStatus: "fetching" });
+  await queryClient.cancelQueries(filters);
+  for (const { options, queryKey } of unwatched)
+    void queryClient.prefetchQuery({ ...options, queryKey, staleTime: 0 });
+  await queryClient.invalidateQueries(filters);
 }
+
+/** Refetches the queries under a key, or all of them. */
+export const refresh = (queryKey?: QueryKey): Promise<void> =>
+  fetchAfresh({ queryKey });
 
 export async function refreshResources(
   resources: readonly Resource[],
@@ -43,6 +55,5 @@ export async function refreshAfterFetches(): Promise<void> {
     { predicate, fetchStatus: "fetching" },
     { cancelRefetch: false },
   );
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  await fetchAfresh({ predicate });
 }

@@ -68,6 +68,25 @@ test("an edit after a lost reply makes no second one, and says that it was not a
   expect(items.map((one) => one.basePriceMinor).sort()).toEqual([5000, 8000]);
 });
 
+test("an unread message reaches the device although a refresh interrupts its download", async ({
+  server,
+  firm,
+  openApp,
+}) => {
+  const { customer, provider, job, say } = await castOf(server, firm);
+  await say(customer, (await job("accepted")).id, "The key is under the mat");
+  let requested;
+  const page = await openApp({
+    as: provider,
+    prepare: (page) =>
+      page.route(/\/messages\?/, () => (requested = true), { times: 1 }),
+  });
+  await expect.poll(() => requested).toBe(true);
+  await untilSocketOpen(page);
+  server.runtime.events.publish([{ kind: "resync" }]);
+  await expect.poll(() => onDevice(page)).toContain("under the mat");
+});
+
 test("a deleted person leaves the other party's running app and device", async ({
   server,
   firm,
