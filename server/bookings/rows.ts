@@ -85,6 +85,12 @@ const isOpenNow = not(isOverdue(arg("now")));
 const countWhere = (condition: SQL | undefined) =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
 
+const confirmedWithKey = (db: Db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(ofCustomer, eq(bookings.idempotencyKey, arg("key"))));
+
 const selectOpenTotals = prepared((db) =>
   db
     .select({
@@ -94,6 +100,7 @@ const selectOpenTotals = prepared((db) =>
         sql`coalesce(sum(${bookings.creditUsedMinor}) filter (where ${isOverdue(arg("now"))}), 0)`.mapWith(
           Number,
         ),
+      confirmedId: sql<string | null>`${confirmedWithKey(db)}`,
     })
     .from(bookings)
     .where(and(ofCustomer, isStoredOpen)),
@@ -106,20 +113,17 @@ export type OpenTotals = {
   overdueCreditMinor: number;
 };
 
+/** With an idempotency key, it also finds the booking that this made, which spares Confirm a statement. */
 export async function openTotalsOf(
   db: Db,
   customerId: string,
   now: number,
-): Promise<OpenTotals> {
-  return found((await selectOpenTotals(db, { customerId, now }))[0]);
+  key: string | null = null,
+): Promise<OpenTotals & { confirmedId: string | null }> {
+  return found((await selectOpenTotals(db, { customerId, now, key }))[0]);
 }
 
-const selectConfirmed = prepared((db) =>
-  db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(ofCustomer, eq(bookings.idempotencyKey, arg("key")))),
-);
+const selectConfirmed = prepared(confirmedWithKey);
 
 /** The booking that a customer's idempotency key made. */
 export async function findConfirmedId(

@@ -66,12 +66,14 @@ async function tryToBook(
   authorized: AuthorizedHold | undefined,
 ): Promise<Booking | HoldRequest | "credit_in_overdue_bookings"> {
   const { by, form, key } = confirmation;
-  const [user, confirmedId, ownTotals, chosen] = await allInOrder([
+  const [user, ownTotals, chosen] = await allInOrder([
     lockUser(tx, by.id),
-    key && findConfirmed(tx.db, by, key),
-    !form.caller && openTotalsOf(tx.db, by.id, tx.now()),
+    !form.caller && openTotalsOf(tx.db, by.id, tx.now(), key),
     lockServiceForBooking(tx, form.serviceTypeId),
   ]);
+  const confirmedId = ownTotals
+    ? ownTotals.confirmedId
+    : key && (await findConfirmedForCaller(tx.db, by.id, key));
   if (confirmedId) return viewBooking(tx.db, by, confirmedId, tx.now());
   const customer = form.caller
     ? await enrolCaller(tx, form.caller, form.phoneConfirmed)
