@@ -1,12 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import {
-  startTransition,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import {
@@ -50,10 +44,7 @@ export function AppRoot(): ReactElement {
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
-    // As a transition, the first render pauses for the replies that arrive meanwhile, and draws them at once.
-    void (earlyStart ?? prepareFirstScreen()).then(() =>
-      startTransition(() => setRestored(true)),
-    );
+    void (earlyStart ?? prepareFirstScreen()).then(() => setRestored(true));
   }, []);
   useEffect(() => (restored ? startServices() : undefined), [restored]);
   useEffect(() => (restored ? startLaterDownloads() : undefined), [restored]);

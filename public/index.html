@@ -10,6 +10,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icon-maskable.png" />
+    <script async src="/app/warm-up.js"></script>
     <style>
       html,
       body,
@@ -25,9 +26,17 @@
       }
       #starting {
         margin: auto;
+        /* The app's own fonts, so that the browser has found them by the time it is drawn. */
         font:
           700 20px system-ui,
-          sans-serif;
+          "Segoe UI",
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif,
+          "Apple Color Emoji",
+          "Segoe UI Emoji",
+          "Segoe UI Symbol";
         text-align: center;
       }
       @media (prefers-color-scheme: dark) {

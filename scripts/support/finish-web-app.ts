@@ -38,6 +38,7 @@ async function addServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: [
       "index.html",
+      "warm-up.js",
       "_expo/**/*.js",
       "alert-badge.png",
       "icon-192.png",
