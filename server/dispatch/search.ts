@@ -74,7 +74,7 @@ type Step = {
 };
 
 /** Says whether there were any. */
-async function withdrawUnfit(
+async function withdrawUnfitInBatch(
   tx: Tx,
   context: Context,
   jobs: BookedJob[],
@@ -147,7 +147,7 @@ export async function searchFor(
     jobs.flatMap((job) => openOfferOf(job)?.providerId ?? []),
   );
   // A withdrawal frees a booking and a provider. The batch stays due, to be served in order with all whom that concerns.
-  if (await withdrawUnfit(tx, context, jobs, candidates)) return;
+  if (await withdrawUnfitInBatch(tx, context, jobs, candidates)) return;
 
   const offers: NewOffer[] = [];
   const states: SearchState[] = [];
